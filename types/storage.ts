@@ -1,0 +1,9 @@
+/** The part of AsyncStorage that the repository uses. */
+export interface KeyValueStorage {
+	getItem(key: string): Promise<string | null>;
+	setItem(key: string, value: string): Promise<void>;
+	getAllKeys(): Promise<readonly string[]>;
+	multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+	multiSet(entries: [string, string][]): Promise<void>;
+	multiRemove(keys: readonly string[]): Promise<void>;
+}
