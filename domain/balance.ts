@@ -1,0 +1,65 @@
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import type { Invoice, IsoDate } from '@/types/records';
+import { compareDates, countDaysBetween } from '@/utils/calendar';
+import { groupByKey } from '@/utils/collections';
+import { sumAmounts } from '@/utils/money';
+import { compareNatural } from '@/utils/text';
+
+export interface InvoiceBalance {
+	invoice: Invoice;
+	outstandingMinor: number;
+	daysOverdue: number;
+}
+
+export interface CurrencyTotal {
+	currency: string;
+	invoiceCount: number;
+	outstandingMinor: number;
+	overdueMinor: number;
+}
+
+export function getOutstandingMinor({
+	invoice,
+	payments,
+}: Pick<InvoiceRecords, 'invoice' | 'payments'>): number {
+	return invoice.amountMinor - sumAmounts(payments);
+}
+
+/** `daysOverdue` is 0 for an invoice that is paid in full. */
+export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceBalance {
+	const { invoice } = invoiceRecords;
+	const outstandingMinor = getOutstandingMinor(invoiceRecords);
+	const isOverdue = outstandingMinor > 0 && today > invoice.dueDate;
+	const daysOverdue = isOverdue ? countDaysBetween(invoice.dueDate, today) : 0;
+	return { invoice, outstandingMinor, daysOverdue };
+}
+
+/** All `balances` must be in one currency. */
+export function sumOutstanding(balances: readonly InvoiceBalance[]): number {
+	let totalMinor = 0;
+	for (const balance of balances) totalMinor += balance.outstandingMinor;
+	return totalMinor;
+}
+
+/** Returns one total per currency, the currency with the most invoices first. */
+export function getCurrencyTotals(balances: readonly InvoiceBalance[]): CurrencyTotal[] {
+	return [...groupByKey(balances, ({ invoice }) => invoice.currency)]
+		.map(([currency, currencyBalances]) => ({
+			currency,
+			invoiceCount: currencyBalances.length,
+			outstandingMinor: sumOutstanding(currencyBalances),
+			overdueMinor: sumOutstanding(currencyBalances.filter(({ daysOverdue }) => daysOverdue > 0)),
+		}))
+		.sort(
+			(first, second) =>
+				second.invoiceCount - first.invoiceCount || compareNatural(first.currency, second.currency),
+		);
+}
+
+/** Orders balances by due date, oldest first, then by invoice number. */
+export function compareByDueDate(first: InvoiceBalance, second: InvoiceBalance): number {
+	return (
+		compareDates(first.invoice.dueDate, second.invoice.dueDate) ||
+		compareNatural(first.invoice.number, second.invoice.number)
+	);
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+
+import type { QueryContext } from '@/domain/context';
+import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
+import { suggestInvoiceNumber } from '@/domain/invoiceNumber';
+import { type InvoiceInput, validateInvoice } from '@/domain/invoiceValidation';
+import type { Invoice, RecordCollections } from '@/types/records';
+import { addCalendarDays } from '@/utils/calendar';
+import { toDecimalText } from '@/utils/money';
+
+export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
+export const DEFAULT_PAYMENT_TERM_DAYS = 30;
+
+const valuesSchema = z.object({
+	isNewClient: z.boolean(),
+	clientId: z.string(),
+	clientName: z.string(),
+	number: z.string(),
+	amount: z.string(),
+	currency: z.string(),
+	issueDate: z.string(),
+	dueDate: z.string(),
+	notes: z.string(),
+});
+
+export type InvoiceFormValues = z.infer<typeof valuesSchema>;
+
+export function describePaymentTerm(dayCount: number): string {
+	return dayCount === 0 ? 'On receipt' : `${dayCount} days`;
+}
+
+export function getNewInvoiceValues(
+	records: RecordCollections,
+	clientId: string | undefined,
+	{ today }: QueryContext,
+): InvoiceFormValues {
+	return {
+		isNewClient: records.clients.length === 0,
+		clientId: clientId ?? '',
+		clientName: '',
+		number: suggestInvoiceNumber(records.invoices),
+		amount: '',
+		currency: records.settings.lastCurrency,
+		issueDate: today,
+		dueDate: addCalendarDays(today, DEFAULT_PAYMENT_TERM_DAYS),
+		notes: '',
+	};
+}
+
+export function getInvoiceValues(invoice: Invoice, { locale }: QueryContext): InvoiceFormValues {
+	return {
+		isNewClient: false,
+		clientId: invoice.clientId,
+		clientName: '',
+		number: invoice.number,
+		amount: toDecimalText(invoice.amountMinor, invoice.currency, locale.decimalSeparator),
+		currency: invoice.currency,
+		issueDate: invoice.issueDate,
+		dueDate: invoice.dueDate,
+		notes: invoice.notes ?? '',
+	};
+}
+
+export function createInvoiceFormSchema(
+	records: RecordCollections,
+	invoiceId: string,
+	context: QueryContext,
+): FormSchema<InvoiceFormValues, InvoiceInput> {
+	return valuesSchema.transform((values, refinement) => {
+		const { isNewClient, clientId, clientName, amount, ...fields } = values;
+		const { amountMinor, error } = parseAmountField(amount, values.currency, context);
+		const client = isNewClient ? { name: clientName } : { id: clientId };
+		const input: InvoiceInput = { ...fields, id: invoiceId, client, amountMinor };
+		addFieldErrors(refinement, { amount: error });
+		addFieldErrors(refinement, validateInvoice(records, input, context));
+		return input;
+	});
+}

@@ -1,0 +1,100 @@
+import { getCurrencyTotals, getInvoiceBalance, type InvoiceBalance } from '@/domain/balance';
+import type { QueryContext } from '@/domain/context';
+import { findLatestPromise } from '@/domain/promiseState';
+import { getClient, getInvoiceRecords } from '@/domain/recordIndex';
+import type { MessageInput } from '@/domain/reminders';
+import { fillPlaceholders, getTemplateBody, type PlaceholderValues } from '@/domain/templates';
+import { MESSAGE_SUBJECTS } from '@/templates/messageTexts';
+import type { RecordCollections, Settings } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+
+export interface Message {
+	subject: string;
+	text: string;
+}
+
+interface MessageParts {
+	body: string;
+	values: PlaceholderValues;
+	sender: Pick<Settings, 'senderName' | 'paymentInstructions'>;
+	invoiceList?: string;
+}
+
+/** A last paragraph of at most 60 characters without a placeholder, such as "Thank you". */
+const SIGN_OFF_PATTERN = /\n\s*\n([^\s{}](?:[^\n{}]|\n(?!\s*\n)){0,59})$/;
+
+function splitSignOff(body: string): { content: string; signOff: string } {
+	const match = SIGN_OFF_PATTERN.exec(body);
+	return { content: body.slice(0, match?.index), signOff: match?.[1] ?? '' };
+}
+
+function appendSignature(signOff: string, senderName: string | undefined): string {
+	if (!senderName || signOff.includes(senderName)) return signOff;
+	if (signOff === '') return senderName;
+
+	const needsComma = !signOff.includes('\n') && /[a-z]$/i.test(signOff);
+	return `${signOff}${needsComma ? ',' : ''}\n${senderName}`;
+}
+
+/** Fills in a template. The invoice list and the payment instructions go before its sign-off. */
+export function composeMessageText({ body, values, sender, invoiceList }: MessageParts): string {
+	const { content, signOff } = splitSignOff(body.trim());
+	const paragraphs = [
+		fillPlaceholders(content, values),
+		invoiceList,
+		sender.paymentInstructions && `Payment details:\n${sender.paymentInstructions}`,
+		appendSignature(signOff, sender.senderName),
+	];
+	return paragraphs.filter(Boolean).join('\n\n');
+}
+
+function buildInvoiceList(
+	mainBalance: InvoiceBalance,
+	includedBalances: InvoiceBalance[],
+	{ formatMoney, formatLongDate }: Formatter,
+): string | undefined {
+	if (includedBalances.length === 0) return undefined;
+
+	const subject = includedBalances.length === 1 ? 'This invoice is' : 'These invoices are';
+	const lines = includedBalances.map(({ invoice, outstandingMinor }) => {
+		const amount = formatMoney(outstandingMinor, invoice.currency);
+		return `• ${invoice.number}: ${amount}, due ${formatLongDate(invoice.dueDate)}`;
+	});
+	const totals = getCurrencyTotals([mainBalance, ...includedBalances]).map((total) =>
+		formatMoney(total.outstandingMinor, total.currency),
+	);
+	const totalLine = `Total open, including ${mainBalance.invoice.number}: ${totals.join(' and ')}`;
+	return [`${subject} also unpaid:`, ...lines, '', totalLine].join('\n');
+}
+
+export function buildMessage(
+	records: RecordCollections,
+	{ invoiceId, stage, includedInvoiceIds = [] }: MessageInput,
+	{ today, isPro, formatter }: QueryContext,
+): Message {
+	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	const { invoice } = invoiceRecords;
+	const client = getClient(records, invoice.clientId);
+	const balance = getInvoiceBalance(invoiceRecords, today);
+	const promise = findLatestPromise(invoiceRecords.promises);
+	const values: PlaceholderValues = {
+		client: client.greetingName ?? client.name,
+		number: invoice.number,
+		amount: formatter.formatMoney(balance.outstandingMinor, invoice.currency),
+		due_date: formatter.formatLongDate(invoice.dueDate),
+		days_overdue: formatter.formatCount(balance.daysOverdue, 'day'),
+		promised_date: promise ? formatter.formatLongDate(promise.promisedDate) : '',
+	};
+
+	const includedBalances = includedInvoiceIds.map((id) =>
+		getInvoiceBalance(getInvoiceRecords(records, id), today),
+	);
+	const invoiceList = buildInvoiceList(balance, includedBalances, formatter);
+	const body = getTemplateBody(records.templates, stage, isPro);
+	return {
+		subject: invoiceList
+			? `Reminder: ${formatter.formatCount(includedBalances.length + 1, 'unpaid invoice')}`
+			: fillPlaceholders(MESSAGE_SUBJECTS[stage], values),
+		text: composeMessageText({ body, values, sender: records.settings, invoiceList }),
+	};
+}

@@ -1,0 +1,73 @@
+import type { CommandContext } from '@/domain/context';
+import { ConflictError, type FieldErrors } from '@/domain/errors';
+import { appendEvent } from '@/domain/events';
+import {
+	applyInvoiceChanges,
+	getActiveInvoiceRecords,
+	setInvoiceFields,
+} from '@/domain/recordUpdates';
+import { findActivePause } from '@/domain/sequence';
+import { assertValid, validateDate, validateLength } from '@/domain/validation';
+import { type IsoDate, MAX_LENGTH, type Pause, type RecordCollections } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+import { joinDetails, trimToUndefined } from '@/utils/text';
+
+export interface PauseInput extends Omit<Pause, 'startDate'> {
+	invoiceId: string;
+}
+
+export const PAUSE_REASON_LABELS: Record<Pause['reason'], string> = {
+	snoozed: 'Snoozed',
+	disputed: 'Disputed',
+};
+
+export function describePause({ reason, resumeDate }: Pause, formatter: Formatter): string {
+	return `${PAUSE_REASON_LABELS[reason]} until ${formatter.formatShortDate(resumeDate)}`;
+}
+
+export function validatePause({ resumeDate, note }: PauseInput, today: IsoDate): FieldErrors {
+	return {
+		resumeDate: resumeDate <= today ? 'Choose a date after today' : validateDate(resumeDate),
+		note: validateLength(note, MAX_LENGTH.shortNote),
+	};
+}
+
+export function pauseInvoice(
+	records: RecordCollections,
+	input: PauseInput,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
+	assertValid(validatePause(input, context.today));
+
+	const pause: Pause = {
+		reason: input.reason,
+		startDate: invoiceRecords.invoice.pause?.startDate ?? context.today,
+		resumeDate: input.resumeDate,
+		note: trimToUndefined(input.note),
+	};
+	const change = appendEvent(
+		setInvoiceFields(invoiceRecords, { pause }),
+		{ kind: 'paused', summary: joinDetails(describePause(pause, context.formatter), pause.note) },
+		context,
+	);
+	return applyInvoiceChanges(records, [change], context);
+}
+
+/** Ends the active pause today. */
+export function resumeInvoice(
+	records: RecordCollections,
+	invoiceId: string,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
+	const pause = findActivePause(invoiceRecords.invoice, context.today);
+	if (!pause) throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
+
+	const change = appendEvent(
+		setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: context.today } }),
+		{ kind: 'note', summary: 'Follow-ups resumed' },
+		context,
+	);
+	return applyInvoiceChanges(records, [change], context);
+}

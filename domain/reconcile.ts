@@ -1,0 +1,81 @@
+import { getOutstandingMinor } from '@/domain/balance';
+import type { CommandContext } from '@/domain/context';
+import { appendEvent } from '@/domain/events';
+import { findNextFollowUpDate } from '@/domain/nextAction';
+import { evaluatePromiseState, getPromiseExpiryDate } from '@/domain/promiseState';
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import type { Invoice, PaymentPromise } from '@/types/records';
+import { toLocalInstant } from '@/utils/calendar';
+import { replaceItem } from '@/utils/collections';
+
+/** Sets a promise's state. A promise has one `promise_broken` event exactly while it is broken. */
+export function setPromiseState(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+	state: PaymentPromise['state'],
+	context: CommandContext,
+): InvoiceRecords {
+	if (state === promise.state) return invoiceRecords;
+
+	const updatedRecords: InvoiceRecords = {
+		...invoiceRecords,
+		promises: replaceItem(invoiceRecords.promises, { ...promise, state }),
+		events: invoiceRecords.events.filter(
+			(event) => event.kind !== 'promise_broken' || event.promiseId !== promise.id,
+		),
+	};
+	if (state !== 'broken') return updatedRecords;
+
+	const summary = `Promise for ${context.formatter.formatShortDate(promise.promisedDate)} broken`;
+	const brokenAt = toLocalInstant(getPromiseExpiryDate(promise), '00:00').toISOString();
+	return appendEvent(
+		updatedRecords,
+		{ kind: 'promise_broken', promiseId: promise.id, summary },
+		{ ...context, now: brokenAt },
+	);
+}
+
+function reconcilePromises(
+	invoiceRecords: InvoiceRecords,
+	context: CommandContext,
+): InvoiceRecords {
+	let updatedRecords = invoiceRecords;
+	for (const promise of invoiceRecords.promises) {
+		const state = evaluatePromiseState(promise, invoiceRecords, context.today);
+		updatedRecords = setPromiseState(updatedRecords, promise, state, context);
+	}
+	return updatedRecords;
+}
+
+function getStatusFields(
+	invoiceRecords: InvoiceRecords,
+): Pick<Invoice, 'status' | 'archivedFromStatus'> {
+	const balanceStatus = getOutstandingMinor(invoiceRecords) === 0 ? 'paid' : 'active';
+	if (invoiceRecords.invoice.status !== 'archived') return { status: balanceStatus };
+	return { status: 'archived', archivedFromStatus: balanceStatus };
+}
+
+/**
+ * Recomputes the derived fields: promise states, `status` and `nextFollowUpDate`.
+ * A record that is already correct keeps its reference.
+ */
+export function reconcileInvoice(
+	invoiceRecords: InvoiceRecords,
+	context: CommandContext,
+): InvoiceRecords {
+	const updatedRecords = reconcilePromises(invoiceRecords, context);
+	const { invoice } = updatedRecords;
+	const { status, archivedFromStatus } = getStatusFields(updatedRecords);
+	const nextFollowUpDate =
+		status === 'active' ? (findNextFollowUpDate(updatedRecords, context.today) ?? null) : null;
+
+	const isCurrent =
+		invoice.status === status &&
+		invoice.archivedFromStatus === archivedFromStatus &&
+		invoice.nextFollowUpDate === nextFollowUpDate;
+	if (isCurrent) return updatedRecords;
+	return {
+		...updatedRecords,
+		invoice: { ...invoice, status, archivedFromStatus, nextFollowUpDate },
+	};
+}

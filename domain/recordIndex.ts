@@ -1,0 +1,74 @@
+import { RecordNotFoundError } from '@/domain/errors';
+import type {
+	Client,
+	FollowUpEvent,
+	Invoice,
+	Payment,
+	PaymentPromise,
+	RecordCollections,
+} from '@/types/records';
+import { groupByKey, indexById } from '@/utils/collections';
+import { memoizeByReference } from '@/utils/memoize';
+
+/** An invoice with every record that belongs to it. */
+export interface InvoiceRecords {
+	invoice: Invoice;
+	payments: readonly Payment[];
+	promises: readonly PaymentPromise[];
+	events: readonly FollowUpEvent[];
+}
+
+function groupByInvoiceId<Item extends { invoiceId: string }>(items: Item[]): Map<string, Item[]> {
+	return groupByKey(items, (item) => item.invoiceId);
+}
+
+// Each index is built once per version of its collection.
+const getClientsById = memoizeByReference(indexById<Client>);
+const getInvoicesById = memoizeByReference(indexById<Invoice>);
+const getPaymentsByInvoiceId = memoizeByReference(groupByInvoiceId<Payment>);
+const getPromisesByInvoiceId = memoizeByReference(groupByInvoiceId<PaymentPromise>);
+const getEventsByInvoiceId = memoizeByReference(groupByInvoiceId<FollowUpEvent>);
+const getInvoicesByClientId = memoizeByReference((invoices: Invoice[]) =>
+	groupByKey(invoices, (invoice) => invoice.clientId),
+);
+
+/** Returns the distinct currencies of `invoices`, ordered by code. */
+export const getUsedCurrencies = memoizeByReference((invoices: Invoice[]): string[] =>
+	[...new Set(invoices.map((invoice) => invoice.currency))].sort(),
+);
+
+export function findClient(records: RecordCollections, clientId: string): Client | undefined {
+	return getClientsById(records.clients).get(clientId);
+}
+
+export function getClient(records: RecordCollections, clientId: string): Client {
+	const client = findClient(records, clientId);
+	if (!client) throw new RecordNotFoundError('clients', clientId);
+	return client;
+}
+
+export function getClientInvoices(
+	records: RecordCollections,
+	clientId: string,
+): readonly Invoice[] {
+	return getInvoicesByClientId(records.invoices).get(clientId) ?? [];
+}
+
+export function findInvoice(records: RecordCollections, invoiceId: string): Invoice | undefined {
+	return getInvoicesById(records.invoices).get(invoiceId);
+}
+
+export function joinInvoiceRecords(records: RecordCollections, invoice: Invoice): InvoiceRecords {
+	return {
+		invoice,
+		payments: getPaymentsByInvoiceId(records.payments).get(invoice.id) ?? [],
+		promises: getPromisesByInvoiceId(records.promises).get(invoice.id) ?? [],
+		events: getEventsByInvoiceId(records.events).get(invoice.id) ?? [],
+	};
+}
+
+export function getInvoiceRecords(records: RecordCollections, invoiceId: string): InvoiceRecords {
+	const invoice = findInvoice(records, invoiceId);
+	if (!invoice) throw new RecordNotFoundError('invoices', invoiceId);
+	return joinInvoiceRecords(records, invoice);
+}
