@@ -1,0 +1,27 @@
+import type { RecordCollections } from '@/types/records';
+
+export type LoadFailure = 'read_failed' | 'damaged' | 'newer_format';
+
+export class LoadError extends Error {
+	override name = 'LoadError';
+
+	constructor(
+		readonly failure: LoadFailure,
+		message: string,
+		options?: ErrorOptions,
+	) {
+		super(message, options);
+	}
+}
+
+/** The caller runs one operation at a time. */
+export interface Repository {
+	/** Resolves to undefined only on a fresh install. Rejects with a `LoadError`. */
+	load(): Promise<RecordCollections | undefined>;
+	/**
+	 * Makes `records` the stored data, atomically: after a rejection or an interruption, storage holds
+	 * either the previous records or these. Only what differs by reference from the last loaded or
+	 * committed records is written. After a failed `load`, it replaces whatever is stored.
+	 */
+	commit(records: RecordCollections): Promise<void>;
+}

@@ -1,0 +1,18 @@
+import type { ScheduledNotice } from '@/types/notices';
+
+export interface Notifier {
+	/** Shows the system prompt if it can still be shown. Resolves to true when granted. */
+	requestPermission(): Promise<boolean>;
+	/** Reads the permission without prompting. */
+	hasPermission(): Promise<boolean>;
+	getScheduled(): Promise<ScheduledNotice[]>;
+	schedule(notice: ScheduledNotice): Promise<void>;
+	cancel(localId: string): Promise<void>;
+	/** Cancels the pending notices of an invoice and withdraws its delivered ones. */
+	cancelAllFor(invoiceId: string): Promise<void>;
+	/**
+	 * Calls `handler` once per tap, including the tap that launched the app.
+	 * Returns an unsubscribe function.
+	 */
+	onTap(handler: (invoiceId: string) => void): () => void;
+}

@@ -1,0 +1,75 @@
+import type { ComponentType } from 'react';
+
+import type { Billing } from '@/services/billing';
+import type { Notifier } from '@/services/notifier';
+import type { EntitlementCache } from '@/types/entitlement';
+import type { DeviceLocale } from '@/types/locale';
+import type { KeyValueStorage } from '@/types/storage';
+
+export interface EntitlementStorage {
+	/** Resolves to undefined when the cache is absent or unreadable. */
+	read(): Promise<EntitlementCache | undefined>;
+	write(cache: EntitlementCache): Promise<void>;
+}
+
+export interface Sharing {
+	copyText(text: string): Promise<void>;
+	/** Only iOS reports `dismissed`. Neither result proves that a message was sent. */
+	shareText(message: { text: string; subject: string }): Promise<'shared' | 'dismissed'>;
+	/** Writes `text` as UTF-8 to a cache file and opens the share sheet. */
+	shareFile(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+	/** Renders `html` to a PDF cache file and opens the share sheet. */
+	sharePdf(file: { fileName: string; html: string }): Promise<void>;
+	/** Removes the cache files of earlier `shareFile` and `sharePdf` calls. Never throws. */
+	removeSharedFiles(): void;
+}
+
+export interface PickedFile {
+	fileName: string;
+	byteCount: number;
+	readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+	/** Resolves to undefined when the user cancels. */
+	pickFile(): Promise<PickedFile | undefined>;
+}
+
+export interface AppLauncher {
+	/** Resolves to false when no installed app handles the URL's scheme. */
+	openUrl(url: string): Promise<boolean>;
+	openSystemSettings(): Promise<void>;
+}
+
+export interface Haptics {
+	notifySuccess(): void;
+	notifyError(): void;
+}
+
+/** The picker is open while it is mounted. It calls `onConfirm` or `onCancel` once. */
+export interface DateTimeDialogProps {
+	mode: 'date' | 'time';
+	title: string;
+	value: Date;
+	minimumDate?: Date;
+	maximumDate?: Date;
+	onConfirm: (value: Date) => void;
+	onCancel: () => void;
+}
+
+/** Everything that the app needs from the device. An entry point supplies the implementations. */
+export interface Services {
+	storage: KeyValueStorage;
+	entitlementStorage: EntitlementStorage;
+	billing: Billing;
+	notifier: Notifier;
+	sharing: Sharing;
+	filePicker: FilePicker;
+	appLauncher: AppLauncher;
+	haptics: Haptics;
+	DateTimeDialog: ComponentType<DateTimeDialogProps>;
+	appVersion: string;
+	getLocale: () => DeviceLocale;
+	getNow: () => Date;
+	createId: () => string;
+}

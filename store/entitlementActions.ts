@@ -1,0 +1,67 @@
+import type { PurchaseResult } from '@/services/billing';
+import type { Services } from '@/services/services';
+import type { StateStore } from '@/store/appState';
+import type { ReadQueryContext } from '@/store/queryContext';
+import type { Entitlement, EntitlementCache } from '@/types/entitlement';
+
+export interface EntitlementActions {
+	loadCachedEntitlement: () => Promise<void>;
+	/** Asks the store. Never rejects: without a definite answer, the cache stays in use. */
+	refreshEntitlement: () => Promise<void>;
+	/** Rejects with `StoreUnavailable`. */
+	purchasePro: (productId: string) => Promise<PurchaseResult>;
+	/** Resolves to the store account's entitlement. Rejects with `StoreUnavailable`. */
+	restorePurchases: () => Promise<Entitlement>;
+}
+
+export function createEntitlementActions(
+	state: StateStore,
+	readQueryContext: ReadQueryContext,
+	{ billing, entitlementStorage, getNow }: Services,
+): EntitlementActions {
+	/** Identifies the latest request, so that a slow reply cannot overwrite a newer one. */
+	let latestRequestId = 0;
+
+	function publishEntitlement(entitlement: EntitlementCache): void {
+		const context = readQueryContext(state.getState().records, entitlement);
+		state.setState({ entitlement, context });
+	}
+
+	async function saveEntitlement(entitlement: Entitlement): Promise<void> {
+		latestRequestId += 1;
+		const cache = { ...entitlement, checkedAt: getNow().toISOString() };
+		publishEntitlement(cache);
+		// The next launch asks the store again, so a failed cache write must not fail a purchase.
+		await entitlementStorage.write(cache).catch(() => undefined);
+	}
+
+	async function loadCachedEntitlement(): Promise<void> {
+		const cache = await entitlementStorage.read();
+		if (cache && !state.getState().entitlement) publishEntitlement(cache);
+	}
+
+	async function refreshEntitlement(): Promise<void> {
+		latestRequestId += 1;
+		const requestId = latestRequestId;
+		const entitlement = await billing.getEntitlement().catch(() => undefined);
+		if (entitlement && requestId === latestRequestId) await saveEntitlement(entitlement);
+	}
+
+	async function purchasePro(productId: string): Promise<PurchaseResult> {
+		const result = await billing.purchase(productId);
+		if (result !== 'purchased') return result;
+
+		// The purchase itself proves Pro. The query adds only the renewal date.
+		const entitlement = await billing.getEntitlement().catch(() => undefined);
+		await saveEntitlement(entitlement?.isPro ? entitlement : { isPro: true, productId });
+		return result;
+	}
+
+	async function restorePurchases(): Promise<Entitlement> {
+		const entitlement = await billing.restore();
+		await saveEntitlement(entitlement);
+		return entitlement;
+	}
+
+	return { loadCachedEntitlement, refreshEntitlement, purchasePro, restorePurchases };
+}

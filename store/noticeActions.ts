@@ -1,0 +1,97 @@
+import { getActiveInvoices } from '@/domain/limits';
+import { planNotices } from '@/domain/notices';
+import { findInvoice } from '@/domain/recordIndex';
+import { updateSettings } from '@/domain/settings';
+import type { Notifier } from '@/services/notifier';
+import type { Services } from '@/services/services';
+import { selectQueue, type StateStore } from '@/store/appState';
+import type { RecordWriter } from '@/store/recordWriter';
+import type { ScheduledNotice } from '@/types/notices';
+import type { Invoice, RecordCollections } from '@/types/records';
+import { createTaskQueue } from '@/utils/taskQueue';
+
+export interface NoticeActions {
+	/** Makes the device's pending notices match the records. Never rejects. */
+	syncNotices: () => Promise<void>;
+	/** Turning on asks for permission; a denial leaves notifications off. */
+	setNotificationsOn: (isOn: boolean) => Promise<void>;
+	/** Turns notifications off if the permission was revoked in system settings. */
+	refreshNotificationPermission: () => Promise<void>;
+}
+
+function getNoticeKey({ localId, fireAt, text }: ScheduledNotice): string {
+	return `${localId} ${fireAt} ${text}`;
+}
+
+function excludeNotices(
+	notices: ScheduledNotice[],
+	excludedNotices: ScheduledNotice[],
+): ScheduledNotice[] {
+	const excludedKeys = new Set(excludedNotices.map(getNoticeKey));
+	return notices.filter((notice) => !excludedKeys.has(getNoticeKey(notice)));
+}
+
+/** A notice that fails does not stop the others, and the next synchronization retries it. */
+async function applyNoticePlan(
+	notifier: Notifier,
+	plannedNotices: ScheduledNotice[],
+): Promise<void> {
+	const scheduledNotices = await notifier.getScheduled();
+	const obsoleteNotices = excludeNotices(scheduledNotices, plannedNotices);
+	const missingNotices = excludeNotices(plannedNotices, scheduledNotices);
+	await Promise.allSettled(obsoleteNotices.map(({ localId }) => notifier.cancel(localId)));
+	await Promise.allSettled(missingNotices.map((notice) => notifier.schedule(notice)));
+}
+
+export function createNoticeActions(
+	state: StateStore,
+	writer: RecordWriter,
+	{ notifier, getNow }: Services,
+): NoticeActions {
+	const enqueueTask = createTaskQueue();
+	let syncedInvoices: Invoice[] = [];
+
+	/** Also withdraws delivered notices, which `applyNoticePlan` does not see. */
+	async function cancelInactiveNotices(records: RecordCollections): Promise<void> {
+		const deactivatedInvoices = syncedInvoices.filter(
+			({ id }) => findInvoice(records, id)?.status !== 'active',
+		);
+		syncedInvoices = records.settings.notificationsOn ? getActiveInvoices(records.invoices) : [];
+		await Promise.allSettled(deactivatedInvoices.map(({ id }) => notifier.cancelAllFor(id)));
+	}
+
+	async function syncNotices(): Promise<void> {
+		const appState = state.getState();
+		if (appState.loadStatus !== 'ready') return;
+
+		const { records } = appState;
+		const context = { ...appState.context, now: getNow().toISOString() };
+		await applyNoticePlan(notifier, planNotices(records, selectQueue(appState), context));
+		await cancelInactiveNotices(records);
+	}
+
+	async function saveNotificationsOn(notificationsOn: boolean): Promise<void> {
+		await writer.commit((records) => updateSettings(records, { notificationsOn }));
+	}
+
+	async function setNotificationsOn(isOn: boolean): Promise<void> {
+		const isDenied = isOn && !(await notifier.requestPermission());
+		state.setState({ isNotificationPermissionDenied: isDenied });
+		await saveNotificationsOn(isOn && !isDenied);
+	}
+
+	async function refreshNotificationPermission(): Promise<void> {
+		if (await notifier.hasPermission()) {
+			state.setState({ isNotificationPermissionDenied: false });
+		} else if (state.getState().records.settings.notificationsOn) {
+			state.setState({ isNotificationPermissionDenied: true });
+			await saveNotificationsOn(false);
+		}
+	}
+
+	return {
+		syncNotices: () => enqueueTask(syncNotices).catch(() => undefined),
+		setNotificationsOn,
+		refreshNotificationPermission,
+	};
+}

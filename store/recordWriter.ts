@@ -1,0 +1,101 @@
+import { LoadError, type Repository } from '@/db/repository';
+import type { CommandContext } from '@/domain/context';
+import { resolveExpiredPromises } from '@/domain/promises';
+import { createEmptyRecords } from '@/domain/settings';
+import type { RecordChange } from '@/domain/undo';
+import type { Services } from '@/services/services';
+import type { StateStore } from '@/store/appState';
+import type { ReadQueryContext } from '@/store/queryContext';
+import type { RecordCollections } from '@/types/records';
+import { createTaskQueue } from '@/utils/taskQueue';
+
+type RecordUpdate = (records: RecordCollections, context: CommandContext) => RecordCollections;
+
+/** The only code that reads, writes and publishes records. Its operations run one at a time. */
+export interface RecordWriter {
+	/** Reads storage and sets `loadStatus`. */
+	load: () => Promise<void>;
+	/** Rejects, with the state unchanged, if `update` throws, the write fails or nothing is loaded. */
+	commit: (update: RecordUpdate) => Promise<RecordChange>;
+	/** As `commit`, but also after a failed load. Only for a restore that the user confirmed. */
+	replace: (update: RecordUpdate) => Promise<RecordChange>;
+	/** Publishes the current date and the promises that have expired by it. */
+	refreshDate: () => Promise<void>;
+}
+
+interface RecordWriterOptions {
+	state: StateStore;
+	repository: Repository;
+	services: Services;
+	readQueryContext: ReadQueryContext;
+}
+
+export function createRecordWriter({
+	state,
+	repository,
+	services,
+	readQueryContext,
+}: RecordWriterOptions): RecordWriter {
+	const enqueueTask = createTaskQueue();
+
+	function createCommandContext(records: RecordCollections): CommandContext {
+		return {
+			...readQueryContext(records, state.getState().entitlement),
+			now: services.getNow().toISOString(),
+			createId: services.createId,
+		};
+	}
+
+	function publishRecords(records: RecordCollections): void {
+		const context = readQueryContext(records, state.getState().entitlement);
+		state.setState({ loadStatus: 'ready', records, context });
+	}
+
+	async function publishResolvedRecords(records: RecordCollections): Promise<void> {
+		const resolvedRecords = resolveExpiredPromises(records, createCommandContext(records));
+		if (resolvedRecords !== records) {
+			// Expiry follows from the date, so after a failed write it is shown and stored next time.
+			await repository.commit(resolvedRecords).catch(() => undefined);
+		}
+		publishRecords(resolvedRecords);
+	}
+
+	async function loadRecords(): Promise<void> {
+		try {
+			const storedRecords = await repository.load();
+			await publishResolvedRecords(
+				storedRecords ?? createEmptyRecords(services.getLocale().currency),
+			);
+		} catch (error) {
+			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'damaged' });
+		}
+	}
+
+	async function writeRecords(update: RecordUpdate): Promise<RecordChange> {
+		const { records } = state.getState();
+		const context = createCommandContext(records);
+		const before = resolveExpiredPromises(records, context);
+		const after = update(before, context);
+		await repository.commit(after);
+		publishRecords(after);
+		return { before, after };
+	}
+
+	function commitRecords(update: RecordUpdate): Promise<RecordChange> {
+		const { loadStatus } = state.getState();
+		if (loadStatus !== 'ready') throw new Error(`loadStatus is ${loadStatus}, expected ready`);
+		return writeRecords(update);
+	}
+
+	async function refreshDate(): Promise<void> {
+		const { loadStatus, records } = state.getState();
+		if (loadStatus === 'ready') await publishResolvedRecords(records);
+	}
+
+	return {
+		load: () => enqueueTask(loadRecords),
+		commit: (update) => enqueueTask(() => commitRecords(update)),
+		replace: (update) => enqueueTask(() => writeRecords(update)),
+		refreshDate: () => enqueueTask(refreshDate),
+	};
+}
