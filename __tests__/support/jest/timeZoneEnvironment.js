@@ -1,0 +1,18 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/**
+ * Runs a test file in `testEnvironmentOptions.timeZone`. A test cannot do this itself: Jest gives
+ * it a copy of `process.env`, and only the real `TZ` variable affects `Date`.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+	constructor(config, context) {
+		super(config, context);
+		this.previousTimeZone = process.env.TZ;
+		process.env.TZ = config.projectConfig.testEnvironmentOptions.timeZone;
+	}
+
+	async teardown() {
+		process.env.TZ = this.previousTimeZone;
+		await super.teardown();
+	}
+};
