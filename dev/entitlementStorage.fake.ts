@@ -1,0 +1,13 @@
+import type { EntitlementStorage } from '@/services/services';
+import type { EntitlementCache } from '@/types/entitlement';
+
+export function createFakeEntitlementStorage(initialCache?: EntitlementCache): EntitlementStorage {
+	let storedCache = initialCache;
+
+	return {
+		read: async () => storedCache,
+		async write(cache) {
+			storedCache = cache;
+		},
+	};
+}
