@@ -1,0 +1,51 @@
+import { type Chunk, planChunks } from '@/db/chunks';
+import { COLLECTION_NAMES, FORMAT_VERSION, type Manifest } from '@/db/manifest';
+import { EMPTY_REVISION, getManifestKey } from '@/db/storageKeys';
+import type { RecordCollections } from '@/types/records';
+
+/** The contents of one revision. */
+export interface Snapshot {
+	revision: number;
+	chunks: readonly Chunk[];
+	/** Absent only in `EMPTY_SNAPSHOT`. */
+	records?: RecordCollections;
+}
+
+interface CommitPlan {
+	snapshot: Snapshot;
+	/** The keys and values of the changed chunks and of the manifest. */
+	entries: [string, string][];
+}
+
+export const EMPTY_SNAPSHOT: Snapshot = { revision: EMPTY_REVISION, chunks: [] };
+
+export function getSnapshotKeys({ revision, chunks }: Snapshot): string[] {
+	if (revision === EMPTY_REVISION) return [];
+	return [getManifestKey(revision), ...chunks.map(({ key }) => key)];
+}
+
+export function planCommit(
+	storedSnapshot: Snapshot,
+	records: RecordCollections,
+	revision: number,
+): CommitPlan {
+	const chunks = COLLECTION_NAMES.flatMap((collectionName) =>
+		planChunks(collectionName, records[collectionName], storedSnapshot.chunks, revision),
+	);
+	const manifest: Manifest = {
+		formatVersion: FORMAT_VERSION,
+		settings: records.settings,
+		chunks: chunks.map((chunk) => ({
+			key: chunk.key,
+			collectionName: chunk.collectionName,
+			recordCount: chunk.records.length,
+		})),
+	};
+
+	const storedKeys = new Set(getSnapshotKeys(storedSnapshot));
+	const entries = chunks
+		.filter(({ key }) => !storedKeys.has(key))
+		.map((chunk): [string, string] => [chunk.key, JSON.stringify(chunk.records)]);
+	entries.push([getManifestKey(revision), JSON.stringify(manifest)]);
+	return { snapshot: { revision, chunks, records }, entries };
+}
