@@ -94,7 +94,7 @@ async function requestPurchase(productId: string): Promise<StorePurchase[]> {
 	}
 }
 
-async function purchase(productId: string): Promise<PurchaseResult> {
+async function purchaseProduct(productId: string): Promise<PurchaseResult> {
 	try {
 		const purchases = await requestPurchase(productId);
 		acknowledgePurchases(purchases);
@@ -123,7 +123,7 @@ function onChange(listener: () => void): () => void {
 
 export const deviceBilling: Billing = {
 	getProducts,
-	purchase,
+	purchase: purchaseProduct,
 	restore: () => queryEntitlement((store) => store.restorePurchases()),
 	getEntitlement: () => queryEntitlement((store) => store.getPurchases()),
 	onChange,

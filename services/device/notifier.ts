@@ -7,7 +7,7 @@ import type { ScheduledNotice } from '@/types/notices';
 
 const CHANNEL_ID = 'reminders';
 
-/** iOS turns the fire time into whole seconds from now, and raises an exception at 0 or less. */
+/** iOS truncates the fire time to whole seconds, and it must then still be in the future. */
 const MIN_LEAD_TIME_MS = 2000;
 
 const noticeSchema = z.object({
@@ -54,7 +54,7 @@ async function getScheduled(): Promise<ScheduledNotice[]> {
 	return requests.flatMap((request) => parseNotice(request) ?? []);
 }
 
-async function schedule(notice: ScheduledNotice): Promise<void> {
+async function scheduleNotice(notice: ScheduledNotice): Promise<void> {
 	const date = new Date(notice.fireAt);
 	if (date.getTime() < Date.now() + MIN_LEAD_TIME_MS) return;
 
@@ -62,18 +62,18 @@ async function schedule(notice: ScheduledNotice): Promise<void> {
 	await createChannel();
 	await Notifications.scheduleNotificationAsync({
 		identifier: notice.localId,
-		content: { title: notice.text, sound: true, data: { ...notice } },
+		content: { body: notice.text, sound: true, data: { ...notice } },
 		trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
 	});
 }
 
-async function cancel(localId: string): Promise<void> {
+async function cancelNotice(localId: string): Promise<void> {
 	await Notifications.cancelScheduledNotificationAsync(localId);
 }
 
 async function cancelAllFor(invoiceId: string): Promise<void> {
 	const pendingNotices = (await getScheduled()).filter((notice) => notice.invoiceId === invoiceId);
-	await Promise.all(pendingNotices.map(({ localId }) => cancel(localId)));
+	await Promise.all(pendingNotices.map(({ localId }) => cancelNotice(localId)));
 
 	const deliveredRequests = (await Notifications.getPresentedNotificationsAsync())
 		.map(({ request }) => request)
@@ -115,5 +115,13 @@ export function createDeviceNotifier(): Notifier {
 		return () => subscription.remove();
 	}
 
-	return { requestPermission, hasPermission, getScheduled, schedule, cancel, cancelAllFor, onTap };
+	return {
+		requestPermission,
+		hasPermission,
+		getScheduled,
+		schedule: scheduleNotice,
+		cancel: cancelNotice,
+		cancelAllFor,
+		onTap,
+	};
 }

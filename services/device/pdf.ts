@@ -13,6 +13,7 @@ const LETTER_REGIONS = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split
 export async function renderPdf(html: string): Promise<string> {
 	const [{ regionCode }] = getLocales();
 	const pageSize = regionCode && LETTER_REGIONS.has(regionCode) ? LETTER_SIZE : A4_SIZE;
+	// Only iOS reads `margins`. Android takes its margins from the `@page` rule in `html`.
 	const margins = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
 	const { uri } = await printToFileAsync({ html, ...pageSize, margins });
 	return uri;
