@@ -1,0 +1,13 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+	name: expo.name,
+	slug: expo.slug,
+	scheme: expo.scheme,
+	version: expo.version,
+	orientation: expo.orientation,
+	userInterfaceStyle: expo.userInterfaceStyle,
+	platforms: ['ios', 'android', 'web'],
+	ios: { supportsTablet: expo.ios.supportsTablet },
+	web: { bundler: 'metro', output: 'single' },
+};

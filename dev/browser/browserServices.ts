@@ -1,0 +1,60 @@
+import type { FakeAppLauncher } from '@/dev/appLauncher.fake';
+import { createFakeBilling, storeAccountSchema } from '@/dev/billing.fake';
+import { createBrowserAppLauncher } from '@/dev/browser/browserAppLauncher';
+import { BrowserDateTimeDialog } from '@/dev/browser/BrowserDateTimeDialog';
+import { browserFilePicker } from '@/dev/browser/browserFilePicker';
+import { createBrowserSharing } from '@/dev/browser/browserSharing';
+import { createPersistedValue } from '@/dev/browser/persistedValue';
+import { createDevClock } from '@/dev/devClock';
+import type { DevServices } from '@/dev/devControls';
+import { createFakeFilePicker, type FakeFilePicker } from '@/dev/filePicker.fake';
+import { createFakeHaptics } from '@/dev/haptics.fake';
+import {
+	createFakeNotifier,
+	type FakeNotifier,
+	notificationPermissionSchema,
+} from '@/dev/notifier.fake';
+import type { FakeSharing } from '@/dev/sharing.fake';
+import { addStorageFaults } from '@/dev/storageFaults';
+import { createDeviceServices } from '@/services/device/deviceServices';
+import { entitlementCacheSchema } from '@/types/entitlement';
+
+export interface BrowserServices extends DevServices {
+	notifier: FakeNotifier;
+	sharing: FakeSharing;
+	filePicker: FakeFilePicker;
+	appLauncher: FakeAppLauncher;
+}
+
+/** Keeps the device's storage, locale and ids, which work in a browser, and replaces the rest. */
+export function createBrowserServices(): BrowserServices {
+	const deviceServices = createDeviceServices();
+	const clock = createDevClock();
+	const storeAccount = createPersistedValue('storeAccount', storeAccountSchema);
+	const permission = createPersistedValue('notificationPermission', notificationPermissionSchema);
+	const entitlementCache = createPersistedValue('entitlementCache', entitlementCacheSchema);
+
+	return {
+		...deviceServices,
+		...clock,
+		storage: addStorageFaults(deviceServices.storage),
+		entitlementStorage: {
+			read: async () => entitlementCache.read(),
+			write: async (cache) => entitlementCache.write(cache),
+		},
+		billing: createFakeBilling({
+			getNow: clock.getNow,
+			initialAccount: storeAccount.read(),
+			onAccountChange: storeAccount.write,
+		}),
+		notifier: createFakeNotifier({
+			initialPermission: permission.read(),
+			onPermissionChange: permission.write,
+		}),
+		sharing: createBrowserSharing(),
+		filePicker: createFakeFilePicker(browserFilePicker),
+		appLauncher: createBrowserAppLauncher(),
+		haptics: createFakeHaptics(),
+		DateTimeDialog: BrowserDateTimeDialog,
+	};
+}

@@ -1,0 +1,29 @@
+const VISIBLE_DURATION_MS = 5000;
+const MAX_DETAIL_LENGTH = 140;
+
+const BANNER_STYLE = `
+	position: fixed; top: 8px; right: 8px; left: 8px; z-index: 10000; max-width: 420px; margin: auto;
+	padding: 10px 14px; border-radius: 12px; background: #202124; color: #fff;
+	font: 13px/18px system-ui, sans-serif; white-space: pre-line; overflow-wrap: anywhere;
+	pointer-events: none;
+`;
+
+let visibleHost: HTMLElement | undefined;
+
+/** Reports what a phone would hand to another app. The banner takes no clicks and no focus. */
+export function showPreviewBanner(title: string, detail = ''): void {
+	const detailLine = detail.replace(/\s+/g, ' ');
+	const ellipsis = detailLine.length > MAX_DETAIL_LENGTH ? '…' : '';
+	const banner = document.createElement('div');
+	banner.style.cssText = BANNER_STYLE;
+	banner.textContent = `${title}\n${detailLine.slice(0, MAX_DETAIL_LENGTH)}${ellipsis}`;
+
+	// A closed shadow root keeps the text from matching the locators of browser tests.
+	const host = document.createElement('div');
+	host.attachShadow({ mode: 'closed' }).append(banner);
+
+	visibleHost?.remove();
+	visibleHost = host;
+	document.body.append(host);
+	setTimeout(() => host.remove(), VISIBLE_DURATION_MS);
+}

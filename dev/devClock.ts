@@ -1,0 +1,22 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { IsoDate } from '@/types/records';
+import { countDaysBetween, toIsoDate } from '@/utils/calendar';
+
+/** The system clock, shifted by a whole number of days. */
+export interface DevClock {
+	getNow: () => Date;
+	/** Without `date`, returns to the system date. */
+	setDate: (date?: IsoDate) => void;
+}
+
+export function createDevClock(): DevClock {
+	let offsetDays = 0;
+
+	return {
+		getNow: () => addDays(new Date(), offsetDays),
+		setDate(date) {
+			offsetDays = date ? countDaysBetween(toIsoDate(new Date()), date) : 0;
+		},
+	};
+}

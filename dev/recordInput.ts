@@ -1,0 +1,24 @@
+import { createEmptyRecords } from '@/domain/settings';
+import { type RecordCollections, recordCollectionsSchema, type Settings } from '@/types/records';
+
+export type RecordInput = Partial<Omit<RecordCollections, 'settings'>> & {
+	settings?: Partial<Settings>;
+};
+
+const TIMESTAMP_KEYS = new Set(['at', 'createdAt', 'updatedAt']);
+
+/** A `JSON.stringify` replacer that omits null fields and converts timestamps to UTC. */
+function normalizeField(key: string, value: unknown): unknown {
+	if (TIMESTAMP_KEYS.has(key) && typeof value === 'string') return new Date(value).toISOString();
+	return value ?? undefined;
+}
+
+/** Absent collections are empty. Absent settings keep their values. Throws for an invalid record. */
+export function parseRecordInput(input: RecordInput, currentSettings: Settings): RecordCollections {
+	const records = {
+		...createEmptyRecords(currentSettings.lastCurrency),
+		...input,
+		settings: { ...currentSettings, ...input.settings },
+	};
+	return recordCollectionsSchema.parse(JSON.parse(JSON.stringify(records, normalizeField)));
+}
