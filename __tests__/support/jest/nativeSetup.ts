@@ -1,1 +1,30 @@
-import 'react-native-gesture-handler/jestSetup';
+import { mockAppState } from '@/__tests__/support/mocks/appState';
+import { mockBottomSheet } from '@/__tests__/support/mocks/bottomSheet';
+import { mockDateTimePicker } from '@/__tests__/support/mocks/dateTimePicker';
+import { mockReanimated } from '@/__tests__/support/mocks/reanimated';
+
+jest.mock('@gorhom/bottom-sheet', () => mockBottomSheet);
+jest.mock('react-native-reanimated', () => mockReanimated);
+// expo-router/testing-library replaces Reanimated with this module.
+jest.mock('react-native-reanimated/mock', () => mockReanimated);
+
+jest.mock('react-native-gesture-handler', () => ({
+	GestureHandlerRootView: 'GestureHandlerRootView',
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+	jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@react-native-community/datetimepicker', () => mockDateTimePicker);
+
+// The list measures 30 rows tall, so tests can query that many without scrolling.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+	...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+// The preset's mock never calls its listeners.
+jest.mock('react-native/Libraries/AppState/AppState', () => mockAppState);
