@@ -1,5 +1,6 @@
-import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+
+import { File } from 'expo-file-system';
 
 import type { FilePicker, PickedFile } from '@/services/services';
 

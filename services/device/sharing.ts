@@ -1,7 +1,8 @@
+import { Share } from 'react-native';
+
 import * as Clipboard from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 
 import { renderPdf } from '@/services/device/pdf';
 import type { Sharing } from '@/services/services';

@@ -1,0 +1,204 @@
+import { requireOptionalNativeModule } from 'expo';
+import { notificationAsync } from 'expo-haptics';
+import { openSettings, openURL } from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+
+import { buildStoreError, createStoreMock } from '@/__tests__/services/device/storeBillingMock';
+import { createDeviceServices } from '@/services/device/deviceServices';
+import { createAppStore } from '@/store/appStore';
+
+const mockSecureItems = new Map<string, string>();
+let mockLocale: {
+	languageTag: string | null;
+	decimalSeparator: string | null;
+	currencyCode: string | null;
+};
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
+jest.mock('expo-clipboard', () => ({}));
+jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
+jest.mock('expo-file-system', () => ({}));
+jest.mock('expo-haptics', () => ({
+	NotificationFeedbackType: { Success: 'success', Error: 'error' },
+	notificationAsync: jest.fn().mockResolvedValue(undefined),
+}));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: () => [mockLocale] }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-print', () => ({}));
+jest.mock('expo-secure-store', () => ({
+	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+	getItemAsync: jest.fn(async (key: string) => mockSecureItems.get(key) ?? null),
+	setItemAsync: jest.fn(async (key: string, value: string) => mockSecureItems.set(key, value)),
+}));
+jest.mock('expo-sharing', () => ({}));
+
+const PRO_CACHE = {
+	isPro: true,
+	productId: 'dueward.pro.annual',
+	checkedAt: '2027-01-01T09:00:00.000Z',
+};
+
+describe('createDeviceServices', () => {
+	const services = createDeviceServices();
+
+	beforeEach(() => {
+		jest.clearAllMocks();
+		mockSecureItems.clear();
+		mockLocale = { languageTag: 'en-US', decimalSeparator: null, currencyCode: null };
+	});
+
+	describe('entitlementStorage', () => {
+		const { entitlementStorage } = services;
+
+		it('should read the cache that it wrote', async () => {
+			await entitlementStorage.write(PRO_CACHE);
+
+			expect(await entitlementStorage.read()).toEqual(PRO_CACHE);
+		});
+
+		it('should restrict the cache to this device', async () => {
+			await entitlementStorage.write(PRO_CACHE);
+
+			expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+				'dueward.entitlement',
+				expect.any(String),
+				{
+					keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+				},
+			);
+		});
+
+		it('should return undefined on a fresh install', async () => {
+			expect(await entitlementStorage.read()).toBeUndefined();
+		});
+
+		it.each(['{"isPro":', '{"isPro":"yes"}'])(
+			'should ignore the invalid cache %s',
+			async (json) => {
+				mockSecureItems.set('dueward.entitlement', json);
+
+				expect(await entitlementStorage.read()).toBeUndefined();
+			},
+		);
+
+		it('should return undefined when decryption fails', async () => {
+			jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('decryption failed'));
+
+			expect(await entitlementStorage.read()).toBeUndefined();
+		});
+	});
+
+	describe('entitlement refresh', () => {
+		const store = createStoreMock([]);
+
+		async function refreshEntitlement(): Promise<void> {
+			const { actions } = createAppStore({ ...services, DateTimeDialog: () => null });
+			await actions.refreshEntitlement();
+		}
+
+		beforeEach(async () => {
+			jest.mocked(requireOptionalNativeModule).mockReturnValue(store);
+			await services.entitlementStorage.write(PRO_CACHE);
+		});
+
+		it.each(['ERR_STORE_UNAVAILABLE', 'ERR_STORE_FAILED'] as const)(
+			'should leave the cache unchanged after %s',
+			async (code) => {
+				store.getPurchases.mockRejectedValueOnce(buildStoreError(code));
+
+				await refreshEntitlement();
+
+				expect(await services.entitlementStorage.read()).toEqual(PRO_CACHE);
+			},
+		);
+
+		it('should cache Free when the store reports no purchase', async () => {
+			store.getPurchases.mockResolvedValueOnce([]);
+
+			await refreshEntitlement();
+
+			expect(await services.entitlementStorage.read()).toMatchObject({ isPro: false });
+		});
+	});
+
+	describe('getLocale', () => {
+		it('should prefer the region settings to the language defaults', () => {
+			mockLocale = { languageTag: 'en-US', decimalSeparator: ',', currencyCode: 'EUR' };
+
+			expect(services.getLocale()).toEqual({
+				languageTag: 'en-US',
+				decimalSeparator: ',',
+				currency: 'EUR',
+			});
+		});
+
+		it.each([
+			['de-DE', null, ','],
+			['de-CH', null, '.'],
+			['en-GB', null, '.'],
+			['ar-EG', '٫', '.'],
+		])('should derive the separator for %s when it is %s', (languageTag, separator, expected) => {
+			mockLocale = { languageTag, decimalSeparator: separator, currencyCode: null };
+
+			expect(services.getLocale().decimalSeparator).toBe(expected);
+		});
+
+		it.each([null, '', 'XXX', 'DEM'])('should replace currencyCode %p with USD', (currencyCode) => {
+			mockLocale.currencyCode = currencyCode;
+
+			expect(services.getLocale().currency).toBe('USD');
+		});
+
+		it.each([null, '', 'en-US@posix'])(
+			'should replace languageTag %p with en-US',
+			(languageTag) => {
+				mockLocale.languageTag = languageTag;
+
+				expect(services.getLocale().languageTag).toBe('en-US');
+			},
+		);
+	});
+
+	describe('appLauncher', () => {
+		it('should return true when an app opens the URL', async () => {
+			jest.mocked(openURL).mockResolvedValueOnce(true);
+
+			expect(await services.appLauncher.openUrl('mailto:billing@example.com')).toBe(true);
+		});
+
+		it('should return false when no app handles the URL', async () => {
+			jest.mocked(openURL).mockRejectedValueOnce(new Error('no activity handles the intent'));
+
+			expect(await services.appLauncher.openUrl('mailto:billing@example.com')).toBe(false);
+		});
+
+		it('should open the system settings', async () => {
+			await services.appLauncher.openSystemSettings();
+
+			expect(openSettings).toHaveBeenCalledTimes(1);
+		});
+	});
+
+	describe('haptics', () => {
+		it.each([
+			['success', 'notifySuccess'],
+			['error', 'notifyError'],
+		] as const)('should play the %s feedback for %s', (expectedType, method) => {
+			services.haptics[method]();
+
+			expect(notificationAsync).toHaveBeenCalledWith(expectedType);
+		});
+	});
+
+	it('should create version 4 UUIDs', () => {
+		expect(services.createId()).toMatch(
+			/^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[\da-f]{4}-[\da-f]{12}$/,
+		);
+	});
+
+	it('should report the version from the app configuration', () => {
+		expect(services.appVersion).toBe('2.3.4');
+	});
+});
