@@ -49,15 +49,22 @@ function validatePhone(phone: string | undefined): string | undefined {
 	return validateLength(phone, MAX_LENGTH.phone);
 }
 
-function validateUniqueName(clients: Client[], { id, name }: ClientInput): string | undefined {
-	const matchingClient = findClientByName(clients, name);
-	const isDuplicate = matchingClient !== undefined && matchingClient.id !== id;
+/** Checks a new or changed name only, because restored records can already repeat one. */
+function validateUniqueName(
+	records: RecordCollections,
+	{ id, name }: ClientInput,
+): string | undefined {
+	const storedClient = findClient(records, id);
+	if (storedClient && getComparisonKey(storedClient.name) === getComparisonKey(name))
+		return undefined;
+
+	const isDuplicate = findClientByName(records.clients, name) !== undefined;
 	return isDuplicate ? 'You already have a client with this name' : undefined;
 }
 
 export function validateClient(records: RecordCollections, input: ClientInput): FieldErrors {
 	return {
-		name: validateClientName(input.name) ?? validateUniqueName(records.clients, input),
+		name: validateClientName(input.name) ?? validateUniqueName(records, input),
 		greetingName: validateLength(input.greetingName, MAX_LENGTH.name),
 		email: validateEmail(input.email),
 		phone: validatePhone(input.phone),

@@ -2,7 +2,7 @@ import { getCurrencyTotals, getInvoiceBalance, type InvoiceBalance } from '@/dom
 import type { QueryContext } from '@/domain/context';
 import { findLatestPromise } from '@/domain/promiseState';
 import { getClient, getInvoiceRecords } from '@/domain/recordIndex';
-import type { MessageInput } from '@/domain/reminders';
+import { getIncludedInvoices, type MessageInput } from '@/domain/reminders';
 import { fillPlaceholders, getTemplateBody, type PlaceholderValues } from '@/domain/templates';
 import { MESSAGE_SUBJECTS } from '@/templates/messageTexts';
 import type { RecordCollections, Settings } from '@/types/records';
@@ -28,8 +28,13 @@ function splitSignOff(body: string): { content: string; signOff: string } {
 	return { content: body.slice(0, match?.index), signOff: match?.[1] ?? '' };
 }
 
+function hasWholeWords(text: string, words: string): boolean {
+	const padWords = (value: string): string => ` ${value} `.replace(/[\s,.!()–—-]+/g, ' ');
+	return padWords(text).includes(padWords(words));
+}
+
 function appendSignature(signOff: string, senderName: string | undefined): string {
-	if (!senderName || signOff.includes(senderName)) return signOff;
+	if (!senderName || hasWholeWords(signOff, senderName)) return signOff;
 	if (signOff === '') return senderName;
 
 	const needsComma = !signOff.includes('\n') && /[a-z]$/i.test(signOff);
@@ -69,9 +74,10 @@ function buildInvoiceList(
 
 export function buildMessage(
 	records: RecordCollections,
-	{ invoiceId, stage, includedInvoiceIds = [] }: MessageInput,
+	input: MessageInput,
 	{ today, isPro, formatter }: QueryContext,
 ): Message {
+	const { invoiceId, stage } = input;
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
 	const { invoice } = invoiceRecords;
 	const client = getClient(records, invoice.clientId);
@@ -86,9 +92,7 @@ export function buildMessage(
 		promised_date: promise ? formatter.formatLongDate(promise.promisedDate) : '',
 	};
 
-	const includedBalances = includedInvoiceIds.map((id) =>
-		getInvoiceBalance(getInvoiceRecords(records, id), today),
-	);
+	const includedBalances = getIncludedInvoices(records, input, today);
 	const invoiceList = buildInvoiceList(balance, includedBalances, formatter);
 	const body = getTemplateBody(records.templates, stage, isPro);
 	return {

@@ -6,7 +6,7 @@ import {
 	getActiveInvoiceRecords,
 	setInvoiceFields,
 } from '@/domain/recordUpdates';
-import { findActivePause } from '@/domain/sequence';
+import { findActivePause, getAgeDate } from '@/domain/sequence';
 import { assertValid, validateDate, validateLength } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH, type Pause, type RecordCollections } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
@@ -42,7 +42,8 @@ export function pauseInvoice(
 
 	const pause: Pause = {
 		reason: input.reason,
-		startDate: invoiceRecords.invoice.pause?.startDate ?? context.today,
+		// Backdated by the length of the pause that this one replaces.
+		startDate: getAgeDate(invoiceRecords.invoice, context.today),
 		resumeDate: input.resumeDate,
 		note: trimToUndefined(input.note),
 	};

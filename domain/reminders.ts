@@ -59,6 +59,18 @@ export function getIncludableInvoices(
 		.sort(compareByDueDate);
 }
 
+/** Returns those of `includedInvoiceIds` that are still includable. */
+export function getIncludedInvoices(
+	records: RecordCollections,
+	{ invoiceId, includedInvoiceIds }: MessageInput,
+	today: IsoDate,
+): InvoiceBalance[] {
+	const includedIds = new Set(includedInvoiceIds);
+	const mainInvoice = getInvoiceRecords(records, invoiceId).invoice;
+	const balances = getIncludableInvoices(records, mainInvoice, today);
+	return balances.filter(({ invoice }) => includedIds.has(invoice.id));
+}
+
 function appendReminder(
 	invoiceRecords: InvoiceRecords,
 	fields: Pick<FollowUpEvent, 'stage' | 'step' | 'summary'>,
@@ -102,9 +114,10 @@ function assertStageUsable(
 
 export function markMessageSent(
 	records: RecordCollections,
-	{ invoiceId, stage, includedInvoiceIds = [] }: MessageInput,
+	input: MessageInput,
 	context: CommandContext,
 ): RecordCollections {
+	const { invoiceId, stage } = input;
 	const { today } = context;
 	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
 	assertStageUsable(invoiceRecords, stage, context);
@@ -113,18 +126,15 @@ export function markMessageSent(
 	const step = findStageStep(invoiceRecords, stage, today);
 	const mainChange = appendReminder(invoiceRecords, { stage, step, summary }, context);
 
-	const includedIds = new Set(includedInvoiceIds);
-	const includedChanges = getIncludableInvoices(records, invoiceRecords.invoice, today)
-		.filter(({ invoice }) => includedIds.has(invoice.id))
-		.map(({ invoice }) => {
-			const includedRecords = joinInvoiceRecords(records, invoice);
-			const fields = {
-				stage,
-				step: findIncludedStep(includedRecords, stage, today),
-				summary: `${summary} with ${invoiceRecords.invoice.number}`,
-			};
-			return appendReminder(includedRecords, fields, context);
-		});
+	const includedChanges = getIncludedInvoices(records, input, today).map(({ invoice }) => {
+		const includedRecords = joinInvoiceRecords(records, invoice);
+		const fields = {
+			stage,
+			step: findIncludedStep(includedRecords, stage, today),
+			summary: `${summary} with ${invoiceRecords.invoice.number}`,
+		};
+		return appendReminder(includedRecords, fields, context);
+	});
 	return applyInvoiceChanges(records, [mainChange, ...includedChanges], context);
 }
 

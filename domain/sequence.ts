@@ -1,7 +1,7 @@
 import { findLastSentDate } from '@/domain/events';
 import type { InvoiceRecords } from '@/domain/recordIndex';
 import type { Invoice, IsoDate, MessageStage, Pause, ReminderStep } from '@/types/records';
-import { addCalendarDays, countDaysBetween, getLaterDate } from '@/utils/calendar';
+import { addCalendarDays, countDaysBetween, getEarlierDate, getLaterDate } from '@/utils/calendar';
 
 export type ReminderStage = Extract<MessageStage, 'friendly' | 'firm' | 'final'>;
 
@@ -52,6 +52,15 @@ export function findActivePause(invoice: Invoice, today: IsoDate): Pause | undef
 	return invoice.pause && today < invoice.pause.resumeDate ? invoice.pause : undefined;
 }
 
+/** Returns `date` minus the overdue days spent paused, which do not escalate a first reminder. */
+export function getAgeDate({ dueDate, pause }: Invoice, date: IsoDate): IsoDate {
+	if (!pause) return date;
+
+	const startDate = getLaterDate(pause.startDate, dueDate);
+	const pausedDayCount = countDaysBetween(startDate, getEarlierDate(pause.resumeDate, date));
+	return pausedDayCount > 0 ? addCalendarDays(date, -pausedDayCount) : date;
+}
+
 /** A first reminder fits the invoice's age on `date`, but is never the final one. */
 function getFirstStep(dueDate: IsoDate, date: IsoDate): ReminderStep {
 	const ageDays = countDaysBetween(dueDate, date);
@@ -75,6 +84,6 @@ export function findNextStep(
 	const date = getStepDate(invoice.dueDate, followingStep, findLastSentDate(events));
 	if (invoice.sequenceStep > 0) return { step: followingStep, date };
 
-	const ageDate = invoice.pause?.startDate ?? getLaterDate(date, today);
+	const ageDate = getAgeDate(invoice, getLaterDate(date, today));
 	return { step: getFirstStep(invoice.dueDate, ageDate), date };
 }

@@ -49,7 +49,7 @@ function removeAddedClients(records: RecordCollections, change: RecordChange): R
 
 /**
  * Reverts the invoices that `change` added or modified, and keeps every later change.
- * Throws `ConflictError` when one of those invoices has changed since.
+ * Throws `ConflictError` when one of those invoices has changed or lost its client since.
  */
 export function undoChange(
 	records: RecordCollections,
@@ -66,6 +66,12 @@ export function undoChange(
 	const replacements = change.before.invoices
 		.filter(({ id }) => invoiceIds.has(id))
 		.map((invoice) => reconcileInvoice(joinInvoiceRecords(change.before, invoice), context));
+	for (const { invoice } of replacements) {
+		if (!findClient(records, invoice.clientId)) {
+			throw new ConflictError(`client ${invoice.clientId} was deleted after the change to undo`);
+		}
+	}
+
 	const revertedRecords = replaceInvoiceRecords(records, invoiceIds, replacements);
 	assertWithinFreeLimit(records.invoices, revertedRecords.invoices, context.isPro);
 	return removeAddedClients(revertedRecords, change);

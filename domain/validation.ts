@@ -4,6 +4,10 @@ import { isIsoDate } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
 import { getMaxAmountMinor } from '@/utils/money';
 
+/** Excludes placeholders such as 9999-12-31, whose follow-up dates would not be an `IsoDate`. */
+const MIN_DATE = '1900-01-01';
+const MAX_DATE = '2999-12-31';
+
 // Each validator returns a message for the user, or undefined for a valid value.
 
 export function validateLength(text: string | undefined, maxLength: number): string | undefined {
@@ -20,7 +24,8 @@ export function validateRequiredText(
 }
 
 export function validateDate(date: IsoDate): string | undefined {
-	return isIsoDate(date) ? undefined : 'Choose a date';
+	if (!isIsoDate(date)) return 'Choose a date';
+	return date < MIN_DATE || date > MAX_DATE ? 'Check the year of this date' : undefined;
 }
 
 export function describeMaxAmount(currency: string, formatter: Formatter): string {

@@ -9,10 +9,10 @@ export type ParsedAmount =
 
 /** Arabic-Indic and Persian digits. In both ranges the low four bits are the digit's value. */
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const GROUPING_ONLY_SEPARATORS = /[\s'’\u066c]/g;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
-const OUTER_CURRENCY_SYMBOL = /^[$£¥\u20a0-\u20c0]\s*|\s*[$£¥\u20a0-\u20c0]$/g;
+const OUTER_CURRENCY_SYMBOL = /^[$£¤¥\u20a0-\u20c0]\s*|\s*[$£¤¥\u20a0-\u20c0]$/g;
 /** Groups of three digits, or the Indian groups of two before a last group of three. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(\d{3}\1)*\d{3}$|^[1-9]\d?,(\d{2},)+\d{3}$/;
 const DIGITS = /^\d*$/;
@@ -22,22 +22,24 @@ function normalizeAmountText(text: string, currency: string): string {
 		.normalize('NFKC')
 		.toUpperCase()
 		.replace(DIRECTION_MARKS, '')
-		.replace(currency, ' ')
+		.replace(currency, '¤')
 		.trim()
 		.replace(OUTER_CURRENCY_SYMBOL, '')
 		.replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-		.replace(ARABIC_DECIMAL_SEPARATOR, '.')
 		.replace(GROUPING_ONLY_SEPARATORS, ' ');
 }
 
 /** Returns the index of the decimal separator in `text`, or `text.length` when it has none. */
 function findDecimalIndex(text: string, decimalSeparator: DecimalSeparator): number {
+	if (text.includes(ARABIC_DECIMAL_SEPARATOR)) return text.indexOf(ARABIC_DECIMAL_SEPARATOR);
+
 	const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
 	if (separatorIndex === -1) return text.length;
-	if (!GROUPED_INTEGER.test(text)) return separatorIndex;
 
-	const isSingleDecimalSeparator = text.indexOf(decimalSeparator) === separatorIndex;
-	return isSingleDecimalSeparator ? separatorIndex : text.length;
+	const separator = text.charAt(separatorIndex);
+	const isRepeated = text.indexOf(separator) !== separatorIndex;
+	const isGrouping = isRepeated || (separator !== decimalSeparator && GROUPED_INTEGER.test(text));
+	return isGrouping ? text.length : separatorIndex;
 }
 
 /**

@@ -6,6 +6,7 @@ import { suggestInvoiceNumber } from '@/domain/invoiceNumber';
 import { type InvoiceInput, validateInvoice } from '@/domain/invoiceValidation';
 import type { Invoice, RecordCollections } from '@/types/records';
 import { addCalendarDays } from '@/utils/calendar';
+import { isCurrencyCode } from '@/utils/currencies';
 import { toDecimalText } from '@/utils/money';
 
 export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
@@ -68,10 +69,13 @@ export function createInvoiceFormSchema(
 ): FormSchema<InvoiceFormValues, InvoiceInput> {
 	return valuesSchema.transform((values, refinement) => {
 		const { isNewClient, clientId, clientName, amount, ...fields } = values;
-		const { amountMinor, error } = parseAmountField(amount, values.currency, context);
+		const parsedAmount = isCurrencyCode(values.currency)
+			? parseAmountField(amount, values.currency, context)
+			: undefined;
+		const amountMinor = parsedAmount?.amountMinor ?? 0;
 		const client = isNewClient ? { name: clientName } : { id: clientId };
 		const input: InvoiceInput = { ...fields, id: invoiceId, client, amountMinor };
-		addFieldErrors(refinement, { amount: error });
+		addFieldErrors(refinement, { amount: parsedAmount?.error });
 		addFieldErrors(refinement, validateInvoice(records, input, context));
 		return input;
 	});

@@ -1,0 +1,135 @@
+import {
+	buildContext,
+	buildInvoice,
+	buildRecords,
+	type RecordOverrides,
+} from '@/__tests__/support/builders';
+import type { CommandContext } from '@/domain/context';
+import { saveInvoice } from '@/domain/invoices';
+import type { InvoiceInput } from '@/domain/invoiceValidation';
+import { getNextAction } from '@/domain/nextAction';
+import { type PauseInput, pauseInvoice } from '@/domain/pauses';
+import {
+	deletePayment,
+	logPayment,
+	type PaymentDeletion,
+	type PaymentInput,
+} from '@/domain/payments';
+import { type PromiseInput, resolveExpiredPromises, savePromise } from '@/domain/promises';
+import { buildQueue } from '@/domain/queue';
+import { getInvoiceRecords } from '@/domain/recordIndex';
+import { reconcileAllInvoices } from '@/domain/recordUpdates';
+import { markMessageSent, type MessageInput } from '@/domain/reminders';
+import type { RecordChange } from '@/domain/undo';
+import type { Invoice, IsoDate, MessageStage, RecordCollections } from '@/types/records';
+
+interface ScenarioOptions extends RecordOverrides {
+	today?: IsoDate;
+	isPro?: boolean;
+}
+
+export type Scenario = ReturnType<typeof createScenario>;
+
+const INVOICE_ID = 'invoice-1';
+const SECTIONS = ['needsAction', 'promised', 'upcoming'] as const;
+
+/** Returns one invoice per argument, with ids `invoice-1`, … and numbers `INV-1`, …. */
+export function buildInvoices(...overrides: Partial<Invoice>[]): Invoice[] {
+	return overrides.map((fields, index) =>
+		buildInvoice({ id: `invoice-${index + 1}`, number: `INV-${index + 1}`, ...fields }),
+	);
+}
+
+/** A valid new invoice for `client-1`. */
+export function buildInvoiceInput(overrides: Partial<InvoiceInput> = {}): InvoiceInput {
+	return {
+		id: 'invoice-new',
+		client: { id: 'client-1' },
+		number: 'NEW-1',
+		issueDate: '2027-03-01',
+		dueDate: '2027-03-31',
+		amountMinor: 50_000,
+		currency: 'EUR',
+		...overrides,
+	};
+}
+
+/**
+ * Applies domain commands in order, each one second after the last. By default it holds
+ * `buildInvoice()` on 2027-03-02, on Pro, and its methods act on `invoice-1`.
+ */
+export function createScenario({
+	today = '2027-03-02',
+	isPro = true,
+	...overrides
+}: ScenarioOptions = {}) {
+	let context = buildContext({ today, isPro });
+	let records = reconcileAllInvoices(
+		buildRecords({ invoices: [buildInvoice()], ...overrides }),
+		context,
+	);
+
+	function runCommand<Input>(
+		command: (
+			records: RecordCollections,
+			input: Input,
+			context: CommandContext,
+		) => RecordCollections,
+		input: NoInfer<Input>,
+	): RecordChange {
+		const before = records;
+		context = { ...context, now: new Date(Date.parse(context.now) + 1000).toISOString() };
+		records = command(records, input, context);
+		return { before, after: records };
+	}
+
+	const readInvoiceRecords = (invoiceId = INVOICE_ID) => getInvoiceRecords(records, invoiceId);
+
+	return {
+		runCommand,
+		setToday(date: IsoDate) {
+			context = buildContext({ today: date, isPro: context.isPro });
+			records = resolveExpiredPromises(records, context);
+		},
+		setPro(hasPro: boolean) {
+			context = { ...context, isPro: hasPro };
+		},
+		markSent: (stage: MessageStage, fields: Partial<MessageInput> = {}) =>
+			runCommand(markMessageSent, { invoiceId: INVOICE_ID, stage, ...fields }),
+		logPayment: (amountMinor: number, fields: Partial<PaymentInput> = {}) =>
+			runCommand(logPayment, {
+				invoiceId: INVOICE_ID,
+				date: context.today,
+				amountMinor,
+				...fields,
+			}),
+		deleteLastPayment(fields: Partial<PaymentDeletion> = {}) {
+			const paymentId = readInvoiceRecords().payments.at(-1)?.id ?? '';
+			return runCommand(deletePayment, { invoiceId: INVOICE_ID, paymentId, ...fields });
+		},
+		savePromise: (promisedDate: IsoDate, fields: Partial<PromiseInput> = {}) =>
+			runCommand(savePromise, { invoiceId: INVOICE_ID, promisedDate, ...fields }),
+		pauseInvoice: (resumeDate: IsoDate, fields: Partial<PauseInput> = {}) =>
+			runCommand(pauseInvoice, { invoiceId: INVOICE_ID, reason: 'snoozed', resumeDate, ...fields }),
+		editInvoice(fields: Partial<InvoiceInput>) {
+			const { invoice } = readInvoiceRecords();
+			return runCommand(saveInvoice, { ...invoice, client: { id: invoice.clientId }, ...fields });
+		},
+
+		getRecords: () => records,
+		getContext: () => context,
+		getInvoiceRecords: readInvoiceRecords,
+		getInvoice: (invoiceId?: string) => readInvoiceRecords(invoiceId).invoice,
+		getPromiseStates: () => readInvoiceRecords().promises.map(({ state }) => state),
+		getEventKinds: (invoiceId?: string) =>
+			readInvoiceRecords(invoiceId).events.map(({ kind }) => kind),
+		getNextAction: () => getNextAction(readInvoiceRecords(), context),
+		getQueue: () => buildQueue(records, context),
+		getSection() {
+			const queue = buildQueue(records, context);
+			return SECTIONS.find((section) =>
+				queue[section].some(({ invoice }) => invoice.id === INVOICE_ID),
+			);
+		},
+	};
+}
