@@ -157,11 +157,7 @@ describe('createDeviceNotifier', () => {
 
 	describe('cancellation', () => {
 		const followUpNotice = buildNotice({ localId: 'notice-1', invoiceId: 'invoice-1' });
-		const promiseNotice = buildNotice({
-			localId: 'notice-2',
-			invoiceId: 'invoice-1',
-			kind: 'promise',
-		});
+		const promiseNotice = buildNotice({ ...followUpNotice, localId: 'notice-2', kind: 'promise' });
 		const otherNotice = buildNotice({ localId: 'notice-3', invoiceId: 'invoice-10' });
 
 		beforeEach(async () => {
