@@ -19,16 +19,27 @@ export function createEntitlementActions(
 	readQueryContext: ReadQueryContext,
 	{ billing, entitlementStorage, getNow }: Services,
 ): EntitlementActions {
-	/** Identifies the latest request, so that a slow reply cannot overwrite a newer one. */
+	// Requests are numbered, so that a slow reply cannot overwrite a newer one.
 	let latestRequestId = 0;
+	let savedRequestId = 0;
+
+	function createRequestId(): number {
+		latestRequestId += 1;
+		return latestRequestId;
+	}
 
 	function publishEntitlement(entitlement: EntitlementCache): void {
 		const context = readQueryContext(state.getState().records, entitlement);
 		state.setState({ entitlement, context });
 	}
 
-	async function saveEntitlement(entitlement: Entitlement): Promise<void> {
-		latestRequestId += 1;
+	async function saveEntitlement(
+		entitlement: Entitlement,
+		requestId = createRequestId(),
+	): Promise<void> {
+		if (requestId < savedRequestId) return;
+
+		savedRequestId = requestId;
 		const cache = { ...entitlement, checkedAt: getNow().toISOString() };
 		publishEntitlement(cache);
 		// The next launch asks the store again, so a failed cache write must not fail a purchase.
@@ -41,10 +52,9 @@ export function createEntitlementActions(
 	}
 
 	async function refreshEntitlement(): Promise<void> {
-		latestRequestId += 1;
-		const requestId = latestRequestId;
+		const requestId = createRequestId();
 		const entitlement = await billing.getEntitlement().catch(() => undefined);
-		if (entitlement && requestId === latestRequestId) await saveEntitlement(entitlement);
+		if (entitlement) await saveEntitlement(entitlement, requestId);
 	}
 
 	async function purchasePro(productId: string): Promise<PurchaseResult> {

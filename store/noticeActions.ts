@@ -65,9 +65,9 @@ export function createNoticeActions(
 		if (appState.loadStatus !== 'ready') return;
 
 		const { records } = appState;
+		await cancelInactiveNotices(records);
 		const context = { ...appState.context, now: getNow().toISOString() };
 		await applyNoticePlan(notifier, planNotices(records, selectQueue(appState), context));
-		await cancelInactiveNotices(records);
 	}
 
 	async function saveNotificationsOn(notificationsOn: boolean): Promise<void> {

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+
+import { expectInvariants, getActiveIds } from '@/__tests__/store/model/invariants';
+import {
+	createStepContext,
+	DEFAULT_STEP_WEIGHT,
+	type RunStep,
+	STEP_WEIGHTS,
+	STEPS,
+	type StepValues,
+	stepValuesArbitrary,
+} from '@/__tests__/store/model/steps';
+import { createTestStore, flushPromises, type TestStore } from '@/__tests__/support/testStore';
+import type { RecordChange } from '@/domain/undo';
+
+// For a long run: MODEL_STEP_COUNT=100000 MODEL_SEED=2 npx jest model.test
+const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 2000);
+const SEED = Number(process.env.MODEL_SEED ?? 1);
+const STEPS_PER_RUN = 100;
+const TIMEOUT_MS = STEP_COUNT * 40;
+
+const EXPECTED_REJECTION =
+	/^(Validation|Conflict|FreeLimit|ProRequired|NoCandidate)Error|simulated storage write failure/;
+
+interface Step {
+	definition: { name: string; runStep: RunStep };
+	values: StepValues;
+	isWriteFailing: boolean;
+}
+
+const stepArbitrary = fc.record<Step>({
+	definition: fc.oneof(
+		...Object.entries(STEPS).map(([name, runStep]) => ({
+			arbitrary: fc.constant({ name, runStep, [fc.toStringMethod]: () => name }),
+			weight: STEP_WEIGHTS[name] ?? DEFAULT_STEP_WEIGHT,
+		})),
+	),
+	values: stepValuesArbitrary,
+	isWriteFailing: fc.nat(19).map((value) => value === 19),
+});
+
+/** Resolves to false when the step is rejected. Appends its change to `changes`. */
+async function runCheckedStep(
+	store: TestStore,
+	changes: RecordChange[],
+	step: Step,
+): Promise<boolean> {
+	const { services, getRecords, getState } = store;
+	const before = getRecords();
+	services.setNow(new Date(services.getNow().getTime() + 1000));
+	// A day change shows an expired promise even if its write fails; the next save stores it.
+	if (step.isWriteFailing && step.definition.name !== 'changeDay') services.storage.failNextWrite();
+
+	let isAccepted = true;
+	try {
+		await step.definition.runStep(createStepContext(store, changes, step.values));
+	} catch (error) {
+		if (!EXPECTED_REJECTION.test(String(error))) throw error;
+		expect(getRecords()).toBe(before);
+		isAccepted = false;
+	}
+	await flushPromises();
+	services.storage.restartProcess();
+
+	const after = getRecords();
+	if (after !== before) changes.push({ before, after });
+	if (!getState().context.isPro && step.definition.name !== 'restoreRecords') {
+		expect(getActiveIds(after).length).toBeLessThanOrEqual(
+			Math.max(3, getActiveIds(before).length),
+		);
+	}
+	await expectInvariants(store);
+	return isAccepted;
+}
+
+describe('the store under random actions, day changes and tier changes', () => {
+	it(
+		'should hold every invariant after each step',
+		async () => {
+			const unexercisedNames = new Set(Object.keys(STEPS));
+			// The size `max` makes runs STEPS_PER_RUN long on average, and a failing one can still shrink.
+			const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 2 * STEPS_PER_RUN, size: 'max' });
+			const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+				const store = await createTestStore({ settings: { notificationsOn: true } });
+				const changes: RecordChange[] = [];
+				for (const step of steps) {
+					if (await runCheckedStep(store, changes, step))
+						unexercisedNames.delete(step.definition.name);
+				}
+			});
+
+			await fc.assert(property, {
+				seed: SEED,
+				numRuns: Math.ceil(STEP_COUNT / STEPS_PER_RUN),
+				unbiased: true,
+			});
+			expect([...unexercisedNames]).toEqual([]);
+		},
+		TIMEOUT_MS,
+	);
+});

@@ -1,0 +1,167 @@
+import {
+	buildClient,
+	buildEvent,
+	buildPayment,
+	buildPromise,
+	buildRecords,
+} from '@/__tests__/support/builders';
+import { buildInvoiceInput, buildInvoices } from '@/__tests__/support/scenario';
+import { COMMIT_FAULTS, MAX_COMMIT_CALL_COUNT } from '@/__tests__/support/storageFaults';
+import { createTestStore, launchStore } from '@/__tests__/support/testStore';
+import type { StorageFault } from '@/dev/storage.fake';
+import type { RecordChange } from '@/domain/undo';
+import type { RecordActions } from '@/store/recordActions';
+
+type RunAction = (actions: RecordActions, lastChange: RecordChange) => Promise<unknown>;
+
+const invoiceId = 'invoice-1';
+
+/** A new store action fails the type check until it is listed here. */
+const ACTION_RUNNERS: Record<keyof RecordActions, RunAction> = {
+	saveInvoice: (actions) =>
+		actions.saveInvoice(buildInvoiceInput({ client: { name: 'Cedar' }, currency: 'USD' })),
+	archiveInvoice: (actions) => actions.archiveInvoice(invoiceId),
+	unarchiveInvoice: (actions) => actions.unarchiveInvoice('invoice-3'),
+	deleteInvoice: (actions) => actions.deleteInvoice(invoiceId),
+	logPayment: (actions) =>
+		actions.logPayment({ invoiceId, date: '2027-03-02', amountMinor: 60_000 }),
+	deletePayment: (actions) => actions.deletePayment({ invoiceId, paymentId: 'payment-1' }),
+	savePromise: (actions) => actions.savePromise({ invoiceId, promisedDate: '2027-03-20' }),
+	clearPromise: (actions) => actions.clearPromise(invoiceId),
+	markPromiseKept: (actions) => actions.markPromiseKept(invoiceId),
+	markMessageSent: (actions) =>
+		actions.markMessageSent({ invoiceId, stage: 'firm', includedInvoiceIds: ['invoice-2'] }),
+	removeLastReminder: (actions) => actions.removeLastReminder({ invoiceId, eventId: 'event-1' }),
+	pauseInvoice: (actions) =>
+		actions.pauseInvoice({ invoiceId, reason: 'disputed', resumeDate: '2027-03-20' }),
+	resumeInvoice: (actions) => actions.resumeInvoice('invoice-4'),
+	addNote: (actions) => actions.addNote({ invoiceId, text: 'Called' }),
+	saveClient: (actions) => actions.saveClient({ id: 'client-1', name: 'Cedar' }),
+	deleteClient: (actions) => actions.deleteClient('client-2'),
+	saveTemplate: (actions) => actions.saveTemplate({ stage: 'firm', body: 'Pay {amount}' }),
+	saveSenderDetails: (actions) => actions.saveSenderDetails({ senderName: 'Elm Design' }),
+	updateSettings: (actions) => actions.updateSettings({ appearance: 'dark' }),
+	undoChange: (actions, lastChange) => actions.undoChange(lastChange),
+	restoreRecords: (actions) =>
+		actions.restoreRecords(buildRecords({ invoices: buildInvoices({ number: 'R-1' }) })),
+	eraseRecords: (actions) => actions.eraseRecords(),
+};
+
+/** Returns a store in which every action of `ACTION_RUNNERS` is valid. */
+async function createPopulatedStore() {
+	const store = await createTestStore({
+		clients: [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })],
+		invoices: buildInvoices(
+			{ sequenceStep: 1 },
+			{},
+			{ status: 'archived' },
+			{ pause: { reason: 'snoozed', startDate: '2027-03-02', resumeDate: '2027-03-09' } },
+		),
+		payments: [buildPayment({ date: '2027-03-02', amountMinor: 40_000 })],
+		promises: [buildPromise({ amountMinor: 40_000 })],
+		events: [buildEvent({ step: 1 })],
+	});
+	const lastChange = await store.actions.savePromise({
+		invoiceId,
+		promisedDate: '2027-03-12',
+		amountMinor: 40_000,
+	});
+	return { ...store, lastChange };
+}
+
+/** Runs the action under `fault`, relaunches, saves again and relaunches again. */
+async function runWithFault(runAction: RunAction, fault: StorageFault) {
+	const { services, actions, lastChange, getRecords } = await createPopulatedStore();
+	services.storage.scheduleFault(fault);
+	const [result] = await Promise.allSettled([runAction(actions, lastChange)]);
+
+	services.storage.restartProcess();
+	const relaunchedStore = await launchStore(services);
+	const storedRecords = relaunchedStore.getRecords();
+	await relaunchedStore.actions.updateSettings({ reminderTime: '06:15' });
+	const finalRecords = (await launchStore(services)).getRecords();
+	return {
+		isSaved: result.status === 'fulfilled',
+		shownRecords: getRecords(),
+		storedRecords,
+		finalRecords,
+	};
+}
+
+/** Returns the descriptions of the faults after which the records are wrong. */
+async function findDamagingFaults(runAction: RunAction): Promise<string[]> {
+	const store = await createPopulatedStore();
+	const before = JSON.stringify(store.getRecords());
+	await runAction(store.actions, store.lastChange);
+	const after = JSON.stringify(store.getRecords());
+
+	const descriptions: string[] = [];
+	for (const fault of COMMIT_FAULTS) {
+		const { isSaved, shownRecords, storedRecords, finalRecords } = await runWithFault(
+			runAction,
+			fault,
+		);
+		const expectedFinalRecords = {
+			...storedRecords,
+			settings: { ...storedRecords.settings, reminderTime: '06:15' },
+		};
+		const isIntact =
+			JSON.stringify(shownRecords) === (isSaved ? after : before) &&
+			(isSaved ? [after] : [before, after]).includes(JSON.stringify(storedRecords)) &&
+			JSON.stringify(finalRecords) === JSON.stringify(expectedFinalRecords);
+		if (!isIntact) descriptions.push(fault.description);
+	}
+	return descriptions;
+}
+
+describe('store actions under storage faults', () => {
+	describe.each(Object.entries(ACTION_RUNNERS))('%s', (actionName, runAction) => {
+		it('should change the records without a fault', async () => {
+			const { actions, lastChange, getRecords } = await createPopulatedStore();
+			await runAction(actions, lastChange);
+			expect(getRecords()).not.toEqual(lastChange.after);
+		});
+
+		it('should make no more storage calls than the faults cover', async () => {
+			const { services, actions, lastChange } = await createPopulatedStore();
+			const initialCallCount = services.storage.getCallCount();
+			await runAction(actions, lastChange);
+			expect(services.storage.getCallCount() - initialCallCount).toBeLessThanOrEqual(
+				MAX_COMMIT_CALL_COUNT,
+			);
+		});
+
+		it('should be atomic under a fault at any storage call', async () => {
+			expect(await findDamagingFaults(runAction)).toEqual([]);
+		});
+
+		it('should store what it shows when retried after a full disk', async () => {
+			const { services, actions, lastChange, getRecords } = await createPopulatedStore();
+			services.storage.setCapacityBytes(services.storage.getStoredByteCount() + 100);
+			await expect(runAction(actions, lastChange)).rejects.toThrow('capacityBytes');
+			services.storage.setCapacityBytes(Infinity);
+			await runAction(actions, lastChange);
+			expect((await launchStore(services)).getRecords()).toEqual(getRecords());
+		});
+
+		it('should store what it shows when it overlaps another action', async () => {
+			const { services, actions, lastChange, getRecords } = await createPopulatedStore();
+			await Promise.all([
+				runAction(actions, lastChange),
+				actions.saveClient({ id: 'client-9', name: 'Oak' }),
+			]);
+			expect((await launchStore(services)).getRecords()).toEqual(getRecords());
+		});
+
+		it('should write after a failed read only if it is a restore', async () => {
+			const { services, lastChange } = await createPopulatedStore();
+			const initialByteCount = services.storage.getWrittenByteCount();
+			services.storage.failNextRead();
+			const { actions } = await launchStore(services);
+			await Promise.allSettled([runAction(actions, lastChange)]);
+			expect(services.storage.getWrittenByteCount() > initialByteCount).toBe(
+				actionName === 'restoreRecords',
+			);
+		});
+	});
+});
