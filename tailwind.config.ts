@@ -14,6 +14,8 @@ export default {
 	theme: {
 		colors: { ...colors, transparent: 'transparent' },
 		fontFamily: FONT_FAMILIES,
+		// `font-bold` selects a family, so it must not also set a weight.
+		fontWeight: {},
 		extend: {
 			borderRadius: { input: '12px', button: '14px', card: '16px', sheet: '24px' },
 			maxWidth: { column: `${COLUMN_MAX_WIDTH}px`, wide: '1120px' },

@@ -140,6 +140,8 @@ export const recordCollectionsSchema = z.object({
 	settings: settingsRecordSchema,
 });
 
+export const MESSAGE_STAGES = messageStageSchema.options;
+
 export type Client = z.infer<typeof clientRecordSchema>;
 export type Invoice = z.infer<typeof invoiceRecordSchema>;
 export type InvoiceStatus = Invoice['status'];

@@ -52,6 +52,26 @@ const DARK_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
 
+export type Tone = 'neutral' | 'primary' | 'accent' | 'info' | 'warning' | 'danger' | 'success';
+
+export const TONE_COLORS: Record<Tone, { foreground: ColorToken; background: ColorToken }> = {
+	neutral: { foreground: 'text', background: 'surfaceMuted' },
+	primary: { foreground: 'onPrimary', background: 'primary' },
+	accent: { foreground: 'onAccent', background: 'accent' },
+	info: { foreground: 'info', background: 'infoSurface' },
+	warning: { foreground: 'warning', background: 'warningSurface' },
+	danger: { foreground: 'danger', background: 'dangerSurface' },
+	success: { foreground: 'success', background: 'successSurface' },
+};
+
+/** Dims the screen behind a sheet or a dialog. */
+export const BACKDROP_COLOR = 'rgba(12, 10, 8, 0.55)';
+
+export const SHADOWS = {
+	card: '0 1px 3px rgba(40, 24, 10, 0.06)',
+	floating: '0 6px 16px rgba(20, 12, 5, 0.28)',
+};
+
 /** One family per weight: Android ignores `fontWeight` for a font that is loaded at run time. */
 export const FONT_FAMILIES = {
 	regular: 'Figtree_400Regular',

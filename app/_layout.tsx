@@ -1,0 +1,5 @@
+export { AppShell as default } from '@/components/App/AppShell';
+export { RecoveryScreen as ErrorBoundary } from '@/components/App/RecoveryScreen';
+
+/** Puts the Queue below any screen that a link opens, so that Back leads to it. */
+export const unstable_settings = { anchor: 'index' };

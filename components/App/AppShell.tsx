@@ -1,0 +1,24 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { AppStack } from '@/components/App/AppStack';
+import { LoadErrorScreen } from '@/components/App/LoadErrorScreen';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useAppState } from '@/hooks/useAppState';
+
+/** Mounts no route until the records have loaded, so no screen can mistake them for empty. */
+export function AppShell(): ReactNode {
+	useAppLifecycle();
+	const areFontsSettled = useAppFonts();
+	const loadStatus = useAppState((state) => state.loadStatus);
+	const isLoading = !areFontsSettled || loadStatus === 'loading';
+
+	useEffect(() => {
+		if (!isLoading) hideSplashScreen();
+	}, [isLoading]);
+
+	if (isLoading) return null;
+	return loadStatus === 'ready' ? <AppStack /> : <LoadErrorScreen failure={loadStatus} />;
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import type { FieldProps } from '@/components/ui/FieldFrame';
+import { SelectField } from '@/components/ui/SelectField';
+import { getUsedCurrencies } from '@/domain/recordIndex';
+import { useRecords } from '@/hooks/useAppState';
+import { CURRENCIES } from '@/utils/currencies';
+
+interface CurrencyFieldProps extends Omit<FieldProps, 'label'> {
+	value: string;
+	isDisabled?: boolean;
+	onChange: (currency: string) => void;
+}
+
+const OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+
+/** Lists the currencies in use first, because the native pickers have no search. */
+export function CurrencyField(props: CurrencyFieldProps): ReactNode {
+	const usedCurrencies = getUsedCurrencies(useRecords().invoices);
+	const options = [
+		...OPTIONS.filter(({ value }) => usedCurrencies.includes(value)),
+		...OPTIONS.filter(({ value }) => !usedCurrencies.includes(value)),
+	];
+	return <SelectField {...props} label='Currency' options={options} valueText={props.value} />;
+}

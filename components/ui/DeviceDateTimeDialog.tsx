@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+
+import { PickerModal } from '@/components/ui/PickerModal';
+import { usePalette, useThemeScheme } from '@/context/ThemeContext';
+import type { DateTimeDialogProps } from '@/services/services';
+
+function IosDateTimeDialog({
+	title,
+	onConfirm,
+	onCancel,
+	...pickerProps
+}: DateTimeDialogProps): ReactNode {
+	const palette = usePalette();
+	const scheme = useThemeScheme();
+	const [draftValue, setDraftValue] = useState(pickerProps.value);
+	return (
+		<PickerModal title={title} onConfirm={() => onConfirm(draftValue)} onCancel={onCancel}>
+			<DateTimePicker
+				{...pickerProps}
+				value={draftValue}
+				display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
+				themeVariant={scheme}
+				accentColor={palette.primary}
+				onValueChange={(_event, value) => setDraftValue(value)}
+				style={{ alignSelf: 'center' }}
+			/>
+		</PickerModal>
+	);
+}
+
+function AndroidDateTimeDialog(props: DateTimeDialogProps): ReactNode {
+	const { mode, value, minimumDate, maximumDate, onConfirm, onCancel } = props;
+	const openDialog = useEffectEvent(() =>
+		DateTimePickerAndroid.open({
+			mode,
+			value,
+			minimumDate,
+			maximumDate,
+			onValueChange: (_event, selectedValue) => onConfirm(selectedValue),
+			onDismiss: onCancel,
+			onError: onCancel,
+		}),
+	);
+	useEffect(() => {
+		openDialog();
+	}, []);
+	return null;
+}
+
+export const DeviceDateTimeDialog =
+	Platform.OS === 'ios' ? IosDateTimeDialog : AndroidDateTimeDialog;

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { SHADOWS } from '@/utils/theme';
+
+interface FloatingButtonProps {
+	label: string;
+	onPress: () => void;
+}
+
+export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
+	return (
+		<Pressable
+			role='button'
+			aria-label={label}
+			onPress={() => onPress()}
+			className='mb-4 h-14 w-14 items-center justify-center self-end rounded-[20px] bg-accent active:opacity-80'
+			style={{ boxShadow: SHADOWS.floating }}>
+			<Icon name='plus' size={28} color='onAccent' />
+		</Pressable>
+	);
+}

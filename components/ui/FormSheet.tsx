@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+
+interface FormSheetProps<Values extends FieldValues, Input> {
+	title: string;
+	subtitle?: string;
+	form: UseFormReturn<Values, unknown, Input>;
+	children: ReactNode;
+	saveLabel: string;
+	/** The sheet closes when this resolves. */
+	onSave: (input: Input) => Promise<void>;
+	onClose: () => void;
+}
+
+export function FormSheet<Values extends FieldValues, Input>({
+	form,
+	saveLabel,
+	onSave,
+	onClose,
+	...sheetProps
+}: FormSheetProps<Values, Input>): ReactNode {
+	const { isDirty } = useFormState({ control: form.control });
+	const { confirmDiscard } = useDiscardGuard(isDirty);
+	const { isBusy, submitForm } = useFormSubmit(form, (input) => onSave(input).then(onClose));
+	return (
+		<Sheet
+			{...sheetProps}
+			canSwipeToClose={!isDirty}
+			onClose={() => confirmDiscard(onClose)}
+			footer={<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />}
+		/>
+	);
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { AppText, type TextVariant } from '@/components/ui/AppText';
+import type { ColorToken } from '@/utils/theme';
+
+interface LargeAmountProps {
+	text: string;
+	color?: ColorToken;
+}
+
+/** Returns the largest style in which `text` fits a card on a 320-point screen. */
+function getFittingVariant(text: string): TextVariant {
+	if (text.length <= 13) return 'display';
+	return text.length <= 17 ? 'title' : 'heading';
+}
+
+export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
+	return (
+		<AppText variant={getFittingVariant(text)} color={color} numberOfLines={1} adjustsFontSizeToFit>
+			{text}
+		</AppText>
+	);
+}

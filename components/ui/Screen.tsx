@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastView } from '@/components/ui/ToastView';
+import { FooterContext } from '@/context/FooterContext';
+
+interface ScreenProps {
+	header?: ReactNode;
+	/** A `ScrollContent` or a `VirtualList`. */
+	children: ReactNode;
+	/** Buttons that stay above the safe area and the keyboard. */
+	footer?: ReactNode;
+	floatingButton?: ReactNode;
+	/** An open `Sheet`. It covers the screen and hides it from screen readers. */
+	sheet?: ReactNode;
+}
+
+export function Screen({
+	header,
+	children,
+	footer,
+	floatingButton,
+	sheet,
+}: ScreenProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(0);
+	const keyboardOffset = { opened: insets.bottom };
+
+	return (
+		<View className='flex-1 overflow-hidden bg-background'>
+			<View
+				className='flex-1'
+				style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+				collapsable={false}
+				aria-hidden={!!sheet}>
+				<View className='w-full max-w-wide self-center'>{header}</View>
+				<View className='w-full max-w-wide flex-1 self-center'>
+					<FooterContext value={footer ? footerHeight : 0}>{children}</FooterContext>
+					<KeyboardStickyView
+						offset={keyboardOffset}
+						style={[styles.floatingLayer, { bottom: footer ? 0 : insets.bottom }]}>
+						{!sheet && <ToastView />}
+						{floatingButton}
+					</KeyboardStickyView>
+				</View>
+				{!!footer && (
+					<KeyboardStickyView offset={keyboardOffset}>
+						<View
+							className='border-t border-border bg-background'
+							style={{ paddingBottom: insets.bottom }}>
+							<View
+								className='w-full max-w-column gap-2 self-center px-4 py-3'
+								onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+								{footer}
+							</View>
+						</View>
+					</KeyboardStickyView>
+				)}
+			</View>
+			{sheet}
+			{!!sheet && (
+				<View style={[styles.floatingLayer, { top: insets.top }]}>
+					<ToastView />
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	floatingLayer: { position: 'absolute', left: 16, right: 16, pointerEvents: 'box-none' },
+});

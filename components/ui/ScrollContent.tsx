@@ -1,0 +1,41 @@
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+
+import { clsx } from 'clsx';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FooterContext } from '@/context/FooterContext';
+import { useLayout } from '@/hooks/useLayout';
+
+interface ScrollContentProps {
+	children: ReactNode;
+	/** Beside `children` on a tablet, and below them on a phone. */
+	secondColumn?: ReactNode;
+}
+
+/** Room below a focused field's caret, for its border and its error. */
+const FIELD_CLEARANCE = 48;
+
+export function ScrollContent({ children, secondColumn }: ScrollContentProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const footerHeight = useContext(FooterContext);
+	const hasTwoColumns = useLayout().isTablet && !!secondColumn;
+	const columnClassName = clsx('gap-3', hasTwoColumns && 'flex-1');
+
+	return (
+		<KeyboardAwareScrollView
+			bottomOffset={footerHeight + FIELD_CLEARANCE}
+			keyboardShouldPersistTaps='handled'
+			contentContainerStyle={{ flexGrow: 1, paddingBottom: footerHeight ? 0 : insets.bottom }}>
+			<View
+				className={clsx(
+					'w-full grow self-center px-4 pb-6 pt-1',
+					hasTwoColumns ? 'flex-row gap-6' : 'max-w-column gap-3',
+				)}>
+				<View className={clsx(columnClassName, !secondColumn && 'grow')}>{children}</View>
+				{!!secondColumn && <View className={columnClassName}>{secondColumn}</View>}
+			</View>
+		</KeyboardAwareScrollView>
+	);
+}

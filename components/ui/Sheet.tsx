@@ -1,0 +1,108 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import BottomSheet, {
+	BottomSheetScrollView,
+	type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Backdrop } from '@/components/ui/Backdrop';
+import { IconButton } from '@/components/ui/IconButton';
+import { SheetBackground } from '@/components/ui/SheetBackground';
+import { SheetFooter } from '@/components/ui/SheetFooter';
+import { SheetHandle } from '@/components/ui/SheetHandle';
+import { SheetContext } from '@/context/SheetContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBackButton } from '@/hooks/useBackButton';
+import { COLUMN_MAX_WIDTH } from '@/utils/theme';
+
+interface SheetProps {
+	title: string;
+	subtitle?: string;
+	children: ReactNode;
+	/** Stays above the keyboard. */
+	footer?: ReactNode;
+	/** Set it to false when `onClose` can decline to close: a swipe cannot be taken back. */
+	canSwipeToClose?: boolean;
+	onClose: () => void;
+}
+
+const ANIMATION_CONFIG = { duration: 240 };
+
+/** Open while mounted. Pass it to `Screen` as `sheet`. */
+export function Sheet({
+	title,
+	subtitle,
+	children,
+	footer,
+	canSwipeToClose = true,
+	onClose,
+}: SheetProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const { width } = useWindowDimensions();
+	const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+	const fieldOffsetRef = useRef(0);
+	useBackButton(onClose, useIsFocused());
+	useAnnouncement(title);
+
+	useEffect(() => {
+		const subscription = Keyboard.addListener('keyboardDidShow', () =>
+			scrollViewRef.current?.scrollTo({ y: fieldOffsetRef.current }),
+		);
+		return () => subscription.remove();
+	}, []);
+
+	function revealField(offsetY: number): void {
+		fieldOffsetRef.current = offsetY;
+	}
+
+	return (
+		<View
+			role='dialog'
+			aria-label={title}
+			style={StyleSheet.absoluteFill}
+			onAccessibilityEscape={onClose}>
+			<Backdrop onPress={onClose} />
+			<SheetContext value={{ footer, revealField }}>
+				<BottomSheet
+					accessible={false}
+					accessibilityRole='none'
+					accessibilityLabel={null}
+					animationConfigs={ANIMATION_CONFIG}
+					topInset={insets.top + 8}
+					enablePanDownToClose={canSwipeToClose}
+					keyboardBlurBehavior='restore'
+					onClose={onClose}
+					handleComponent={SheetHandle}
+					backgroundComponent={SheetBackground}
+					footerComponent={SheetFooter}
+					style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
+					<BottomSheetScrollView
+						ref={scrollViewRef}
+						enableFooterMarginAdjustment
+						keyboardShouldPersistTaps='handled'>
+						<View className='gap-3 px-4 pb-2'>
+							<View className='-mr-2 flex-row items-center'>
+								<View className='flex-1'>
+									<AppText role='heading' variant='heading'>
+										{title}
+									</AppText>
+									{!!subtitle && (
+										<AppText variant='footnote' color='textMuted'>
+											{subtitle}
+										</AppText>
+									)}
+								</View>
+								<IconButton icon='close' label='Close' onPress={onClose} />
+							</View>
+							{children}
+						</View>
+					</BottomSheetScrollView>
+				</BottomSheet>
+			</SheetContext>
+		</View>
+	);
+}

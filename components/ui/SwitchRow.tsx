@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { usePalette } from '@/context/ThemeContext';
+
+interface SwitchRowProps {
+	title: string;
+	subtitle?: string;
+	icon?: IconName;
+	value: boolean;
+	onChange: (value: boolean) => void;
+}
+
+/** The whole row is the touch target, and the switch is the one accessible control. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+	const palette = usePalette();
+	return (
+		<View className='flex-row items-center gap-3'>
+			<Pressable
+				accessible={false}
+				tabIndex={-1}
+				onPress={() => onChange(!value)}
+				className='flex-1 active:opacity-60'>
+				<ListRow {...rowProps} />
+			</Pressable>
+			<Switch
+				aria-label={rowProps.title}
+				value={value}
+				onValueChange={onChange}
+				trackColor={{ false: palette.borderStrong, true: palette.primary }}
+				thumbColor={palette.onSummary}
+				ios_backgroundColor={palette.borderStrong}
+				className='self-center'
+			/>
+		</View>
+	);
+}

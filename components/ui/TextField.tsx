@@ -1,0 +1,89 @@
+import { type ReactNode, useContext, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+
+import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
+import { SheetContext } from '@/context/SheetContext';
+import { usePalette } from '@/context/ThemeContext';
+import { FONT_FAMILIES } from '@/utils/theme';
+
+export interface TextFieldProps
+	extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+	variant?: 'text' | 'mono' | 'amount' | 'largeAmount';
+	/** Shown inside the border, before the text. */
+	leading?: ReactNode;
+	/** Shown inside the border, after the text. */
+	trailing?: ReactNode;
+	inputRef?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
+}
+
+export function TextField({
+	label,
+	isLabelHidden,
+	hint,
+	error,
+	className,
+	variant = 'text',
+	leading,
+	trailing,
+	inputRef,
+	...inputProps
+}: TextFieldProps): ReactNode {
+	const palette = usePalette();
+	const sheet = useContext(SheetContext);
+	const offsetYRef = useRef(0);
+	const [isFocused, setIsFocused] = useState(false);
+	// A sheet moves above the keyboard only for its own input component.
+	const Input = sheet ? BottomSheetTextInput : TextInput;
+
+	function handleFocus(): void {
+		setIsFocused(true);
+		sheet?.revealField(offsetYRef.current);
+	}
+
+	return (
+		<FieldFrame
+			{...{ label, isLabelHidden, hint, error, className, isFocused }}
+			onLayout={(event) => (offsetYRef.current = event.nativeEvent.layout.y)}>
+			<View className='flex-row items-center gap-2 px-3'>
+				{leading}
+				<Input
+					ref={inputRef}
+					aria-label={label}
+					accessibilityHint={error ?? hint}
+					placeholderTextColor={palette.textMuted}
+					cursorColor={palette.primary}
+					maxFontSizeMultiplier={2}
+					{...inputProps}
+					onFocus={handleFocus}
+					onBlur={() => setIsFocused(false)}
+					style={[
+						styles.input,
+						styles[variant],
+						inputProps.multiline && styles.multiline,
+						{ color: palette.text },
+					]}
+				/>
+				{trailing}
+			</View>
+		</FieldFrame>
+	);
+}
+
+// `BottomSheetTextInput` does not accept `className`.
+const styles = StyleSheet.create({
+	input: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: 46,
+		padding: 0,
+		outlineStyle: 'solid',
+		outlineWidth: 0,
+	},
+	multiline: { minHeight: 84, paddingVertical: 12, lineHeight: 23, textAlignVertical: 'top' },
+	text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
+	mono: { fontFamily: FONT_FAMILIES.mono, fontSize: 16 },
+	amount: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17 },
+	largeAmount: { fontFamily: FONT_FAMILIES.bold, fontSize: 26, minHeight: 58 },
+});

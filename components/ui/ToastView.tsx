@@ -1,0 +1,49 @@
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+
+import { useIsFocused } from 'expo-router';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { TextButton } from '@/components/ui/TextButton';
+import { usePalette } from '@/context/ThemeContext';
+import { type Toast, useToast, VisibleToastContext } from '@/context/ToastContext';
+import { SHADOWS } from '@/utils/theme';
+
+const KIND_ICONS: Record<Toast['kind'], IconName> = {
+	success: 'check-circle',
+	info: 'information',
+	error: 'alert-circle',
+};
+
+/** Every screen mounts one, and the focused screen's shows the toast. */
+export function ToastView(): ReactNode {
+	const palette = usePalette();
+	const toast = useContext(VisibleToastContext);
+	const { hideToast } = useToast();
+	const isFocused = useIsFocused();
+	if (!toast || !isFocused) return null;
+
+	function handleUndo(): void {
+		hideToast();
+		toast?.onUndo?.();
+	}
+
+	return (
+		<View
+			role='alert'
+			className='my-3 min-h-12 w-full max-w-[528px] flex-row items-center gap-2.5 self-center rounded-button px-4'
+			style={{
+				backgroundColor: toast.kind === 'error' ? palette.danger : palette.text,
+				boxShadow: SHADOWS.floating,
+			}}>
+			<Icon name={KIND_ICONS[toast.kind]} color='background' />
+			<AppText variant='caption' color='background' className='flex-1 py-3'>
+				{toast.message}
+			</AppText>
+			{toast.onUndo && (
+				<TextButton label='Undo' icon='undo-variant' color='background' onPress={handleUndo} />
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FlashList } from '@shopify/flash-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface VirtualListProps<Item> {
+	items: readonly Item[];
+	getKey: (item: Item) => string;
+	/** Rows of one type are recycled for each other. */
+	getType?: (item: Item) => string;
+	renderRow: (item: Item) => ReactElement;
+	header?: ReactElement;
+	emptyState?: ReactElement;
+}
+
+/** Lets the last row scroll clear of the floating button. */
+const BOTTOM_CLEARANCE = 88;
+
+export function VirtualList<Item>({
+	items,
+	getKey,
+	getType,
+	renderRow,
+	header,
+	emptyState,
+}: VirtualListProps<Item>): ReactNode {
+	const insets = useSafeAreaInsets();
+	return (
+		<View className='mx-auto w-full max-w-column flex-1'>
+			<FlashList
+				data={items}
+				keyExtractor={getKey}
+				getItemType={getType}
+				renderItem={({ item }) => renderRow(item)}
+				ListHeaderComponent={header}
+				ListEmptyComponent={emptyState}
+				// By default the list would follow a row that a save moves to another section.
+				maintainVisibleContentPosition={{ disabled: true }}
+				keyboardShouldPersistTaps='handled'
+				keyboardDismissMode='on-drag'
+				contentContainerStyle={{
+					paddingHorizontal: 16,
+					paddingTop: 4,
+					paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
+				}}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,23 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/context/useRequiredContext';
+
+interface DialogChoice {
+	label: string;
+	variant?: 'primary' | 'secondary' | 'danger';
+	onPress: () => void;
+}
+
+export interface Dialog {
+	title: string;
+	message: string;
+	/** Every choice closes the dialog. A cancel button follows them. */
+	choices: DialogChoice[];
+	cancelLabel?: string;
+}
+
+export const DialogContext = createContext<((dialog: Dialog) => void) | undefined>(undefined);
+
+export function useShowDialog(): (dialog: Dialog) => void {
+	return useRequiredContext(DialogContext, 'DialogContext');
+}

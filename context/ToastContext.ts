@@ -1,0 +1,24 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from '@/context/useRequiredContext';
+
+export interface Toast {
+	message: string;
+	kind: 'success' | 'info' | 'error';
+	onUndo?: () => void;
+}
+
+interface ToastControls {
+	/** Replaces the visible toast, announces it, and plays the haptic for its kind. */
+	showToast: (toast: Toast) => void;
+	hideToast: () => void;
+}
+
+export const ToastContext = createContext<ToastControls | undefined>(undefined);
+
+/** Separate from the controls, so that showing a toast re-renders only the toast. */
+export const VisibleToastContext = createContext<Toast | undefined>(undefined);
+
+export function useToast(): ToastControls {
+	return useRequiredContext(ToastContext, 'ToastContext');
+}

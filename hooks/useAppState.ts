@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+
+import { useAppStore } from '@/context/AppContext';
+import type { QueryContext } from '@/domain/context';
+import type { Queue } from '@/domain/queue';
+import { type AppState, selectQueue } from '@/store/appState';
+import type { RecordCollections, Settings } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+
+export function useAppState<Value>(selectValue: (state: AppState) => Value): Value {
+	return useStore(useAppStore().state, selectValue);
+}
+
+export function useRecords(): RecordCollections {
+	return useAppState((state) => state.records);
+}
+
+export function useSettings(): Settings {
+	return useAppState((state) => state.records.settings);
+}
+
+export function useQueue(): Queue {
+	return useAppState(selectQueue);
+}
+
+export function useQueryContext(): QueryContext {
+	return useAppState((state) => state.context);
+}
+
+export function useFormatter(): Formatter {
+	return useQueryContext().formatter;
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While enabled, Android's Back calls `onPress`. The handler that was enabled last wins. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
+	const handleBackPress = useEffectEvent(() => {
+		onPress();
+		return true;
+	});
+
+	useEffect(() => {
+		if (Platform.OS !== 'android' || !isEnabled) return undefined;
+		const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+		return () => subscription.remove();
+	}, [isEnabled]);
+}

@@ -1,0 +1,21 @@
+import { useActions } from '@/context/AppContext';
+import { useToast } from '@/context/ToastContext';
+import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+
+/** `restorePurchases` reports every outcome in a toast. */
+export function useRestorePurchases(): { isRestoring: boolean; restorePurchases: () => void } {
+	const actions = useActions();
+	const { showToast } = useToast();
+	const { isBusy, runTask } = useTask();
+
+	async function restoreAndReport(): Promise<void> {
+		const { isPro } = await actions.restorePurchases();
+		if (isPro) showToast({ kind: 'success', message: 'Pro restored' });
+		else showToast({ kind: 'info', message: 'Nothing to restore on this store account' });
+	}
+
+	return {
+		isRestoring: isBusy,
+		restorePurchases: () => runTask(restoreAndReport, STORE_UNAVAILABLE_MESSAGE),
+	};
+}

@@ -1,0 +1,34 @@
+import { useActions } from '@/context/AppContext';
+import { useToast } from '@/context/ToastContext';
+import { ConflictError, FreeLimitError } from '@/domain/errors';
+import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
+import type { RecordChange } from '@/domain/undo';
+import { SAVE_FAILED_MESSAGE } from '@/hooks/useTask';
+
+/** Returns a function that confirms a save. With `undoableChange`, its toast offers Undo. */
+export function useSavedToast(): (message: string, undoableChange?: RecordChange) => void {
+	const actions = useActions();
+	const { showToast } = useToast();
+
+	async function undoChange(change: RecordChange): Promise<void> {
+		try {
+			await actions.undoChange(change);
+			showToast({ kind: 'info', message: 'Undone' });
+		} catch (error) {
+			if (error instanceof ConflictError) {
+				showToast({ kind: 'error', message: "Can't undo: the invoice has changed since" });
+			} else if (error instanceof FreeLimitError) {
+				const message = `Can't undo: Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices`;
+				showToast({ kind: 'error', message });
+			} else {
+				const onUndo = (): void => void undoChange(change);
+				showToast({ kind: 'error', message: SAVE_FAILED_MESSAGE, onUndo });
+			}
+		}
+	}
+
+	return (message, undoableChange) => {
+		const onUndo = undoableChange && ((): void => void undoChange(undoableChange));
+		showToast({ kind: 'success', message, onUndo });
+	};
+}
