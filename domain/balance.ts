@@ -41,19 +41,30 @@ export function sumOutstanding(balances: readonly InvoiceBalance[]): number {
 	return totalMinor;
 }
 
-/** Returns one total per currency, the currency with the most invoices first. */
+/** All `balances` must be in `currency`. */
+export function getCurrencyTotal(
+	currency: string,
+	balances: readonly InvoiceBalance[],
+): CurrencyTotal {
+	return {
+		currency,
+		invoiceCount: balances.length,
+		outstandingMinor: sumOutstanding(balances),
+		overdueMinor: sumOutstanding(balances.filter(({ daysOverdue }) => daysOverdue > 0)),
+	};
+}
+
+/** Orders the currency with the most invoices first. */
+export function compareCurrencyTotals(first: CurrencyTotal, second: CurrencyTotal): number {
+	return (
+		second.invoiceCount - first.invoiceCount || compareNatural(first.currency, second.currency)
+	);
+}
+
 export function getCurrencyTotals(balances: readonly InvoiceBalance[]): CurrencyTotal[] {
 	return [...groupByKey(balances, ({ invoice }) => invoice.currency)]
-		.map(([currency, currencyBalances]) => ({
-			currency,
-			invoiceCount: currencyBalances.length,
-			outstandingMinor: sumOutstanding(currencyBalances),
-			overdueMinor: sumOutstanding(currencyBalances.filter(({ daysOverdue }) => daysOverdue > 0)),
-		}))
-		.sort(
-			(first, second) =>
-				second.invoiceCount - first.invoiceCount || compareNatural(first.currency, second.currency),
-		);
+		.map(([currency, currencyBalances]) => getCurrencyTotal(currency, currencyBalances))
+		.sort(compareCurrencyTotals);
 }
 
 /** Orders balances by due date, oldest first, then by invoice number. */

@@ -32,17 +32,24 @@ function isLoggedSincePromise(payment: Payment, promise: PaymentPromise): boolea
 	return payment.date >= toIsoDate(promise.createdAt);
 }
 
-/** Returns true when payments logged since the promise and dated by its date cover its amount. */
+/** Sums the payments that were logged since the promise and are dated by its date. */
+export function getPaidTowardPromiseMinor(
+	promise: PaymentPromise,
+	payments: readonly Payment[],
+): number {
+	return sumAmounts(
+		payments.filter(
+			(payment) => isLoggedSincePromise(payment, promise) && isPaidByPromisedDate(payment, promise),
+		),
+	);
+}
+
 export function isPromisedAmountPaid(
 	promise: PaymentPromise,
 	payments: readonly Payment[],
 ): boolean {
 	if (promise.amountMinor === undefined) return false;
-
-	const matchingPayments = payments.filter(
-		(payment) => isLoggedSincePromise(payment, promise) && isPaidByPromisedDate(payment, promise),
-	);
-	return sumAmounts(matchingPayments) >= promise.amountMinor;
+	return getPaidTowardPromiseMinor(promise, payments) >= promise.amountMinor;
 }
 
 /** Returns the promise for part of the balance that the user can now mark as kept. */

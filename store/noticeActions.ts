@@ -17,6 +17,7 @@ export interface NoticeActions {
 	setNotificationsOn: (isOn: boolean) => Promise<void>;
 	/** Turns notifications off if the permission was revoked in system settings. */
 	refreshNotificationPermission: () => Promise<void>;
+	dismissPermissionDenial: () => void;
 }
 
 function getNoticeKey({ localId, fireAt, text }: ScheduledNotice): string {
@@ -93,5 +94,6 @@ export function createNoticeActions(
 		syncNotices: () => enqueueTask(syncNotices).catch(() => undefined),
 		setNotificationsOn,
 		refreshNotificationPermission,
+		dismissPermissionDenial: () => state.setState({ isNotificationPermissionDenied: false }),
 	};
 }

@@ -24,6 +24,7 @@ import {
 	type SenderDetails,
 	updateSettings,
 } from '@/domain/settings';
+import { logSplitPayment, type SplitPaymentInput } from '@/domain/splitPayments';
 import { saveTemplate } from '@/domain/templates';
 import { type RecordChange, undoChange } from '@/domain/undo';
 import type { RecordWriter } from '@/store/recordWriter';
@@ -44,6 +45,7 @@ export interface RecordActions {
 	unarchiveInvoice: RecordAction<Invoice['id']>;
 	deleteInvoice: RecordAction<Invoice['id']>;
 	logPayment: RecordAction<PaymentInput>;
+	logSplitPayment: RecordAction<SplitPaymentInput>;
 	deletePayment: RecordAction<PaymentDeletion>;
 	savePromise: RecordAction<PromiseInput>;
 	clearPromise: RecordAction<Invoice['id']>;
@@ -75,6 +77,7 @@ export function createRecordActions(writer: RecordWriter): RecordActions {
 		unarchiveInvoice: bindCommand(unarchiveInvoice),
 		deleteInvoice: bindCommand(deleteInvoice),
 		logPayment: bindCommand(logPayment),
+		logSplitPayment: bindCommand(logSplitPayment),
 		deletePayment: bindCommand(deletePayment),
 		savePromise: bindCommand(savePromise),
 		clearPromise: bindCommand(clearPromise),

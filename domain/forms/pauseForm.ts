@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
+import { type PauseInput, validatePause } from '@/domain/pauses';
+import type { IsoDate } from '@/types/records';
+
+const valuesSchema = z.object({
+	invoiceId: z.string(),
+	reason: z.enum(['snoozed', 'disputed']),
+	resumeDate: z.string(),
+	note: z.string(),
+});
+
+export function createPauseFormSchema(
+	today: IsoDate,
+): FormSchema<z.infer<typeof valuesSchema>, PauseInput> {
+	return valuesSchema.superRefine((input, refinement) =>
+		addFieldErrors(refinement, validatePause(input, today)),
+	);
+}

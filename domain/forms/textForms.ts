@@ -1,0 +1,43 @@
+import * as z from 'zod';
+
+import { type ClientInput, validateClient } from '@/domain/clients';
+import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
+import { validateNote } from '@/domain/notes';
+import { validateSenderDetails } from '@/domain/settings';
+import { validateTemplate } from '@/domain/templates';
+import type { MessageStage, RecordCollections } from '@/types/records';
+
+// Schemas of the forms that have only text fields, and so need no conversion.
+
+export const noteFormSchema = z
+	.object({ invoiceId: z.string(), text: z.string() })
+	.superRefine((input, refinement) => addFieldErrors(refinement, validateNote(input)));
+
+export const senderFormSchema = z
+	.object({ senderName: z.string(), paymentInstructions: z.string() })
+	.superRefine((input, refinement) => addFieldErrors(refinement, validateSenderDetails(input)));
+
+export function createClientFormSchema(
+	records: RecordCollections,
+): FormSchema<Required<ClientInput>, ClientInput> {
+	return z
+		.object({
+			id: z.string(),
+			name: z.string(),
+			greetingName: z.string(),
+			email: z.string(),
+			phone: z.string(),
+			contactNote: z.string(),
+		})
+		.superRefine((input, refinement) => addFieldErrors(refinement, validateClient(records, input)));
+}
+
+export function createTemplateFormSchema(
+	stage: MessageStage,
+): FormSchema<{ body: string }, { body: string }> {
+	return z
+		.object({ body: z.string() })
+		.superRefine(({ body }, refinement) =>
+			addFieldErrors(refinement, validateTemplate({ stage, body })),
+		);
+}
