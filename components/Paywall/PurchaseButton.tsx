@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+
+import { describeRenewal, PLAN_NAMES } from '@/components/Paywall/planTexts';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useActions } from '@/context/AppContext';
+import { type Toast, useToast } from '@/context/ToastContext';
+import { useFormatter } from '@/hooks/useAppState';
+import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+import type { Product, PurchaseResult } from '@/services/billing';
+
+interface PurchaseButtonProps {
+	product: Product;
+}
+
+const RESULT_TOASTS: Record<Exclude<PurchaseResult, 'pending'>, Toast> = {
+	purchased: { kind: 'success', message: 'Welcome to Dueward Pro' },
+	cancelled: { kind: 'info', message: 'Purchase cancelled' },
+	failed: { kind: 'error', message: "The purchase didn't go through, try again" },
+};
+
+export function PurchaseButton({ product }: PurchaseButtonProps): ReactNode {
+	const { purchasePro } = useActions();
+	const formatter = useFormatter();
+	const { showToast } = useToast();
+	const { isBusy, runTask } = useTask();
+	const [isPending, setIsPending] = useState(false);
+
+	async function handlePurchase(): Promise<void> {
+		const result = await purchasePro(product.id);
+		if (result === 'pending') setIsPending(true);
+		else showToast(RESULT_TOASTS[result]);
+	}
+
+	if (isPending) {
+		return (
+			<Banner
+				icon='timer-sand'
+				message='Your purchase is pending. Pro unlocks as soon as the store approves it.'
+			/>
+		);
+	}
+
+	return (
+		<>
+			<Button
+				label={
+					product.trial
+						? 'Start free trial'
+						: `Buy ${PLAN_NAMES[product.period].toLowerCase()} plan`
+				}
+				isBusy={isBusy}
+				onPress={() => runTask(handlePurchase, STORE_UNAVAILABLE_MESSAGE)}
+			/>
+			<AppText
+				variant='footnote'
+				color='textMuted'
+				className='text-center'
+				maxFontSizeMultiplier={1.3}>
+				{describeRenewal(product, formatter)}
+			</AppText>
+		</>
+	);
+}
