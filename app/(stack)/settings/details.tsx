@@ -1,0 +1,1 @@
+export { SenderDetailsScreen as default } from '@/components/Settings/SenderDetailsScreen';

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SettingsGroup } from '@/components/Settings/SettingsGroup';
+import { type Choice, ChoiceChips } from '@/components/ui/ChoiceChips';
+import { useActions } from '@/context/AppContext';
+import { useSettings } from '@/hooks/useAppState';
+import { useTask } from '@/hooks/useTask';
+import type { Settings } from '@/types/records';
+
+const APPEARANCE_CHOICES: Choice<Settings['appearance']>[] = [
+	{ value: 'system', label: 'System', icon: 'theme-light-dark' },
+	{ value: 'light', label: 'Light', icon: 'white-balance-sunny' },
+	{ value: 'dark', label: 'Dark', icon: 'weather-night' },
+];
+
+export function AppearanceSettings(): ReactNode {
+	const { updateSettings } = useActions();
+	const settings = useSettings();
+	const { runTask } = useTask();
+	return (
+		<SettingsGroup title='Appearance' icon='palette-outline'>
+			<View className='py-4'>
+				<ChoiceChips
+					label='Appearance'
+					choices={APPEARANCE_CHOICES}
+					value={settings.appearance ?? 'system'}
+					onChange={(appearance) => runTask(() => updateSettings({ appearance }))}
+				/>
+			</View>
+		</SettingsGroup>
+	);
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { SettingsGroup } from '@/components/Settings/SettingsGroup';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/context/AppContext';
+import { FREE_ACTIVE_INVOICE_LIMIT, getActiveInvoices } from '@/domain/limits';
+import { openPaywall } from '@/hooks/navigation';
+import { useAppState, useQueryContext, useRecords } from '@/hooks/useAppState';
+import { useRestorePurchases } from '@/hooks/useRestorePurchases';
+import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+import { toIsoDate } from '@/utils/calendar';
+
+export function SubscriptionSettings(): ReactNode {
+	const { billing } = useServices();
+	const { isPro, formatter } = useQueryContext();
+	const expiresAt = useAppState((state) => state.entitlement?.expiresAt);
+	const activeCount = getActiveInvoices(useRecords().invoices).length;
+	const { isRestoring, restorePurchases } = useRestorePurchases();
+	const { runTask } = useTask();
+
+	function handleManage(): void {
+		runTask(() => billing.openSubscriptionManagement(), STORE_UNAVAILABLE_MESSAGE);
+	}
+
+	return (
+		<SettingsGroup title='Subscription' icon='star-four-points-outline'>
+			{isPro ? (
+				<ListRow
+					title='Dueward Pro'
+					subtitle={
+						expiresAt && `Current period ends ${formatter.formatMediumDate(toIsoDate(expiresAt))}`
+					}
+					trailing={<Badge label='Active' tone='success' />}
+					onPress={openPaywall}
+				/>
+			) : (
+				<ListRow
+					title='Free plan'
+					subtitle={`${formatter.formatCount(activeCount, 'active invoice')}, limit ${FREE_ACTIVE_INVOICE_LIMIT}`}
+					trailing={<Badge label='Upgrade' tone='accent' />}
+					onPress={openPaywall}
+				/>
+			)}
+			<ListRow
+				title='Restore Purchases'
+				subtitle={isRestoring ? 'Asking the store…' : undefined}
+				trailing={<Icon name='restore' color='textMuted' />}
+				onPress={restorePurchases}
+			/>
+			<ListRow
+				title='Manage subscription'
+				trailing={<Icon name='open-in-new' color='textMuted' />}
+				onPress={handleManage}
+			/>
+		</SettingsGroup>
+	);
+}
