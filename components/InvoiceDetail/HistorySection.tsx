@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Appearance, STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { useActions } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
+import { findLastSentReminder, sortEventsNewestFirst } from '@/domain/events';
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import { useFormatter } from '@/hooks/useAppState';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { useTask } from '@/hooks/useTask';
+import type { FollowUpEvent } from '@/types/records';
+import { toIsoDate } from '@/utils/calendar';
+
+interface HistorySectionProps {
+	invoiceRecords: InvoiceRecords;
+	onAddNote: () => void;
+}
+
+const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
+	reminder_sent: { icon: 'email-check-outline', tone: 'neutral' },
+	promise_recorded: { icon: 'handshake-outline', tone: 'neutral' },
+	promise_broken: STAGE_APPEARANCES.promise_follow_up,
+	payment_logged: { icon: 'cash-check', tone: 'neutral' },
+	paused: { icon: 'pause-circle-outline', tone: 'neutral' },
+	note: { icon: 'note-text-outline', tone: 'neutral' },
+};
+
+export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProps): ReactNode {
+	const { invoice, events } = invoiceRecords;
+	const { removeLastReminder } = useActions();
+	const { formatDateTime, formatShortDate } = useFormatter();
+	const showDialog = useShowDialog();
+	const showSavedToast = useSavedToast();
+	const { runTask } = useTask();
+	const removableEvent = invoice.status === 'active' ? findLastSentReminder(events) : undefined;
+
+	async function handleRemove(eventId: string): Promise<void> {
+		showSavedToast(
+			'Reminder removed',
+			await removeLastReminder({ invoiceId: invoice.id, eventId }),
+		);
+	}
+
+	function confirmRemoval(eventId: string): void {
+		showDialog({
+			title: 'Remove this reminder?',
+			message: 'It leaves the history, and the invoice goes back to the step it was on before.',
+			choices: [
+				{ label: 'Remove', variant: 'danger', onPress: () => runTask(() => handleRemove(eventId)) },
+			],
+		});
+	}
+
+	function renderEvent(event: FollowUpEvent): ReactNode {
+		// A promise breaks on a date, at no particular time.
+		const hasTime = event.kind !== 'promise_broken';
+		return (
+			<ListRow
+				key={event.id}
+				{...EVENT_APPEARANCES[event.kind]}
+				title={event.summary}
+				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(toIsoDate(event.at))}
+				trailing={
+					event === removableEvent && (
+						<IconButton
+							icon='undo-variant'
+							label='Remove reminder'
+							onPress={() => confirmRemoval(event.id)}
+						/>
+					)
+				}
+			/>
+		);
+	}
+
+	return (
+		<View>
+			<SectionHeader title='History' action={<TextButton label='Add note' onPress={onAddNote} />} />
+			<RowGroup>
+				{sortEventsNewestFirst(events).map(renderEvent)}
+				<ListRow
+					icon='file-plus-outline'
+					title='Invoice added'
+					subtitle={formatDateTime(invoice.createdAt)}
+				/>
+			</RowGroup>
+		</View>
+	);
+}

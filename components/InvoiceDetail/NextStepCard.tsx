@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import { getNextStepSummary } from '@/components/InvoiceDetail/nextStepSummary';
+import { StepTimeline } from '@/components/InvoiceDetail/StepTimeline';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { useActions } from '@/context/AppContext';
+import { getNextAction } from '@/domain/nextAction';
+import { findKeepablePromise } from '@/domain/promiseState';
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import { buildTimeline } from '@/domain/timeline';
+import { openPaywall } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+import { useMarkPromiseKept } from '@/hooks/usePaymentFeedback';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { useTask } from '@/hooks/useTask';
+
+interface NextStepCardProps {
+	/** The records of an active invoice. */
+	invoiceRecords: InvoiceRecords;
+}
+
+export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
+	const { resumeInvoice } = useActions();
+	const markPromiseKept = useMarkPromiseKept();
+	const showSavedToast = useSavedToast();
+	const { runTask } = useTask();
+	const context = useQueryContext();
+	const { invoice } = invoiceRecords;
+	const action = getNextAction(invoiceRecords, context);
+
+	function handleResume(): void {
+		runTask(async () => showSavedToast('Pause ended', await resumeInvoice(invoice.id)));
+	}
+
+	return (
+		<>
+			{findKeepablePromise(invoiceRecords) && (
+				<Banner
+					icon='handshake-outline'
+					tone='success'
+					message='The promised amount was paid on time.'>
+					<TextButton label='Mark promise kept' onPress={() => markPromiseKept(invoice.id)} />
+				</Banner>
+			)}
+			<Card className='px-4 pb-3.5'>
+				<ListRow
+					{...getNextStepSummary(action, invoice.currency, context.formatter)}
+					trailing={
+						<>
+							{action.kind === 'paused' && <TextButton label='Resume' onPress={handleResume} />}
+							{action.kind === 'upgrade' && (
+								<TextButton label='Upgrade' onPress={() => openPaywall('sequence')} />
+							)}
+						</>
+					}
+				/>
+				<StepTimeline steps={buildTimeline(invoiceRecords, context)} />
+			</Card>
+		</>
+	);
+}

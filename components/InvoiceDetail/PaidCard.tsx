@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { describeDaysLate, findPaidDate } from '@/domain/paymentHistory';
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import { useFormatter } from '@/hooks/useAppState';
+import { countDaysBetween } from '@/utils/calendar';
+import { joinDetails } from '@/utils/text';
+
+interface PaidCardProps {
+	invoiceRecords: InvoiceRecords;
+}
+
+export function PaidCard({ invoiceRecords }: PaidCardProps): ReactNode {
+	const formatter = useFormatter();
+	const paidDate = findPaidDate(invoiceRecords);
+	return (
+		<View className='items-center rounded-card bg-successSurface p-5'>
+			<Animated.View entering={ZoomIn.duration(350)}>
+				<Icon name='check-decagram' size={56} color='success' />
+			</Animated.View>
+			<AppText variant='heading' color='success' className='mt-1'>
+				Paid in full
+			</AppText>
+			{paidDate !== undefined && (
+				<AppText variant='caption' color='success' className='text-center'>
+					{joinDetails(
+						formatter.formatShortDate(paidDate),
+						describeDaysLate(countDaysBetween(invoiceRecords.invoice.dueDate, paidDate), formatter),
+					)}
+				</AppText>
+			)}
+		</View>
+	);
+}

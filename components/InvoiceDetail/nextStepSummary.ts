@@ -1,0 +1,83 @@
+import {
+	type Appearance,
+	PAUSE_ICONS,
+	STAGE_APPEARANCES,
+} from '@/components/Invoice/invoiceAppearance';
+import type { NextAction } from '@/domain/nextAction';
+import { describePause } from '@/domain/pauses';
+import { describePromise } from '@/domain/promises';
+import { FINAL_STEP, STEP_STAGES } from '@/domain/sequence';
+import { STAGE_LABELS } from '@/domain/stages';
+import type { ReminderStep } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+import { joinDetails } from '@/utils/text';
+
+interface NextStepSummary extends Appearance {
+	title: string;
+	subtitle: string;
+}
+
+function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
+	const stage = STEP_STAGES[step];
+	return {
+		...STAGE_APPEARANCES[stage],
+		title: `Next: ${STAGE_LABELS[stage].toLowerCase()}`,
+		subtitle: joinDetails(`Step ${step} of ${FINAL_STEP}`, `due ${dateText}`),
+	};
+}
+
+export function getNextStepSummary(
+	action: NextAction,
+	currency: string,
+	formatter: Formatter,
+): NextStepSummary {
+	switch (action.kind) {
+		case 'send_reminder':
+			return getStepSummary(action.isLocked ? 1 : action.step, 'today');
+		case 'wait_for_step':
+			return getStepSummary(action.step, formatter.formatShortDate(action.date));
+		case 'send_pre_due_note':
+			return {
+				...STAGE_APPEARANCES.pre_due,
+				title: 'Next: heads-up',
+				subtitle: 'An optional note before the due date',
+			};
+		case 'check_promise':
+			return {
+				icon: 'handshake-outline',
+				tone: 'success',
+				title: describePromise(action.promise, currency, formatter),
+				subtitle: action.promise.note ?? 'Follow-ups wait until then',
+			};
+		case 'follow_up_promise':
+			return {
+				...STAGE_APPEARANCES.promise_follow_up,
+				title: 'Promise broken',
+				subtitle: joinDetails(
+					describePromise(action.promise, currency, formatter),
+					'follow-up due today',
+				),
+			};
+		case 'paused':
+			return {
+				icon: PAUSE_ICONS[action.pause.reason],
+				tone: 'neutral',
+				title: describePause(action.pause, formatter),
+				subtitle: action.pause.note ?? 'Follow-ups wait until then',
+			};
+		case 'upgrade':
+			return {
+				icon: 'lock-outline',
+				tone: 'neutral',
+				title: 'Log payment or upgrade',
+				subtitle: `Step ${action.step}, due ${formatter.formatShortDate(action.date)}, is part of Pro`,
+			};
+		case 'log_payment':
+			return {
+				icon: 'flag-checkered',
+				tone: 'neutral',
+				title: 'All reminders sent',
+				subtitle: 'Log the payment when it arrives, or send the final reminder again',
+			};
+	}
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useController } from 'react-hook-form';
+
+import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps';
+import { AppText } from '@/components/ui/AppText';
+import { CurrencyField } from '@/components/ui/CurrencyField';
+import { FormAmountField } from '@/components/ui/FormAmountField';
+import { useLayout } from '@/hooks/useLayout';
+
+interface AmountFieldsProps extends InvoiceFormProps {
+	isCurrencyLocked: boolean;
+}
+
+export function AmountFields({ form, isCurrencyLocked }: AmountFieldsProps): ReactNode {
+	const { isCompact } = useLayout();
+	const { field, fieldState } = useController({ control: form.control, name: 'currency' });
+	return (
+		<View className='gap-1.5'>
+			<View className={isCompact ? 'gap-3' : 'flex-row gap-2'}>
+				<FormAmountField
+					control={form.control}
+					name='amount'
+					label='Amount'
+					currency={field.value}
+					trailing={null}
+					className={isCompact ? undefined : 'flex-1'}
+				/>
+				<CurrencyField
+					value={field.value}
+					error={fieldState.error?.message}
+					isDisabled={isCurrencyLocked}
+					onChange={field.onChange}
+					className={isCompact ? undefined : 'w-28'}
+				/>
+			</View>
+			{isCurrencyLocked && (
+				<AppText variant='footnote' color='textMuted'>
+					The currency is fixed once there is a payment or a promised amount.
+				</AppText>
+			)}
+		</View>
+	);
+}

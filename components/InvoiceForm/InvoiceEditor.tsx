@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { AmountFields } from '@/components/InvoiceForm/AmountFields';
+import { ClientField } from '@/components/InvoiceForm/ClientField';
+import { DateFields } from '@/components/InvoiceForm/DateFields';
+import { FirstReminderHint } from '@/components/InvoiceForm/FirstReminderHint';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useActions } from '@/context/AppContext';
+import { createInvoiceFormSchema, type InvoiceFormValues } from '@/domain/forms/invoiceForm';
+import type { InvoiceInput } from '@/domain/invoiceValidation';
+import { useQueryContext, useRecords } from '@/hooks/useAppState';
+import { useSavedToast } from '@/hooks/useSavedToast';
+
+interface InvoiceEditorProps {
+	invoiceId: string;
+	defaultValues: InvoiceFormValues;
+	isNewInvoice?: boolean;
+	isCurrencyLocked?: boolean;
+	onSaved?: () => void;
+}
+
+export function InvoiceEditor({
+	invoiceId,
+	defaultValues,
+	isNewInvoice = false,
+	isCurrencyLocked = false,
+	onSaved,
+}: InvoiceEditorProps): ReactNode {
+	const { saveInvoice } = useActions();
+	const showSavedToast = useSavedToast();
+	const schema = createInvoiceFormSchema(useRecords(), invoiceId, useQueryContext());
+	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+
+	async function handleSave(input: InvoiceInput): Promise<void> {
+		await saveInvoice(input);
+		showSavedToast('Invoice saved');
+	}
+
+	return (
+		<FormScreen
+			title={isNewInvoice ? 'New invoice' : 'Edit invoice'}
+			form={form}
+			saveLabel='Save invoice'
+			onSave={handleSave}
+			onSaved={onSaved}>
+			<ClientField form={form} />
+			<FormTextField
+				control={form.control}
+				name='number'
+				label='Invoice number'
+				variant='mono'
+				autoCapitalize='characters'
+				autoCorrect={false}
+				onNext={() => form.setFocus('amount')}
+			/>
+			<AmountFields form={form} isCurrencyLocked={isCurrencyLocked} />
+			<DateFields form={form} isNewInvoice={isNewInvoice} />
+			<FormTextField
+				control={form.control}
+				name='notes'
+				label='Notes (optional)'
+				placeholder='Only you see these'
+				multiline
+			/>
+			{isNewInvoice && <FirstReminderHint form={form} />}
+		</FormScreen>
+	);
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import type { InvoiceSheetProps } from '@/components/InvoiceSheets/invoiceSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useActions } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
+import { findActivePause } from '@/domain/sequence';
+import { closeScreen, openClient } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { useTask } from '@/hooks/useTask';
+
+interface InvoiceMenuSheetProps extends InvoiceSheetProps {
+	onPause: () => void;
+}
+
+export function InvoiceMenuSheet({
+	invoiceRecords: { invoice },
+	onPause,
+	onClose,
+}: InvoiceMenuSheetProps): ReactNode {
+	const { archiveInvoice, deleteInvoice } = useActions();
+	const { today } = useQueryContext();
+	const { runTask } = useTask();
+	const showDialog = useShowDialog();
+	const showSavedToast = useSavedToast();
+
+	function handleViewClient(): void {
+		onClose();
+		openClient(invoice.clientId);
+	}
+
+	async function handleArchive(): Promise<void> {
+		showSavedToast('Invoice archived', await archiveInvoice(invoice.id));
+		onClose();
+	}
+
+	async function handleDelete(): Promise<void> {
+		await deleteInvoice(invoice.id);
+		showSavedToast('Invoice deleted');
+		closeScreen();
+	}
+
+	function confirmDelete(): void {
+		showDialog({
+			title: `Delete ${invoice.number}?`,
+			message: "Its payments, promises and history go with it. This can't be undone.",
+			choices: [{ label: 'Delete', variant: 'danger', onPress: () => runTask(handleDelete) }],
+		});
+	}
+
+	return (
+		<Sheet title={invoice.number} onClose={onClose}>
+			<RowGroup>
+				{invoice.status === 'active' && (
+					<ListRow
+						icon='pause-circle-outline'
+						title={findActivePause(invoice, today) ? 'Edit pause' : 'Pause'}
+						subtitle='Snooze it, or mark it as disputed'
+						onPress={onPause}
+					/>
+				)}
+				<ListRow
+					icon='account-outline'
+					title='View client'
+					subtitle='Contact details and other invoices'
+					onPress={handleViewClient}
+				/>
+				{invoice.status !== 'archived' && (
+					<ListRow
+						icon='archive-arrow-down-outline'
+						title='Archive'
+						subtitle='Keep it, outside the queue and totals'
+						trailing={null}
+						onPress={() => runTask(handleArchive)}
+					/>
+				)}
+				<ListRow
+					icon='trash-can-outline'
+					tone='danger'
+					title='Delete'
+					trailing={null}
+					onPress={confirmDelete}
+				/>
+			</RowGroup>
+		</Sheet>
+	);
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+
+import { PAUSE_ICONS } from '@/components/Invoice/invoiceAppearance';
+import { getDateInOneWeek, getDateShortcuts } from '@/components/InvoiceSheets/dateShortcuts';
+import type { InvoiceSheetProps } from '@/components/InvoiceSheets/invoiceSheet';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { FormDateField } from '@/components/ui/FormDateField';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useActions } from '@/context/AppContext';
+import { createPauseFormSchema } from '@/domain/forms/pauseForm';
+import { PAUSE_REASON_LABELS } from '@/domain/pauses';
+import { findActivePause } from '@/domain/sequence';
+import { useQueryContext } from '@/hooks/useAppState';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { addCalendarDays } from '@/utils/calendar';
+
+const REASON_CHOICES = (['snoozed', 'disputed'] as const).map((reason) => ({
+	value: reason,
+	label: PAUSE_REASON_LABELS[reason],
+	icon: PAUSE_ICONS[reason],
+}));
+
+export function PauseSheet({ invoiceRecords: { invoice }, onClose }: InvoiceSheetProps): ReactNode {
+	const { pauseInvoice } = useActions();
+	const showSavedToast = useSavedToast();
+	const { today } = useQueryContext();
+	const pause = findActivePause(invoice, today);
+	const form = useForm({
+		resolver: zodResolver(createPauseFormSchema(today)),
+		defaultValues: {
+			invoiceId: invoice.id,
+			reason: pause?.reason ?? 'snoozed',
+			resumeDate: pause?.resumeDate ?? getDateInOneWeek(today),
+			note: pause?.note ?? '',
+		},
+	});
+
+	return (
+		<FormSheet
+			title='Pause follow-ups'
+			subtitle={`${invoice.number} stays in your totals and resumes at the same step.`}
+			form={form}
+			saveLabel='Save pause'
+			onSave={async (input) => showSavedToast('Follow-ups paused', await pauseInvoice(input))}
+			onClose={onClose}>
+			<Controller
+				control={form.control}
+				name='reason'
+				render={({ field: { value, onChange } }) => (
+					<ChoiceChips label='Reason' choices={REASON_CHOICES} value={value} onChange={onChange} />
+				)}
+			/>
+			<FormDateField
+				control={form.control}
+				name='resumeDate'
+				label='Until'
+				minimumDate={addCalendarDays(today, 1)}
+				shortcuts={getDateShortcuts(today)}
+			/>
+			<FormTextField
+				control={form.control}
+				name='note'
+				label='Note (optional)'
+				placeholder="What you're waiting for"
+			/>
+		</FormSheet>
+	);
+}

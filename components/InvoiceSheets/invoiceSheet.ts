@@ -1,0 +1,15 @@
+import { getOutstandingMinor } from '@/domain/balance';
+import type { InvoiceRecords } from '@/domain/recordIndex';
+import type { Formatter } from '@/utils/formatter';
+import { joinDetails } from '@/utils/text';
+
+export interface InvoiceSheetProps {
+	invoiceRecords: InvoiceRecords;
+	onClose: () => void;
+}
+
+export function getSheetSubtitle(invoiceRecords: InvoiceRecords, formatter: Formatter): string {
+	const { number, currency } = invoiceRecords.invoice;
+	const amount = formatter.formatMoney(getOutstandingMinor(invoiceRecords), currency);
+	return joinDetails(number, `${amount} outstanding`);
+}

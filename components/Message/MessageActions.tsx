@@ -1,0 +1,123 @@
+import type { ReactNode } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { TextButton } from '@/components/ui/TextButton';
+import { useServices } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
+import { buildDrafts, type Draft, type DraftChannel } from '@/domain/drafts';
+import type { Message } from '@/domain/messages';
+import { useTask } from '@/hooks/useTask';
+import type { Client } from '@/types/records';
+
+interface MessageActionsProps {
+	client: Client;
+	message: Message;
+	isSaving: boolean;
+	onMarkSent: () => void;
+}
+
+const CHANNELS: Record<DraftChannel, { label: string; icon: IconName; missingAppTitle: string }> = {
+	email: { label: 'Email', icon: 'email-outline', missingAppTitle: 'No email app found' },
+	text: { label: 'Text', icon: 'message-text-outline', missingAppTitle: 'No texting app found' },
+	whatsapp: { label: 'WhatsApp', icon: 'whatsapp', missingAppTitle: "WhatsApp isn't installed" },
+};
+
+export function MessageActions({
+	client,
+	message,
+	isSaving,
+	onMarkSent,
+}: MessageActionsProps): ReactNode {
+	const { sharing, appLauncher } = useServices();
+	const showDialog = useShowDialog();
+	const { runTask } = useTask();
+	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+	const isEmpty = message.text.trim() === '';
+	const drafts = isEmpty ? [] : buildDrafts(client, message, Platform.OS);
+
+	function askIfSent(situation: string): void {
+		showDialog({
+			title: 'Mark as sent?',
+			message: `${situation} Mark it once it has gone out, and Dueward plans the next step.`,
+			choices: [{ label: 'Mark as sent', onPress: onMarkSent }],
+			cancelLabel: 'Not yet',
+		});
+	}
+
+	function handleCopy(): void {
+		runTask(async () => {
+			await sharing.copyText(message.text);
+			askIfSent('The message is copied.');
+		}, "Couldn't copy, try again");
+	}
+
+	function handleShare(): void {
+		runTask(async () => {
+			const result = await sharing.shareText(message);
+			if (result === 'shared') askIfSent("Dueward can't see whether you sent the message.");
+		}, "Couldn't share, try again");
+	}
+
+	async function openDraft({ channel, url }: Draft): Promise<void> {
+		if (await appLauncher.openUrl(url)) {
+			askIfSent("Dueward can't see whether you sent the draft.");
+			return;
+		}
+		showDialog({
+			title: CHANNELS[channel].missingAppTitle,
+			message: 'You can share the message through another app instead.',
+			choices: [{ label: 'Share', onPress: handleShare }],
+		});
+	}
+
+	// On a small phone, the full set of buttons above the keyboard would cover the text.
+	if (isKeyboardVisible) {
+		return <Button label='Done editing' variant='secondary' onPress={() => Keyboard.dismiss()} />;
+	}
+
+	return (
+		<>
+			{drafts.length > 0 && (
+				<View className='-mb-1 -mt-2 flex-row'>
+					{drafts.map((draft) => (
+						<TextButton
+							key={draft.channel}
+							label={CHANNELS[draft.channel].label}
+							icon={CHANNELS[draft.channel].icon}
+							className='shrink grow'
+							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft")}
+						/>
+					))}
+				</View>
+			)}
+			<View className='flex-row gap-2'>
+				<Button
+					label='Copy'
+					icon='content-copy'
+					variant='secondary'
+					className='flex-1'
+					isDisabled={isEmpty}
+					onPress={handleCopy}
+				/>
+				<Button
+					label='Share'
+					icon={Platform.OS === 'ios' ? 'export-variant' : 'share-variant-outline'}
+					className='flex-1'
+					isDisabled={isEmpty}
+					onPress={handleShare}
+				/>
+			</View>
+			<Button
+				label='Mark as sent'
+				icon='check'
+				variant='secondary'
+				isBusy={isSaving}
+				onPress={onMarkSent}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { getCurrencyTotals, getOutstandingMinor } from '@/domain/balance';
+import { getClient, type InvoiceRecords } from '@/domain/recordIndex';
+import { FINAL_STEP } from '@/domain/sequence';
+import { findStageStep, STAGE_LABELS } from '@/domain/stages';
+import { useQueryContext, useRecords } from '@/hooks/useAppState';
+import type { MessageDraft } from '@/hooks/useMessageDraft';
+import { joinDetails } from '@/utils/text';
+
+interface MessageSummaryCardProps {
+	invoiceRecords: InvoiceRecords;
+	draft: MessageDraft;
+	onIncludeOthers: (areIncluded: boolean) => void;
+}
+
+export function MessageSummaryCard({
+	invoiceRecords,
+	draft,
+	onIncludeOthers,
+}: MessageSummaryCardProps): ReactNode {
+	const { today, formatter } = useQueryContext();
+	const { formatMoney, formatCount } = formatter;
+	const { invoice } = invoiceRecords;
+	const { stage } = draft.input;
+	const client = getClient(useRecords(), invoice.clientId);
+	const step = findStageStep(invoiceRecords, stage, today);
+	const amount = formatMoney(getOutstandingMinor(invoiceRecords), invoice.currency);
+	const otherAmounts = getCurrencyTotals(draft.includableInvoices).map((total) =>
+		formatMoney(total.outstandingMinor, total.currency),
+	);
+
+	return (
+		<RowGroup>
+			<ListRow
+				{...STAGE_APPEARANCES[stage]}
+				title={joinDetails(STAGE_LABELS[stage], step && `step ${step} of ${FINAL_STEP}`)}
+				subtitle={joinDetails(client.name, `${amount} outstanding`)}
+			/>
+			{draft.includableInvoices.length > 0 && (
+				<SwitchRow
+					title={`Include ${formatCount(draft.includableInvoices.length, 'other overdue invoice')}`}
+					subtitle={`${otherAmounts.join(' and ')} more, in this one message`}
+					value={draft.areOthersIncluded}
+					onChange={onIncludeOthers}
+				/>
+			)}
+		</RowGroup>
+	);
+}

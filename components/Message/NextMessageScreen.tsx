@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { router } from 'expo-router';
+
+import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { getActionChip } from '@/components/Queue/actionChip';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { type DailyProgress, describePosition } from '@/domain/dailyProgress';
+import { closeScreen } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+
+interface NextMessageScreenProps {
+	progress: DailyProgress;
+}
+
+/** Follows Mark as sent while another invoice needs a message today. */
+export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNode {
+	const { nextItem, sentCount, remainingCount } = progress;
+	const context = useQueryContext();
+	const { formatCount, formatNumber } = context.formatter;
+	const totalCount = sentCount + remainingCount;
+
+	function handleNext(): void {
+		const params = { id: nextItem.invoice.id, series: 'true' };
+		router.replace({ pathname: '/invoices/[id]/message', params });
+	}
+
+	return (
+		<Screen
+			header={<ScreenHeader title='Follow-up' />}
+			footer={
+				<>
+					<Button label='Next message' icon='arrow-right' onPress={handleNext} />
+					<Button label='Done for now' variant='secondary' onPress={closeScreen} />
+				</>
+			}>
+			<ScrollContent>
+				<View>
+					<EmptyState
+						icon='email-check-outline'
+						tone='success'
+						title={`${formatNumber(sentCount)} followed up today`}
+						message={`${formatCount(remainingCount, 'more invoice')} to follow up.`}>
+						<ProgressBar value={sentCount} total={totalCount} color='success' />
+					</EmptyState>
+					<SectionHeader
+						title='Up next'
+						badge={<Badge label={describePosition(progress, context.formatter)} />}
+					/>
+					<InvoiceRow balance={nextItem} clientName={nextItem.client.name}>
+						<Chip {...getActionChip(nextItem.action, context)} onPress={handleNext} />
+					</InvoiceRow>
+				</View>
+			</ScrollContent>
+		</Screen>
+	);
+}

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { QueueRow } from '@/components/Queue/QueueRow';
+import { Badge } from '@/components/ui/Badge';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { VirtualList } from '@/components/ui/VirtualList';
+import type { Queue, QueueItem, QueueSection } from '@/domain/queue';
+import { useFormatter } from '@/hooks/useAppState';
+
+interface QueueListProps {
+	queue: Queue;
+	sections: QueueSection[];
+	header?: ReactElement;
+	emptyState?: ReactElement;
+	onLogPayment: (invoiceId: string) => void;
+}
+
+/** A section name stands for that section's header. */
+type QueueListRow = QueueSection | QueueItem;
+
+const SECTION_TITLES: Record<QueueSection, string> = {
+	needsAction: 'Needs action today',
+	promised: 'Promised',
+	upcoming: 'Upcoming',
+};
+
+export function QueueList({
+	queue,
+	sections,
+	onLogPayment,
+	...listProps
+}: QueueListProps): ReactNode {
+	const { formatNumber } = useFormatter();
+	const rows = sections
+		.filter((section) => queue[section].length > 0)
+		.flatMap((section): QueueListRow[] => [section, ...queue[section]]);
+
+	function renderRow(row: QueueListRow): ReactElement {
+		if (typeof row !== 'string') return <QueueRow item={row} onLogPayment={onLogPayment} />;
+
+		const tone = row === 'needsAction' ? 'primary' : 'neutral';
+		const badge = <Badge label={formatNumber(queue[row].length)} tone={tone} />;
+		return <SectionHeader title={SECTION_TITLES[row]} badge={badge} />;
+	}
+
+	return (
+		<VirtualList
+			items={rows}
+			getKey={(row) => (typeof row === 'string' ? row : row.invoice.id)}
+			getType={(row) => (typeof row === 'string' ? 'header' : 'invoice')}
+			renderRow={renderRow}
+			{...listProps}
+		/>
+	);
+}

@@ -1,0 +1,27 @@
+import { memo, type ReactNode } from 'react';
+
+import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { getActionChip } from '@/components/Queue/actionChip';
+import { Chip } from '@/components/ui/Chip';
+import type { QueueItem } from '@/domain/queue';
+import { openInvoice, openMessage } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+
+interface QueueRowProps {
+	item: QueueItem;
+	onLogPayment: (invoiceId: string) => void;
+}
+
+export const QueueRow = memo(function QueueRow({ item, onLogPayment }: QueueRowProps): ReactNode {
+	const { destination, ...chipProps } = getActionChip(item.action, useQueryContext());
+	const handlers = { message: openMessage, payment: onLogPayment, detail: openInvoice };
+	return (
+		<InvoiceRow balance={item} clientName={item.client.name}>
+			<Chip
+				{...chipProps}
+				hint={`For invoice ${item.invoice.number}`}
+				onPress={() => handlers[destination](item.invoice.id)}
+			/>
+		</InvoiceRow>
+	);
+});

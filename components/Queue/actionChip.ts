@@ -1,0 +1,54 @@
+import {
+	type Appearance,
+	PAUSE_ICONS,
+	STAGE_APPEARANCES,
+} from '@/components/Invoice/invoiceAppearance';
+import type { QueryContext } from '@/domain/context';
+import type { NextAction } from '@/domain/nextAction';
+import { describePause } from '@/domain/pauses';
+import { STEP_STAGES } from '@/domain/sequence';
+import { STAGE_LABELS } from '@/domain/stages';
+import { joinDetails } from '@/utils/text';
+
+interface ActionChip extends Appearance {
+	label: string;
+	destination: 'message' | 'payment' | 'detail';
+}
+
+export function getActionChip(action: NextAction, { formatter }: QueryContext): ActionChip {
+	const { formatShortDate } = formatter;
+	switch (action.kind) {
+		case 'send_reminder': {
+			const stage = STEP_STAGES[action.step];
+			const { icon, tone } = STAGE_APPEARANCES[stage];
+			const label = `Send ${STAGE_LABELS[stage].toLowerCase()}`;
+			return { label, icon: action.isLocked ? 'lock-outline' : icon, tone, destination: 'message' };
+		}
+		case 'send_pre_due_note':
+			return { label: 'Send heads-up', ...STAGE_APPEARANCES.pre_due, destination: 'message' };
+		case 'follow_up_promise': {
+			const label = 'Follow up on promise';
+			return { label, ...STAGE_APPEARANCES.promise_follow_up, destination: 'message' };
+		}
+		case 'check_promise': {
+			const label = joinDetails('Check promise', formatShortDate(action.promise.promisedDate));
+			return { label, icon: 'handshake-outline', tone: 'success', destination: 'detail' };
+		}
+		case 'wait_for_step': {
+			const stageLabel = STAGE_LABELS[STEP_STAGES[action.step]];
+			const label = joinDetails(stageLabel, formatShortDate(action.date));
+			return { label, icon: 'clock-outline', tone: 'neutral', destination: 'detail' };
+		}
+		case 'paused': {
+			const label = describePause(action.pause, formatter);
+			const icon = PAUSE_ICONS[action.pause.reason];
+			return { label, icon, tone: 'neutral', destination: 'detail' };
+		}
+		case 'upgrade': {
+			const label = 'Log payment or upgrade';
+			return { label, icon: 'lock-outline', tone: 'neutral', destination: 'detail' };
+		}
+		case 'log_payment':
+			return { label: 'Log payment', icon: 'cash-plus', tone: 'neutral', destination: 'payment' };
+	}
+}
