@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { router } from 'expo-router';
+
+import { NotFoundScreen } from '@/components/App/NotFoundScreen';
+import { ClientMenuSheet } from '@/components/Clients/ClientMenuSheet';
+import { ClientOverview } from '@/components/Clients/ClientOverview';
+import { ClientSheet } from '@/components/Clients/ClientSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { findClient, getClientInvoices } from '@/domain/recordIndex';
+import { useRecords } from '@/hooks/useAppState';
+import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';
+
+interface ClientDetailScreenProps {
+	clientId: string;
+}
+
+export function ClientDetailScreen({ clientId }: ClientDetailScreenProps): ReactNode {
+	const records = useRecords();
+	const openInvoiceForm = useOpenInvoiceForm();
+	const [sheetName, setSheetName] = useState<'edit' | 'menu'>();
+	const client = findClient(records, clientId);
+	if (!client) return <NotFoundScreen subject='client' />;
+
+	const hasBalance = getClientInvoices(records, clientId).some(({ status }) => status === 'active');
+	const sheetProps = { client, onClose: (): void => setSheetName(undefined) };
+	const sheets = {
+		edit: <ClientSheet {...sheetProps} />,
+		menu: <ClientMenuSheet {...sheetProps} />,
+	};
+
+	function handleLogPayment(): void {
+		router.navigate({ pathname: '/clients/[id]/payment', params: { id: clientId } });
+	}
+
+	return (
+		<Screen
+			header={
+				<ScreenHeader title='Client'>
+					<IconButton icon='pencil-outline' label='Edit' onPress={() => setSheetName('edit')} />
+					<IconButton
+						icon='dots-vertical'
+						label='More actions'
+						onPress={() => setSheetName('menu')}
+					/>
+				</ScreenHeader>
+			}
+			footer={
+				<View className='flex-row gap-2'>
+					<Button
+						label='Add invoice'
+						icon='plus'
+						variant={hasBalance ? 'secondary' : 'primary'}
+						className='flex-1'
+						onPress={() => openInvoiceForm(clientId)}
+					/>
+					{hasBalance && (
+						<Button
+							label='Log payment'
+							icon='cash-plus'
+							className='flex-1'
+							onPress={handleLogPayment}
+						/>
+					)}
+				</View>
+			}
+			sheet={sheetName && sheets[sheetName]}>
+			<ClientOverview client={client} onEdit={() => setSheetName('edit')} />
+		</Screen>
+	);
+}

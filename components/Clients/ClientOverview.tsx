@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ClientInsights } from '@/components/Clients/ClientInsights';
+import { ContactCard } from '@/components/Clients/ContactCard';
+import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
+import { TotalsCard } from '@/components/Invoice/TotalsCard';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getCurrencyTotals } from '@/domain/balance';
+import { getOpenBalances } from '@/domain/clientSummaries';
+import { getClientInvoices } from '@/domain/recordIndex';
+import { sortInvoices } from '@/domain/search';
+import { useQueryContext, useRecords } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
+import type { Client } from '@/types/records';
+
+interface ClientOverviewProps {
+	client: Client;
+	onEdit: () => void;
+}
+
+export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNode {
+	const records = useRecords();
+	const { today, formatter } = useQueryContext();
+	const { isTablet } = useLayout();
+	const invoices = sortInvoices(getClientInvoices(records, client.id));
+
+	const summary = (
+		<>
+			<ContactCard client={client} onEdit={onEdit} />
+			<TotalsCard totals={getCurrencyTotals(getOpenBalances(records, client.id, today))} />
+			{invoices.length > 0 && <ClientInsights clientId={client.id} />}
+		</>
+	);
+
+	return (
+		<View className='flex-1 flex-row'>
+			{isTablet && (
+				<View className='flex-1'>
+					<ScrollContent>{summary}</ScrollContent>
+				</View>
+			)}
+			<InvoiceRows
+				invoices={invoices}
+				isClientHidden
+				header={
+					<>
+						{!isTablet && <View className='mb-1.5 gap-3'>{summary}</View>}
+						<SectionHeader
+							title='Invoices'
+							badge={<Badge label={formatter.formatNumber(invoices.length)} />}
+						/>
+					</>
+				}
+				emptyState={<AppText color='textMuted'>Add their first invoice to follow it here.</AppText>}
+			/>
+		</View>
+	);
+}
