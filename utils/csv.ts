@@ -1,0 +1,75 @@
+import Papa from 'papaparse';
+
+export interface CsvRow {
+	/** The line on which the row starts, counted from 1. A quoted cell can span several lines. */
+	lineNumber: number;
+	cells: string[];
+	/** True when a quoted cell is not closed correctly, so the row can contain later lines. */
+	hasQuoteError: boolean;
+}
+
+const BYTE_ORDER_MARK = '\ufeff';
+/** Leading apostrophes are part of the pattern, so that removing one guard is always lossless. */
+const FORMULA_START = /^'*[=+\-@\t\r]/;
+/** `="0042"`, which some exports write to keep leading zeros in a spreadsheet. */
+const TEXT_FORMULA = /^="(.*)"$/;
+
+/** Prefixes an apostrophe to text that a spreadsheet would run as a formula. */
+export function addFormulaGuard(text: string): string {
+	return FORMULA_START.test(text) ? `'${text}` : text;
+}
+
+/** Excel needs the byte order mark to read the file as UTF-8. */
+export function formatCsv(rows: string[][]): string {
+	return BYTE_ORDER_MARK + Papa.unparse(rows, { newline: '\r\n' });
+}
+
+function normalizeCell(cell: string): string {
+	const text = cell.trim();
+	if (text[0] === "'" && FORMULA_START.test(text)) return text.slice(1);
+	return text[0] === '=' ? text.replace(TEXT_FORMULA, '$1') : text;
+}
+
+function countLineBreaks(text: string, startIndex: number, endIndex: number): number {
+	let lineBreakCount = 0;
+	let index = text.indexOf('\n', startIndex);
+	while (index !== -1 && index < endIndex) {
+		lineBreakCount += 1;
+		index = text.indexOf('\n', index + 1);
+	}
+	return lineBreakCount;
+}
+
+function parseRows(
+	text: string,
+	config: Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>,
+): CsvRow[] {
+	const rows: CsvRow[] = [];
+	let lineNumber = 1;
+	let rowStartIndex = 0;
+	Papa.parse<string[]>(text, {
+		...config,
+		newline: '\n',
+		step: ({ data, errors, meta }) => {
+			const cells = data.map(normalizeCell);
+			if (cells.some(Boolean)) rows.push({ lineNumber, cells, hasQuoteError: errors.length > 0 });
+			lineNumber += countLineBreaks(text, rowStartIndex, meta.cursor);
+			rowStartIndex = meta.cursor;
+		},
+	});
+	return rows;
+}
+
+/** Returns the non-empty rows of `text`, with cells trimmed and formula guards removed. */
+export function parseCsv(text: string, delimiter: string): CsvRow[] {
+	const spacesBeforeQuotedCell = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
+	const normalizedText = text
+		.replace(/^\ufeff+/, '')
+		.replace(/\r\n?/g, '\n')
+		.replace(spacesBeforeQuotedCell, delimiter);
+	const rows = parseRows(normalizedText, { delimiter });
+
+	// Spreadsheets copy a cell such as `"Blue" Studio` unescaped. `fastMode` reads quotes as text.
+	const hasLiteralQuotes = delimiter === '\t' && rows.some((row) => row.hasQuoteError);
+	return hasLiteralQuotes ? parseRows(normalizedText, { delimiter, fastMode: true }) : rows;
+}
