@@ -7,5 +7,6 @@ export const mockReanimated = {
 	__esModule: true,
 	default: { View },
 	FadeIn: layoutAnimation,
+	ZoomIn: layoutAnimation,
 	useReducedMotion: () => false,
 };
