@@ -58,7 +58,7 @@ function buildPaymentRow(records: RecordCollections, payment: Payment): string[]
 	return [
 		addFormulaGuard(invoice.number),
 		addFormulaGuard(getClient(records, invoice.clientId).name),
-		payment.date,
+		payment.isDateEstimated ? '' : payment.date,
 		invoice.currency,
 		toDecimalText(payment.amountMinor, invoice.currency),
 		addFormulaGuard(payment.note ?? ''),

@@ -1,17 +1,18 @@
-const FLETCHER_MODULUS = 65_535;
+const FX_HASH_MULTIPLIER = 0x9e3779b9;
 
-/** Returns the Fletcher-32 checksum of the UTF-8 bytes of `text`, as eight hexadecimal digits. */
+function mixWord(hash: number, word: number): number {
+	return Math.imul(((hash << 5) | (hash >>> 27)) ^ word, FX_HASH_MULTIPLIER);
+}
+
+/**
+ * Returns the 32-bit FxHash of the UTF-8 bytes of `text`, as eight hexadecimal digits. It takes four
+ * bytes a step, which matters without a JIT compiler. It is not a cryptographic hash.
+ */
 export function computeChecksum(text: string): string {
 	const bytes = new TextEncoder().encode(text);
-	const words = new Uint16Array(Math.ceil(bytes.length / 2));
+	const words = new Int32Array(Math.ceil(bytes.length / 4));
 	new Uint8Array(words.buffer).set(bytes);
 
-	let lowSum = 0;
-	let highSum = 0;
-	// An indexed loop is several times faster than an iterator without a JIT compiler.
-	for (let index = 0, wordCount = words.length; index < wordCount; index += 1) {
-		lowSum = (lowSum + (words[index] ?? 0)) % FLETCHER_MODULUS;
-		highSum = (highSum + lowSum) % FLETCHER_MODULUS;
-	}
-	return (highSum * 0x10000 + lowSum).toString(16).padStart(8, '0');
+	const hash = words.reduce(mixWord, bytes.length);
+	return (hash >>> 0).toString(16).padStart(8, '0');
 }
