@@ -1,5 +1,7 @@
 import { type ClientInput, deleteClient, saveClient } from '@/domain/clients';
 import type { CommandContext } from '@/domain/context';
+import { importInvoices } from '@/domain/import/importInvoices';
+import type { ImportInput } from '@/domain/import/plan';
 import { archiveInvoice, deleteInvoice, saveInvoice, unarchiveInvoice } from '@/domain/invoices';
 import type { InvoiceInput } from '@/domain/invoiceValidation';
 import { addNote, type NoteInput } from '@/domain/notes';
@@ -44,6 +46,7 @@ export interface RecordActions {
 	archiveInvoice: RecordAction<Invoice['id']>;
 	unarchiveInvoice: RecordAction<Invoice['id']>;
 	deleteInvoice: RecordAction<Invoice['id']>;
+	importInvoices: RecordAction<ImportInput>;
 	logPayment: RecordAction<PaymentInput>;
 	logSplitPayment: RecordAction<SplitPaymentInput>;
 	deletePayment: RecordAction<PaymentDeletion>;
@@ -76,6 +79,7 @@ export function createRecordActions(writer: RecordWriter): RecordActions {
 		archiveInvoice: bindCommand(archiveInvoice),
 		unarchiveInvoice: bindCommand(unarchiveInvoice),
 		deleteInvoice: bindCommand(deleteInvoice),
+		importInvoices: bindCommand(importInvoices),
 		logPayment: bindCommand(logPayment),
 		logSplitPayment: bindCommand(logSplitPayment),
 		deletePayment: bindCommand(deletePayment),

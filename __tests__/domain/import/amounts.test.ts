@@ -1,0 +1,156 @@
+import { buildCsv, importCsv } from '@/__tests__/support/importCsv';
+
+describe('import amounts', () => {
+	it.each([
+		['1,234.50', 123_450, 'EUR'],
+		['1.234,50 €', 123_450, 'EUR'],
+		['1\u202f234,5', 123_450, 'EUR'],
+		['862.5000', 86_250, 'EUR'],
+		['１２３４', 123_400, 'EUR'],
+		['£.50', 50, 'GBP'],
+		["CHF 1'234.–", 123_400, 'CHF'],
+		['$1,234.50 CAD', 123_450, 'CAD'],
+		['R$ 1.234,50', 123_450, 'BRL'],
+		['Rs.1,20,000', 12_000_000, 'INR'],
+		['8 jpy', 8, 'JPY'],
+	])('should read %s', async (cell, amountMinor, currency) => {
+		expect((await importCsv(buildCsv({ Amount: cell }))).invoices).toMatchObject([
+			{ amountMinor, currency },
+		]);
+	});
+
+	it.each(['-50.00', '($50.00)', '$-50', '50,00-', '−50', '50.00 CR'])(
+		'should list %s as a credit note',
+		async (cell) => {
+			expect((await importCsv(buildCsv({ Amount: cell }))).leftOutRows).toMatchObject([
+				{ reason: 'credit_note' },
+			]);
+		},
+	);
+
+	it.each([
+		['1.2k', 'Amount is “1.2k”. Enter a number, like 1250.50'],
+		['10-20', 'Amount is “10-20”. Enter a number, like 1250.50'],
+		['8.5 JPY', 'Amount is “8.5 JPY”. JPY amounts have no decimals'],
+		['0', 'Amount must be greater than 0'],
+	])('should list %s as invalid', async (cell, message) => {
+		expect((await importCsv(buildCsv({ Amount: cell }))).leftOutRows).toMatchObject([{ message }]);
+	});
+
+	describe('decimal separator', () => {
+		it.each([
+			['80,50', 125_000],
+			['1.000.000', 125_000],
+			['80.50', 125],
+		])('should follow %s in the same file', async (otherCell, expectedMinor) => {
+			const { invoices } = await importCsv(buildCsv({ Amount: '1.250' }, { Amount: otherCell }));
+
+			expect(invoices[0]?.amountMinor).toBe(expectedMinor);
+		});
+
+		it('should ask when no amount decides it', async () => {
+			expect(await importCsv(buildCsv({ Amount: '1.250' }, { Amount: '80' }))).toMatchObject({
+				isComplete: false,
+				questions: { decimalSeparator: { exampleNumber: '1.250' } },
+			});
+		});
+
+		it('should apply the answer', async () => {
+			const { invoices } = await importCsv(buildCsv({ Amount: '1.250' }), {
+				decimalSeparator: ',',
+			});
+
+			expect(invoices).toMatchObject([{ amountMinor: 125_000 }]);
+		});
+	});
+
+	describe('currency', () => {
+		it.each(['gbp', '£', 'Pound Sterling'])('should read the currency %s', async (cell) => {
+			expect((await importCsv(buildCsv({ Currency: cell }))).invoices).toMatchObject([
+				{ currency: 'GBP' },
+			]);
+		});
+
+		it.each(['Amount (GBP)', 'amount_gbp', 'Total £'])(
+			'should read the header %s',
+			async (name) => {
+				const { invoices } = await importCsv([`Client,No,Date,${name}`, 'Birch,1,2027-01-24,100']);
+
+				expect(invoices).toMatchObject([{ currency: 'GBP' }]);
+			},
+		);
+
+		it.each([
+			['100', 'CAD', { '': 'CAD' }],
+			['$100', 'CAD', { $: 'CAD' }],
+			['$100', 'EUR', { $: 'USD' }],
+			['€100', 'CAD', {}],
+		])(
+			'should ask about %s after %s with the defaults %j',
+			async (cell, lastCurrency, expected) => {
+				const { questions } = await importCsv(buildCsv({ Amount: cell }), { lastCurrency });
+
+				expect(questions.currenciesBySymbol).toEqual(expected);
+			},
+		);
+
+		it('should apply the answer for a shared symbol', async () => {
+			const { invoices } = await importCsv(buildCsv({ Amount: '$5' }), {
+				currenciesBySymbol: { $: 'AUD' },
+			});
+
+			expect(invoices).toMatchObject([{ currency: 'AUD' }]);
+		});
+
+		it('should list a row whose symbol contradicts its code', async () => {
+			const { leftOutRows } = await importCsv(buildCsv({ Amount: '$5', Currency: 'EUR' }));
+
+			expect(leftOutRows).toMatchObject([{ message: 'It has two currencies, EUR and $' }]);
+		});
+
+		it('should total each currency separately', async () => {
+			const { totals } = await importCsv(
+				buildCsv({ Amount: '£5' }, { Amount: '€7', Paid: '2' }, { Amount: '€1' }),
+			);
+
+			expect(totals).toEqual([
+				{ currency: 'EUR', invoiceCount: 2, amountMinor: 800, outstandingMinor: 600 },
+				{ currency: 'GBP', invoiceCount: 1, amountMinor: 500, outstandingMinor: 500 },
+			]);
+		});
+	});
+
+	describe('paid amount', () => {
+		it.each<[Record<string, string>, number]>([
+			[{ Paid: '400' }, 40_000],
+			[{ Balance: '600' }, 40_000],
+			[{ Balance: '€ -' }, 100_000],
+			[{ 'Amount paid': '400', 'Amount due': '1000' }, 40_000],
+			[{ 'Paid?': 'Yes' }, 100_000],
+			[{ Paid: 'FALSE' }, 0],
+			[{ Paid: '1' }, 100_000],
+			[{ Paid: '✔️', Status: 'Sent' }, 100_000],
+			[{ Paid: '24.02.2027' }, 100_000],
+			[{ 'Paid date': '2027-02-24' }, 100_000],
+			[{ 'Paid date': 'n/a' }, 0],
+			[{ Status: 'PAID' }, 100_000],
+			[{ Status: 'Not paid' }, 0],
+			[{ Status: 'bezahlt' }, 100_000],
+			[{ Status: 'Payée' }, 100_000],
+			[{ Status: 'Impayée' }, 0],
+			[{ Status: 'Cobrada' }, 100_000],
+		])('should read %j as %d', async (cells, paidMinor) => {
+			expect((await importCsv(buildCsv(cells))).invoices).toMatchObject([{ paidMinor }]);
+		});
+
+		it.each<[Record<string, string>, string]>([
+			[{ Paid: '1000.01' }, 'Paid is €1,000.01, more than the amount of €1,000.00'],
+			[{ Balance: '-5' }, 'Balance is -€5.00, less than 0'],
+			[{ Status: 'Partial' }, "It's marked as partly paid, but not by how much"],
+			[{ Status: 'Paid', Paid: '400' }, "It's marked as paid, but €600.00 is outstanding"],
+			[{ 'Paid date': '2027-03-03' }, "Payment date can't be in the future"],
+		])('should list %j as invalid', async (cells, message) => {
+			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([{ message }]);
+		});
+	});
+});

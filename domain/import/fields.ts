@@ -1,0 +1,65 @@
+/** In the order in which fields claim columns, and in which the preview lists them. */
+export const IMPORT_FIELDS = [
+	'client',
+	'number',
+	'amount',
+	'issueDate',
+	'dueDate',
+	'currency',
+	'paid',
+	'balance',
+	'paidDate',
+	'status',
+	'promisedDate',
+	'email',
+	'notes',
+	'lineAmount',
+	'type',
+] as const;
+
+export type ImportField = (typeof IMPORT_FIELDS)[number];
+
+/** The column index of each field that the file has. */
+export type ColumnMapping = Partial<Record<ImportField, number>>;
+
+/** The non-empty cells of a row, by field. */
+export type FieldValues = Partial<Record<ImportField, string>>;
+
+export const FIELD_LABELS: Record<ImportField, string> = {
+	client: 'Client',
+	number: 'Invoice number',
+	amount: 'Amount',
+	issueDate: 'Issue date',
+	dueDate: 'Due date',
+	currency: 'Currency',
+	paid: 'Paid',
+	balance: 'Balance',
+	paidDate: 'Paid date',
+	status: 'Status',
+	promisedDate: 'Promised date',
+	email: 'Email',
+	notes: 'Notes',
+	lineAmount: 'Line item amount',
+	type: 'Document type',
+};
+
+/** Returns the required fields that have no column. Either of the two dates is enough. */
+export function findMissingFields(columns: ColumnMapping): ImportField[] {
+	const missingFields: ImportField[] = [];
+	if (columns.client === undefined) missingFields.push('client');
+	if (columns.number === undefined) missingFields.push('number');
+	if ((columns.amount ?? columns.lineAmount) === undefined) missingFields.push('amount');
+	if ((columns.issueDate ?? columns.dueDate) === undefined)
+		missingFields.push('issueDate', 'dueDate');
+	return missingFields;
+}
+
+/** Gives `field` the column at `columnIndex`, and takes that column from any other field. */
+export function assignColumn(
+	columns: ColumnMapping,
+	field: ImportField,
+	columnIndex: number | undefined,
+): ColumnMapping {
+	const otherEntries = Object.entries(columns).filter(([, index]) => index !== columnIndex);
+	return { ...Object.fromEntries(otherEntries), [field]: columnIndex };
+}

@@ -1,0 +1,69 @@
+import { ValidationError } from '@/domain/errors';
+import { readAmount, type ReadContext, readDate } from '@/domain/import/cellReaders';
+import { FIELD_LABELS } from '@/domain/import/fields';
+import type { RowGroup } from '@/domain/import/rowGroups';
+import type { InvoiceFields } from '@/domain/invoiceValidation';
+import { validatePaymentDetails } from '@/domain/payments';
+import { assertValid } from '@/domain/validation';
+import type { IsoDate } from '@/types/records';
+
+function readPartialAmount(
+	group: RowGroup,
+	field: 'paid' | 'balance',
+	{ amountMinor, currency }: InvoiceFields,
+	context: ReadContext,
+): number | undefined {
+	const partMinor = readAmount(group, field, currency, context);
+	if (partMinor === undefined || (partMinor >= 0 && partMinor <= amountMinor)) return partMinor;
+
+	const { formatMoney } = context.formatter;
+	const limit =
+		partMinor < 0 ? 'less than 0' : `more than the amount of ${formatMoney(amountMinor, currency)}`;
+	throw new ValidationError(
+		field,
+		`${FIELD_LABELS[field]} is ${formatMoney(partMinor, currency)}, ${limit}`,
+	);
+}
+
+function readStatedPaidMinor(
+	group: RowGroup,
+	fields: InvoiceFields,
+	context: ReadContext,
+): number | undefined {
+	const paidMinor = readPartialAmount(group, 'paid', fields, context);
+	const balanceMinor = readPartialAmount(group, 'balance', fields, context);
+	if (balanceMinor === undefined) return paidMinor;
+
+	// Some tools leave the amount due unchanged after a payment, and a credit lowers only the balance.
+	return Math.max(paidMinor ?? 0, fields.amountMinor - balanceMinor);
+}
+
+function readPaidMinor(group: RowGroup, fields: InvoiceFields, context: ReadContext): number {
+	const { status, values } = group;
+	const { amountMinor, currency } = fields;
+	const paidMinor = readStatedPaidMinor(group, fields, context);
+	if (status === 'partial' && !paidMinor) {
+		throw new ValidationError('paid', "It's marked as partly paid, but not by how much");
+	}
+	if (paidMinor === undefined) {
+		const isPaid = status === 'paid' || (status !== 'unpaid' && values.paidDate !== undefined);
+		return isPaid ? amountMinor : 0;
+	}
+	if (status === 'paid' && paidMinor < amountMinor) {
+		const outstanding = context.formatter.formatMoney(amountMinor - paidMinor, currency);
+		throw new ValidationError('status', `It's marked as paid, but ${outstanding} is outstanding`);
+	}
+	return paidMinor;
+}
+
+/** Reads what has been paid from the paid amount, the balance, the status or the paid date. */
+export function readPayment(
+	group: RowGroup,
+	fields: InvoiceFields,
+	context: ReadContext,
+): { paidMinor: number; paidDate?: IsoDate } {
+	const paidMinor = readPaidMinor(group, fields, context);
+	const paidDate = paidMinor > 0 ? readDate(group.values, 'paidDate', context) : undefined;
+	if (paidDate) assertValid(validatePaymentDetails({ date: paidDate }, context.today));
+	return { paidMinor, paidDate };
+}

@@ -1,0 +1,63 @@
+import type { ColumnMapping, FieldValues } from '@/domain/import/fields';
+import { assertInvoiceCount } from '@/domain/import/file';
+import { isLayoutRow } from '@/domain/import/layoutRows';
+import { isExcludedStatus } from '@/domain/import/leftOutRows';
+import { createRowMapper, type MappedRow } from '@/domain/import/rowMapping';
+import type { RowStatus } from '@/domain/import/statusCells';
+import type { ImportTable } from '@/domain/import/table';
+import { processInBatches, type ProgressHandler } from '@/utils/batches';
+import type { CsvRow } from '@/utils/csv';
+import { getComparisonKey } from '@/utils/text';
+
+/** The rows of one invoice: a single row, or one per line item. */
+export interface RowGroup {
+	rows: MappedRow[];
+	/** The first value that the rows have for each field. */
+	values: FieldValues;
+	status?: RowStatus;
+}
+
+/** Identifies an invoice in a file and among the stored ones. */
+export function getInvoiceKey(clientName: string, number: string): string {
+	return `${getComparisonKey(clientName)}\n${getComparisonKey(number)}`;
+}
+
+function getGroupKey({ values, status, lineNumber }: MappedRow, previousGroup?: RowGroup): string {
+	// Some exports name the client on an invoice's first line item only.
+	const isContinuation = values.number === previousGroup?.values.number;
+	const client = values.client ?? (isContinuation ? previousGroup?.values.client : undefined);
+	if (!client || !values.number) return String(lineNumber);
+
+	// A payment, a credit note or a voided version can have the number of an invoice.
+	const invoiceKey = getInvoiceKey(client, values.number);
+	const inheritedStatus = status ?? (values.client ? undefined : previousGroup?.status);
+	return isExcludedStatus(inheritedStatus) ? `${invoiceKey}\n${inheritedStatus}` : invoiceKey;
+}
+
+/** Groups the rows by client and invoice number, in file order, without the layout rows. */
+export async function groupRows(
+	table: ImportTable,
+	columns: ColumnMapping,
+	onProgress: ProgressHandler,
+): Promise<RowGroup[]> {
+	const mapRow = createRowMapper(table, columns);
+	const groupsByKey = new Map<string, RowGroup>();
+	let previousGroup: RowGroup | undefined;
+
+	function addRow(csvRow: CsvRow): void {
+		const row = mapRow(csvRow);
+		if (isLayoutRow(csvRow, row.values, table)) return;
+
+		const key = getGroupKey(row, previousGroup);
+		const group = groupsByKey.get(key) ?? { rows: [], values: row.values };
+		if (group.rows.length > 0) group.values = { ...row.values, ...group.values };
+		group.status ??= row.status;
+		group.rows.push(row);
+		groupsByKey.set(key, group);
+		previousGroup = group;
+		assertInvoiceCount(groupsByKey.size);
+	}
+
+	await processInBatches(table.rows, addRow, onProgress);
+	return [...groupsByKey.values()];
+}
