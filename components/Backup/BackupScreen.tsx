@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import { describeBackupTime, describeRecordCounts } from '@/components/Backup/backupTexts';
+import { RestoreBackupButton } from '@/components/Backup/RestoreBackupButton';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useActions, useServices } from '@/context/AppContext';
+import { createBackup } from '@/domain/backup';
+import { returnToQueue } from '@/hooks/navigation';
+import { useFormatter, useRecords } from '@/hooks/useAppState';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { useTask } from '@/hooks/useTask';
+import { yieldToEventLoop } from '@/utils/batches';
+
+export function BackupScreen(): ReactNode {
+	const records = useRecords();
+	const formatter = useFormatter();
+	const { updateSettings } = useActions();
+	const { sharing, getNow } = useServices();
+	const showSavedToast = useSavedToast();
+	const { isBusy, runTask } = useTask();
+	const { lastBackupAt } = records.settings;
+
+	async function shareBackup(): Promise<void> {
+		await yieldToEventLoop();
+		const now = getNow().toISOString();
+		await sharing.shareFile(createBackup(records, now));
+		// The share sheet reports no outcome, so closing it counts as a backup.
+		await updateSettings({ lastBackupAt: now });
+		showSavedToast('Backup file created');
+	}
+
+	return (
+		<Screen
+			header={<ScreenHeader title='Back up and restore' />}
+			footer={
+				<>
+					<Button
+						label='Back up now'
+						icon='export-variant'
+						isBusy={isBusy}
+						onPress={() => runTask(shareBackup, "Couldn't finish the backup, try again")}
+					/>
+					<RestoreBackupButton onRestored={returnToQueue} />
+				</>
+			}>
+			<ScrollContent>
+				<Card className='items-center p-5'>
+					<IconTile
+						icon={lastBackupAt ? 'shield-check-outline' : 'shield-alert-outline'}
+						tone={lastBackupAt ? 'success' : 'warning'}
+						isLarge
+					/>
+					<AppText role='heading' variant='heading' className='mt-3 text-center'>
+						{lastBackupAt ? 'Last backup' : 'No backup yet'}
+					</AppText>
+					<AppText color='textMuted' className='mt-1 text-center'>
+						{lastBackupAt
+							? describeBackupTime(lastBackupAt, formatter)
+							: 'If you lose this device, your invoices go with it.'}
+					</AppText>
+				</Card>
+				<RowGroup>
+					<ListRow
+						icon='file-document-outline'
+						title='Everything in one file'
+						subtitle={`${describeRecordCounts(records, formatter)}, with history, templates and settings.`}
+					/>
+					<ListRow
+						icon='cloud-off-outline'
+						title='Save it somewhere else'
+						subtitle="Your phone's own cloud backup doesn't include Dueward's data."
+					/>
+					<ListRow
+						icon='lock-open-variant-outline'
+						title='Keep it private'
+						subtitle="The file isn't encrypted. Anyone who has it can read it."
+					/>
+				</RowGroup>
+			</ScrollContent>
+		</Screen>
+	);
+}

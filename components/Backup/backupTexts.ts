@@ -1,0 +1,37 @@
+import type { Backup } from '@/domain/backup';
+import type { AppState } from '@/store/appState';
+import type { IsoDateTime, RecordCollections } from '@/types/records';
+import { toIsoDate } from '@/utils/calendar';
+import type { Formatter } from '@/utils/formatter';
+
+export function describeRecordCounts(
+	{ invoices, clients, payments }: RecordCollections,
+	{ formatCount }: Formatter,
+): string {
+	return [
+		formatCount(invoices.length, 'invoice'),
+		formatCount(clients.length, 'client'),
+		formatCount(payments.length, 'payment'),
+	].join(', ');
+}
+
+/** Always has the year, because the user may be choosing between backups of several years. */
+export function describeBackupTime(createdAt: IsoDateTime, formatter: Formatter): string {
+	const date = formatter.formatMediumDate(toIsoDate(createdAt));
+	return `${date} at ${formatter.formatTime(new Date(createdAt))}`;
+}
+
+export function describeRestore(
+	backup: Backup,
+	{ loadStatus, records, context }: AppState,
+): string {
+	const { formatter } = context;
+	const backupTime = describeBackupTime(backup.createdAt, formatter);
+	const currentCounts =
+		loadStatus === 'ready' ? describeRecordCounts(records, formatter) : "Data that can't be opened";
+	return [
+		`Backup from ${backupTime}:\n${describeRecordCounts(backup.records, formatter)}`,
+		`On this device now:\n${currentCounts}`,
+		"The backup replaces everything on this device. This can't be undone.",
+	].join('\n\n');
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ImportTotalsCard } from '@/components/Import/ImportTotalsCard';
+import { Banner } from '@/components/ui/Banner';
+import { TextButton } from '@/components/ui/TextButton';
+import type { ImportPreview } from '@/domain/import/preview';
+import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
+import { openPaywall } from '@/hooks/navigation';
+import { useFormatter } from '@/hooks/useAppState';
+
+interface ImportSummaryProps {
+	preview: ImportPreview;
+}
+
+export function ImportSummary({ preview: { totals, leftOutRows } }: ImportSummaryProps): ReactNode {
+	const { formatCount } = useFormatter();
+	const excessCount = leftOutRows.filter(({ reason }) => reason === 'free_limit').length;
+	const reasonHint = leftOutRows.length > 0 ? ' The list below says why.' : '';
+	return (
+		<>
+			{totals.length > 0 && <ImportTotalsCard totals={totals} />}
+			{totals.length === 0 && excessCount === 0 && (
+				<Banner icon='information-outline' message={`No new invoices to import.${reasonHint}`} />
+			)}
+			{excessCount > 0 && (
+				<Banner
+					icon='lock-outline'
+					tone='warning'
+					message={`Free holds ${FREE_ACTIVE_INVOICE_LIMIT} active invoices, which leaves out ${formatCount(excessCount, 'invoice')}.`}>
+					<TextButton label='Import all with Pro' onPress={() => openPaywall('limit')} />
+				</Banner>
+			)}
+		</>
+	);
+}

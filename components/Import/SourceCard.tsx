@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { ColumnFields } from '@/components/Import/ColumnFields';
+import type { ImportSource } from '@/components/Import/importSource';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { TextButton } from '@/components/ui/TextButton';
+import { type ColumnMapping, findMissingFields } from '@/domain/import/fields';
+import type { ImportTable } from '@/domain/import/table';
+import { useFormatter } from '@/hooks/useAppState';
+import { truncateText } from '@/utils/text';
+
+interface SourceCardProps {
+	source: ImportSource;
+	columns: ColumnMapping;
+	onChangeColumns: (columns: ColumnMapping) => void;
+	onChangeSource: () => void;
+}
+
+const MAX_NAME_LENGTH = 40;
+
+function findMappingWarning(table: ImportTable, columns: ColumnMapping): string | undefined {
+	if (findMissingFields(columns).length > 0) return 'Choose the ones that are missing';
+	return table.isMappingInferred ? 'Guessed from the values, so check them' : undefined;
+}
+
+export function SourceCard({
+	source: { name, table },
+	columns,
+	onChangeColumns,
+	onChangeSource,
+}: SourceCardProps): ReactNode {
+	const { formatCount } = useFormatter();
+	const warning = findMappingWarning(table, columns);
+	const [isExpanded, setIsExpanded] = useState(warning !== undefined);
+	const usedColumnCount = Object.values(columns).filter(Number.isInteger).length;
+
+	return (
+		<RowGroup>
+			<ListRow
+				icon='file-delimited-outline'
+				title={truncateText(name, MAX_NAME_LENGTH)}
+				subtitle={formatCount(table.rows.length, 'row')}
+				trailing={<TextButton label='Change' onPress={onChangeSource} />}
+			/>
+			<View>
+				<ListRow
+					icon={warning ? 'alert-outline' : 'view-column-outline'}
+					tone={warning ? 'warning' : 'neutral'}
+					title='Columns'
+					subtitle={warning ?? `${usedColumnCount} of ${table.columnNames.length} in use`}
+					trailing={
+						<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color='textMuted' />
+					}
+					onPress={() => setIsExpanded(!isExpanded)}
+				/>
+				{isExpanded && <ColumnFields table={table} columns={columns} onChange={onChangeColumns} />}
+			</View>
+		</RowGroup>
+	);
+}

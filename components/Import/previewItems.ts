@@ -1,0 +1,42 @@
+import type { FileInvoice } from '@/domain/import/invoiceReader';
+import type { LeftOutRow } from '@/domain/import/leftOutRows';
+import type { PaymentDifference } from '@/domain/import/plan';
+import type { ImportPreview } from '@/domain/import/preview';
+
+export type PreviewItem =
+	| { type: 'header'; title: string; count: number }
+	| { type: 'difference'; difference: PaymentDifference }
+	| { type: 'leftOut'; row: LeftOutRow }
+	| { type: 'invoice'; invoice: FileInvoice; warning?: string };
+
+interface KeyedItem {
+	key: string;
+	item: PreviewItem;
+}
+
+function buildSection(title: string, items: PreviewItem[]): KeyedItem[] {
+	if (items.length === 0) return [];
+
+	const header: PreviewItem = { type: 'header', title, count: items.length };
+	return [header, ...items].map((item, index) => ({ key: `${title} ${index}`, item }));
+}
+
+/** Lists what needs the user's attention before the invoices to import. */
+export function buildPreviewItems({
+	differences,
+	warnings,
+	leftOutRows,
+	newInvoices,
+}: ImportPreview): KeyedItem[] {
+	const itemsByTitle: Record<string, PreviewItem[]> = {
+		'New payments': differences.map((difference) => ({ type: 'difference', difference })),
+		'Check before importing': warnings.map(({ invoice, message }) => ({
+			type: 'invoice',
+			invoice,
+			warning: message,
+		})),
+		'Left out': leftOutRows.map((row) => ({ type: 'leftOut', row })),
+		'To import': newInvoices.map((invoice) => ({ type: 'invoice', invoice })),
+	};
+	return Object.entries(itemsByTitle).flatMap(([title, items]) => buildSection(title, items));
+}
