@@ -72,7 +72,11 @@ export function buildStatementFile(
 	const balances = getOpenBalances(records, clientId, today);
 	const payments = getListedPayments(records, clientId, startDate);
 
-	const currencies = new Set([...balances, ...payments].map(({ invoice }) => invoice.currency));
+	const listedInvoices = [...balances, ...payments].map(({ invoice }) => invoice);
+	// With nothing to list, the statement shows a zero balance instead of an empty page.
+	const invoices =
+		listedInvoices.length > 0 ? listedInvoices : getClientInvoices(records, clientId);
+	const currencies = new Set(invoices.map(({ currency }) => currency));
 	const accounts = [...currencies].map((currency) => {
 		const isInCurrency = (item: { invoice: Invoice }): boolean =>
 			item.invoice.currency === currency;
