@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreBackupButton } from '@/components/Backup/RestoreBackupButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -34,6 +35,7 @@ export function LoadErrorScreen({ failure }: LoadErrorScreenProps): ReactNode {
 						isBusy={isBusy}
 						onPress={() => runTask(() => loadApp().then(refreshApp))}
 					/>
+					<RestoreBackupButton />
 				</EmptyState>
 			</ScrollContent>
 		</Screen>

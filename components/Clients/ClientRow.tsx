@@ -46,7 +46,7 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 							)}
 						</AppText>
 					</View>
-					<View className='items-end'>
+					<View className='ml-auto items-end'>
 						{totals.map(({ currency, outstandingMinor }) => (
 							<AppText key={currency} variant='amount'>
 								{formatMoney(outstandingMinor, currency)}

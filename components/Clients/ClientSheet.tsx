@@ -43,7 +43,7 @@ export function ClientSheet({ client, onClose }: ClientSheetProps): ReactNode {
 	return (
 		<FormSheet
 			title={client ? 'Edit client' : 'New client'}
-			subtitle='With an email or phone, messages open as ready drafts.'
+			subtitle='An email or phone gives you one-tap drafts.'
 			form={form}
 			saveLabel='Save client'
 			onSave={handleSave}

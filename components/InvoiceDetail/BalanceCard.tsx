@@ -17,6 +17,9 @@ interface BalanceCardProps {
 	invoiceRecords: InvoiceRecords;
 }
 
+/** The screen's header truncates a longer invoice number, so the card repeats it in full. */
+const MAX_HEADER_NUMBER_LENGTH = 12;
+
 export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 	const context = useQueryContext();
 	const { formatMoney, formatShortDate } = context.formatter;
@@ -33,6 +36,11 @@ export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 				</AppText>
 				<Badge {...describeDueStatus(balance, context)} />
 			</SpreadRow>
+			{invoice.number.length > MAX_HEADER_NUMBER_LENGTH && (
+				<AppText variant='mono' color='textMuted' className='mt-1'>
+					{invoice.number}
+				</AppText>
+			)}
 			<AppText variant='footnote' color='textMuted' className='mt-1'>
 				{joinDetails(
 					invoice.status === 'active' ? STATUS_LABELS.active : undefined,

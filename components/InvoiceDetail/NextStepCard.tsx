@@ -47,7 +47,7 @@ export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
 			)}
 			<Card className='px-4 pb-3.5'>
 				<ListRow
-					{...getNextStepSummary(action, invoice.currency, context.formatter)}
+					{...getNextStepSummary(action, invoice.currency, context)}
 					trailing={
 						<>
 							{action.kind === 'paused' && <TextButton label='Resume' onPress={handleResume} />}

@@ -3,13 +3,13 @@ import {
 	PAUSE_ICONS,
 	STAGE_APPEARANCES,
 } from '@/components/Invoice/invoiceAppearance';
+import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/nextAction';
 import { describePause } from '@/domain/pauses';
 import { describePromise } from '@/domain/promises';
 import { FINAL_STEP, STEP_STAGES } from '@/domain/sequence';
 import { STAGE_LABELS } from '@/domain/stages';
 import type { ReminderStep } from '@/types/records';
-import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
 interface NextStepSummary extends Appearance {
@@ -29,7 +29,7 @@ function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
 export function getNextStepSummary(
 	action: NextAction,
 	currency: string,
-	formatter: Formatter,
+	{ today, formatter }: QueryContext,
 ): NextStepSummary {
 	switch (action.kind) {
 		case 'send_reminder':
@@ -65,13 +65,15 @@ export function getNextStepSummary(
 				title: describePause(action.pause, formatter),
 				subtitle: action.pause.note ?? 'Follow-ups wait until then',
 			};
-		case 'upgrade':
+		case 'upgrade': {
+			const dateText = action.date <= today ? 'today' : formatter.formatShortDate(action.date);
 			return {
 				icon: 'lock-outline',
 				tone: 'neutral',
 				title: 'Log payment or upgrade',
-				subtitle: `Step ${action.step}, due ${formatter.formatShortDate(action.date)}, is part of Pro`,
+				subtitle: `Step ${action.step}, due ${dateText}, is part of Pro`,
 			};
+		}
 		case 'log_payment':
 			return {
 				icon: 'flag-checkered',

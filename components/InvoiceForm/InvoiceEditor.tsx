@@ -52,6 +52,7 @@ export function InvoiceEditor({
 				control={form.control}
 				name='number'
 				label='Invoice number'
+				placeholder='As on the invoice you sent'
 				variant='mono'
 				autoCapitalize='characters'
 				autoCorrect={false}

@@ -42,7 +42,7 @@ export function PauseSheet({ invoiceRecords: { invoice }, onClose }: InvoiceShee
 	return (
 		<FormSheet
 			title='Pause follow-ups'
-			subtitle={`${invoice.number} stays in your totals and resumes at the same step.`}
+			subtitle='It stays in your totals and keeps its step.'
 			form={form}
 			saveLabel='Save pause'
 			onSave={async (input) => showSavedToast('Follow-ups paused', await pauseInvoice(input))}

@@ -3,13 +3,15 @@ import { Keyboard, Platform, View } from 'react-native';
 
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
-import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { buildDrafts, type Draft, type DraftChannel } from '@/domain/drafts';
 import type { Message } from '@/domain/messages';
+import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
 import type { Client } from '@/types/records';
 
@@ -35,6 +37,7 @@ export function MessageActions({
 	const { sharing, appLauncher } = useServices();
 	const showDialog = useShowDialog();
 	const { runTask } = useTask();
+	const { isCompact } = useLayout();
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 	const isEmpty = message.text.trim() === '';
 	const drafts = isEmpty ? [] : buildDrafts(client, message, Platform.OS);
@@ -82,13 +85,19 @@ export function MessageActions({
 	return (
 		<>
 			{drafts.length > 0 && (
-				<View className='-mb-1 -mt-2 flex-row'>
+				<View className='-my-1.5 flex-row flex-wrap items-center gap-x-2'>
+					{!isCompact && (
+						<AppText variant='caption' color='textMuted'>
+							Open in
+						</AppText>
+					)}
 					{drafts.map((draft) => (
-						<TextButton
+						<Chip
+							tone='info'
 							key={draft.channel}
 							label={CHANNELS[draft.channel].label}
 							icon={CHANNELS[draft.channel].icon}
-							className='shrink grow'
+
 							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft")}
 						/>
 					))}

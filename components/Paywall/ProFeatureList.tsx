@@ -25,7 +25,7 @@ const FEATURES: { icon: IconName; title: string; subtitle: string }[] = [
 
 export function ProFeatureList(): ReactNode {
 	return (
-		<View className='-my-1.5'>
+		<View>
 			{FEATURES.map((feature) => (
 				<View key={feature.title} className='-my-1.5 px-1'>
 					<ListRow {...feature} />

@@ -50,6 +50,8 @@ export function CollectedChart({ months, currency }: CollectedChartProps): React
 						barWidthRatio={0.9}
 						labelStrategy='show'
 						showYAxisLabels={false}
+						// Hidden labels still reserve their width.
+						formatYLabel={() => ''}
 						showHorizontalGridLines={false}
 						theme={{
 							background: palette.surface,

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import BottomSheet, {
@@ -6,6 +6,7 @@ import BottomSheet, {
 	type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,6 +31,7 @@ interface SheetProps {
 	onClose: () => void;
 }
 
+const ESTIMATED_FOOTER_HEIGHT = 72;
 const ANIMATION_CONFIG = { duration: 240 };
 
 /** Open while mounted. Pass it to `Screen` as `sheet`. */
@@ -45,6 +47,9 @@ export function Sheet({
 	const { width } = useWindowDimensions();
 	const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
 	const fieldOffsetRef = useRef(0);
+	const [footerHeight, setFooterHeight] = useState(
+		footer ? ESTIMATED_FOOTER_HEIGHT + insets.bottom : 0,
+	);
 	useBackButton(onClose, useIsFocused());
 	useAnnouncement(title);
 
@@ -60,13 +65,14 @@ export function Sheet({
 	}
 
 	return (
-		<View
+		<Animated.View
+			exiting={FadeOut.duration(120)}
 			role='dialog'
 			aria-label={title}
 			style={StyleSheet.absoluteFill}
 			onAccessibilityEscape={onClose}>
 			<Backdrop onPress={onClose} />
-			<SheetContext value={{ footer, revealField }}>
+			<SheetContext value={{ footer, setFooterHeight, revealField }}>
 				<BottomSheet
 					accessible={false}
 					accessibilityRole='none'
@@ -80,11 +86,8 @@ export function Sheet({
 					backgroundComponent={SheetBackground}
 					footerComponent={SheetFooter}
 					style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
-					<BottomSheetScrollView
-						ref={scrollViewRef}
-						enableFooterMarginAdjustment
-						keyboardShouldPersistTaps='handled'>
-						<View className='gap-3 px-4 pb-2'>
+					<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
+						<View className='gap-3 px-4' style={{ paddingBottom: footerHeight + 8 }}>
 							<View className='-mr-2 flex-row items-center'>
 								<View className='flex-1'>
 									<AppText role='heading' variant='heading'>
@@ -103,6 +106,6 @@ export function Sheet({
 					</BottomSheetScrollView>
 				</BottomSheet>
 			</SheetContext>
-		</View>
+		</Animated.View>
 	);
 }

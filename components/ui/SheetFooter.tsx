@@ -12,7 +12,10 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactNode {
 	const sheet = useContext(SheetContext);
 	return (
 		<BottomSheetFooter {...props}>
-			<View className='bg-background px-4 pt-2' style={{ paddingBottom: insets.bottom + 12 }}>
+			<View
+				className='bg-background px-4 pt-2'
+				style={{ paddingBottom: insets.bottom + 12 }}
+				onLayout={(event) => sheet?.setFooterHeight(event.nativeEvent.layout.height)}>
 				{sheet?.footer}
 			</View>
 		</BottomSheetFooter>

@@ -7,7 +7,10 @@ import { clsx } from 'clsx';
 export function SpreadRow({ className, ...viewProps }: ViewProps): ReactNode {
 	return (
 		<View
-			className={clsx('flex-row flex-wrap items-center justify-between gap-x-3', className)}
+			className={clsx(
+				'flex-row flex-wrap content-center items-center justify-between gap-x-3',
+				className,
+			)}
 			{...viewProps}
 		/>
 	);

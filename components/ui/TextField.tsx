@@ -60,7 +60,8 @@ export function TextField({
 					onBlur={() => setIsFocused(false)}
 					style={[
 						styles.input,
-						styles[variant],
+						// A placeholder in a value's type would look like a value.
+						inputProps.value || variant === 'largeAmount' ? styles[variant] : styles.text,
 						inputProps.multiline && styles.multiline,
 						{ color: palette.text },
 					]}

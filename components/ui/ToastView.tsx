@@ -1,5 +1,5 @@
 import { type ReactNode, useContext } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
 
@@ -38,9 +38,14 @@ export function ToastView(): ReactNode {
 				boxShadow: SHADOWS.floating,
 			}}>
 			<Icon name={KIND_ICONS[toast.kind]} color='background' />
-			<AppText variant='caption' color='background' className='flex-1 py-3'>
-				{toast.message}
-			</AppText>
+			<Pressable
+				accessibilityHint='Dismisses this message'
+				onPress={hideToast}
+				className='flex-1 py-3.5'>
+				<AppText variant='caption' color='background'>
+					{toast.message}
+				</AppText>
+			</Pressable>
 			{toast.onUndo && (
 				<TextButton label='Undo' icon='undo-variant' color='background' onPress={handleUndo} />
 			)}
