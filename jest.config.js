@@ -5,6 +5,20 @@ process.env.LC_ALL = 'en_US.UTF-8';
 /** `*.zones.test.ts` files run in each of these time zones, and in UTC as part of `unit`. */
 const TIME_ZONES = ['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland'];
 
+const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/jest/esbuildTransformer.js';
+
+/** Large dependencies without Flow syntax, on which Babel would spend most of a cold run. */
+const ESBUILD_DIRECTORIES = [
+	'@expo/vector-icons',
+	'expo/virtual',
+	'expo-router',
+	'react-native/Libraries/Renderer/implementations',
+	'react-native-chart-kit',
+	'react-native-css-interop',
+	'react-native-screens',
+	'react-native-svg',
+];
+
 const commonOptions = {
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 	modulePathIgnorePatterns: ['<rootDir>/dist/'],
@@ -15,7 +29,7 @@ const unitProject = {
 	displayName: 'unit',
 	testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
 	testPathIgnorePatterns: ['<rootDir>/__tests__/services/'],
-	transform: { '\\.ts$': '<rootDir>/__tests__/support/jest/esbuildTransformer.js' },
+	transform: { '\\.ts$': ESBUILD_TRANSFORMER },
 };
 
 function createTimeZoneProject(timeZone) {
@@ -34,7 +48,17 @@ function createPlatformProject(platform) {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		testMatch: ['<rootDir>/__tests__/**/*.test.tsx', '<rootDir>/__tests__/services/**/*.test.ts'],
+		moduleNameMapper: {
+			...commonOptions.moduleNameMapper,
+			'^@expo/ui/jetpack-compose': '<rootDir>/__tests__/support/mocks/jetpackCompose.ts',
+		},
 		resolver: 'react-native-worklets/jest/resolver',
+		transform: {
+			[`/node_modules/(${ESBUILD_DIRECTORIES.join('|')})/.+\\.(js|tsx?)$`]: [
+				ESBUILD_TRANSFORMER,
+				{ sourcemap: false, define: { 'process.env.EXPO_OS': JSON.stringify(platform) } },
+			],
+		},
 		setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.ts'],
 	};
 }

@@ -1,14 +1,20 @@
+const path = require('node:path');
+
 const { transformSync } = require('esbuild');
 
-/** Compiles TypeScript that needs no Babel plugin. It does not hoist `jest.mock` calls. */
+const LOADERS = { '.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
+
+/** Compiles code that needs no Babel plugin, far faster. It does not hoist `jest.mock` calls. */
 module.exports = {
-	process(sourceText, sourcePath) {
+	process(sourceText, sourcePath, { transformerConfig }) {
 		return transformSync(sourceText, {
-			loader: 'ts',
+			loader: LOADERS[path.extname(sourcePath)],
+			jsx: 'automatic',
 			format: 'cjs',
 			target: 'node20',
 			sourcefile: sourcePath,
 			sourcemap: 'both',
+			...transformerConfig,
 		});
 	},
 };

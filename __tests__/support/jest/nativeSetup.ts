@@ -1,12 +1,13 @@
-import { mockAppState } from '@/__tests__/support/mocks/appState';
-import { mockBottomSheet } from '@/__tests__/support/mocks/bottomSheet';
-import { mockDateTimePicker } from '@/__tests__/support/mocks/dateTimePicker';
-import { mockReanimated } from '@/__tests__/support/mocks/reanimated';
-
-jest.mock('@gorhom/bottom-sheet', () => mockBottomSheet);
-jest.mock('react-native-reanimated', () => mockReanimated);
+jest.mock('@gorhom/bottom-sheet', () =>
+	jest.requireActual<object>('@/__tests__/support/mocks/bottomSheet'),
+);
+jest.mock('react-native-reanimated', () =>
+	jest.requireActual<object>('@/__tests__/support/mocks/reanimated'),
+);
 // expo-router/testing-library replaces Reanimated with this module.
-jest.mock('react-native-reanimated/mock', () => mockReanimated);
+jest.mock('react-native-reanimated/mock', () =>
+	jest.requireActual<object>('@/__tests__/support/mocks/reanimated'),
+);
 
 jest.mock('react-native-gesture-handler', () => ({
 	GestureHandlerRootView: 'GestureHandlerRootView',
@@ -16,7 +17,9 @@ jest.mock('react-native-keyboard-controller', () =>
 	jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
 
-jest.mock('@react-native-community/datetimepicker', () => mockDateTimePicker);
+jest.mock('@react-native-community/datetimepicker', () =>
+	jest.requireActual<object>('@/__tests__/support/mocks/dateTimePicker'),
+);
 
 // The list measures 30 rows tall, so tests can query that many without scrolling.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -27,4 +30,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // The preset's mock never calls its listeners.
-jest.mock('react-native/Libraries/AppState/AppState', () => mockAppState);
+jest.mock('react-native/Libraries/AppState/AppState', () =>
+	jest.requireActual<object>('@/__tests__/support/mocks/appState'),
+);
+
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 20;

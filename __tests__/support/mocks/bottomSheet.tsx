@@ -7,8 +7,11 @@ interface BottomSheetProps extends PropsWithChildren {
 	onClose?: () => void;
 }
 
-/** Open while mounted. `swipeSheetDown` fires its `swipeDown` event. */
-function BottomSheet({
+/**
+ * The real sheet needs native layout, and the package's own mock omits the footer.
+ * This one is open while mounted. `swipeSheetDown` fires its `swipeDown` event.
+ */
+export default function BottomSheet({
 	children,
 	footerComponent: Footer,
 	enablePanDownToClose,
@@ -23,11 +26,6 @@ function BottomSheet({
 	);
 }
 
-/** The real sheet needs native layout, and the package's own mock omits the footer. */
-export const mockBottomSheet = {
-	__esModule: true,
-	default: BottomSheet,
-	BottomSheetFooter: View,
-	BottomSheetScrollView: ScrollView,
-	BottomSheetTextInput: TextInput,
-};
+export const BottomSheetFooter = View;
+export const BottomSheetScrollView = ScrollView;
+export const BottomSheetTextInput = TextInput;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-export const mockDateTimePicker = {
-	__esModule: true,
-	default: (props: object) => <View {...props} testID='date-time-picker' />,
-	DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-};
+export const DateTimePickerAndroid = { open: jest.fn(), dismiss: jest.fn() };
+
+export default function DateTimePicker(props: object) {
+	return <View {...props} testID='date-time-picker' />;
+}

@@ -1,12 +1,8 @@
+// The part of Reanimated that the app uses. The package's own mock loads the whole library.
 import { View } from 'react-native';
 
-const layoutAnimation = { duration: () => layoutAnimation };
+export const FadeIn = { duration: () => FadeIn };
+export const ZoomIn = { duration: () => ZoomIn };
+export const useReducedMotion = () => false;
 
-/** The part of Reanimated that the app uses. The package's own mock loads the whole library. */
-export const mockReanimated = {
-	__esModule: true,
-	default: { View },
-	FadeIn: layoutAnimation,
-	ZoomIn: layoutAnimation,
-	useReducedMotion: () => false,
-};
+export default { View };
