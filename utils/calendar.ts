@@ -33,8 +33,10 @@ const getDateAtDayIndex = memoizeByValue((dayIndex: number): IsoDate =>
 	toIsoDate(addDays(toLocalInstant(EPOCH_DATE), dayIndex)),
 );
 
+const isExistingDate = memoizeByValue((date: IsoDate): boolean => isValid(toLocalInstant(date)));
+
 export function isIsoDate(text: string): boolean {
-	return ISO_DATE_PATTERN.test(text) && isValid(toLocalInstant(text));
+	return ISO_DATE_PATTERN.test(text) && isExistingDate(text);
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
