@@ -52,7 +52,7 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		}
 	}
 
-	async function load(): Promise<RecordCollections | undefined> {
+	async function loadRecords(): Promise<RecordCollections | undefined> {
 		try {
 			currentSnapshot = await readSnapshot(storage);
 		} catch (error) {
@@ -64,7 +64,7 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		return currentSnapshot.records;
 	}
 
-	async function commit(records: RecordCollections): Promise<void> {
+	async function commitRecords(records: RecordCollections): Promise<void> {
 		const storedKeys = await storage.getAllKeys();
 		// Without a successful load, any stored key may belong to the live revision.
 		protectedKeys ??= storedKeys;
@@ -87,5 +87,5 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		}
 	}
 
-	return { load, commit };
+	return { load: loadRecords, commit: commitRecords };
 }

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '@/types/storage';
 /** Android accepts a larger value on write and then cannot read it. */
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 /** The size of the Android database, as set in the app config. */
-const DEFAULT_CAPACITY_BYTES = 64 * 1024 * 1024;
+const DEFAULT_CAPACITY_BYTES = 128 * 1024 * 1024;
 
 export interface StorageFault {
 	/** The number of calls that succeed before the one that rejects. */

@@ -1,6 +1,7 @@
+import { buildEvent, buildPromise, buildTimestamp } from '@/__tests__/support/builders';
 import { createScenario } from '@/__tests__/support/scenario';
 import { addNote } from '@/domain/notes';
-import { clearPromise } from '@/domain/promises';
+import { clearPromise, resolveExpiredPromises } from '@/domain/promises';
 import { toIsoDate } from '@/utils/calendar';
 
 /** Step 1 is sent on 12 March, and payment is promised for 13 March. */
@@ -49,7 +50,16 @@ describe('a broken promise', () => {
 			},
 		);
 
-		it('should give way to a new promise', () => {
+		it('should count a later reminder without promiseId as its follow-up', () => {
+			const scenario = createScenario({
+				today: '2027-03-12',
+				promises: [buildPromise({ promisedDate: '2027-03-10' })],
+				events: [buildEvent({ at: buildTimestamp('2027-03-11', '00:00') })],
+			});
+			expect(scenario.getSection()).toBe('upcoming');
+		});
+
+		it('should be superseded by a new promise', () => {
 			const scenario = createBrokenScenario();
 			scenario.savePromise('2027-03-20');
 			expect(scenario.getSection()).toBe('promised');
@@ -81,6 +91,27 @@ describe('a broken promise', () => {
 			scenario.logPayment(100);
 			const events = scenario.getRecords().events.filter(({ kind }) => kind === 'promise_broken');
 			expect(events.map(({ at }) => toIsoDate(at))).toEqual(['2027-03-14']);
+		});
+
+		it('should need no write at a later launch', () => {
+			const scenario = createBrokenScenario();
+			expect(resolveExpiredPromises(scenario.getRecords(), scenario.getContext())).toBe(
+				scenario.getRecords(),
+			);
+		});
+
+		it('should keep that event when a later promise is cleared', () => {
+			const scenario = createBrokenScenario();
+			scenario.savePromise('2027-03-20');
+			scenario.runCommand(clearPromise, 'invoice-1');
+			expect(scenario.getEventKinds()).toContain('promise_broken');
+		});
+
+		it('should retain its follow-up when a backdated payment keeps it', () => {
+			const scenario = createBrokenScenario();
+			scenario.markSent('promise_follow_up');
+			scenario.logPayment(100_000, { date: '2027-03-13' });
+			expect(scenario.getRecords().events.map(({ stage }) => stage)).toContain('promise_follow_up');
 		});
 
 		it('should lose that event when a backdated payment keeps it', () => {

@@ -66,6 +66,15 @@ describe('clients', () => {
 			expect(after.clients.map(({ name }) => name)).toEqual(['Acme Studio', 'Birch']);
 		});
 
+		it("should reject a change to another client's name", () => {
+			const scenario = createScenario({
+				clients: [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })],
+			});
+			expect(() => scenario.runCommand(saveClient, { id: 'client-1', name: 'birch' })).toThrow(
+				ValidationError,
+			);
+		});
+
 		it('should reject invalid input', () => {
 			expect(() => createScenario().runCommand(saveClient, { id: 'client-2', name: '' })).toThrow(
 				ValidationError,

@@ -31,6 +31,10 @@ describe('suggestInvoiceNumber', () => {
 		expect(suggestInvoiceNumber(invoices)).toBe('A-2');
 	});
 
+	it('should suggest a number of the maximum length', () => {
+		expect(suggestInvoiceNumber(buildInvoices({ number: `${'N'.repeat(39)}1` }))).toHaveLength(40);
+	});
+
 	it('should skip numbers in use', () => {
 		expect(suggestInvoiceNumber(buildInvoices({ number: 'a-2' }, { number: 'A-1' }))).toBe('A-3');
 	});

@@ -24,6 +24,7 @@ describe('validateInvoice', () => {
 	describe('for a new invoice', () => {
 		it.each<[string, Partial<InvoiceInput>]>([
 			['a due date on the issue date', { issueDate: '2027-03-01', dueDate: '2027-03-01' }],
+			['the widest date range', { issueDate: '1900-01-01', dueDate: '2999-12-31' }],
 			['the smallest amount', { amountMinor: 1 }],
 			['the largest amount', { amountMinor: 99_999_999_999 }],
 			['a number of 40 characters', { number: 'N'.repeat(40) }],
@@ -82,6 +83,11 @@ describe('validateInvoice', () => {
 			expect(getInvalidFields({ id: 'invoice-1', currency: 'USD' }, overrides)).toEqual([
 				'currency',
 			]);
+		});
+
+		it('should unlock the currency when the promised amount is cleared', () => {
+			const promises = [buildPromise({ amountMinor: 100, state: 'cleared' })];
+			expect(getInvalidFields({ id: 'invoice-1', currency: 'USD' }, { promises })).toEqual([]);
 		});
 
 		it('should not lock the currency after a promise without an amount', () => {

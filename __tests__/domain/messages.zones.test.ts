@@ -108,6 +108,7 @@ describe('buildMessage', () => {
 
 		it.each([
 			['Pay {number}.', 'Pay INV-1.\n\nBirch Co.'],
+			['Pay {number}.\n\nRegards,\nAccounts', 'Pay INV-1.\n\nRegards,\nAccounts\nBirch Co.'],
 			['Pay {number}.\n\nThanks!', 'Pay INV-1.\n\nThanks!\nBirch Co.'],
 			['Pay {number}.\n\nRegards,\nBirch Co.', 'Pay INV-1.\n\nRegards,\nBirch Co.'],
 			['Pay {number}.\n\nThanks from Birch Co.!', 'Pay INV-1.\n\nThanks from Birch Co.!'],

@@ -21,6 +21,13 @@ describe('payments', () => {
 			expect(scenario.getInvoice().status).toBe(expectedStatus);
 		});
 
+		it('should mark an invoice paid after its final reminder', () => {
+			const scenario = createScenario();
+			scenario.markSent('final');
+			scenario.logPayment(100_000);
+			expect(scenario.getInvoice().status).toBe('paid');
+		});
+
 		it('should remove the follow-up date of a paid invoice', () => {
 			const scenario = createScenario();
 			scenario.logPayment(100_000);

@@ -69,12 +69,30 @@ describe('promises', () => {
 			expect(scenario.getPromiseStates()).toEqual(['cleared']);
 		});
 
+		it('should be final when a payment is deleted later', () => {
+			const scenario = createPromisedScenario();
+			scenario.logPayment(100);
+			scenario.runCommand(clearPromise, 'invoice-1');
+			scenario.deleteLastPayment();
+			expect(scenario.getPromiseStates()).toEqual(['cleared']);
+		});
+
 		it('should be rejected without an open promise', () => {
 			expect(() => createScenario().runCommand(clearPromise, 'invoice-1')).toThrow(ConflictError);
 		});
 	});
 
 	describe('paid in full while open', () => {
+		it('should stay kept when a payment dated after it is deleted', () => {
+			const scenario = createPromisedScenario();
+			scenario.logPayment(100_000);
+			scenario.setToday('2027-03-20');
+			scenario.editInvoice({ amountMinor: 120_000 });
+			scenario.logPayment(20_000);
+			scenario.deleteLastPayment();
+			expect(scenario.getPromiseStates()).toEqual(['kept']);
+		});
+
 		it('should be kept at once', () => {
 			const scenario = createPromisedScenario();
 			scenario.logPayment(100_000);
@@ -111,6 +129,28 @@ describe('promises', () => {
 			scenario.logPayment(30_000);
 			expect(findKeepablePromise(scenario.getInvoiceRecords())).toMatchObject({ state: 'open' });
 		});
+
+		it('should count a payment logged at the instant of the promise', () => {
+			const promise = buildPromise({ amountMinor: 40_000 });
+			const scenario = createScenario({
+				promises: [promise],
+				payments: [buildPayment({ createdAt: promise.createdAt })],
+			});
+			expect(findKeepablePromise(scenario.getInvoiceRecords())).toBe(promise);
+		});
+
+		it.each([
+			[30_000, true],
+			[20_000, false],
+		])(
+			'should after 30000 is paid and the promise is edited to %i have keepable %s',
+			(amountMinor, expected) => {
+				const scenario = createPromisedScenario(30_000);
+				scenario.logPayment(30_000);
+				scenario.savePromise('2027-03-20', { amountMinor });
+				expect(findKeepablePromise(scenario.getInvoiceRecords()) !== undefined).toBe(expected);
+			},
+		);
 
 		it('should not count a payment logged before the promise', () => {
 			const scenario = createScenario();

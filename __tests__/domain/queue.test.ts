@@ -64,6 +64,13 @@ describe('queue', () => {
 	});
 
 	describe('upcoming', () => {
+		it('should put the higher balance first on one due date', () => {
+			const invoices = buildInvoices({ amountMinor: 1 }, { amountMinor: 2 });
+			expect(
+				getNumbers(createScenario({ today: '2027-02-10', invoices }).getQueue().upcoming),
+			).toEqual(['INV-2', 'INV-1']);
+		});
+
 		it('should be ordered by due date, not by follow-up date', () => {
 			const invoices = buildInvoices({ dueDate: '2027-03-03' }, { sequenceStep: 3 });
 			expect(getNumbers(createScenario({ invoices }).getQueue().upcoming)).toEqual([
@@ -78,6 +85,13 @@ describe('queue', () => {
 			const scenario = createScenario({ invoices: buildInvoices({}, {}, { status: 'archived' }) });
 			scenario.logPayment(100_000);
 			expect(getNumbers(getQueueItems(scenario.getQueue()))).toEqual(['INV-2']);
+		});
+
+		it('should order totals with equal invoice counts by currency code', () => {
+			const { totals } = createScenario({
+				invoices: buildInvoices({ currency: 'USD' }, {}),
+			}).getQueue();
+			expect(totals.map(({ currency }) => currency)).toEqual(['EUR', 'USD']);
 		});
 
 		it('should total each currency separately', () => {

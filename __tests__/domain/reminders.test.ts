@@ -165,6 +165,15 @@ describe('reminders', () => {
 			},
 		);
 
+		it('should record no step for an included invoice that does not advance', () => {
+			const scenario = createScenario({
+				today: '2027-03-21',
+				invoices: buildInvoices({}, { sequenceStep: 1 }),
+			});
+			scenario.markSent('friendly', { includedInvoiceIds: ['invoice-2'] });
+			expect(scenario.getInvoiceRecords('invoice-2').events).toMatchObject([{ step: undefined }]);
+		});
+
 		it('should not advance an included invoice with a text that uses no step', () => {
 			const scenario = createScenario({ invoices: buildInvoices({ dueDate: '2027-03-04' }, {}) });
 			scenario.markSent('pre_due', { includedInvoiceIds: ['invoice-2'] });

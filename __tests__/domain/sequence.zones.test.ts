@@ -65,6 +65,13 @@ describe('sequence', () => {
 			});
 		});
 
+		it('should be step 1 when a pause covered every overdue day', () => {
+			const scenario = createScenario({ today: '2027-02-20' });
+			scenario.pauseInvoice('2027-04-01');
+			scenario.setToday('2027-04-01');
+			expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 1 });
+		});
+
 		it('should stay due when its exact day was missed', () => {
 			const scenario = createScenario({
 				today: '2026-01-01',

@@ -37,6 +37,14 @@ describe('buildTimeline', () => {
 		]);
 	});
 
+	it('should not show a step as sent after a new due date restarted the sequence', () => {
+		const scenario = createScenario();
+		scenario.markSent('friendly');
+		scenario.editInvoice({ dueDate: '2027-04-01' });
+		scenario.setToday('2027-04-10');
+		expect(getTimeline(scenario)[0]).toEqual({ step: 1, state: 'skipped' });
+	});
+
 	it('should show step 2 locked with its date on Free', () => {
 		const scenario = createScenario({ today: '2027-03-03', isPro: false });
 		scenario.markSent('friendly');

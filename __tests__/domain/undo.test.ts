@@ -1,6 +1,6 @@
 import { buildClient } from '@/__tests__/support/builders';
 import { buildInvoiceInput, buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import { deleteClient } from '@/domain/clients';
+import { deleteClient, saveClient } from '@/domain/clients';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
 import { archiveInvoice, deleteInvoice, saveInvoice } from '@/domain/invoices';
 import { updateSettings } from '@/domain/settings';
@@ -29,6 +29,17 @@ describe('undoChange', () => {
 				buildInvoiceInput({ client: { name: 'Birch' } }),
 			);
 			expect(scenario.runCommand(undoChange, change).after).toEqual(change.before);
+		});
+
+		it('should keep an earlier client without invoices', () => {
+			const scenario = createScenario({ clients: [buildClient()], invoices: [] });
+			const change = scenario.runCommand(
+				saveInvoice,
+				buildInvoiceInput({ client: { name: 'Birch' } }),
+			);
+			expect(scenario.runCommand(undoChange, change).after.clients).toMatchObject([
+				{ id: 'client-1' },
+			]);
 		});
 
 		it('should revert two changes in reverse order', () => {
@@ -72,6 +83,21 @@ describe('undoChange', () => {
 				buildInvoiceInput({ client, id: 'invoice-2', number: 'B-2' }),
 			);
 			expect(scenario.runCommand(undoChange, change).after.clients).toMatchObject([client]);
+		});
+
+		it('should keep an added client that was edited', () => {
+			const scenario = createScenario({ invoices: [] });
+			const change = scenario.runCommand(
+				saveInvoice,
+				buildInvoiceInput({ client: { name: 'Birch' } }),
+			);
+			scenario.runCommand(saveClient, {
+				id: scenario.getInvoice('invoice-new').clientId,
+				name: 'Birch Co.',
+			});
+			expect(scenario.runCommand(undoChange, change).after.clients).toMatchObject([
+				{ name: 'Birch Co.' },
+			]);
 		});
 
 		it('should reject when the same invoice changed', () => {

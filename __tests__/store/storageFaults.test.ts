@@ -25,6 +25,28 @@ const ACTION_RUNNERS: Record<keyof RecordActions, RunAction> = {
 	deleteInvoice: (actions) => actions.deleteInvoice(invoiceId),
 	logPayment: (actions) =>
 		actions.logPayment({ invoiceId, date: '2027-03-02', amountMinor: 60_000 }),
+	logSplitPayment: (actions) =>
+		actions.logSplitPayment({
+			date: '2027-03-02',
+			shares: [
+				{ invoiceId, amountMinor: 60_000 },
+				{ invoiceId: 'invoice-2', amountMinor: 500 },
+			],
+		}),
+	importInvoices: (actions) =>
+		actions.importInvoices({
+			invoices: [
+				{
+					lineNumbers: [2],
+					clientName: 'Cedar',
+					fields: buildInvoiceInput(),
+					paidMinor: 500,
+					promisedDate: '2027-04-05',
+					isArchived: false,
+				},
+			],
+			shouldLogDifferences: true,
+		}),
 	deletePayment: (actions) => actions.deletePayment({ invoiceId, paymentId: 'payment-1' }),
 	savePromise: (actions) => actions.savePromise({ invoiceId, promisedDate: '2027-03-20' }),
 	clearPromise: (actions) => actions.clearPromise(invoiceId),

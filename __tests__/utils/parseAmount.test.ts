@@ -9,17 +9,15 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const ALL_CURRENCIES = CURRENCIES.map(({ code }) => code);
 
 function createMoneyArbitrary(currencies: readonly string[]) {
-	return fc
-		.constantFrom(...currencies)
-		.chain((currency) =>
-			fc.record({
-				currency: fc.constant(currency),
-				amountMinor: fc.oneof(
-					fc.nat(2_000_000),
-					fc.integer({ min: 0, max: getMaxAmountMinor(currency) }),
-				),
-			}),
-		);
+	return fc.constantFrom(...currencies).chain((currency) =>
+		fc.record({
+			currency: fc.constant(currency),
+			amountMinor: fc.oneof(
+				fc.nat(2_000_000),
+				fc.integer({ min: 0, max: getMaxAmountMinor(currency) }),
+			),
+		}),
+	);
 }
 
 describe('parseAmount', () => {

@@ -3,6 +3,7 @@ import type { TestStore } from '@/__tests__/support/testStore';
 import { createChunkedRepository } from '@/db/chunkedRepository';
 import { getQueueItems } from '@/domain/queue';
 import { reconcileAllInvoices } from '@/domain/recordUpdates';
+import { buildReports } from '@/domain/reports';
 import { selectQueue } from '@/store/appState';
 import { type Invoice, type RecordCollections, recordCollectionsSchema } from '@/types/records';
 
@@ -78,6 +79,20 @@ function expectNoticesForActiveInvoicesOnly({ services, getRecords }: TestStore)
 	expect(allowedIds).toEqual(expect.arrayContaining(notifiedIds));
 }
 
+function expectAgingToAddUp(store: TestStore): void {
+	const { records, context } = store.getState();
+	for (const report of buildReports(records, context.today)) {
+		const expectedMinor = records.invoices
+			.filter(({ status, currency }) => status === 'active' && currency === report.currency)
+			.reduce((sum, invoice) => sum + computeOutstanding(records, invoice), 0);
+		const agingMinor = report.agingBuckets.reduce(
+			(sum, bucket) => sum + bucket.outstandingMinor,
+			0,
+		);
+		expect([agingMinor, report.outstandingMinor]).toEqual([expectedMinor, expectedMinor]);
+	}
+}
+
 async function expectStorageToEqualMemory({ services, getRecords }: TestStore): Promise<void> {
 	const storedRecords = await createChunkedRepository(services.storage).load();
 	expect(JSON.stringify(storedRecords)).toBe(JSON.stringify(getRecords()));
@@ -92,5 +107,6 @@ export async function expectInvariants(store: TestStore): Promise<void> {
 	expectCurrentDerivedFields(store);
 	expectOneSectionPerActiveInvoice(store);
 	expectNoticesForActiveInvoicesOnly(store);
+	expectAgingToAddUp(store);
 	await expectStorageToEqualMemory(store);
 }

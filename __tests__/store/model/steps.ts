@@ -6,10 +6,11 @@ import { findLastSentReminder } from '@/domain/events';
 import type { InvoiceInput } from '@/domain/invoiceValidation';
 import { findKeepablePromise } from '@/domain/promiseState';
 import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/recordIndex';
+import { allocatePayment, getPayableInvoices } from '@/domain/splitPayments';
 import { getAvailableStages } from '@/domain/stages';
 import type { RecordChange } from '@/domain/undo';
 import type { RecordActions } from '@/store/recordActions';
-import { addCalendarDays } from '@/utils/calendar';
+import { addCalendarDays, getEarlierDate } from '@/utils/calendar';
 
 /** The step needs a record that does not exist. */
 export class NoCandidateError extends Error {
@@ -93,6 +94,35 @@ const ACTION_STEPS: Record<keyof RecordActions, RunStep> = {
 			date: pastDate,
 			amountMinor: isAlternative ? getOutstandingMinor(pickInvoice()) : amountMinor,
 		}),
+	logSplitPayment({ actions, records, pickInvoice, pickItem, today, pastDate, amountMinor }) {
+		const { balances } = pickItem(
+			getPayableInvoices(records, pickInvoice().invoice.clientId, today),
+		);
+		const shares = allocatePayment(balances, amountMinor * 3).filter(
+			(share) => share.amountMinor > 0,
+		);
+		return actions.logSplitPayment({ shares, date: pastDate });
+	},
+	importInvoices(step) {
+		const fields = buildNewInput(step);
+		const invoice = {
+			lineNumbers: [2],
+			clientName: 'Birch',
+			fields,
+			paidMinor: 0,
+			promisedDate: step.date,
+			isArchived: step.isAlternative,
+		};
+		const repeatedFields = { ...fields, number: 'R-1', amountMinor: 600, currency: 'EUR' };
+		const repeatedInvoice = {
+			...invoice,
+			fields: repeatedFields,
+			paidMinor: step.amountMinor,
+			isArchived: false,
+		};
+		const invoices = fields.amountMinor > 0 ? [invoice, repeatedInvoice] : [repeatedInvoice];
+		return step.actions.importInvoices({ invoices, shouldLogDifferences: true });
+	},
 	deletePayment({ actions, records, pickItem, isAlternative }) {
 		const { id, invoiceId } = pickItem(records.payments);
 		return actions.deletePayment({ invoiceId, paymentId: id, shouldArchive: isAlternative });
@@ -162,6 +192,15 @@ export const STEPS: Record<string, RunStep> = {
 			currency: step.isAlternative ? input.currency : currency,
 		});
 	},
+	payPromisedAmount({ actions, records, pickItem, today }) {
+		const partialPromises = records.promises.filter(({ amountMinor }) => amountMinor !== undefined);
+		const { invoiceId, promisedDate, amountMinor = 0 } = pickItem(partialPromises.slice(-1));
+		return actions.logPayment({
+			invoiceId,
+			amountMinor,
+			date: getEarlierDate(promisedDate, today),
+		});
+	},
 	changeDay({ services, actions, date, isAlternative }) {
 		services.setNow(`${date}T${isAlternative ? '00:00' : '15:30'}`);
 		return actions.refreshApp();
@@ -181,6 +220,8 @@ export const STEP_WEIGHTS: Record<string, number> = {
 	savePromise: 12,
 	markMessageSent: 12,
 	changeDay: 12,
+	payPromisedAmount: 8,
+	markPromiseKept: 8,
 	eraseRecords: 1,
 	restoreRecords: 2,
 };
