@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 
 export const FadeIn = { duration: () => FadeIn };
+export const FadeOut = { duration: () => FadeOut };
 export const ZoomIn = { duration: () => ZoomIn };
 export const useReducedMotion = () => false;
 
