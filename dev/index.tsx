@@ -1,3 +1,5 @@
+import '@/dev/browser/preview.css';
+
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -5,11 +7,18 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/AppRoot';
 import { createBrowserEnvironment } from '@/dev/browser/browserEnvironment';
+import type { DevEnvironment } from '@/dev/devEnvironment';
 import { DevMenu } from '@/dev/menu/DevMenu';
-import { createPhoneEnvironment } from '@/dev/phoneEnvironment';
+import type * as PhoneEnvironment from '@/dev/phoneEnvironment';
 
-const { services, store, getMenuSections, MenuTrigger } =
-	Platform.OS === 'web' ? createBrowserEnvironment() : createPhoneEnvironment();
+function createEnvironment(): DevEnvironment {
+	if (Platform.OS === 'web') return createBrowserEnvironment();
+
+	// eslint-disable-next-line @typescript-eslint/no-require-imports -- importing expo-notifications warns in a browser
+	return require<typeof PhoneEnvironment>('@/dev/phoneEnvironment').createPhoneEnvironment();
+}
+
+const { services, store, getMenuSections, MenuTrigger } = createEnvironment();
 
 function DevApp(): ReactElement {
 	return (

@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import uuid from 'react-native-uuid';
+
+import appConfig from '@/app.json';
 import type { FakeAppLauncher } from '@/dev/appLauncher.fake';
 import { createFakeBilling, storeAccountSchema } from '@/dev/billing.fake';
 import { createBrowserAppLauncher } from '@/dev/browser/browserAppLauncher';
@@ -16,7 +20,7 @@ import {
 } from '@/dev/notifier.fake';
 import type { FakeSharing } from '@/dev/sharing.fake';
 import { addStorageFaults } from '@/dev/storageFaults';
-import { createDeviceServices } from '@/services/device/deviceServices';
+import { getDeviceLocale } from '@/services/device/locale';
 import { entitlementCacheSchema } from '@/types/entitlement';
 
 export interface BrowserServices extends DevServices {
@@ -28,16 +32,14 @@ export interface BrowserServices extends DevServices {
 
 /** Keeps the device's storage, locale and ids, which work in a browser, and replaces the rest. */
 export function createBrowserServices(): BrowserServices {
-	const deviceServices = createDeviceServices();
 	const clock = createDevClock();
 	const storeAccount = createPersistedValue('storeAccount', storeAccountSchema);
 	const permission = createPersistedValue('notificationPermission', notificationPermissionSchema);
 	const entitlementCache = createPersistedValue('entitlementCache', entitlementCacheSchema);
 
 	return {
-		...deviceServices,
 		...clock,
-		storage: addStorageFaults(deviceServices.storage),
+		storage: addStorageFaults(AsyncStorage),
 		entitlementStorage: {
 			read: async () => entitlementCache.read(),
 			write: async (cache) => entitlementCache.write(cache),
@@ -56,5 +58,8 @@ export function createBrowserServices(): BrowserServices {
 		appLauncher: createBrowserAppLauncher(),
 		haptics: createFakeHaptics(),
 		DateTimeDialog: BrowserDateTimeDialog,
+		appVersion: appConfig.expo.version,
+		getLocale: getDeviceLocale,
+		createId: () => uuid.v4(),
 	};
 }
