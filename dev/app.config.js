@@ -9,5 +9,5 @@ module.exports = {
 	userInterfaceStyle: expo.userInterfaceStyle,
 	platforms: ['ios', 'android', 'web'],
 	ios: { supportsTablet: expo.ios.supportsTablet },
-	web: { bundler: 'metro', output: 'single', favicon: '../assets/images/icon.png' },
+	web: { bundler: 'metro', output: 'single' },
 };

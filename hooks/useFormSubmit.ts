@@ -1,4 +1,6 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useServices } from '@/context/AppContext';
 import { useTask } from '@/hooks/useTask';
@@ -15,6 +17,14 @@ export function useFormSubmit<Values extends FieldValues, Input>(
 ): FormSubmit {
 	const { haptics } = useServices();
 	const { isBusy, runTask } = useTask();
+
+	// Some rules span two fields, and react-hook-form revalidates only the one that changed.
+	const { isSubmitted } = useFormState({ control: form.control });
+	useEffect(() => {
+		if (!isSubmitted) return undefined;
+		return form.subscribe({ formState: { values: true }, callback: () => void form.trigger() });
+	}, [form, isSubmitted]);
+
 	const validateAndSave = form.handleSubmit(onSave, () => haptics.notifyError());
 	return { isBusy, submitForm: () => runTask(validateAndSave) };
 }

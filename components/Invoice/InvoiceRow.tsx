@@ -33,7 +33,7 @@ export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): 
 		<Card className='mb-2.5'>
 			<Pressable
 				role='button'
-				aria-label={`${title}, invoice ${invoice.number}, ${amount}, ${dueStatus.label}`}
+				aria-label={`${title}, ${amount}, ${invoice.number}, ${dueStatus.label}`}
 				onPress={handlePress}
 				className={clsx('px-4 pt-3 active:opacity-60', !children && 'pb-3')}>
 				<SpreadRow>

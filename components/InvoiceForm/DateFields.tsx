@@ -23,7 +23,7 @@ const TERM_CHOICES = PAYMENT_TERM_DAYS.map((dayCount) => ({
 export function DateFields({ form, isNewInvoice }: DateFieldsProps): ReactNode {
 	const { control } = form;
 	const { isCompact } = useLayout();
-	const issueDate = useController({ control, name: 'issueDate', rules: { deps: 'dueDate' } });
+	const issueDate = useController({ control, name: 'issueDate' });
 	const dueDate = useController({ control, name: 'dueDate' });
 	// A due date that was picked or saved stays put. One that comes from a term follows the issue date.
 	const [isDueDateFromTerm, setIsDueDateFromTerm] = useState(isNewInvoice);

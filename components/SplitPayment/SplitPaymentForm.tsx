@@ -46,17 +46,13 @@ export function SplitPaymentForm({
 
 	function handleCurrencyChange(nextPayable: PayableInvoices): void {
 		if (nextPayable === payable) return;
-		const { amount, shares } = getFullPaymentValues(nextPayable, context);
 		setPayable(nextPayable);
-		form.setValue('amount', amount);
-		form.setValue('shares', shares);
-		form.clearErrors();
+		const values = { ...form.getValues(), ...getFullPaymentValues(nextPayable, context) };
+		form.reset(values, { keepDefaultValues: true });
 	}
 
 	function handleAmountChange(amountText: string): void {
-		const shares = getShareTexts(amountText, payable, context);
-		form.setValue('shares', shares);
-		form.clearErrors('shares');
+		form.setValue('shares', getShareTexts(amountText, payable, context));
 	}
 
 	async function handleSave(input: SplitPaymentInput): Promise<void> {

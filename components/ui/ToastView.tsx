@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
@@ -22,9 +22,12 @@ export function ToastView(): ReactNode {
 	const toast = useContext(VisibleToastContext);
 	const { hideToast } = useToast();
 	const isFocused = useIsFocused();
+	const undoneToastRef = useRef<Toast>(undefined);
 	if (!toast || !isFocused) return null;
 
 	function handleUndo(): void {
+		if (undoneToastRef.current === toast) return;
+		undoneToastRef.current = toast;
 		hideToast();
 		toast?.onUndo?.();
 	}

@@ -21,6 +21,7 @@ import { createFormatter } from '@/utils/formatter';
 
 const MAIN_CURRENCY = 'USD';
 const PAYMENT_TERM_DAYS = 30;
+const BACKUP_DAY = -6;
 const CLIENT_CREATION_DAY = -210;
 const ACTIVITY_TIME = '16:12';
 
@@ -104,5 +105,8 @@ export function buildSampleRecords(today: IsoDate, locale: DeviceLocale): Record
 	for (const invoice of SAMPLE_INVOICES) {
 		records = addSampleInvoice(records, invoice, getContext);
 	}
-	return { ...records, settings: { lastCurrency: MAIN_CURRENCY } };
+	return {
+		...records,
+		settings: { lastCurrency: MAIN_CURRENCY, lastBackupAt: getContext(BACKUP_DAY).now },
+	};
 }
