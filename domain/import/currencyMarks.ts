@@ -69,7 +69,7 @@ export function parseCurrencyMark(text: string): CurrencyMark | undefined {
 	const exactMark = marksByKeyword.get(text.toLowerCase());
 	if (exactMark || text === '') return exactMark;
 
-	const keyword = toKeyword(text.normalize('NFKC'));
+	const keyword = toKeyword(text);
 	return marksByKeyword.get(keyword) ?? marksByKeyword.get(keyword.replace(REDUNDANT_SYMBOL, ''));
 }
 

@@ -105,6 +105,7 @@ export async function readFileContents(
 		onProgress(fraction * GROUPING_FRACTION),
 	);
 	const { format, questions } = detectFileFormat(groups, table.columnNames, options, context.today);
+	const drafts = groups.filter(({ status }) => status === 'draft');
 	const contents = createEmptyContents({
 		...questions,
 		hasMissingDueDates: groups.some(
@@ -112,13 +113,15 @@ export async function readFileContents(
 				values.issueDate && !values.dueDate && (status === 'draft' || !isExcludedStatus(status)),
 		),
 		hasRepeatedNumbers: groups.some((group) => hasRepeatedRows(group, options)),
-		draftCount: groups.filter(({ status }) => status === 'draft').length,
+		draftCount: drafts.length,
 	});
 	if (!format) return contents;
 
 	const readContext = { ...context, format, options };
+	// Drafts come last, so that a sent invoice takes precedence for a number and for the Free limit.
+	const orderedGroups = [...groups.filter(({ status }) => status !== 'draft'), ...drafts];
 	await processInBatches(
-		groups,
+		orderedGroups,
 		(group) => addGroup(contents, group, readContext),
 		(fraction) => onProgress(GROUPING_FRACTION + fraction * (1 - GROUPING_FRACTION)),
 	);

@@ -27,21 +27,27 @@ export function splitColumnName(columnName: string): { name: string; mark?: Curr
 	return mark ? { name, mark } : { name: columnName };
 }
 
-/** Returns the keywords of a column name, with and without a suffix such as `(UTC)`. */
-function getColumnKeywords(columnName: string): string[] {
-	const { name } = splitColumnName(columnName);
-	return [toKeyword(name), toKeyword(name.replace(BRACKETED_SUFFIX, ''))];
+function isAlias(keyword: string): boolean {
+	return IMPORT_FIELDS.some((field) => getAliasKeywords(field).includes(keyword));
+}
+
+/** `Date (UTC)` also counts as `Date`, unless another column has that name. `Date (due)` does not. */
+function indexColumnsByKeyword(columnNames: readonly string[]): Map<string, number> {
+	const names = columnNames.map((columnName) => splitColumnName(columnName).name);
+	const shortNames = names.map((name) =>
+		isAlias(toKeyword(name)) ? name : name.replace(BRACKETED_SUFFIX, ''),
+	);
+	const indexesByKeyword = new Map<string, number>();
+	for (const [index, name] of [...names.entries(), ...shortNames.entries()]) {
+		const keyword = toKeyword(name);
+		if (!indexesByKeyword.has(keyword)) indexesByKeyword.set(keyword, index);
+	}
+	return indexesByKeyword;
 }
 
 /** Maps fields to columns by name. Each column gets at most one field. */
 export function matchColumns(columnNames: readonly string[]): ColumnMapping {
-	const indexesByKeyword = new Map<string, number>();
-	columnNames.forEach((columnName, index) => {
-		for (const keyword of getColumnKeywords(columnName)) {
-			if (!indexesByKeyword.has(keyword)) indexesByKeyword.set(keyword, index);
-		}
-	});
-
+	const indexesByKeyword = indexColumnsByKeyword(columnNames);
 	const columns: ColumnMapping = {};
 	for (const field of IMPORT_FIELDS) {
 		const usedIndexes = Object.values(columns);
@@ -53,7 +59,7 @@ export function matchColumns(columnNames: readonly string[]): ColumnMapping {
 
 	// A list of open invoices often has only an "Amount due" column.
 	const isBalanceOnlyAmount =
-		columns.balance !== undefined && (columns.amount ?? columns.lineAmount) === undefined;
-	const canUseBalance = isBalanceOnlyAmount && columns.paid === undefined;
-	return canUseBalance ? assignColumn(columns, 'amount', columns.balance) : columns;
+		columns.balance !== undefined &&
+		(columns.amount ?? columns.lineAmount ?? columns.paid) === undefined;
+	return isBalanceOnlyAmount ? assignColumn(columns, 'amount', columns.balance) : columns;
 }

@@ -1,10 +1,13 @@
 import { removeAccents } from '@/utils/text';
 
-const IGNORED_CHARACTERS = /[\s_.,:;*?!'’"/()[\]°º\ufe0f\ufeff–—-]/g;
+const IGNORED_CHARACTERS = /[\s_.,:;*?!'’"/()[\]°\ufe0f\ufeff–—-]/g;
 
 /** Returns a key that is equal for `Invoice #`, `invoice_no` and `INVOICE NO.`. */
 export function toKeyword(text: string): string {
-	return removeAccents(text).toLowerCase().replace('#', 'no').replace(IGNORED_CHARACTERS, '');
+	return removeAccents(text.normalize('NFKC'))
+		.toLowerCase()
+		.replace('#', 'no')
+		.replace(IGNORED_CHARACTERS, '');
 }
 
 /** Returns the keyword of each entry in a comma-separated `list`. */

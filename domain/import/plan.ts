@@ -77,8 +77,16 @@ function compareWithRecords(
 	);
 
 	const plan: ImportPlan = { newInvoices: [], differences: [], leftOutRows: [] };
+	const visitedKeys = new Set<string>();
 	for (const fileInvoice of fileInvoices) {
 		const key = getInvoiceKey(fileInvoice.clientName, fileInvoice.fields.number);
+		if (visitedKeys.has(key)) {
+			const message = 'The file has another invoice with this number';
+			plan.leftOutRows.push(toLeftOutRow(fileInvoice, 'duplicate', message));
+			continue;
+		}
+		visitedKeys.add(key);
+
 		const storedInvoice = storedInvoicesByKey.get(key);
 		if (!storedInvoice) {
 			plan.newInvoices.push(fileInvoice);

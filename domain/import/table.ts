@@ -2,7 +2,7 @@ import { isBackupText } from '@/domain/backup';
 import { PAYMENT_EXPORT_COLUMNS } from '@/domain/exports';
 import { inferColumns } from '@/domain/import/columnInference';
 import { isDateCell } from '@/domain/import/dateCells';
-import type { ColumnMapping } from '@/domain/import/fields';
+import { type ColumnMapping, findMissingFields } from '@/domain/import/fields';
 import { assertImportSize, NOT_CSV_MESSAGE, rejectFile } from '@/domain/import/file';
 import { matchColumns } from '@/domain/import/headerMatching';
 import { type CsvRow, parseCsv } from '@/utils/csv';
@@ -32,12 +32,15 @@ function canBeHeader(row: CsvRow): boolean {
 	return hasEnoughCells(row) && !row.cells.some(isDateCell);
 }
 
-/** Returns the first of the rows that name the most fields. */
+/** Returns the first row that names every required field, or else the one that names the most. */
 function findRecognizedHeader(sampleRows: readonly CsvRow[]): CsvRow | undefined {
 	let header: CsvRow | undefined;
 	let maxFieldCount = MIN_HEADER_FIELD_COUNT - 1;
 	for (const row of sampleRows.filter(canBeHeader)) {
-		const fieldCount = Object.keys(matchColumns(row.cells)).length;
+		const columns = matchColumns(row.cells);
+		if (findMissingFields(columns).length === 0) return row;
+
+		const fieldCount = Object.keys(columns).length;
 		if (fieldCount <= maxFieldCount) continue;
 		header = row;
 		maxFieldCount = fieldCount;

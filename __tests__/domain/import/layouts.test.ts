@@ -102,6 +102,18 @@ describe('import columns', () => {
 		expect(invoices).toMatchObject([{ amountMinor: 12_000 }]);
 	});
 
+	it('should read a bracketed word that changes the field', () => {
+		const { suggestedColumns } = parseImportTable('Client,No,Date (due),Amount (paid),Amount\nA,1');
+
+		expect(suggestedColumns).toEqual({ client: 0, number: 1, dueDate: 2, paid: 3, amount: 4 });
+	});
+
+	it('should keep the rows above a later header with more columns', async () => {
+		const { invoices } = await importCsv([HEADER, FIRST_ROW, `${HEADER},Notes`, SECOND_ROW]);
+
+		expect(invoices).toEqual(EXPECTED_INVOICES);
+	});
+
 	it('should use the amount due when there is no other amount', async () => {
 		const { invoices } = await importCsv(['Client,No,Date,Amount due', 'Birch,1,2027-01-24,100']);
 

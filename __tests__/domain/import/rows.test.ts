@@ -48,6 +48,14 @@ describe('import rows', () => {
 			expect((await importCsv(text)).invoices).toMatchObject([{ amountMinor: 90_000 }]);
 		});
 
+		it('should leave out an included draft of a sent invoice', async () => {
+			const text = buildCsv({ Status: 'Draft' }, { Number: 'INV-1', Status: 'Sent' });
+
+			const { leftOutRows } = await importCsv(text, { shouldIncludeDrafts: true });
+
+			expect(leftOutRows).toMatchObject([{ lineNumbers: [2], reason: 'duplicate' }]);
+		});
+
 		it('should take a total once when line items repeat it', async () => {
 			const text = buildCsv({ 'Item total': '400' }, { Number: 'INV-1', 'Item total': '600' });
 
