@@ -5,6 +5,7 @@ import { RestoreBackupButton } from '@/components/Backup/RestoreBackupButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -27,6 +28,7 @@ export function BackupScreen(): ReactNode {
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
 	const { lastBackupAt } = records.settings;
+	const header = <ScreenHeader title='Back up and restore' />;
 
 	async function shareBackup(): Promise<void> {
 		await yieldToEventLoop();
@@ -37,9 +39,24 @@ export function BackupScreen(): ReactNode {
 		showSavedToast('Backup file created');
 	}
 
+	if (records.clients.length === 0 && records.templates.length === 0) {
+		return (
+			<Screen header={header}>
+				<ScrollContent>
+					<EmptyState
+						icon='backup-restore'
+						title='Nothing to back up yet'
+						message='Coming from another device? Restore the backup file that you made there.'>
+						<RestoreBackupButton onRestored={returnToQueue} />
+					</EmptyState>
+				</ScrollContent>
+			</Screen>
+		);
+	}
+
 	return (
 		<Screen
-			header={<ScreenHeader title='Back up and restore' />}
+			header={header}
 			footer={
 				<>
 					<Button
@@ -64,10 +81,15 @@ export function BackupScreen(): ReactNode {
 					<AppText color='textMuted' className='mt-1 text-center'>
 						{lastBackupAt
 							? describeBackupTime(lastBackupAt, formatter)
-							: 'If you lose this device, your invoices go with it.'}
+							: 'Your invoices are only on this device.'}
 					</AppText>
 				</Card>
 				<RowGroup>
+					<ListRow
+						icon='lock-open-variant-outline'
+						title='Keep it private'
+						subtitle="The file isn't encrypted. Anyone who has it can read it."
+					/>
 					<ListRow
 						icon='file-document-outline'
 						title='Everything in one file'
@@ -77,11 +99,6 @@ export function BackupScreen(): ReactNode {
 						icon='cloud-off-outline'
 						title='Save it somewhere else'
 						subtitle="Your phone's own cloud backup doesn't include Dueward's data."
-					/>
-					<ListRow
-						icon='lock-open-variant-outline'
-						title='Keep it private'
-						subtitle="The file isn't encrypted. Anyone who has it can read it."
 					/>
 				</RowGroup>
 			</ScrollContent>

@@ -32,6 +32,6 @@ export function describeRestore(
 	return [
 		`Backup from ${backupTime}:\n${describeRecordCounts(backup.records, formatter)}`,
 		`On this device now:\n${currentCounts}`,
-		"The backup replaces everything on this device. This can't be undone.",
+		"This replaces everything on this device and can't be undone.",
 	].join('\n\n');
 }

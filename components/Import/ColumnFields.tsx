@@ -73,7 +73,7 @@ export function ColumnFields({ table, columns, onChange }: ColumnFieldsProps): R
 				hint={description?.example}
 				error={missingFields.includes(field) ? describeMissingField(field) : undefined}
 				onChange={(value) => handleChange(field, value)}
-				className={isCompact ? 'w-full' : 'w-[48.5%]'}
+				className={isCompact || field === 'client' ? 'w-full' : 'w-[48.5%]'}
 			/>
 		);
 	}

@@ -15,18 +15,17 @@ interface ImportSummaryProps {
 export function ImportSummary({ preview: { totals, leftOutRows } }: ImportSummaryProps): ReactNode {
 	const { formatCount } = useFormatter();
 	const excessCount = leftOutRows.filter(({ reason }) => reason === 'free_limit').length;
-	const reasonHint = leftOutRows.length > 0 ? ' The list below says why.' : '';
 	return (
 		<>
 			{totals.length > 0 && <ImportTotalsCard totals={totals} />}
 			{totals.length === 0 && excessCount === 0 && (
-				<Banner icon='information-outline' message={`No new invoices to import.${reasonHint}`} />
+				<Banner icon='information-outline' message='No new invoices to import.' />
 			)}
 			{excessCount > 0 && (
 				<Banner
 					icon='lock-outline'
 					tone='warning'
-					message={`Free holds ${FREE_ACTIVE_INVOICE_LIMIT} active invoices, which leaves out ${formatCount(excessCount, 'invoice')}.`}>
+					message={`${formatCount(excessCount, 'invoice')} won't fit, because Free holds up to ${FREE_ACTIVE_INVOICE_LIMIT} active invoices.`}>
 					<TextButton label='Import all with Pro' onPress={() => openPaywall('limit')} />
 				</Banner>
 			)}

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { AnswerProps } from '@/components/Import/answerProps';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { CurrencyField } from '@/components/ui/CurrencyField';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SelectField } from '@/components/ui/SelectField';
 import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
 import { NO_SYMBOL } from '@/domain/import/rowCurrency';
 
-const PAYMENT_TERM_CHOICES = PAYMENT_TERM_DAYS.map((dayCount) => ({
-	value: dayCount,
+const LONG_TERM_DAYS = [45, 60, 90];
+const PAYMENT_TERM_OPTIONS = [...PAYMENT_TERM_DAYS, ...LONG_TERM_DAYS].map((dayCount) => ({
+	value: String(dayCount),
 	label: describePaymentTerm(dayCount),
 }));
 
@@ -29,27 +29,32 @@ export function MissingValuesCard({ questions, options, onChange }: AnswerProps)
 				<ListRow
 					key={symbol}
 					title='Currency'
-					subtitle={symbol === NO_SYMBOL ? 'For amounts without one' : `For amounts in ${symbol}`}
+					subtitle={symbol === NO_SYMBOL ? 'Where the file has none' : `For amounts in ${symbol}`}
 					trailing={
 						<CurrencyField
 							isLabelHidden
 							value={currency}
 							onChange={(chosenCurrency) => handleChangeCurrency(symbol, chosenCurrency)}
-							className='w-28'
+							className='w-36'
 						/>
 					}
 				/>
 			))}
 			{questions.hasMissingDueDates && (
-				<View className='pb-4'>
-					<ListRow title='Payment term' subtitle='For invoices without a due date' />
-					<ChoiceChips
-						label='Payment term'
-						choices={PAYMENT_TERM_CHOICES}
-						value={options.paymentTermDays}
-						onChange={(paymentTermDays) => onChange({ paymentTermDays })}
-					/>
-				</View>
+				<ListRow
+					title='Payment term'
+					subtitle="Where there's no due date"
+					trailing={
+						<SelectField
+							label='Payment term'
+							isLabelHidden
+							options={PAYMENT_TERM_OPTIONS}
+							value={String(options.paymentTermDays)}
+							onChange={(dayCount) => onChange({ paymentTermDays: Number(dayCount) })}
+							className='w-36'
+						/>
+					}
+				/>
 			)}
 		</RowGroup>
 	);

@@ -39,8 +39,7 @@ export function PasteStep({
 			footer={<Button label='Preview rows' isDisabled={text.trim() === ''} onPress={loadText} />}>
 			<ScrollContent>
 				<AppText color='textMuted'>
-					Copy the rows in your spreadsheet, with the column names if it has them, and paste them
-					here.
+					Copy the rows in your spreadsheet, with the column names if it has them.
 				</AppText>
 				<TextField
 					label='Spreadsheet rows'

@@ -83,6 +83,7 @@ export function PreviewStep({
 			<SourceCard
 				source={source}
 				columns={options.columns}
+				leftOutCount={preview.leftOutRows.flatMap((row) => row.lineNumbers).length}
 				onChangeColumns={(columns) => updateOptions({ columns })}
 				onChangeSource={onChangeSource}
 			/>
@@ -101,13 +102,14 @@ export function PreviewStep({
 			)}
 		</View>
 	);
-	const isAnswerNeeded = !contents.isComplete && progress === undefined;
+	// A short file is read again within one batch, so its button does not flicker after an answer.
+	const isProgressShown = progress !== undefined && (progress > 0 || !contents.isComplete);
 	const importButton = (
 		<Button
 			label={
-				isAnswerNeeded
-					? 'Answer above to continue'
-					: describeImportAction(counts, context.formatter)
+				contents.isComplete
+					? describeImportAction(counts, context.formatter)
+					: 'Answer above to continue'
 			}
 			isBusy={isBusy}
 			isDisabled={progress !== undefined || counts.invoiceCount + counts.paymentCount === 0}
@@ -118,7 +120,7 @@ export function PreviewStep({
 	return (
 		<Screen
 			header={<ScreenHeader title='Import preview' />}
-			footer={progress ? <ReadProgress fraction={progress} /> : importButton}>
+			footer={isProgressShown ? <ReadProgress fraction={progress} /> : importButton}>
 			<PreviewList preview={preview} header={listHeader} />
 		</Screen>
 	);

@@ -10,11 +10,12 @@ import { TextButton } from '@/components/ui/TextButton';
 import { type ColumnMapping, findMissingFields } from '@/domain/import/fields';
 import type { ImportTable } from '@/domain/import/table';
 import { useFormatter } from '@/hooks/useAppState';
-import { truncateText } from '@/utils/text';
+import { joinDetails, truncateText } from '@/utils/text';
 
 interface SourceCardProps {
 	source: ImportSource;
 	columns: ColumnMapping;
+	leftOutCount: number;
 	onChangeColumns: (columns: ColumnMapping) => void;
 	onChangeSource: () => void;
 }
@@ -29,20 +30,22 @@ function findMappingWarning(table: ImportTable, columns: ColumnMapping): string 
 export function SourceCard({
 	source: { name, table },
 	columns,
+	leftOutCount,
 	onChangeColumns,
 	onChangeSource,
 }: SourceCardProps): ReactNode {
-	const { formatCount } = useFormatter();
+	const { formatCount, formatNumber } = useFormatter();
 	const warning = findMappingWarning(table, columns);
 	const [isExpanded, setIsExpanded] = useState(warning !== undefined);
 	const usedColumnCount = Object.values(columns).filter(Number.isInteger).length;
+	const leftOutText = leftOutCount > 0 ? `${formatNumber(leftOutCount)} left out` : undefined;
 
 	return (
 		<RowGroup>
 			<ListRow
 				icon='file-delimited-outline'
 				title={truncateText(name, MAX_NAME_LENGTH)}
-				subtitle={formatCount(table.rows.length, 'row')}
+				subtitle={joinDetails(formatCount(table.rows.length, 'row'), leftOutText)}
 				trailing={<TextButton label='Change' onPress={onChangeSource} />}
 			/>
 			<View>

@@ -1,0 +1,199 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+	buildInvoice,
+	buildPayment,
+	buildRecords,
+	buildTimestamp,
+} from '@/__tests__/support/builders';
+import { pressButton, pressRadio } from '@/__tests__/support/interactions';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import {
+	getButton,
+	getHeading,
+	getListedNumbers,
+	getRadio,
+} from '@/__tests__/support/screenQueries';
+import { createBackup } from '@/domain/backup';
+
+const invoices = [buildInvoice({ number: 'INV-99' })];
+
+describe('Export', () => {
+	const route = '/settings/export';
+
+	it('should have an empty state', async () => {
+		await renderApp({ route });
+
+		expect(getHeading('Nothing to export yet')).toBeOnTheScreen();
+	});
+
+	it('should count the rows of a scope', async () => {
+		await renderApp({ route, invoices: buildInvoices({}, { status: 'archived' }) });
+
+		expect(getRadio(/All invoices/)).toHaveTextContent(/2 rows/);
+	});
+
+	it('should share the chosen scope', async () => {
+		const { services } = await renderApp({ route, invoices, payments: [buildPayment()] });
+
+		await pressRadio(/Payments/);
+		await pressButton('Export CSV');
+
+		expect(services.sharing.getSharedItems()).toMatchObject([
+			{ fileName: 'dueward-payments-2027-03-21.csv' },
+		]);
+	});
+
+	it('should not export a scope without rows', async () => {
+		await renderApp({ route, invoices });
+
+		await pressRadio(/Payments/);
+
+		expect(getButton('No rows to export')).toBeDisabled();
+	});
+
+	it('should report a failed share', async () => {
+		const { services } = await renderApp({ route, invoices });
+		services.sharing.setNextShareResult('failed');
+
+		await pressButton('Export CSV');
+
+		expect(screen.getByText("Couldn't export, try again")).toBeOnTheScreen();
+	});
+
+	it('should lead from the watermark note to the Paywall', async () => {
+		const { getPathname } = await renderApp({ route, invoices });
+
+		await pressButton('Remove it with Pro');
+
+		expect(getPathname()).toBe('/paywall');
+	});
+});
+
+describe('Backup', () => {
+	const route = '/settings/backup';
+
+	describe('backing up', () => {
+		it('should share a file without the entitlement', async () => {
+			const { services } = await renderApp({ route, invoices, isPro: true });
+
+			await pressButton('Back up now');
+
+			expect(services.sharing.getSharedItems()[0]?.text).not.toContain('isPro');
+		});
+
+		it('should show the time of the backup', async () => {
+			await renderApp({ route, invoices });
+
+			await pressButton('Back up now');
+
+			expect(screen.getByText(/^Mar 21, 2027 at 12:00/)).toBeOnTheScreen();
+		});
+
+		it('should not count a failed share as a backup', async () => {
+			const { services } = await renderApp({ route, invoices });
+			services.sharing.setNextShareResult('failed');
+
+			await pressButton('Back up now');
+
+			expect(getHeading('No backup yet')).toBeOnTheScreen();
+		});
+	});
+
+	describe('restoring', () => {
+		const backupRecords = buildRecords({
+			invoices: buildInvoices({}, {}, {}, {}),
+			settings: { notificationsOn: true },
+		});
+		const backupText = createBackup(backupRecords, buildTimestamp('2027-03-10')).text;
+
+		async function pickBackup(text = backupText) {
+			const app = await renderApp({ route, invoices });
+			app.services.filePicker.setPickedFile('backup.json', Buffer.from(text));
+			await pressButton('Restore a backup');
+			return { ...app, getRecords: () => app.store.state.getState().records };
+		}
+
+		it('should compare the backup with the current data', async () => {
+			await pickBackup();
+
+			expect(
+				screen.getByText(/Mar 10, 2027.*4 invoices.*On this device now: 1 invoice,/),
+			).toBeOnTheScreen();
+		});
+
+		it('should replace the invoices whatever the Free limit', async () => {
+			await pickBackup();
+
+			await pressButton('Replace and restore');
+
+			expect(getListedNumbers()).toEqual(['INV-1', 'INV-2', 'INV-3', 'INV-4']);
+		});
+
+		it('should schedule the notices of the restored invoices', async () => {
+			const { services } = await pickBackup();
+			services.notifier.setPermission('granted');
+
+			await pressButton('Replace and restore');
+
+			expect(await services.notifier.getScheduled()).toHaveLength(4);
+		});
+
+		it('should turn notifications off on a device without the permission', async () => {
+			const { getRecords } = await pickBackup();
+
+			await pressButton('Replace and restore');
+
+			expect(getRecords().settings).toMatchObject({
+				notificationsOn: false,
+				lastBackupAt: buildTimestamp('2027-03-10'),
+			});
+		});
+
+		it('should change nothing after Cancel', async () => {
+			const { getRecords } = await pickBackup();
+
+			await pressButton('Cancel');
+
+			expect(getRecords().invoices).toMatchObject([{ number: 'INV-99' }]);
+		});
+
+		it('should change nothing after a failed write', async () => {
+			const { services, getRecords } = await pickBackup();
+			services.storage.failNextWrite();
+
+			await pressButton('Replace and restore');
+
+			expect(getRecords().invoices).toMatchObject([{ number: 'INV-99' }]);
+		});
+
+		it('should restore onto a fresh install', async () => {
+			const { services } = await renderApp({ route });
+			services.filePicker.setPickedFile('backup.json', Buffer.from(backupText));
+
+			await pressButton('Restore a backup');
+			await pressButton('Replace and restore');
+
+			expect(getListedNumbers()).toHaveLength(4);
+		});
+
+		it('should restore from the load-error screen', async () => {
+			const { services, relaunchApp } = await renderApp({ invoices });
+			services.storage.failNextRead();
+			services.filePicker.setPickedFile('backup.json', Buffer.from(backupText));
+			await relaunchApp();
+
+			await pressButton('Restore a backup');
+			await pressButton('Replace and restore');
+
+			expect(getListedNumbers()).toHaveLength(4);
+		});
+
+		it('should say why it refuses a file', async () => {
+			await pickBackup(backupText.slice(0, 200));
+
+			expect(screen.getByText(/This backup is incomplete or damaged/)).toBeOnTheScreen();
+		});
+	});
+});

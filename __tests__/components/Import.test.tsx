@@ -1,0 +1,202 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildInvoice } from '@/__tests__/support/builders';
+import { buildCsv, buildLongCsv } from '@/__tests__/support/importCsv';
+import {
+	enterText,
+	navigateBack,
+	pressButton,
+	pressRadio,
+	selectOption,
+	setSwitch,
+} from '@/__tests__/support/interactions';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+import {
+	getButton,
+	getFieldValue,
+	getHeading,
+	getListedNumbers,
+} from '@/__tests__/support/screenQueries';
+
+async function renderImport(contents: string | Uint8Array, options: RenderAppOptions = {}) {
+	const app = await renderApp({ route: '/import', isPro: true, ...options });
+	app.services.filePicker.setPickedFile('invoices.csv', Buffer.from(contents));
+	return { ...app, getRecords: () => app.store.state.getState().records };
+}
+
+async function renderPreview(contents: string | Uint8Array, options?: RenderAppOptions) {
+	const app = await renderImport(contents, options);
+	await pressButton('Choose file');
+	return app;
+}
+
+async function pasteRows(text: string) {
+	await renderApp({ route: '/import' });
+	await pressButton('Paste rows');
+	await enterText('Spreadsheet rows', text);
+	await pressButton('Preview rows');
+}
+
+describe('Import', () => {
+	describe('saving', () => {
+		it('should fill the Queue of a fresh install from a file', async () => {
+			const { getPathname, getRecords } = await renderImport(buildLongCsv(25), { route: '/' });
+
+			await pressButton('Import invoices');
+			await pressButton('Choose file');
+			await pressButton('Import 25 invoices');
+
+			expect([getPathname(), getRecords().invoices.length]).toEqual(['/', 25]);
+		});
+
+		it('should offer Undo', async () => {
+			await renderPreview(buildCsv({}));
+			await pressButton('Import 1 invoice');
+
+			await pressButton('Undo');
+
+			expect(getHeading('No invoices yet')).toBeOnTheScreen();
+		});
+
+		it('should keep the preview after a failed save', async () => {
+			const { services } = await renderPreview(buildCsv({}));
+			services.storage.failNextWrite();
+
+			await pressButton('Import 1 invoice');
+
+			expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+			expect(getButton('Import 1 invoice')).toBeEnabled();
+		});
+	});
+
+	describe('source', () => {
+		it.each([
+			['a workbook', Uint8Array.of(0x50, 0x4b, 0xff), /pick CSV UTF-8/],
+			['a file above the size limit', new Uint8Array(21 * 1024 * 1024), /larger than 20 MB/],
+		])('should say why it refuses %s', async (_name, bytes, expectedMessage) => {
+			await renderPreview(bytes);
+
+			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+		});
+
+		it('should preview pasted rows without a header', async () => {
+			await pasteRows('Birch\tINV-1\t2027-01-24\t2027-02-23\t80.00');
+
+			expect(getButton('Import 1 invoice')).toBeEnabled();
+		});
+
+		it('should keep pasted text that holds no invoices', async () => {
+			await pasteRows('Birch owes 80');
+
+			expect(getFieldValue('Spreadsheet rows')).toBe('Birch owes 80');
+		});
+
+		it('should ask before discarding pasted text', async () => {
+			await pasteRows('Birch owes 80');
+
+			await navigateBack();
+
+			expect(getHeading('Discard changes?')).toBeOnTheScreen();
+		});
+	});
+
+	describe('preview', () => {
+		it('should list a left-out row with its line and cause', async () => {
+			await renderPreview(buildCsv({}, { Amount: '' }));
+
+			expect(screen.getByText('Line 3')).toBeOnTheScreen();
+			expect(screen.getByText('Amount is missing')).toBeOnTheScreen();
+		});
+
+		it('should mount only a part of a long list', async () => {
+			await renderPreview(buildLongCsv(200));
+
+			expect(getListedNumbers().length).toBeLessThan(40);
+		});
+
+		it('should show progress for a long file', async () => {
+			await renderImport(buildLongCsv(600));
+
+			await act(async () => fireEvent.press(getButton('Choose file')));
+
+			expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+		});
+
+		it('should lead to the Paywall past the Free limit', async () => {
+			const { getPathname } = await renderPreview(buildLongCsv(4), { isPro: false });
+
+			await pressButton('Import all with Pro');
+
+			expect(getPathname()).toBe('/paywall');
+		});
+
+		it('should have nothing to import from a file of duplicates', async () => {
+			await renderPreview(buildCsv({}), { invoices: [buildInvoice()] });
+
+			expect(getButton('Nothing to import')).toBeDisabled();
+		});
+
+		it('should log a payment difference', async () => {
+			const { getRecords } = await renderPreview(buildCsv({ Paid: '250' }), {
+				invoices: [buildInvoice()],
+			});
+
+			await pressButton('Log 1 payment');
+
+			expect(getRecords().payments).toMatchObject([{ amountMinor: 25_000 }]);
+		});
+	});
+
+	describe('questions', () => {
+		it('should block the import until the date order is chosen', async () => {
+			await renderPreview(buildCsv({ 'Due date': '02/01/2027' }));
+
+			expect(getButton('Answer above to continue')).toBeDisabled();
+		});
+
+		it.each([
+			[
+				'date order',
+				{ 'Due date': '02/01/2027' },
+				() => pressRadio(/^Day first/),
+				{ dueDate: '2027-01-02' },
+			],
+			[
+				'decimal separator',
+				{ Amount: '1.250' },
+				() => pressRadio(/^Thousands/),
+				{ amountMinor: 125_000 },
+			],
+			['currency', { Amount: '$5' }, () => selectOption('Currency', 'CAD'), { currency: 'CAD' }],
+			[
+				'payment term',
+				{ Date: '2027-01-01', 'Due date': '' },
+				() => selectOption('Payment term', '7'),
+				{ dueDate: '2027-01-08' },
+			],
+			[
+				'inclusion of drafts',
+				{ Status: 'Draft' },
+				() => setSwitch('Include drafts', true),
+				{ number: 'INV-1' },
+			],
+		])('should apply the chosen %s', async (_name, cells, answerQuestion, expectedInvoice) => {
+			const { getRecords } = await renderPreview(buildCsv(cells));
+
+			await answerQuestion();
+			await pressButton('Import 1 invoice');
+
+			expect(getRecords().invoices).toMatchObject([expectedInvoice]);
+		});
+
+		it('should apply a corrected column', async () => {
+			const { getRecords } = await renderPreview(buildCsv({ 'With tax': '1200' }));
+			await pressButton(/Columns/);
+
+			await selectOption('Amount', '4');
+			await pressButton('Import 1 invoice');
+
+			expect(getRecords().invoices).toMatchObject([{ amountMinor: 120_000 }]);
+		});
+	});
+});
