@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { AnswerProps } from '@/components/Import/answerProps';
+import { Card } from '@/components/ui/Card';
 import { CurrencyField } from '@/components/ui/CurrencyField';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { SelectField } from '@/components/ui/SelectField';
 import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
 import { NO_SYMBOL } from '@/domain/import/rowCurrency';
+import { useLayout } from '@/hooks/useLayout';
 
 const LONG_TERM_DAYS = [45, 60, 90];
 const PAYMENT_TERM_OPTIONS = [...PAYMENT_TERM_DAYS, ...LONG_TERM_DAYS].map((dayCount) => ({
@@ -16,6 +16,7 @@ const PAYMENT_TERM_OPTIONS = [...PAYMENT_TERM_DAYS, ...LONG_TERM_DAYS].map((dayC
 
 /** The currency and the payment term, where the file gives none. Both start at a default. */
 export function MissingValuesCard({ questions, options, onChange }: AnswerProps): ReactNode {
+	const fieldClassName = useLayout().isCompact ? 'w-full' : 'grow basis-2/5';
 	const currencyEntries = Object.entries(questions.currenciesBySymbol);
 	if (currencyEntries.length === 0 && !questions.hasMissingDueDates) return null;
 
@@ -24,38 +25,26 @@ export function MissingValuesCard({ questions, options, onChange }: AnswerProps)
 	}
 
 	return (
-		<RowGroup>
+		<Card className='flex-row flex-wrap gap-3 p-4'>
 			{currencyEntries.map(([symbol, currency]) => (
-				<ListRow
+				<CurrencyField
 					key={symbol}
-					title='Currency'
-					subtitle={symbol === NO_SYMBOL ? 'Where the file has none' : `For amounts in ${symbol}`}
-					trailing={
-						<CurrencyField
-							isLabelHidden
-							value={currency}
-							onChange={(chosenCurrency) => handleChangeCurrency(symbol, chosenCurrency)}
-							className='w-36'
-						/>
-					}
+					hint={symbol === NO_SYMBOL ? 'Where the file has none' : `For amounts in ${symbol}`}
+					value={currency}
+					onChange={(chosenCurrency) => handleChangeCurrency(symbol, chosenCurrency)}
+					className={fieldClassName}
 				/>
 			))}
 			{questions.hasMissingDueDates && (
-				<ListRow
-					title='Payment term'
-					subtitle="Where there's no due date"
-					trailing={
-						<SelectField
-							label='Payment term'
-							isLabelHidden
-							options={PAYMENT_TERM_OPTIONS}
-							value={String(options.paymentTermDays)}
-							onChange={(dayCount) => onChange({ paymentTermDays: Number(dayCount) })}
-							className='w-36'
-						/>
-					}
+				<SelectField
+					label='Payment term'
+					hint="If there's no due date"
+					options={PAYMENT_TERM_OPTIONS}
+					value={String(options.paymentTermDays)}
+					onChange={(dayCount) => onChange({ paymentTermDays: Number(dayCount) })}
+					className={fieldClassName}
 				/>
 			)}
-		</RowGroup>
+		</Card>
 	);
 }
