@@ -8,6 +8,7 @@ import { SpreadRow } from '@/components/ui/SpreadRow';
 import type { ClientSummary } from '@/domain/clientSummaries';
 import { openClient } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 
 interface ClientRowProps {
 	summary: ClientSummary;
@@ -16,6 +17,7 @@ interface ClientRowProps {
 export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): ReactNode {
 	const { client, invoiceCount, overdueCount, totals } = summary;
 	const { formatMoney, formatCount, formatNumber } = useFormatter();
+	const { isCompact } = useLayout();
 	// Destructuring takes a whole code point, where an index could split an emoji.
 	const [initial] = client.name.toUpperCase();
 
@@ -25,13 +27,15 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 				role='button'
 				onPress={() => openClient(client.id)}
 				className='flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-60'>
-				<View
-					aria-hidden
-					className='h-10 w-10 items-center justify-center rounded-full bg-surfaceMuted'>
-					<AppText variant='subheading' maxFontSizeMultiplier={1}>
-						{initial}
-					</AppText>
-				</View>
+				{!isCompact && (
+					<View
+						aria-hidden
+						className='h-10 w-10 items-center justify-center rounded-full bg-surfaceMuted'>
+						<AppText variant='subheading' maxFontSizeMultiplier={1}>
+							{initial}
+						</AppText>
+					</View>
+				)}
 				<SpreadRow className='-mr-2 flex-1'>
 					<View className='shrink grow basis-28'>
 						<AppText variant='label' numberOfLines={1}>

@@ -15,6 +15,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { closeScreen } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 import { useProducts } from '@/hooks/useProducts';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { STORE_UNAVAILABLE_MESSAGE } from '@/hooks/useTask';
@@ -25,6 +26,7 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 	const { isPro } = useQueryContext();
+	const { isCompact } = useLayout();
 	const { status, products, reloadProducts } = useProducts();
 	const { isRestoring, restorePurchases } = useRestorePurchases();
 	const [selectedId, setSelectedId] = useState<string>();
@@ -75,7 +77,7 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 			}>
 			<ScrollContent>
 				<PaywallHero reason={reason} />
-				<ProFeatureList />
+				{!isCompact && <ProFeatureList />}
 				{selectedProduct && !isPro && (
 					<PlanPicker
 						products={products}
@@ -83,6 +85,8 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 						onSelect={setSelectedId}
 					/>
 				)}
+				{/* On a small screen the prices come first, so that they show without scrolling. */}
+				{isCompact && <ProFeatureList />}
 			</ScrollContent>
 		</Screen>
 	);

@@ -30,5 +30,5 @@ export function describeRenewal(
 ): string {
 	const price = `${displayPrice} a ${period}`;
 	const terms = trial ? `Free for ${describeTrial(trial, formatter)}, then ${price}` : price;
-	return `${terms}. Renews automatically until you cancel in your store account.`;
+	return `${terms}. Renews until you cancel in your store account.`;
 }

@@ -37,6 +37,16 @@ export function ProReports(): ReactNode {
 	const { currency, outstandingMinor, overdueMinor, keptCount, brokenCount } = report;
 	return (
 		<ScrollContent
+			header={
+				reports.length > 1 && (
+					<ChoiceChips
+						label='Currency'
+						choices={reports.map((choice) => ({ value: choice.currency, label: choice.currency }))}
+						value={currency}
+						onChange={setSelectedCurrency}
+					/>
+				)
+			}
 			secondColumn={
 				<>
 					{outstandingMinor > 0 && <ForecastCard report={report} />}
@@ -48,14 +58,6 @@ export function ProReports(): ReactNode {
 					/>
 				</>
 			}>
-			{reports.length > 1 && (
-				<ChoiceChips
-					label='Currency'
-					choices={reports.map((choice) => ({ value: choice.currency, label: choice.currency }))}
-					value={currency}
-					onChange={setSelectedCurrency}
-				/>
-			)}
 			<StatisticCards
 				statistics={[
 					{ label: 'Outstanding', value: formatMoney(outstandingMinor, currency) },

@@ -9,6 +9,8 @@ import { FooterContext } from '@/context/FooterContext';
 import { useLayout } from '@/hooks/useLayout';
 
 interface ScrollContentProps {
+	/** Spans both columns. */
+	header?: ReactNode;
 	children: ReactNode;
 	/** Beside `children` on a tablet, and below them on a phone. */
 	secondColumn?: ReactNode;
@@ -17,7 +19,7 @@ interface ScrollContentProps {
 /** Room below a focused field's caret, for its border and its error. */
 const FIELD_CLEARANCE = 48;
 
-export function ScrollContent({ children, secondColumn }: ScrollContentProps): ReactNode {
+export function ScrollContent({ header, children, secondColumn }: ScrollContentProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const footerHeight = useContext(FooterContext);
 	const hasTwoColumns = useLayout().isTablet && !!secondColumn;
@@ -30,11 +32,14 @@ export function ScrollContent({ children, secondColumn }: ScrollContentProps): R
 			contentContainerStyle={{ flexGrow: 1, paddingBottom: footerHeight ? 0 : insets.bottom }}>
 			<View
 				className={clsx(
-					'w-full grow self-center px-4 pb-6 pt-1',
-					hasTwoColumns ? 'flex-row gap-6' : 'max-w-column gap-3',
+					'w-full grow gap-3 self-center px-4 pb-6 pt-1',
+					!hasTwoColumns && 'max-w-column',
 				)}>
-				<View className={clsx(columnClassName, !secondColumn && 'grow')}>{children}</View>
-				{!!secondColumn && <View className={columnClassName}>{secondColumn}</View>}
+				{header}
+				<View className={clsx('grow', hasTwoColumns ? 'flex-row gap-8' : 'gap-3')}>
+					<View className={clsx(columnClassName, !secondColumn && 'grow')}>{children}</View>
+					{!!secondColumn && <View className={columnClassName}>{secondColumn}</View>}
+				</View>
 			</View>
 		</KeyboardAwareScrollView>
 	);
