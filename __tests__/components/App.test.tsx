@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildInvoice, buildPromise } from '@/__tests__/support/builders';
+import { advanceTime, returnToForeground } from '@/__tests__/support/deviceEvents';
+import { pressButton } from '@/__tests__/support/interactions';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import {
+	getButton,
+	getHeading,
+	getListedNumbers,
+	getQueueRows,
+	queryButton,
+} from '@/__tests__/support/screenQueries';
+import { createFakeServices } from '@/dev/services.fake';
+
+const invoices = [buildInvoice()];
+
+describe('App', () => {
+	describe('loading', () => {
+		async function relaunchWithFailedRead() {
+			const { services, relaunchApp } = await renderApp({ invoices });
+			services.storage.failNextRead();
+			await relaunchApp();
+		}
+
+		it('should show no empty state while storage is being read', async () => {
+			const services = createFakeServices();
+			jest.spyOn(services.storage, 'getItem').mockReturnValue(new Promise(() => undefined));
+
+			await renderApp({ services });
+
+			expect(screen.queryByText('No invoices yet')).toBeNull();
+		});
+
+		it('should show an error instead of an empty app after a failed read', async () => {
+			await relaunchWithFailedRead();
+
+			expect(getHeading("Couldn't open your invoices")).toBeOnTheScreen();
+			expect(queryButton('Add invoice')).toBeNull();
+		});
+
+		it('should show the invoices when Retry succeeds', async () => {
+			await relaunchWithFailedRead();
+
+			await pressButton('Retry');
+
+			expect(getListedNumbers()).toEqual(['INV-1']);
+		});
+	});
+
+	describe('date change', () => {
+		it('should recount the days at midnight', async () => {
+			const { services } = await renderApp({ invoices, now: '2027-03-01T23:59' });
+			expect(screen.getByText('Due today')).toBeOnTheScreen();
+
+			services.setNow('2027-03-02T00:00:01');
+			await advanceTime(61_000);
+
+			expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
+		});
+
+		it('should break an expired promise on return to the foreground', async () => {
+			const promises = [buildPromise({ promisedDate: '2027-03-21' })];
+			const { services } = await renderApp({ invoices, promises });
+
+			services.setNow('2027-03-22');
+			await returnToForeground();
+
+			expect(getButton('Follow up on promise')).toBeOnTheScreen();
+		});
+	});
+
+	describe('render error', () => {
+		/** The invoice form calls `createId` while it renders. React logs the error that it catches. */
+		async function openFailingScreen() {
+			const services = createFakeServices();
+			jest.spyOn(services, 'createId').mockImplementation(() => {
+				throw new Error('simulated createId failure');
+			});
+			await renderApp({ services, invoices });
+			const consoleError = jest.spyOn(console, 'error').mockImplementation();
+			await pressButton('Add invoice');
+			consoleError.mockRestore();
+		}
+
+		it('should show a recovery screen without technical details', async () => {
+			await openFailingScreen();
+
+			expect(getHeading('Something went wrong')).toBeOnTheScreen();
+			expect(screen.queryByText(/createId/)).toBeNull();
+		});
+
+		it('should recover to the Queue when the screen would fail again', async () => {
+			await openFailingScreen();
+
+			await pressButton('Try again');
+
+			expect(getQueueRows()).toEqual(['Needs action today', 'INV-1']);
+		});
+	});
+
+	describe('deep link', () => {
+		it.each([
+			['/no/such/page', 'Page not found'],
+			['/legal/constructor', 'Page not found'],
+			['/settings/templates/unknown', 'Page not found'],
+			['/reports/aging?bucket=1-7', 'Page not found'],
+			['/invoices/%E0%A4%A', 'Invoice no longer exists'],
+			['/invoices/unknown/edit', 'Invoice no longer exists'],
+			['/invoices/unknown/message', 'Invoice no longer exists'],
+			['/clients/unknown', 'Client no longer exists'],
+			['/clients/unknown/payment', 'Client no longer exists'],
+		])('should answer %s with "%s"', async (route, expectedTitle) => {
+			await renderApp({ route, isPro: true });
+
+			expect(getHeading(expectedTitle)).toBeOnTheScreen();
+		});
+
+		it('should lead from a not-found state to the Queue', async () => {
+			await renderApp({ invoices, route: '/no/such/page' });
+
+			await pressButton('Go to queue');
+
+			expect(getQueueRows()).toEqual(['Needs action today', 'INV-1']);
+		});
+
+		it('should open Invoice Detail instead of a message for an archived invoice', async () => {
+			const archivedInvoices = buildInvoices({ status: 'archived' });
+
+			await renderApp({ invoices: archivedInvoices, route: '/invoices/invoice-1/message' });
+
+			expect(getButton('Unarchive')).toBeOnTheScreen();
+		});
+
+		it.each([
+			['/invoices/new', '/paywall'],
+			['/settings/templates/friendly', '/paywall'],
+			['/reports/aging?currency=EUR&bucket=8-30', '/reports'],
+		])('should redirect %s to %s at the Free limit', async (route, expectedPathname) => {
+			const { getPathname } = await renderApp({ invoices: buildInvoices({}, {}, {}), route });
+
+			expect(getPathname()).toBe(expectedPathname);
+		});
+	});
+});

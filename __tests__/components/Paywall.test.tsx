@@ -1,0 +1,196 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime } from '@/__tests__/support/deviceEvents';
+import {
+	doublePressButton,
+	pressButton,
+	pressRadio,
+	runAction,
+	submitPayment,
+} from '@/__tests__/support/interactions';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import { getButton, getHeading, getRadio, queryButton } from '@/__tests__/support/screenQueries';
+import { createFakeServices } from '@/dev/services.fake';
+
+const SLOW_REPLY_MS = 3000;
+
+async function renderPaywall(services = createFakeServices()) {
+	const { store, getPathname } = await renderApp({ services, route: '/paywall' });
+	const hasPro = () => store.state.getState().context.isPro;
+	return { billing: services.billing, getPathname, hasPro };
+}
+
+describe('Paywall', () => {
+	describe('offer', () => {
+		it('should state the trial length, price, period and renewal', async () => {
+			await renderPaywall();
+
+			expect(screen.getByText(/7 days, then \$4\.99 a month\. Renews/)).toBeOnTheScreen();
+		});
+
+		it('should mention no trial to an ineligible account', async () => {
+			const services = createFakeServices();
+			services.billing.setTrialEligibility(false);
+
+			await renderPaywall(services);
+
+			expect(getButton('Buy monthly plan')).toBeOnTheScreen();
+			expect(screen.queryByText(/trial|7 days/)).toBeNull();
+		});
+
+		it('should show a loading state until a slow store replies', async () => {
+			const services = createFakeServices();
+			services.billing.setConnection('slow');
+			await renderPaywall(services);
+			expect(getButton('Loading prices…')).toBeBusy();
+
+			await advanceTime(SLOW_REPLY_MS);
+
+			expect(getRadio('Annual')).toHaveTextContent(/\$39\.99/);
+		});
+
+		it('should offer Retry while the store is unavailable', async () => {
+			const services = createFakeServices();
+			services.billing.setConnection('unreachable');
+			await renderPaywall(services);
+			expect(screen.getByText('Store unavailable, try later')).toBeOnTheScreen();
+
+			services.billing.setConnection('online');
+			await pressButton('Retry');
+
+			expect(getButton('Start free trial')).toBeOnTheScreen();
+		});
+
+		it('should hide Buy on Pro', async () => {
+			await renderPaywall(createFakeServices({ isPro: true }));
+
+			expect(getHeading('You have Pro')).toBeOnTheScreen();
+			expect(queryButton(/Buy|trial/)).toBeNull();
+		});
+
+		it('should fit its headline to the feature that led there', async () => {
+			await renderApp({ route: '/settings' });
+
+			await pressButton('Message templates');
+
+			expect(getHeading('Say it in your own words')).toBeOnTheScreen();
+		});
+
+		it.each(['Terms', 'Privacy'])('should link to the bundled %s', async (title) => {
+			await renderPaywall();
+
+			await pressButton(title);
+
+			expect(getHeading(title)).toBeOnTheScreen();
+		});
+	});
+
+	describe('purchase', () => {
+		it('should buy the selected plan', async () => {
+			const { billing } = await renderPaywall();
+
+			await pressRadio('Annual');
+			await pressButton('Buy annual plan');
+
+			expect(billing.getAccount().subscription?.productId).toBe('dueward.pro.annual');
+		});
+
+		it('should return to the previous screen with Pro', async () => {
+			await renderApp({ route: '/settings' });
+			await pressButton('Free plan');
+
+			await pressButton('Start free trial');
+
+			expect(getButton('Dueward Pro')).toHaveTextContent(/Mar 28, 2027/);
+		});
+
+		it('should mark Buy as busy until the store replies', async () => {
+			const { billing } = await renderPaywall();
+			billing.setConnection('slow');
+
+			await pressButton('Start free trial');
+
+			expect(getButton('Start free trial')).toBeBusy();
+		});
+
+		it('should buy once on a double tap', async () => {
+			const { billing } = await renderPaywall();
+
+			await doublePressButton('Start free trial');
+
+			expect(billing.getPurchaseCount()).toBe(1);
+		});
+
+		it.each([
+			['cancelled', /Purchase cancelled/],
+			['failed', /didn't go through/],
+			['pending', /purchase is pending/],
+		] as const)('should stay on Free after a %s purchase', async (result, expectedMessage) => {
+			const { billing, hasPro } = await renderPaywall();
+			billing.setNextPurchaseResult(result);
+
+			await pressButton('Start free trial');
+
+			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+			expect(hasPro()).toBe(false);
+		});
+
+		it('should close when a pending purchase is approved', async () => {
+			const { billing, getPathname } = await renderPaywall();
+			billing.setNextPurchaseResult('pending');
+			await pressButton('Start free trial');
+
+			await runAction(billing.approvePendingPurchase);
+
+			expect(getPathname()).toBe('/');
+		});
+	});
+
+	describe('restore', () => {
+		it('should report a restored subscription', async () => {
+			const { billing, hasPro } = await renderPaywall();
+			billing.setRestorablePurchase();
+
+			await pressButton('Restore Purchases');
+
+			expect(screen.getByText('Pro restored')).toBeOnTheScreen();
+			expect(hasPro()).toBe(true);
+		});
+
+		it.each([
+			['online', 'Nothing to restore on this store account'],
+			['unreachable', 'Store unavailable, try later'],
+		] as const)('should report the outcome with an %s store', async (connection, expectedText) => {
+			const { billing } = await renderPaywall();
+			billing.setConnection(connection);
+
+			await pressButton('Restore Purchases');
+
+			expect(screen.getByText(expectedText)).toBeOnTheScreen();
+		});
+	});
+
+	describe('entitlement', () => {
+		const invoices = buildInvoices({}, {}, {}, {});
+
+		it('should use the cached Pro while the store is unavailable', async () => {
+			const services = createFakeServices({ isPro: true });
+			services.billing.setConnection('unreachable');
+			const { getPathname } = await renderApp({ services, invoices });
+
+			await pressButton('Add invoice');
+
+			expect(getPathname()).toBe('/invoices/new');
+		});
+
+		it('should keep an invoice above the limit payable after a lapse', async () => {
+			const { services } = await renderApp({ invoices, isPro: true, route: '/invoices/invoice-4' });
+			await runAction(() => services.billing.setProEntitlement(false));
+
+			await submitPayment('400');
+
+			expect(screen.getByText('€600.00')).toBeOnTheScreen();
+		});
+	});
+});

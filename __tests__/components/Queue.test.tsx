@@ -1,0 +1,208 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+	buildClient,
+	buildInvoice,
+	buildPayment,
+	buildPromise,
+	buildTimestamp,
+} from '@/__tests__/support/builders';
+import { returnToForeground } from '@/__tests__/support/deviceEvents';
+import { enterText, pressButton, pressRadio, setSwitch } from '@/__tests__/support/interactions';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import {
+	getButton,
+	getFieldValue,
+	getHeading,
+	getListedNumbers,
+	getQueueRows,
+	queryButton,
+} from '@/__tests__/support/screenQueries';
+
+// The date is 2027-03-21. An invoice is EUR 1,000.00 and due on 2027-03-01 unless a test sets it.
+describe('Queue', () => {
+	describe('list', () => {
+		it('should group the invoices into three sections', async () => {
+			const invoices = buildInvoices({}, { dueDate: '2027-04-15' }, {});
+			const promises = [buildPromise({ promisedDate: '2027-03-25' })];
+
+			await renderApp({ invoices, promises });
+
+			expect(getQueueRows()).toEqual([
+				'Needs action today',
+				'INV-3',
+				'Promised',
+				'INV-1',
+				'Upcoming',
+				'INV-2',
+			]);
+		});
+
+		it('should list each invoice once on a tablet', async () => {
+			const invoices = buildInvoices({}, { dueDate: '2027-04-15' });
+
+			await renderApp({ invoices, window: { width: 1024, height: 768 } });
+
+			expect(getListedNumbers()).toEqual(['INV-1', 'INV-2']);
+		});
+
+		it('should show the balance of a partly paid invoice', async () => {
+			const invoices = buildInvoices({ amountMinor: 200_000, dueDate: '2027-03-16' });
+
+			await renderApp({ invoices, payments: [buildPayment({ amountMinor: 100_000 })] });
+
+			expect(getButton('INV-1')).toHaveTextContent(/Acme Studio.*€1,000\.00.*5 days overdue/);
+		});
+
+		it('should total each currency separately', async () => {
+			const dollarInvoice = { currency: 'USD', amountMinor: 1_226_518 };
+
+			await renderApp({ invoices: buildInvoices({}, {}, dollarInvoice, dollarInvoice) });
+
+			expect(screen.getByText('€2,000.00')).toBeOnTheScreen();
+			expect(screen.getByText('$24,530.36')).toBeOnTheScreen();
+		});
+
+		it('should name the next date when nothing is due today', async () => {
+			await renderApp({ invoices: buildInvoices({ dueDate: '2027-04-15' }) });
+
+			expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
+			expect(screen.getByText('Next follow-up: Fri, Apr 16')).toBeOnTheScreen();
+		});
+
+		it('should say so when every invoice is paid', async () => {
+			const payments = [buildPayment({ amountMinor: 100_000 })];
+
+			await renderApp({ invoices: [buildInvoice()], payments });
+
+			expect(getHeading('All paid')).toBeOnTheScreen();
+		});
+	});
+
+	describe('chip', () => {
+		it.each([
+			['Send heads-up', { dueDate: '2027-03-24' }, '/invoices/invoice-1/message'],
+			['Log payment or upgrade', { sequenceStep: 1 }, '/invoices/invoice-1'],
+		] as const)('should open the screen for "%s"', async (chipLabel, fields, expectedPathname) => {
+			const { getPathname } = await renderApp({ invoices: buildInvoices(fields) });
+
+			await pressButton(chipLabel);
+
+			expect(getPathname()).toBe(expectedPathname);
+		});
+
+		it('should open the Payment Sheet after the final reminder', async () => {
+			await renderApp({ invoices: buildInvoices({ sequenceStep: 4 }), isPro: true });
+
+			await pressButton('Log payment');
+
+			expect(getFieldValue('Amount')).toBe('1000.00');
+		});
+	});
+
+	describe('tap count', () => {
+		it('should reach the share sheet in 2 taps', async () => {
+			const { services } = await renderApp({ invoices: [buildInvoice()] });
+
+			await pressButton('Send firm reminder');
+			await pressButton('Share');
+
+			expect(services.sharing.getSharedItems()).toHaveLength(1);
+		});
+
+		it('should log a full payment in 3 taps', async () => {
+			await renderApp({ invoices: [buildInvoice()] });
+
+			await pressButton('INV-1');
+			await pressButton('Log payment');
+			await pressButton('Save payment');
+
+			expect(screen.getByText('Paid in full')).toBeOnTheScreen();
+		});
+
+		it('should share four invoices of one client as one message in 3 taps', async () => {
+			const recentInvoice = { dueDate: '2027-03-18' };
+			const invoices = buildInvoices({}, recentInvoice, recentInvoice, recentInvoice);
+			const { services } = await renderApp({ invoices, isPro: true });
+
+			await pressButton('Send firm reminder');
+			await setSwitch('Include 3 other overdue invoices', true);
+			await pressButton('Share');
+
+			expect(services.sharing.getSharedItems().map(({ text }) => text)).toEqual([
+				expect.stringMatching(/INV-1.*INV-2.*INV-3.*INV-4.*€4,000\.00/s),
+			]);
+		});
+	});
+
+	describe('backup hint', () => {
+		const invoices = buildInvoices({ createdAt: buildTimestamp('2027-02-20') });
+
+		it('should appear 30 days after the first invoice', async () => {
+			const { services } = await renderApp({ invoices, now: '2027-03-21' });
+			expect(queryButton('Back up now')).toBeNull();
+
+			services.setNow('2027-03-22');
+			await returnToForeground();
+
+			expect(getButton('Back up now')).toBeOnTheScreen();
+		});
+
+		it('should stay dismissed after a relaunch', async () => {
+			const { relaunchApp } = await renderApp({ invoices, now: '2027-03-22' });
+
+			await pressButton('Dismiss');
+			await relaunchApp();
+
+			expect(queryButton('Back up now')).toBeNull();
+		});
+	});
+});
+
+describe('Search', () => {
+	async function openSearch() {
+		await renderApp({
+			clients: [buildClient(), buildClient({ id: 'client-2', name: 'Café Müller' })],
+			invoices: buildInvoices(
+				{},
+				{ clientId: 'client-2' },
+				{ clientId: 'client-2', status: 'archived' },
+			),
+			payments: [buildPayment({ amountMinor: 100_000 })],
+		});
+		await pressButton('Search');
+	}
+
+	it('should match a client without case or accents', async () => {
+		await openSearch();
+
+		await enterText('Search invoices', 'CAFE muller');
+
+		expect(getListedNumbers()).toEqual(['INV-2', 'INV-3']);
+	});
+
+	it('should filter by status', async () => {
+		await openSearch();
+
+		await pressRadio('Paid');
+
+		expect(getListedNumbers()).toEqual(['INV-1']);
+	});
+
+	it('should say when nothing matches', async () => {
+		await openSearch();
+
+		await enterText('Search invoices', 'bakery');
+
+		expect(getHeading('No matches')).toBeOnTheScreen();
+	});
+
+	it('should open an archived invoice', async () => {
+		await openSearch();
+
+		await pressButton('INV-3');
+
+		expect(getButton('Unarchive')).toBeOnTheScreen();
+	});
+});
