@@ -13,6 +13,7 @@ export default defineConfig({
 	expect: { timeout: 10_000 },
 	projects: [
 		{ name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+		{ name: 'bench', testDir: 'bench', timeout: 900_000 },
 		{ name: 'screenshots', testDir: 'e2e/screenshots' },
 	],
 	use: {

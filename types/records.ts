@@ -40,7 +40,10 @@ const clientRecordSchema = z.object({
 
 const pauseRecordSchema = z.object({
 	reason: z.enum(['snoozed', 'disputed']),
-	/** The first reminder keeps the tone of this date, so that a pause does not escalate it. */
+	/**
+	 * Overdue days from this date to `resumeDate` do not escalate the first reminder.
+	 * An earlier pause backdates it, so it is not for display.
+	 */
 	startDate: dateSchema,
 	/** The first date on which the invoice is no longer paused. */
 	resumeDate: dateSchema,

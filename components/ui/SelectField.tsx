@@ -9,7 +9,7 @@ import { FieldValue } from '@/components/ui/FieldValue';
 import { PickerModal } from '@/components/ui/PickerModal';
 import { usePalette } from '@/context/ThemeContext';
 
-export interface SelectOption {
+interface SelectOption {
 	value: string;
 	label: string;
 }

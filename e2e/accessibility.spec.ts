@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import axeCore from 'axe-core';
+
+import { ALL_SCENES } from '@/e2e/scenes/allScenes';
+import { openScene } from '@/e2e/scenes/scene';
+import { test } from '@/e2e/support/fixtures';
+
+declare const axe: typeof axeCore;
+
+test.describe('axe', () => {
+	// Without transitions, axe measures the final colors.
+	test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+	for (const scene of ALL_SCENES) {
+		test(`should report no serious or critical violation in ${scene.name}`, async ({ page }) => {
+			await openScene(page, scene);
+			await page.evaluate(axeCore.source);
+
+			const { violations } = await page.evaluate(() => axe.run());
+
+			const seriousViolations = violations
+				.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+				.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }));
+			expect(seriousViolations).toEqual([]);
+		});
+	}
+});

@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+
+import { generateRecords, TODAY } from '@/bench/seededRecords';
+import { test } from '@/e2e/support/fixtures';
+import { openApp } from '@/e2e/support/openApp';
+
+const MAX_MOUNTED_ROW_COUNT = 40;
+
+test.describe('with 2,000 active invoices', () => {
+	for (const { route, rowName } of [
+		{ route: '/', rowName: /, INV-/ },
+		{ route: '/search', rowName: /, INV-/ },
+		{ route: '/reports/aging?currency=USD&bucket=8-30', rowName: /, INV-/ },
+		{ route: '/clients', rowName: /10 invoices/ },
+	]) {
+		test(`should mount only the rows near the screen on ${route}`, async ({ page }) => {
+			const records = generateRecords({ seed: 1, invoiceCount: 2000, activeShare: 1 });
+			await openApp(page, { now: `${TODAY}T12:00:00Z`, records, isPro: true, route });
+			const rows = page.getByRole('button', { name: rowName });
+			await rows.first().hover();
+
+			await page.mouse.wheel(0, 5000);
+			await page.clock.runFor(1000);
+
+			expect(await rows.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+		});
+	}
+});

@@ -1,0 +1,39 @@
+import { EXTREME_RECORDS } from '@/e2e/scenes/extremeRecords';
+import type { Scene } from '@/e2e/scenes/scene';
+import { fillField } from '@/e2e/support/interactions';
+
+const route = '/clients/northfield';
+
+export const CLIENT_SCENES: Scene[] = [
+	{ name: 'clients', isMain: true, route: '/clients', expectedText: 'Atelier Lumen' },
+	{ name: 'clients-empty', records: undefined, route: '/clients', expectedText: 'No clients yet' },
+	{
+		name: 'clients-extreme',
+		isMain: true,
+		records: EXTREME_RECORDS,
+		route: '/clients',
+		expectedText: '5 invoices',
+	},
+	{ name: 'client', isMain: true, route, expectedText: 'Usually pays 8 days late' },
+	{ name: 'client-free', route, isPro: false, expectedText: 'Payment history' },
+	{ name: 'client-edit', isMain: true, route, buttons: ['Edit'], expectedText: 'Save client' },
+	{
+		name: 'client-delete-refused',
+		route,
+		buttons: ['More actions', 'Delete client'],
+		expectedText: "Can't delete this client",
+	},
+	{
+		name: 'client-payment',
+		isMain: true,
+		route: '/clients/brightwater/payment',
+		setUp: (page) => fillField(page, 'Amount received', '1000'),
+		expectedText: 'INV-0148',
+	},
+	{
+		name: 'client-payment-extreme',
+		records: EXTREME_RECORDS,
+		route: '/clients/client-1/payment',
+		expectedText: 'Amount received',
+	},
+];

@@ -1,0 +1,131 @@
+import { EXTREME_RECORDS } from '@/e2e/scenes/extremeRecords';
+import type { Scene } from '@/e2e/scenes/scene';
+import { callDevControl } from '@/e2e/support/devControls';
+import { fillField, pressButton } from '@/e2e/support/interactions';
+
+const route = '/invoices/inv-0142';
+
+const FORM_SCENES: Scene[] = [
+	{
+		name: 'form',
+		isMain: true,
+		route: '/invoices/new?clientId=northfield',
+		expectedText: 'New invoice',
+	},
+	{
+		name: 'form-invalid',
+		records: undefined,
+		buttons: ['Add invoice', 'Save invoice'],
+		expectedText: 'Enter an amount',
+	},
+	{
+		name: 'form-save-failed',
+		route: `${route}/edit`,
+		setUp: (page) => callDevControl(page, 'failNextWrite'),
+		buttons: ['Save invoice'],
+		expectedText: "Couldn't save, try again",
+	},
+	{
+		name: 'form-discard',
+		route: '/invoices/new',
+		setUp: (page) => fillField(page, 'Amount', '1450'),
+		buttons: ['Back'],
+		expectedText: 'Discard changes?',
+	},
+];
+
+const DETAIL_SCENES: Scene[] = [
+	{ name: 'detail', isMain: true, route, expectedText: 'Next: firm reminder' },
+	{ name: 'detail-free', route, isPro: false, expectedText: 'is part of Pro' },
+	{ name: 'detail-promised', route: '/invoices/inv-0144', expectedText: 'Payment promised' },
+	{ name: 'detail-promise-broken', route: '/invoices/inv-0139', expectedText: 'Promise broken' },
+	{ name: 'detail-disputed', route: '/invoices/inv-0145', expectedText: 'Disputed until' },
+	{
+		name: 'detail-paid',
+		route,
+		buttons: ['Log payment', 'Save payment'],
+		expectedText: 'Paid in full',
+	},
+	{ name: 'detail-archived', route: '/invoices/inv-0131', expectedText: 'Unarchive' },
+	{ name: 'detail-not-found', route: '/invoices/none', expectedText: 'Invoice no longer exists' },
+	{
+		name: 'detail-extreme',
+		isMain: true,
+		records: EXTREME_RECORDS,
+		route: '/invoices/invoice-4',
+		expectedText: 'Prepare follow-up',
+	},
+];
+
+const SHEET_SCENES: Scene[] = [
+	{
+		name: 'sheet-payment',
+		isMain: true,
+		route,
+		buttons: ['Log payment'],
+		expectedText: 'Save payment',
+	},
+	{
+		name: 'sheet-payment-invalid',
+		route,
+		setUp: async (page) => {
+			await pressButton(page, 'Log payment');
+			await fillField(page, 'Amount', '2,500.00');
+		},
+		buttons: ['Save payment'],
+		expectedText: 'Amount exceeds',
+	},
+	{
+		name: 'sheet-payment-save-failed',
+		route,
+		setUp: (page) => callDevControl(page, 'failNextWrite'),
+		buttons: ['Log payment', 'Save payment'],
+		expectedText: "Couldn't save, try again",
+	},
+	{
+		name: 'sheet-promise',
+		route: '/invoices/inv-0144',
+		buttons: ['Edit promise'],
+		expectedText: 'Clear promise',
+	},
+	{ name: 'sheet-menu', route, buttons: ['More actions'], expectedText: 'View client' },
+	{ name: 'sheet-pause', route, buttons: ['More actions', /^Pause/], expectedText: 'Save pause' },
+	{ name: 'sheet-note', route, buttons: ['Add note'], expectedText: 'Save note' },
+];
+
+const DIALOG_SCENES: Scene[] = [
+	{
+		name: 'dialog-delete',
+		route,
+		buttons: ['More actions', 'Delete'],
+		expectedText: 'Delete INV-0142?',
+	},
+	{
+		name: 'dialog-remove-reminder',
+		route,
+		buttons: ['Remove reminder'],
+		expectedText: 'Remove this reminder?',
+	},
+	{
+		name: 'dialog-delete-payment-at-limit',
+		route: '/invoices/inv-0141',
+		isPro: false,
+		buttons: [/^Delete payment/],
+		expectedText: 'Delete and archive',
+	},
+	{
+		name: 'dialog-promise-kept',
+		route,
+		setUp: async (page) => {
+			await pressButton(page, 'Record promise');
+			await fillField(page, 'Amount (optional)', '500');
+			await pressButton(page, 'Save promise');
+			await pressButton(page, 'Log payment');
+			await fillField(page, 'Amount', '500');
+		},
+		buttons: ['Save payment'],
+		expectedText: 'The promised amount is paid',
+	},
+];
+
+export const INVOICE_SCENES = [...FORM_SCENES, ...DETAIL_SCENES, ...SHEET_SCENES, ...DIALOG_SCENES];
