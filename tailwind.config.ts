@@ -13,10 +13,11 @@ export default {
 	darkMode: 'class',
 	theme: {
 		colors: { ...colors, transparent: 'transparent' },
-		fontFamily: FONT_FAMILIES,
 		// `font-bold` selects a family, so it must not also set a weight.
 		fontWeight: {},
 		extend: {
+			// In `extend`, because the NativeWind preset extends `mono` with a system font.
+			fontFamily: FONT_FAMILIES,
 			borderRadius: { input: '12px', button: '14px', card: '16px', sheet: '24px' },
 			maxWidth: { column: `${COLUMN_MAX_WIDTH}px`, wide: '1120px' },
 		},

@@ -5,7 +5,6 @@ module.exports = {
 	slug: expo.slug,
 	scheme: expo.scheme,
 	version: expo.version,
-	orientation: expo.orientation,
 	userInterfaceStyle: expo.userInterfaceStyle,
 	platforms: ['ios', 'android', 'web'],
 	ios: { supportsTablet: expo.ios.supportsTablet },

@@ -74,12 +74,15 @@ describe('native configuration', () => {
 			expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
 		});
 
-		it.each(['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])(
-			'should list all four orientations in %s',
-			(key) => {
-				expect(ios.infoPlist[key]).toHaveLength(4);
-			},
-		);
+		it('should support all four orientations on an iPad', () => {
+			expect(ios.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
+		});
+
+		it('should keep an iPhone in portrait, where a form fits above the keyboard', () => {
+			expect(ios.infoPlist.UISupportedInterfaceOrientations).toEqual([
+				'UIInterfaceOrientationPortrait',
+			]);
+		});
 	});
 
 	describe('Android', () => {
@@ -127,7 +130,7 @@ describe('native configuration', () => {
 		});
 
 		it('should not lock the orientation', () => {
-			expect(getApplication()?.activity?.[0]?.$['android:screenOrientation']).toBe('unspecified');
+			expect(getApplication()?.activity?.[0]?.$['android:screenOrientation']).toBeUndefined();
 		});
 
 		it.each([

@@ -37,7 +37,7 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 					</View>
 				)}
 				<SpreadRow className='-mr-2 flex-1'>
-					<View className='shrink grow basis-28'>
+					<View className='grow basis-28'>
 						<AppText variant='label' numberOfLines={1}>
 							{client.name}
 						</AppText>

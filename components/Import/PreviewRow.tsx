@@ -24,17 +24,13 @@ export function PreviewRow({
 	return (
 		<Card accessible className='mb-2.5 gap-0.5 px-4 py-3'>
 			<SpreadRow>
-				<AppText variant='label' numberOfLines={1} className='shrink grow basis-20'>
+				<AppText variant='label' numberOfLines={1} className='grow basis-20'>
 					{clientName}
 				</AppText>
 				{trailing}
 			</SpreadRow>
 			<SpreadRow>
-				<AppText
-					variant='mono'
-					color='textMuted'
-					numberOfLines={1}
-					className='shrink grow basis-20'>
+				<AppText variant='mono' color='textMuted' numberOfLines={1} className='grow basis-20'>
 					{number}
 				</AppText>
 				<AppText variant='caption' color='textMuted'>

@@ -37,17 +37,13 @@ export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): 
 				onPress={handlePress}
 				className={clsx('px-4 pt-3 active:opacity-60', !children && 'pb-3')}>
 				<SpreadRow>
-					<AppText variant='label' numberOfLines={1} className='shrink grow basis-20'>
+					<AppText variant='label' numberOfLines={1} className='grow basis-20'>
 						{title}
 					</AppText>
 					<AppText variant='amount'>{amount}</AppText>
 				</SpreadRow>
 				<SpreadRow className='mt-0.5'>
-					<AppText
-						variant='mono'
-						color='textMuted'
-						numberOfLines={1}
-						className='shrink grow basis-20'>
+					<AppText variant='mono' color='textMuted' numberOfLines={1} className='grow basis-20'>
 						{invoice.number}
 					</AppText>
 					<AppText variant='caption' color={getToneTextColor(dueStatus.tone)}>

@@ -22,8 +22,16 @@ export function CollectedCard({
 		<Card className='px-4 pb-2 pt-1'>
 			<SectionHeader title='Collected' />
 			<View className='flex-row flex-wrap gap-x-3 gap-y-2'>
-				<Statistic label='This month' value={formatMoney(thisMonthMinor, currency)} />
-				<Statistic label='Last month' value={formatMoney(lastMonthMinor, currency)} />
+				<Statistic
+					className='min-w-[45%] grow'
+					label='This month'
+					value={formatMoney(thisMonthMinor, currency)}
+				/>
+				<Statistic
+					className='min-w-[45%] grow'
+					label='Last month'
+					value={formatMoney(lastMonthMinor, currency)}
+				/>
 			</View>
 			<View className='-mx-3'>
 				<CollectedChart months={collectedMonths} currency={currency} />

@@ -8,11 +8,12 @@ export interface StatisticProps {
 	label: string;
 	value: string;
 	color?: ColorToken;
+	className?: string;
 }
 
-export function Statistic({ label, value, color }: StatisticProps): ReactNode {
+export function Statistic({ label, value, color, className }: StatisticProps): ReactNode {
 	return (
-		<View accessible role='group' aria-label={`${label}: ${value}`} className='min-w-[45%] grow'>
+		<View accessible role='group' aria-label={`${label}: ${value}`} className={className}>
 			<AppText variant='caption' color='textMuted'>
 				{label}
 			</AppText>

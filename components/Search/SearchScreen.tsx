@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { searchInvoices, type StatusFilter } from '@/domain/search';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 
 const FILTER_CHOICES: Choice<StatusFilter>[] = [
@@ -26,6 +27,8 @@ export function SearchScreen(): ReactNode {
 	const [query, setQuery] = useState('');
 	const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
 	const invoices = searchInvoices(useRecords(), query, statusFilter);
+	const resultCount = formatCount(invoices.length, 'invoice');
+	useAnnouncement(resultCount);
 
 	return (
 		<Screen header={<ScreenHeader title='Search' />}>
@@ -59,8 +62,8 @@ export function SearchScreen(): ReactNode {
 			<InvoiceRows
 				invoices={invoices}
 				header={
-					<AppText variant='caption' color='textMuted' className='mb-2' aria-live='polite'>
-						{formatCount(invoices.length, 'invoice')}
+					<AppText variant='caption' color='textMuted' className='mb-2'>
+						{resultCount}
 					</AppText>
 				}
 				emptyState={

@@ -14,9 +14,10 @@ function getFittingVariant(text: string): TextVariant {
 	return text.length <= 17 ? 'title' : 'heading';
 }
 
+/** Already sized to fill its line, so it does not grow with the system's text size. */
 export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
 	return (
-		<AppText variant={getFittingVariant(text)} color={color} numberOfLines={1} adjustsFontSizeToFit>
+		<AppText variant={getFittingVariant(text)} color={color} maxFontSizeMultiplier={1}>
 			{text}
 		</AppText>
 	);

@@ -62,6 +62,7 @@ export function Sheet({
 
 	function revealField(offsetY: number): void {
 		fieldOffsetRef.current = offsetY;
+		if (Keyboard.isVisible()) scrollViewRef.current?.scrollTo({ y: offsetY });
 	}
 
 	return (

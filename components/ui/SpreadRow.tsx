@@ -3,7 +3,10 @@ import { View, type ViewProps } from 'react-native';
 
 import { clsx } from 'clsx';
 
-/** Puts its children at opposite ends of a line, and wraps them when they do not fit. */
+/**
+ * Puts its children at opposite ends of a line, and wraps them when they do not fit.
+ * A child with `grow` and a basis must not have `shrink`: Yoga would ignore the basis and never wrap.
+ */
 export function SpreadRow({ className, ...viewProps }: ViewProps): ReactNode {
 	return (
 		<View

@@ -26,7 +26,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
 				<ListRow {...rowProps} />
 			</Pressable>
 			<Switch
-				aria-label={rowProps.title}
+				// The native switch ignores `aria-label`.
+				accessibilityLabel={rowProps.title}
 				value={value}
 				onValueChange={onChange}
 				trackColor={{ false: palette.borderStrong, true: palette.primary }}

@@ -63,6 +63,7 @@ export function TextField({
 						// A placeholder in a value's type would look like a value.
 						inputProps.value || variant === 'largeAmount' ? styles[variant] : styles.text,
 						inputProps.multiline && styles.multiline,
+						sheet && styles.inSheet,
 						{ color: palette.text },
 					]}
 				/>
@@ -83,6 +84,8 @@ const styles = StyleSheet.create({
 		outlineWidth: 0,
 	},
 	multiline: { minHeight: 84, paddingVertical: 12, lineHeight: 23, textAlignVertical: 'top' },
+	// A longer text scrolls, so that its caret stays above the sheet's footer.
+	inSheet: { maxHeight: 140 },
 	text: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
 	mono: { fontFamily: FONT_FAMILIES.mono, fontSize: 16 },
 	amount: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17 },
