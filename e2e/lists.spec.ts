@@ -1,10 +1,16 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { generateRecords, TODAY } from '@/bench/seededRecords';
 import { test } from '@/e2e/support/fixtures';
+import { pressButton } from '@/e2e/support/interactions';
 import { openApp } from '@/e2e/support/openApp';
 
 const MAX_MOUNTED_ROW_COUNT = 40;
+
+async function openLargeApp(page: Page, route: string) {
+	const records = generateRecords({ seed: 1, invoiceCount: 2000, activeShare: 1 });
+	await openApp(page, { now: `${TODAY}T12:00:00Z`, records, isPro: true, route });
+}
 
 test.describe('with 2,000 active invoices', () => {
 	for (const { route, rowName } of [
@@ -14,8 +20,7 @@ test.describe('with 2,000 active invoices', () => {
 		{ route: '/clients', rowName: /10 invoices/ },
 	]) {
 		test(`should mount only the rows near the screen on ${route}`, async ({ page }) => {
-			const records = generateRecords({ seed: 1, invoiceCount: 2000, activeShare: 1 });
-			await openApp(page, { now: `${TODAY}T12:00:00Z`, records, isPro: true, route });
+			await openLargeApp(page, route);
 			const rows = page.getByRole('button', { name: rowName });
 			await rows.first().hover();
 
@@ -25,4 +30,13 @@ test.describe('with 2,000 active invoices', () => {
 			expect(await rows.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 		});
 	}
+
+	test('should mount no more rows while another screen covers the Queue', async ({ page }) => {
+		await openLargeApp(page, '/');
+
+		await pressButton(page, /, INV-/);
+		await page.clock.runFor(1000);
+
+		expect(await page.getByLabel(/, INV-/).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+	});
 });

@@ -7,3 +7,12 @@ textarea {
 div:has(+ input[role='switch']) {
 	background-color: var(--onSummary) !important;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With `display: none`, FlashList would measure every
+ * row as 0 points high and mount all of them.
+ */
+div[aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
