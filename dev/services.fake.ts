@@ -27,7 +27,6 @@ export interface FakeServices extends Services {
 	haptics: FakeHaptics;
 	/** Takes the same values as the `now` option. */
 	setNow: (now: Date | string) => void;
-	setLocale: (locale: Partial<DeviceLocale>) => void;
 }
 
 export interface FakeServicesOptions {
@@ -45,7 +44,7 @@ function parseInstant(now: Date | string): Date {
 /** In-memory services. Imports nothing from React Native, so it also runs in plain Node. */
 export function createFakeServices(options: FakeServicesOptions = {}): FakeServices {
 	let now = parseInstant(options.now ?? DEFAULT_NOW);
-	let locale = { ...DEFAULT_LOCALE, ...options.locale };
+	const locale = { ...DEFAULT_LOCALE, ...options.locale };
 	let idCount = 0;
 
 	const getNow = (): Date => new Date(now);
@@ -73,9 +72,6 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
 		},
 		setNow(nextNow) {
 			now = parseInstant(nextNow);
-		},
-		setLocale(fields) {
-			locale = { ...locale, ...fields };
 		},
 	};
 }

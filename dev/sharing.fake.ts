@@ -14,7 +14,6 @@ export interface FakeSharing extends Sharing {
 	/** Everything that reached the share sheet, oldest first. */
 	getSharedItems: () => SharedItem[];
 	/** The mail subject of the last shared message. */
-	getLastSubject: () => string | undefined;
 	/** Applies to one share. `failed` rejects without recording the item. */
 	setNextShareResult: (result: ShareResult) => void;
 }
@@ -22,7 +21,6 @@ export interface FakeSharing extends Sharing {
 export function createFakeSharing(): FakeSharing {
 	const sharedItems: SharedItem[] = [];
 	let clipboardText: string | undefined;
-	let lastSubject: string | undefined;
 	let nextShareResult: ShareResult = 'shared';
 
 	function shareItem(item: SharedItem): 'shared' | 'dismissed' {
@@ -37,8 +35,7 @@ export function createFakeSharing(): FakeSharing {
 		async copyText(text) {
 			clipboardText = text;
 		},
-		async shareText({ text, subject }) {
-			lastSubject = subject;
+		async shareText({ text }) {
 			return shareItem({ text });
 		},
 		async shareFile({ fileName, text }) {
@@ -51,7 +48,6 @@ export function createFakeSharing(): FakeSharing {
 
 		getClipboardText: () => clipboardText,
 		getSharedItems: () => [...sharedItems],
-		getLastSubject: () => lastSubject,
 		setNextShareResult(result) {
 			nextShareResult = result;
 		},

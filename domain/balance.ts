@@ -25,6 +25,10 @@ export function getOutstandingMinor({
 	return invoice.amountMinor - sumAmounts(payments);
 }
 
+export function getBalanceStatus(invoiceRecords: InvoiceRecords): 'active' | 'paid' {
+	return getOutstandingMinor(invoiceRecords) === 0 ? 'paid' : 'active';
+}
+
 /** `daysOverdue` is 0 for an invoice that is paid in full. */
 export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceBalance {
 	const { invoice } = invoiceRecords;

@@ -23,7 +23,7 @@ export const sortClientsByName = memoizeByReference((clients: Client[]): Client[
 );
 
 /** Returns the balances of the client's active invoices, oldest due date first. */
-export function getOpenBalances(
+export function getActiveBalances(
 	records: RecordCollections,
 	clientId: string,
 	today: IsoDate,
@@ -36,7 +36,7 @@ export function getOpenBalances(
 
 export function buildClientSummaries(records: RecordCollections, today: IsoDate): ClientSummary[] {
 	return sortClientsByName(records.clients).map((client) => {
-		const balances = getOpenBalances(records, client.id, today);
+		const balances = getActiveBalances(records, client.id, today);
 		return {
 			client,
 			invoiceCount: getClientInvoices(records, client.id).length,

@@ -9,15 +9,16 @@ export interface DailyProgress {
 	nextItem: QueueItem;
 	/** Active invoices that have had a message today. */
 	sentCount: number;
-	remainingCount: number;
+	/** `sentCount` plus the invoices that still need a message. */
+	totalCount: number;
 }
 
 /** Returns the position of the next message, such as `2 of 5`. */
 export function describePosition(
-	{ sentCount, remainingCount }: DailyProgress,
+	{ sentCount, totalCount }: DailyProgress,
 	{ formatNumber }: Formatter,
 ): string {
-	return `${formatNumber(sentCount + 1)} of ${formatNumber(sentCount + remainingCount)}`;
+	return `${formatNumber(sentCount + 1)} of ${formatNumber(totalCount)}`;
 }
 
 /** Returns undefined when no invoice needs a message today. `queue` is built from `records`. */
@@ -33,5 +34,6 @@ export function findDailyProgress(
 	const sentItems = getQueueItems(queue).filter(
 		({ invoice }) => findLastSentDate(joinInvoiceRecords(records, invoice).events) === today,
 	);
-	return { nextItem, sentCount: sentItems.length, remainingCount: dueItems.length };
+	const sentCount = sentItems.length;
+	return { nextItem, sentCount, totalCount: sentCount + dueItems.length };
 }

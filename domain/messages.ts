@@ -47,7 +47,7 @@ export function composeMessageText({ body, values, sender, invoiceList }: Messag
 	const paragraphs = [
 		fillPlaceholders(content, values),
 		invoiceList,
-		sender.paymentInstructions && `Payment details:\n${sender.paymentInstructions}`,
+		sender.paymentInstructions && `Payment instructions:\n${sender.paymentInstructions}`,
 		appendSignature(signOff, sender.senderName),
 	];
 	return paragraphs.filter(Boolean).join('\n\n');

@@ -1,6 +1,7 @@
 import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/events';
+import type { InvoiceRecords } from '@/domain/recordIndex';
 import {
 	applyInvoiceChanges,
 	getActiveInvoiceRecords,
@@ -55,18 +56,25 @@ export function pauseInvoice(
 	return applyInvoiceChanges(records, [change], context);
 }
 
-/** Ends the active pause today. */
+/** Ends an active pause on `today`. Its record stays, so that the paused days still do not count. */
+export function endPause(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceRecords {
+	const pause = findActivePause(invoiceRecords.invoice, today);
+	if (!pause) return invoiceRecords;
+	return setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: today } });
+}
+
 export function resumeInvoice(
 	records: RecordCollections,
 	invoiceId: string,
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
-	const pause = findActivePause(invoiceRecords.invoice, context.today);
-	if (!pause) throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
+	if (!findActivePause(invoiceRecords.invoice, context.today)) {
+		throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
+	}
 
 	const change = appendEvent(
-		setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: context.today } }),
+		endPause(invoiceRecords, context.today),
 		{ kind: 'note', summary: 'Follow-ups resumed' },
 		context,
 	);

@@ -2,6 +2,7 @@ import { getOutstandingMinor } from '@/domain/balance';
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/events';
+import { endPause } from '@/domain/pauses';
 import { findKeepablePromise, findOpenPromise, isPromiseExpired } from '@/domain/promiseState';
 import { setPromiseState } from '@/domain/reconcile';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/recordIndex';
@@ -9,7 +10,6 @@ import {
 	applyInvoiceChanges,
 	getActiveInvoiceRecords,
 	reconcileInvoices,
-	setInvoiceFields,
 } from '@/domain/recordUpdates';
 import {
 	assertValid,
@@ -83,7 +83,7 @@ export function savePromise(
 	const promises = [...invoiceRecords.promises.filter(({ id }) => id !== promise.id), promise];
 	const description = describePromise(promise, invoiceRecords.invoice.currency, context.formatter);
 	const change = appendEvent(
-		setInvoiceFields({ ...invoiceRecords, promises }, { pause: undefined }),
+		endPause({ ...invoiceRecords, promises }, context.today),
 		{ kind: 'promise_recorded', summary: joinDetails(description, promise.note) },
 		context,
 	);

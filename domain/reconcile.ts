@@ -1,4 +1,4 @@
-import { getOutstandingMinor } from '@/domain/balance';
+import { getBalanceStatus } from '@/domain/balance';
 import type { CommandContext } from '@/domain/context';
 import { appendEvent } from '@/domain/events';
 import { findNextFollowUpDate } from '@/domain/nextAction';
@@ -50,7 +50,7 @@ function reconcilePromises(
 function getStatusFields(
 	invoiceRecords: InvoiceRecords,
 ): Pick<Invoice, 'status' | 'archivedFromStatus'> {
-	const balanceStatus = getOutstandingMinor(invoiceRecords) === 0 ? 'paid' : 'active';
+	const balanceStatus = getBalanceStatus(invoiceRecords);
 	if (invoiceRecords.invoice.status !== 'archived') return { status: balanceStatus };
 	return { status: 'archived', archivedFromStatus: balanceStatus };
 }

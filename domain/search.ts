@@ -1,6 +1,6 @@
+import { sortInvoices } from '@/domain/invoiceOrder';
 import { getClient, joinInvoiceRecords } from '@/domain/recordIndex';
 import type { Invoice, InvoiceStatus, RecordCollections } from '@/types/records';
-import { compareDates } from '@/utils/calendar';
 import { memoizeByReference } from '@/utils/memoize';
 import { removeAccents } from '@/utils/text';
 
@@ -27,17 +27,6 @@ function toSearchText(text: string): string {
 	);
 }
 
-/** Orders active invoices first, oldest due date first, then the others, newest first. */
-export const sortInvoices = memoizeByReference((invoices: readonly Invoice[]): Invoice[] => {
-	const oldestFirst = [...invoices].sort((first, second) =>
-		compareDates(first.dueDate, second.dueDate),
-	);
-	return [
-		...oldestFirst.filter(({ status }) => status === 'active'),
-		...oldestFirst.filter(({ status }) => status !== 'active').reverse(),
-	];
-});
-
 function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): string {
 	const { payments, promises, events } = joinInvoiceRecords(records, invoice);
 	const texts = [
@@ -46,7 +35,9 @@ function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): str
 		invoice.notes,
 		invoice.pause?.note,
 		...[...payments, ...promises].map(({ note }) => note),
-		...events.filter(({ kind }) => kind === 'note').map(({ summary }) => summary),
+		...events
+			.filter(({ kind }) => kind === 'note' || kind === 'paused')
+			.map(({ summary }) => summary),
 	];
 	return toSearchText(texts.join('\n'));
 }

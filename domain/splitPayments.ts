@@ -1,5 +1,5 @@
 import type { InvoiceBalance } from '@/domain/balance';
-import { getOpenBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clientSummaries';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { appendPayment, validatePayment } from '@/domain/payments';
@@ -27,8 +27,8 @@ export function getPayableInvoices(
 	clientId: string,
 	today: IsoDate,
 ): PayableInvoices[] {
-	const openBalances = getOpenBalances(records, clientId, today);
-	const balancesByCurrency = groupByKey(openBalances, ({ invoice }) => invoice.currency);
+	const activeBalances = getActiveBalances(records, clientId, today);
+	const balancesByCurrency = groupByKey(activeBalances, ({ invoice }) => invoice.currency);
 	return [...balancesByCurrency].map(([currency, balances]) => ({ currency, balances }));
 }
 

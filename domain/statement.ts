@@ -1,5 +1,5 @@
 import { getCurrencyTotal, type InvoiceBalance } from '@/domain/balance';
-import { getOpenBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clientSummaries';
 import type { QueryContext } from '@/domain/context';
 import { getClient, getClientInvoices, joinInvoiceRecords } from '@/domain/recordIndex';
 import { renderStatementHtml, type StatementAccount } from '@/templates/statementHtml';
@@ -69,7 +69,7 @@ export function buildStatementFile(
 	const { name: clientName } = getClient(records, clientId);
 	const { senderName, paymentInstructions } = records.settings;
 	const startDate = addCalendarDays(today, -PAYMENT_PERIOD_DAYS);
-	const balances = getOpenBalances(records, clientId, today);
+	const balances = getActiveBalances(records, clientId, today);
 	const payments = getListedPayments(records, clientId, startDate);
 
 	const listedInvoices = [...balances, ...payments].map(({ invoice }) => invoice);

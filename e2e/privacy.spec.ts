@@ -19,10 +19,11 @@ test.describe('a full tour of the app', () => {
 		await pressButtons(page, /^Share statement/);
 		await page.goto('/');
 		await pressButtons(page, 'Search', 'Back', 'Clients', 'Back', 'Settings');
-		await page.getByRole('switch', { name: 'Follow-up notifications' }).click();
+		await page.getByRole('switch', { name: 'Allow notifications' }).click();
 		await pressButtons(page, /^Your details/, 'Back', /^Message templates/, 'Back');
 		await pressButtons(page, /^Import invoices/, 'Back', /^Export/, /^Export/, 'Back');
-		await pressButtons(page, /^Back up and restore/, /^Back up/, 'Back', 'Privacy');
+		await pressButtons(page, /^Back up and restore/, /^Back up/, "Yes, it's saved");
+		await pressButtons(page, 'Back', 'Privacy');
 		await getVisibleText(page, 'No account, no tracking').waitFor();
 
 		expect([...requestedOrigins]).toEqual([baseURL]);

@@ -3,7 +3,7 @@ import { useShowDialog } from '@/context/DialogContext';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
 import { openPaywall } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/useAppState';
-import { useCanActivateInvoice } from '@/hooks/useOpenInvoiceForm';
+import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { Invoice, InvoiceStatus, Payment } from '@/types/records';

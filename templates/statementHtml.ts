@@ -118,7 +118,7 @@ ${renderField('For', statement.clientName, 'name')}
 ${renderField('From', statement.senderName, 'name')}
 </section>
 <section class="columns">${statement.accounts.map(renderBalance).join('')}</section>
-<section class="columns">${renderField('Payment details', statement.paymentInstructions, 'text')}</section>
+<section class="columns">${renderField('Payment instructions', statement.paymentInstructions, 'text')}</section>
 ${statement.accounts.map(renderAccountTables).join('\n')}
 ${renderParagraph('footnote', statement.footnote)}
 </body>

@@ -66,7 +66,7 @@ describe('Check 10: notification tap', () => {
 		const invoices = buildInvoices({ dueDate: '2027-04-30' }, { dueDate: '2027-03-21' });
 		const { services, getPathname } = await renderApp({ invoices });
 		await pressButton('Settings');
-		await setSwitch('Follow-up notifications', true);
+		await setSwitch('Allow notifications', true);
 		const [firstNotice] = services.notifier.getScheduledNotices();
 
 		await runAction(() => services.notifier.fireNotice(firstNotice?.localId ?? ''));

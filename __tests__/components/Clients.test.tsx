@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClient, buildInvoice, buildPayment } from '@/__tests__/support/builders';
+import {
+	buildClient,
+	buildInvoice,
+	buildPayment,
+	buildPromise,
+} from '@/__tests__/support/builders';
 import {
 	enterText,
 	pressButton,
@@ -160,18 +165,30 @@ describe('Client Detail', () => {
 			return app;
 		}
 
+		it('should offer to mark a promise that it covers as kept', async () => {
+			const promises = [buildPromise({ amountMinor: 40_000, promisedDate: '2027-03-25' })];
+			const { store } = await renderClient({ invoices: [buildInvoice()], promises });
+			await pressButton('Log payment');
+			await enterText('Amount received', '400');
+			await pressButton('Save payment');
+
+			await pressButton('Mark promise kept');
+
+			expect(store.state.getState().records.promises).toMatchObject([{ state: 'kept' }]);
+		});
+
 		it('should allocate to the oldest due date first', async () => {
 			await enterReceivedAmount('1200');
 
-			expect(getFieldValue('Share for INV-2')).toBe('1000.00');
-			expect(getFieldValue('Share for INV-1')).toBe('200.00');
+			expect(getFieldValue('Amount for INV-2')).toBe('1000.00');
+			expect(getFieldValue('Amount for INV-1')).toBe('200.00');
 		});
 
 		it('should save edited shares', async () => {
 			await enterReceivedAmount('1200');
 
-			await enterText('Share for INV-2', '700');
-			await enterText('Share for INV-1', '500');
+			await enterText('Amount for INV-2', '700');
+			await enterText('Amount for INV-1', '500');
 			await pressButton('Save payment');
 
 			expect(getButton('INV-2')).toHaveTextContent(/€300\.00/);
@@ -181,18 +198,18 @@ describe('Client Detail', () => {
 		it('should reject shares that differ from the amount', async () => {
 			await enterReceivedAmount('1200');
 
-			await enterText('Share for INV-1', '100');
+			await enterText('Amount for INV-1', '100');
 			await pressButton('Save payment');
 
-			expect(getFieldMessage('Amount received')).toBe('The shares below add up to €1,100.00');
+			expect(getFieldMessage('Amount received')).toBe('The amounts below add up to €1,100.00');
 		});
 
 		it('should clear that error once the shares match the amount', async () => {
 			await enterReceivedAmount('1200');
-			await enterText('Share for INV-1', '100');
+			await enterText('Amount for INV-1', '100');
 			await pressButton('Save payment');
 
-			await enterText('Share for INV-1', '200');
+			await enterText('Amount for INV-1', '200');
 
 			expect(getFieldMessage('Amount received')).toBe('From Acme Studio');
 		});
@@ -215,7 +232,7 @@ describe('Client Detail', () => {
 			await pressButton('Save payment');
 
 			expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
-			expect(getFieldValue('Share for INV-1')).toBe('200.00');
+			expect(getFieldValue('Amount for INV-1')).toBe('200.00');
 		});
 	});
 });

@@ -33,6 +33,16 @@ async function fillFirstInvoice(options: RenderAppOptions = {}) {
 }
 
 describe('Invoice Form', () => {
+	it('should not re-render the Queue while the user types', async () => {
+		await renderApp({ invoices, route: NEW_ROUTE });
+		const getQueueTitle = () => screen.getByText('Dueward', { includeHiddenElements: true });
+		const propsBeforeTyping = getQueueTitle().props;
+
+		await enterText('Amount', '250');
+
+		expect(getQueueTitle().props).toBe(propsBeforeTyping);
+	});
+
 	describe('adding', () => {
 		it('should open Invoice Detail with the inline client after a save', async () => {
 			await fillFirstInvoice();

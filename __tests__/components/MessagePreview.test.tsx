@@ -60,7 +60,7 @@ describe('Message Preview', () => {
 			expect(services.sharing.getSharedItems()).toEqual([{ text: 'Any news on INV-1?' }]);
 		});
 
-		it('should disable Copy and Share for an empty text', async () => {
+		it('should disable Copy and Amount for an empty text', async () => {
 			await renderPreview();
 
 			await enterText('Message', ' ');

@@ -21,7 +21,7 @@ import {
 } from '@/__tests__/support/screenQueries';
 import { createFakeServices } from '@/dev/services.fake';
 
-const SWITCH_LABEL = 'Follow-up notifications';
+const SWITCH_LABEL = 'Allow notifications';
 const invoices = [buildInvoice({ dueDate: '2027-03-25' })];
 const settings = { notificationsOn: true };
 

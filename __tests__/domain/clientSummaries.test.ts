@@ -5,14 +5,14 @@ import {
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import { buildClientSummaries, getOpenBalances } from '@/domain/clientSummaries';
+import { buildClientSummaries, getActiveBalances } from '@/domain/clientSummaries';
 import { type Invoice } from '@/types/records';
 
 const TODAY = '2027-03-21';
 
-describe('getOpenBalances', () => {
+describe('getActiveBalances', () => {
 	function getOpenNumbers(invoices: Invoice[]) {
-		const balances = getOpenBalances(buildRecords({ invoices }), 'client-1', TODAY);
+		const balances = getActiveBalances(buildRecords({ invoices }), 'client-1', TODAY);
 		return balances.map(({ invoice }) => invoice.number);
 	}
 

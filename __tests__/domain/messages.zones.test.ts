@@ -97,10 +97,13 @@ describe('buildMessage', () => {
 			[{}, 'Pay INV-1.\n\nThank you'],
 			[{ senderName: 'Birch' }, 'Pay INV-1.\n\nThank you,\nBirch'],
 			[{ senderName: 'Than' }, 'Pay INV-1.\n\nThank you,\nThan'],
-			[{ paymentInstructions: 'IBAN 12' }, 'Pay INV-1.\n\nPayment details:\nIBAN 12\n\nThank you'],
+			[
+				{ paymentInstructions: 'IBAN 12' },
+				'Pay INV-1.\n\nPayment instructions:\nIBAN 12\n\nThank you',
+			],
 			[
 				{ senderName: '{client}', paymentInstructions: '{amount}' },
-				'Pay INV-1.\n\nPayment details:\n{amount}\n\nThank you,\n{client}',
+				'Pay INV-1.\n\nPayment instructions:\n{amount}\n\nThank you,\n{client}',
 			],
 		])('should include %j without a gap', (settings, expectedText) => {
 			expect(renderBody('Pay {number}.\n\nThank you', { settings })).toBe(expectedText);

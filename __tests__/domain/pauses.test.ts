@@ -2,6 +2,7 @@ import { createScenario } from '@/__tests__/support/scenario';
 import { ConflictError, ValidationError } from '@/domain/errors';
 import { archiveInvoice, unarchiveInvoice } from '@/domain/invoices';
 import { resumeInvoice } from '@/domain/pauses';
+import { clearPromise } from '@/domain/promises';
 
 describe('a pause', () => {
 	describe('while it lasts', () => {
@@ -128,6 +129,15 @@ describe('a pause', () => {
 			expect(scenario.getQueue().promised).toMatchObject([
 				{ invoice: { nextFollowUpDate: '2027-03-11' } },
 			]);
+		});
+
+		it('should keep the first reminder friendly when a promise ends the pause', () => {
+			const scenario = createScenario();
+			scenario.pauseInvoice('2027-04-20', { reason: 'disputed' });
+			scenario.setToday('2027-03-30');
+			scenario.savePromise('2027-04-05');
+			scenario.runCommand(clearPromise, 'invoice-1');
+			expect(scenario.getQueue().needsAction).toMatchObject([{ action: { step: 1 } }]);
 		});
 
 		it('should follow from archiving', () => {

@@ -16,6 +16,11 @@ function searchNumbers(overrides: RecordOverrides, query: string) {
 }
 
 describe('searchInvoices', () => {
+	it('should find the note of an earlier pause', () => {
+		const events = [buildEvent({ kind: 'paused', summary: 'Disputed until Mar 9 · Overtime' })];
+		expect(searchNumbers({ events }, 'overtime')).toEqual(['INV-1']);
+	});
+
 	it.each([
 		['Acme Studio', 'ACME'],
 		['Acme Studio', '  studio   acm '],

@@ -1,6 +1,6 @@
 import { buildContext, buildPayment, buildRecords } from '@/__tests__/support/builders';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { getOpenBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clientSummaries';
 import { ConflictError, ValidationError } from '@/domain/errors';
 import { allocatePayment, getPayableInvoices, logSplitPayment } from '@/domain/splitPayments';
 import { type Invoice } from '@/types/records';
@@ -35,7 +35,7 @@ describe('allocatePayment', () => {
 		[300, [100, 200]],
 		[301, [100, 200]],
 	])('should split %i over balances of 100 and 200 as %j', (totalMinor, expectedAmounts) => {
-		const shares = allocatePayment(getOpenBalances(records, 'client-1', TODAY), totalMinor);
+		const shares = allocatePayment(getActiveBalances(records, 'client-1', TODAY), totalMinor);
 
 		expect(shares.map(({ amountMinor }) => amountMinor)).toEqual(expectedAmounts);
 	});

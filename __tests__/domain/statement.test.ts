@@ -34,7 +34,7 @@ describe('buildStatementFile', () => {
 			const settings = { senderName: 'Northwind Design', paymentInstructions: 'Account 12345678' };
 
 			expect(getStatementText({ settings })).toMatch(
-				/From Northwind Design.*Payment details Account 12345678/,
+				/From Northwind Design.*Payment instructions Account 12345678/,
 			);
 		});
 

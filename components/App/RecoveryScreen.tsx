@@ -19,7 +19,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
 					tone='danger'
 					title='Something went wrong'
 					message='Everything you saved is still on this device.'>
-					<Button label='Try again' onPress={() => void retry()} />
+					<Button label='Retry' onPress={() => void retry()} />
 				</EmptyState>
 			</ScrollContent>
 		</Screen>

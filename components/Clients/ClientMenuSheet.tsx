@@ -37,7 +37,7 @@ export function ClientMenuSheet({ client, onClose }: ClientMenuSheetProps): Reac
 				title: "Can't delete this client",
 				message: `They have ${formatCount(invoiceCount, 'invoice')}. Only a client without invoices, paid and archived ones included, can be deleted.`,
 				choices: [],
-				cancelLabel: 'OK',
+				cancelLabel: 'Close',
 			});
 			return;
 		}

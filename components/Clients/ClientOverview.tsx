@@ -10,9 +10,9 @@ import { Badge } from '@/components/ui/Badge';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getCurrencyTotals } from '@/domain/balance';
-import { getOpenBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clientSummaries';
+import { sortInvoices } from '@/domain/invoiceOrder';
 import { getClientInvoices } from '@/domain/recordIndex';
-import { sortInvoices } from '@/domain/search';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 import type { Client } from '@/types/records';
@@ -31,7 +31,7 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 	const summary = (
 		<>
 			<ContactCard client={client} onEdit={onEdit} />
-			<TotalsCard totals={getCurrencyTotals(getOpenBalances(records, client.id, today))} />
+			<TotalsCard totals={getCurrencyTotals(getActiveBalances(records, client.id, today))} />
 			{invoices.length > 0 && <ClientInsights clientId={client.id} />}
 		</>
 	);

@@ -60,7 +60,7 @@ export function ClientSheet({ client, onClose }: ClientSheetProps): ReactNode {
 				control={control}
 				name='greetingName'
 				label='Greeting name (optional)'
-				placeholder='Follows "Hello" in messages'
+				placeholder='Follows “Hello” in messages'
 				autoCapitalize='words'
 				autoCorrect={false}
 				onNext={() => form.setFocus('email')}

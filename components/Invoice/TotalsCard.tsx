@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { CurrencyTotal } from '@/domain/balance';
 import { useQueryContext } from '@/hooks/useAppState';
 
@@ -30,7 +31,7 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
 	}
 
 	return (
-		<View className='rounded-[20px] bg-summary px-5 py-4'>
+		<SummaryCard>
 			<SpreadRow>
 				<AppText variant='caption' color='onSummary'>
 					Outstanding
@@ -68,6 +69,6 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
 					{renderOverdue(total)}
 				</SpreadRow>
 			))}
-		</View>
+		</SummaryCard>
 	);
 }

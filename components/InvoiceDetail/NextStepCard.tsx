@@ -13,7 +13,7 @@ import type { InvoiceRecords } from '@/domain/recordIndex';
 import { buildTimeline } from '@/domain/timeline';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
-import { useMarkPromiseKept } from '@/hooks/usePaymentFeedback';
+import { useMarkPromisesKept } from '@/hooks/useMarkPromisesKept';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 
@@ -24,7 +24,7 @@ interface NextStepCardProps {
 
 export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
 	const { resumeInvoice } = useActions();
-	const markPromiseKept = useMarkPromiseKept();
+	const markPromisesKept = useMarkPromisesKept();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
 	const context = useQueryContext();
@@ -42,7 +42,7 @@ export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
 					icon='handshake-outline'
 					tone='success'
 					message='The promised amount was paid on time.'>
-					<TextButton label='Mark promise kept' onPress={() => markPromiseKept(invoice.id)} />
+					<TextButton label='Mark promise kept' onPress={() => markPromisesKept([invoice.id])} />
 				</Banner>
 			)}
 			<Card className='px-4 pb-3.5'>

@@ -36,7 +36,6 @@ export function ClientField({ form }: InvoiceFormProps): ReactNode {
 					render={({ field, fieldState }) => (
 						<SelectField
 							label='Client'
-							placeholder='Select'
 							options={options}
 							value={field.value}
 							error={fieldState.error?.message}

@@ -6,7 +6,7 @@ import { InvoiceEditor } from '@/components/InvoiceForm/InvoiceEditor';
 import { useServices } from '@/context/AppContext';
 import { getNewInvoiceValues } from '@/domain/forms/invoiceForm';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
-import { useCanActivateInvoice } from '@/hooks/useOpenInvoiceForm';
+import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';
 
 interface NewInvoiceScreenProps {
 	clientId?: string;

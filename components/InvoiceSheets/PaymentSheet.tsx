@@ -12,17 +12,20 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
 import { getOutstandingMinor } from '@/domain/balance';
 import { createPaymentFormSchema } from '@/domain/forms/paymentForm';
+import type { PaymentInput } from '@/domain/payments';
 import { useQueryContext } from '@/hooks/useAppState';
-import { usePaymentFeedback } from '@/hooks/usePaymentFeedback';
+import { useKeptPromiseOffer } from '@/hooks/useKeptPromiseOffer';
+import { useSavedToast } from '@/hooks/useSavedToast';
 import { toDecimalText } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): ReactNode {
 	const { logPayment } = useActions();
-	const showPaymentFeedback = usePaymentFeedback();
+	const showSavedToast = useSavedToast();
+	const offerKeptPromise = useKeptPromiseOffer();
 	const context = useQueryContext();
 	const { today, locale, formatter } = context;
-	const { id: invoiceId, currency } = invoiceRecords.invoice;
+	const { id: invoiceId, number, currency } = invoiceRecords.invoice;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 
 	function buildAmountChoice(name: string, amountMinor: number): Choice<string> {
@@ -41,13 +44,20 @@ export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): Re
 	const { control } = form;
 	const amount = useWatch({ control, name: 'amount' });
 
+	async function handleSave(input: PaymentInput): Promise<void> {
+		const change = await logPayment(input);
+		const isPaid = input.amountMinor === outstandingMinor;
+		showSavedToast(isPaid ? `${number} is paid` : 'Payment logged', change);
+		offerKeptPromise(change.after, [invoiceId]);
+	}
+
 	return (
 		<FormSheet
 			title='Log payment'
 			subtitle={getSheetSubtitle(invoiceRecords, formatter)}
 			form={form}
 			saveLabel='Save payment'
-			onSave={async (input) => showPaymentFeedback(invoiceId, await logPayment(input))}
+			onSave={handleSave}
 			onClose={onClose}>
 			<FormAmountField
 				control={control}

@@ -42,10 +42,10 @@ export function MessageActions({
 	const isEmpty = message.text.trim() === '';
 	const drafts = isEmpty ? [] : buildDrafts(client, message, Platform.OS);
 
-	function askIfSent(situation: string): void {
+	function confirmMessageSent(introText: string): void {
 		showDialog({
 			title: 'Mark as sent?',
-			message: `${situation} Mark it once it has gone out, and Dueward plans the next step.`,
+			message: `${introText} Mark it once it has gone out, and Dueward plans the next step.`,
 			choices: [{ label: 'Mark as sent', onPress: onMarkSent }],
 			cancelLabel: 'Not yet',
 		});
@@ -54,20 +54,21 @@ export function MessageActions({
 	function handleCopy(): void {
 		runTask(async () => {
 			await sharing.copyText(message.text);
-			askIfSent('The message is copied.');
+			confirmMessageSent('The message is copied.');
 		}, "Couldn't copy, try again");
 	}
 
 	function handleShare(): void {
 		runTask(async () => {
 			const result = await sharing.shareText(message);
-			if (result === 'shared') askIfSent("Dueward can't see whether you sent the message.");
+			if (result === 'shared')
+				confirmMessageSent("Dueward can't see whether you sent the message.");
 		}, "Couldn't share, try again");
 	}
 
 	async function openDraft({ channel, url }: Draft): Promise<void> {
 		if (await appLauncher.openUrl(url)) {
-			askIfSent("Dueward can't see whether you sent the draft.");
+			confirmMessageSent("Dueward can't see whether you sent the draft.");
 			return;
 		}
 		showDialog({
@@ -98,7 +99,7 @@ export function MessageActions({
 							label={CHANNELS[draft.channel].label}
 							icon={CHANNELS[draft.channel].icon}
 
-							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft")}
+							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft, try again")}
 						/>
 					))}
 				</View>

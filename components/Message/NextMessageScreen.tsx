@@ -24,10 +24,9 @@ interface NextMessageScreenProps {
 
 /** Follows Mark as sent while another invoice needs a message today. */
 export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNode {
-	const { nextItem, sentCount, remainingCount } = progress;
+	const { nextItem, sentCount, totalCount } = progress;
 	const context = useQueryContext();
 	const { formatCount, formatNumber } = context.formatter;
-	const totalCount = sentCount + remainingCount;
 
 	function handleNext(): void {
 		const params = { id: nextItem.invoice.id, series: 'true' };
@@ -49,7 +48,7 @@ export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNo
 						icon='email-check-outline'
 						tone='success'
 						title={`${formatNumber(sentCount)} followed up today`}
-						message={`${formatCount(remainingCount, 'more invoice')} to follow up.`}>
+						message={`${formatCount(totalCount - sentCount, 'more invoice')} to follow up.`}>
 						<ProgressBar value={sentCount} total={totalCount} color='success' />
 					</EmptyState>
 					<SectionHeader

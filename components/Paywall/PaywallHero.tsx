@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
 import type { PaywallReason } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
@@ -19,7 +19,7 @@ interface Headline {
 
 const GENERAL_HEADLINE: Headline = {
 	title: 'Follow every invoice through to paid',
-	subtitle: `Free covers ${FREE_ACTIVE_INVOICE_LIMIT} active invoices and the first reminder.`,
+	subtitle: `Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices and the first reminder.`,
 };
 
 const PRO_HEADLINE: Headline = {
@@ -30,7 +30,7 @@ const PRO_HEADLINE: Headline = {
 const HEADLINES: Record<PaywallReason, Headline> = {
 	limit: {
 		title: 'Make room for every invoice',
-		subtitle: `Free covers ${FREE_ACTIVE_INVOICE_LIMIT} active invoices. Pro has no limit.`,
+		subtitle: `Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices. Pro has no limit.`,
 	},
 	sequence: {
 		title: "Keep going when friendly isn't enough",
@@ -38,7 +38,7 @@ const HEADLINES: Record<PaywallReason, Headline> = {
 	},
 	templates: {
 		title: 'Say it in your own words',
-		subtitle: 'Free uses the standard texts. Pro lets you rewrite each one.',
+		subtitle: 'Free uses the default templates. Pro lets you rewrite each one.',
 	},
 	reports: {
 		title: "See what's late and what's coming",
@@ -59,7 +59,7 @@ export function PaywallHero({ reason }: PaywallHeroProps): ReactNode {
 	const reasonHeadline = Object.entries(HEADLINES).find(([key]) => key === reason)?.[1];
 	const { title, subtitle } = isPro ? PRO_HEADLINE : (reasonHeadline ?? GENERAL_HEADLINE);
 	return (
-		<View className='items-start rounded-[20px] bg-summary p-5'>
+		<SummaryCard className='items-start'>
 			<Badge label='Dueward Pro' icon='star-four-points' tone='accent' />
 			<AppText role='heading' variant='title' color='onSummary' className='mt-3'>
 				{title}
@@ -67,6 +67,6 @@ export function PaywallHero({ reason }: PaywallHeroProps): ReactNode {
 			<AppText variant='caption' color='onSummary' className='mt-1'>
 				{subtitle}
 			</AppText>
-		</View>
+		</SummaryCard>
 	);
 }

@@ -10,8 +10,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { buildAgingBuckets } from '@/domain/aging';
+import { sortInvoices } from '@/domain/invoiceOrder';
 import { getQueueItems } from '@/domain/queue';
-import { sortInvoices } from '@/domain/search';
 import { useQueryContext, useQueue } from '@/hooks/useAppState';
 import { isCurrencyCode } from '@/utils/currencies';
 

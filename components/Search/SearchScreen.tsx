@@ -27,8 +27,8 @@ export function SearchScreen(): ReactNode {
 	const [query, setQuery] = useState('');
 	const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
 	const invoices = searchInvoices(useRecords(), query, statusFilter);
-	const resultCount = formatCount(invoices.length, 'invoice');
-	useAnnouncement(resultCount);
+	const resultCountText = formatCount(invoices.length, 'invoice');
+	useAnnouncement(resultCountText);
 
 	return (
 		<Screen header={<ScreenHeader title='Search' />}>
@@ -63,7 +63,7 @@ export function SearchScreen(): ReactNode {
 				invoices={invoices}
 				header={
 					<AppText variant='caption' color='textMuted' className='mb-2'>
-						{resultCount}
+						{resultCountText}
 					</AppText>
 				}
 				emptyState={

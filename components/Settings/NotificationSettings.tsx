@@ -34,7 +34,7 @@ export function NotificationSettings(): ReactNode {
 			<PermissionBanner />
 			<SettingsGroup title='Notifications' icon='bell-outline'>
 				<SwitchRow
-					title='Follow-up notifications'
+					title='Allow notifications'
 					subtitle='On the day a follow-up is due'
 					value={notificationsOn}
 					onChange={(isOn) => runTask(() => setNotificationsOn(isOn))}

@@ -15,7 +15,7 @@ export function PermissionBanner(): ReactNode {
 	if (!isDenied) return null;
 
 	function handleOpenSettings(): void {
-		runTask(() => appLauncher.openSystemSettings(), "Couldn't open system settings");
+		runTask(() => appLauncher.openSystemSettings(), "Couldn't open system settings, try again");
 	}
 
 	return (

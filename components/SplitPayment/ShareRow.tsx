@@ -37,7 +37,7 @@ export function ShareRow({ control, index, balance }: ShareRowProps): ReactNode 
 			<FormAmountField
 				control={control}
 				name={`shares.${index}`}
-				label={`Share for ${number}`}
+				label={`Amount for ${number}`}
 				isLabelHidden
 				currency={currency}
 				trailing={null}

@@ -20,6 +20,7 @@ import {
 } from '@/domain/forms/splitPaymentForm';
 import type { PayableInvoices, SplitPaymentInput } from '@/domain/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
+import { useKeptPromiseOffer } from '@/hooks/useKeptPromiseOffer';
 import { useSavedToast } from '@/hooks/useSavedToast';
 
 interface SplitPaymentFormProps {
@@ -36,6 +37,7 @@ export function SplitPaymentForm({
 }: SplitPaymentFormProps): ReactNode {
 	const { logSplitPayment } = useActions();
 	const showSavedToast = useSavedToast();
+	const offerKeptPromise = useKeptPromiseOffer();
 	const context = useQueryContext();
 	const [payable, setPayable] = useState(initialPayable);
 	const form = useForm({
@@ -57,8 +59,12 @@ export function SplitPaymentForm({
 
 	async function handleSave(input: SplitPaymentInput): Promise<void> {
 		const change = await logSplitPayment(input);
-		const invoiceCount = context.formatter.formatCount(input.shares.length, 'invoice');
-		showSavedToast(`Payment logged on ${invoiceCount}`, change);
+		const invoiceCountText = context.formatter.formatCount(input.shares.length, 'invoice');
+		showSavedToast(`Payment logged on ${invoiceCountText}`, change);
+		offerKeptPromise(
+			change.after,
+			input.shares.map(({ invoiceId }) => invoiceId),
+		);
 	}
 
 	return (
@@ -88,7 +94,7 @@ export function SplitPaymentForm({
 				placeholder='Bank transfer, cash…'
 			/>
 			<View>
-				<SectionHeader title='Shares, oldest invoice first' />
+				<SectionHeader title='Split, oldest invoice first' />
 				<RowGroup>
 					{payable.balances.map((balance, index) => (
 						<ShareRow key={balance.invoice.id} control={control} index={index} balance={balance} />

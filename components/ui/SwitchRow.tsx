@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePalette } from '@/context/ThemeContext';
 
 interface SwitchRowProps {
 	title: string;
 	subtitle?: string;
-	icon?: IconName;
 	value: boolean;
 	onChange: (value: boolean) => void;
 }

@@ -71,7 +71,7 @@ function validateTotal(
 		validateAmountWithinBalance(amountMinor, getCurrencyTotal(currency, balances), formatter);
 	const sharesMinor = sumAmounts(shares);
 	if (amountError !== undefined || sharesMinor === amountMinor) return amountError;
-	return `The shares below add up to ${formatter.formatMoney(sharesMinor, currency)}`;
+	return `The amounts below add up to ${formatter.formatMoney(sharesMinor, currency)}`;
 }
 
 export function createSplitPaymentFormSchema(

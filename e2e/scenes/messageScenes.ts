@@ -1,4 +1,5 @@
 import type { Scene } from '@/e2e/scenes/scene';
+import { callDevControl } from '@/e2e/support/devControls';
 
 const route = '/invoices/inv-0142/message';
 
@@ -19,5 +20,12 @@ export const MESSAGE_SCENES: Scene[] = [
 		expectedText: 'Include 3 other overdue invoices',
 	},
 	{ name: 'message-copied', route, buttons: ['Copy'], expectedText: 'Mark as sent?' },
+	{
+		name: 'message-no-app',
+		route,
+		setUp: (page) => callDevControl(page, 'setCanOpenUrls', false),
+		buttons: ['Email'],
+		expectedText: 'No email app found',
+	},
 	{ name: 'message-next', isMain: true, route, buttons: ['Mark as sent'], expectedText: '2 of 4' },
 ];

@@ -38,5 +38,14 @@ export const QUEUE_SCENES: Scene[] = [
 		setUp: (page) => callDevControl(page, 'simulateReadFailure'),
 		expectedText: "Couldn't open your invoices",
 	},
+	{
+		name: 'unexpected-error',
+		setUp: async (page) => {
+			// An invoice without its client makes the Queue throw, and React logs that error.
+			page.removeAllListeners('console');
+			await callDevControl(page, 'loadRecords', { invoices: [buildInvoice()] });
+		},
+		expectedText: 'Something went wrong',
+	},
 	{ name: 'unknown-route', route: '/no/such/page', expectedText: 'Page not found' },
 ];

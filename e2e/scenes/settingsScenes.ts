@@ -18,7 +18,7 @@ export const SETTINGS_SCENES: Scene[] = [
 		isPro: false,
 		setUp: async (page) => {
 			await callDevControl(page, 'setNotificationPermission', 'denied');
-			await page.getByRole('switch', { name: 'Follow-up notifications' }).click();
+			await page.getByRole('switch', { name: 'Allow notifications' }).click();
 		},
 		expectedText: 'Open system settings',
 	},

@@ -1,7 +1,7 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import { getFormErrors } from '@/__tests__/support/formErrors';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { getOpenBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clientSummaries';
 import {
 	createSplitPaymentFormSchema,
 	getFullPaymentValues,
@@ -13,7 +13,10 @@ const context = buildContext({ today: '2027-03-02' });
 const records = buildRecords({
 	invoices: buildInvoices({ amountMinor: 10_000 }, { amountMinor: 20_050 }),
 });
-const payable = { currency: 'EUR', balances: getOpenBalances(records, 'client-1', context.today) };
+const payable = {
+	currency: 'EUR',
+	balances: getActiveBalances(records, 'client-1', context.today),
+};
 
 function parseValues(overrides: Partial<SplitPaymentValues>) {
 	const values = {
@@ -65,7 +68,7 @@ describe('createSplitPaymentFormSchema', () => {
 		[{ amount: '' }, 'amount', 'Enter an amount'],
 		[{ amount: '0', shares: ['', ''] }, 'amount', 'Amount must be greater than 0'],
 		[{ amount: '300.51' }, 'amount', 'Amount exceeds the outstanding €300.50'],
-		[{ amount: '150', shares: ['100', '49.99'] }, 'amount', 'The shares below add up to €149.99'],
+		[{ amount: '150', shares: ['100', '49.99'] }, 'amount', 'The amounts below add up to €149.99'],
 		[{ shares: ['150', ''] }, 'shares.0', 'Amount exceeds the outstanding €100.00'],
 		[{ shares: ['100', 'abc'] }, 'shares.1', 'Enter a number, like 1250.50'],
 		[{ shares: ['-50', '200'] }, 'shares.0', 'Amount must be greater than 0'],

@@ -1,0 +1,6 @@
+import { canActivateInvoice } from '@/domain/limits';
+import { useAppState } from '@/hooks/useAppState';
+
+export function useCanActivateInvoice(): boolean {
+	return useAppState(({ records, context }) => canActivateInvoice(records.invoices, context.isPro));
+}
