@@ -1,5 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
+import { shallow } from 'zustand/shallow';
+
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
 import { getActionChip } from '@/components/Queue/actionChip';
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +12,17 @@ import { useQueryContext } from '@/hooks/useAppState';
 interface QueueRowProps {
 	item: QueueItem;
 	onLogPayment: (invoiceId: string) => void;
+}
+
+/** A save rebuilds every item, so rows are compared by their values. */
+function hasEqualProps(previous: QueueRowProps, next: QueueRowProps): boolean {
+	const { action: previousAction, ...previousFields } = previous.item;
+	const { action: nextAction, ...nextFields } = next.item;
+	return (
+		previous.onLogPayment === next.onLogPayment &&
+		shallow(previousFields, nextFields) &&
+		shallow(previousAction, nextAction)
+	);
 }
 
 export const QueueRow = memo(function QueueRow({ item, onLogPayment }: QueueRowProps): ReactNode {
@@ -24,4 +37,4 @@ export const QueueRow = memo(function QueueRow({ item, onLogPayment }: QueueRowP
 			/>
 		</InvoiceRow>
 	);
-});
+}, hasEqualProps);
