@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { findIntegrityError } from '@/domain/backupIntegrity';
+import { describeCollection, findIntegrityError } from '@/domain/backupIntegrity';
 import { ValidationError } from '@/domain/errors';
 import type { TextFile } from '@/domain/exports';
 import { type IsoDateTime, type RecordCollections, recordCollectionsSchema } from '@/types/records';
@@ -77,7 +77,7 @@ function parseJson(text: string): unknown {
 function parseRecords(value: unknown): RecordCollections {
 	const result = recordCollectionsSchema.safeParse(value);
 	if (!result.success) {
-		const collectionName = String(result.error.issues[0]?.path[0] ?? 'records');
+		const collectionName = describeCollection(String(result.error.issues[0]?.path[0] ?? 'records'));
 		rejectBackup(`This backup is damaged: some of its ${collectionName} can't be read.`);
 	}
 

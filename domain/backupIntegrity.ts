@@ -1,4 +1,4 @@
-import { getOutstandingMinor } from '@/domain/balance';
+import { getBalanceStatus, getOutstandingMinor } from '@/domain/balance';
 import {
 	findClient,
 	findInvoice,
@@ -10,7 +10,12 @@ import { isCurrencyCode } from '@/utils/currencies';
 import { getMaxAmountMinor } from '@/utils/money';
 import { getComparisonKey } from '@/utils/text';
 
-// Each function returns a clause for the user, or undefined when the records are consistent.
+/** Returns the user's word for a key of `RecordCollections`. */
+export function describeCollection(collectionName: string): string {
+	return collectionName === 'events' ? 'history entries' : collectionName;
+}
+
+// Each `find` function returns a clause for the user, or undefined when the records are consistent.
 
 function hasDuplicates(keys: readonly string[]): boolean {
 	return new Set(keys).size < keys.length;
@@ -19,7 +24,9 @@ function hasDuplicates(keys: readonly string[]): boolean {
 function findDuplicateError(records: RecordCollections): string | undefined {
 	const { clients, invoices, payments, promises, events, templates } = records;
 	for (const [name, items] of Object.entries({ clients, invoices, payments, promises, events })) {
-		if (hasDuplicates(items.map(({ id }) => id))) return `one of its ${name} appears twice`;
+		if (hasDuplicates(items.map(({ id }) => id))) {
+			return `one of its ${describeCollection(name)} appears twice`;
+		}
 	}
 	if (hasDuplicates(templates.map(({ stage }) => stage))) {
 		return 'one of its templates appears twice';
@@ -35,7 +42,7 @@ function findOrphanError(records: RecordCollections): string | undefined {
 	const { invoices, payments, promises, events } = records;
 	for (const [name, items] of Object.entries({ payments, promises, events })) {
 		const hasOrphan = items.some(({ invoiceId }) => !findInvoice(records, invoiceId));
-		if (hasOrphan) return `one of its ${name} belongs to no invoice`;
+		if (hasOrphan) return `one of its ${describeCollection(name)} belongs to no invoice`;
 	}
 
 	const orphanInvoice = invoices.find(({ clientId }) => !findClient(records, clientId));
@@ -56,11 +63,8 @@ function findInvariantError(invoiceRecords: InvoiceRecords): string | undefined 
 	if (invoice.amountMinor > getMaxAmountMinor(invoice.currency)) return 'has too large an amount';
 	if (invoice.dueDate < invoice.issueDate) return 'is due before its issue date';
 
-	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	if (outstandingMinor < 0) return 'has payments above its amount';
-
-	const balanceStatus = outstandingMinor === 0 ? 'paid' : 'active';
-	if (invoice.status !== 'archived' && invoice.status !== balanceStatus) {
+	if (getOutstandingMinor(invoiceRecords) < 0) return 'has payments above its amount';
+	if (invoice.status !== 'archived' && invoice.status !== getBalanceStatus(invoiceRecords)) {
 		return "has a status that doesn't match its payments";
 	}
 	if (promises.filter(({ state }) => state === 'open').length > 1) {

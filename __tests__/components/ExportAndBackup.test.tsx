@@ -87,8 +87,18 @@ describe('Backup', () => {
 			await renderApp({ route, invoices });
 
 			await pressButton('Back up now');
+			await pressButton("Yes, it's saved");
 
 			expect(screen.getByText(/^Mar 21, 2027 at 12:00/)).toBeOnTheScreen();
+		});
+
+		it('should not count a file that was not saved as a backup', async () => {
+			await renderApp({ route, invoices });
+
+			await pressButton('Back up now');
+			await pressButton('Not yet');
+
+			expect(getHeading('No backup yet')).toBeOnTheScreen();
 		});
 
 		it('should not count a failed share as a backup', async () => {

@@ -103,7 +103,7 @@ describe('restoreBackup', () => {
 		['INV-1 has no client', { clients: [] }],
 		['payments belongs to no invoice', { payments: [buildPayment({ invoiceId: 'x' })] }],
 		['promises belongs to no invoice', { promises: [buildPromise({ invoiceId: 'x' })] }],
-		['events belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
+		['history entries belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
 		['is missing a payment', { events: [buildEvent({ paymentId: 'x' })] }],
 		['is missing a payment or a promise', { events: [buildEvent({ promiseId: 'x' })] }],
 		['INV-1 has an unknown currency', { invoices: [buildInvoice({ currency: 'ZZZ' })] }],

@@ -13,11 +13,13 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useActions, useServices } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
 import { createBackup } from '@/domain/backup';
 import { returnToQueue } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
+import type { IsoDateTime } from '@/types/records';
 import { yieldToEventLoop } from '@/utils/batches';
 
 export function BackupScreen(): ReactNode {
@@ -25,18 +27,30 @@ export function BackupScreen(): ReactNode {
 	const formatter = useFormatter();
 	const { updateSettings } = useActions();
 	const { sharing, getNow } = useServices();
+	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
 	const { lastBackupAt } = records.settings;
 	const header = <ScreenHeader title='Back up and restore' />;
 
+	function recordBackup(createdAt: IsoDateTime): void {
+		runTask(async () => {
+			await updateSettings({ lastBackupAt: createdAt });
+			showSavedToast('Backup saved');
+		});
+	}
+
 	async function shareBackup(): Promise<void> {
 		await yieldToEventLoop();
 		const now = getNow().toISOString();
 		await sharing.shareFile(createBackup(records, now));
-		// The share sheet reports no outcome, so closing it counts as a backup.
-		await updateSettings({ lastBackupAt: now });
-		showSavedToast('Backup file created');
+		// The share sheet reports no outcome, so only the user knows whether it was cancelled.
+		showDialog({
+			title: 'Did you save the backup?',
+			message: "It only protects you once it's somewhere other than this device.",
+			choices: [{ label: "Yes, it's saved", onPress: () => recordBackup(now) }],
+			cancelLabel: 'Not yet',
+		});
 	}
 
 	if (records.clients.length === 0 && records.templates.length === 0) {

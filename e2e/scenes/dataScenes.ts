@@ -39,7 +39,8 @@ async function pasteRows(page: Page, text: string): Promise<void> {
 
 async function pickOwnBackup(page: Page, length?: number): Promise<void> {
 	await pressButton(page, 'Back up now');
-	await getVisibleText(page, 'Backup file created').waitFor();
+	await pressButton(page, "Yes, it's saved");
+	await getVisibleText(page, 'Backup saved').waitFor();
 	const [backup] = await callDevControl(page, 'getSharedItems');
 	await setPickedFile(page, 'backup.json', Buffer.from(backup?.text.slice(0, length) ?? ''));
 }
@@ -123,6 +124,7 @@ const EXPORT_SCENES: Scene[] = [
 
 const BACKUP_SCENES: Scene[] = [
 	{ name: 'backup', isMain: true, expectedText: 'Keep it private' },
+	{ name: 'backup-confirm', buttons: ['Back up now'], expectedText: 'Did you save the backup?' },
 	{ name: 'backup-empty', records: {}, expectedText: 'Nothing to back up yet' },
 	{
 		name: 'backup-restore',
