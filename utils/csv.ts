@@ -13,6 +13,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 /** `="0042"`, which some exports write to keep leading zeros in a spreadsheet. */
 const TEXT_FORMULA = /^="(.*)"$/;
+/** In tab-separated text: a correctly quoted cell, or else (group 2) any cell that starts with `"`. */
+const CELL_WITH_LEADING_QUOTE = /(^|\t)(?:"(?!\n)[^"\t]*(?:""[^"\t]*)*" *(?=\t|$)|("[^\t\n]*))/gm;
 
 /** Prefixes an apostrophe to text that a spreadsheet would run as a formula. */
 export function addFormulaGuard(text: string): string {
@@ -40,15 +42,20 @@ function countLineBreaks(text: string, startIndex: number, endIndex: number): nu
 	return lineBreakCount;
 }
 
-function parseRows(
-	text: string,
-	config: Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>,
-): CsvRow[] {
+/** Spreadsheets copy `"Blue" Studio` or a ditto mark unescaped, so a quote must not span a tab. */
+function escapeLiteralQuotes(text: string): string {
+	if (!text.includes('"')) return text;
+	return text.replace(CELL_WITH_LEADING_QUOTE, (match, prefix: string, literalCell?: string) =>
+		literalCell ? `${prefix}"${literalCell.replaceAll('"', '""')}"` : match,
+	);
+}
+
+function parseRows(text: string, delimiter: string): CsvRow[] {
 	const rows: CsvRow[] = [];
 	let lineNumber = 1;
 	let rowStartIndex = 0;
 	Papa.parse<string[]>(text, {
-		...config,
+		delimiter,
 		newline: '\n',
 		step: ({ data, errors, meta }) => {
 			const cells = data.map(normalizeCell);
@@ -67,9 +74,6 @@ export function parseCsv(text: string, delimiter: string): CsvRow[] {
 		.replace(/^\ufeff+/, '')
 		.replace(/\r\n?/g, '\n')
 		.replace(spacesBeforeQuotedCell, delimiter);
-	const rows = parseRows(normalizedText, { delimiter });
-
-	// Spreadsheets copy a cell such as `"Blue" Studio` unescaped. `fastMode` reads quotes as text.
-	const hasLiteralQuotes = delimiter === '\t' && rows.some((row) => row.hasQuoteError);
-	return hasLiteralQuotes ? parseRows(normalizedText, { delimiter, fastMode: true }) : rows;
+	const escapedText = delimiter === '\t' ? escapeLiteralQuotes(normalizedText) : normalizedText;
+	return parseRows(escapedText, delimiter);
 }

@@ -33,6 +33,21 @@ describe('parseCsv', () => {
 		expect(parseCells('="0042",a')).toEqual([['0042', 'a']]);
 	});
 
+	it('should not join tab-separated rows between two quotes', () => {
+		expect(parseCells('A\t"will pay\nB\tmonitor 27"', '\t')).toEqual([
+			['A', '"will pay'],
+			['B', 'monitor 27"'],
+		]);
+	});
+
+	it('should keep a multi-line cell beside an unescaped quote', () => {
+		expect(parseCells('A\t"One\n""Two"""\n"\t"\n"\t2', '\t')).toEqual([
+			['A', 'One\n"Two"'],
+			['"', '"'],
+			['"', '2'],
+		]);
+	});
+
 	it('should keep unescaped quotes in tab-separated text', () => {
 		expect(parseCells('"Blue" Studio\t1\nBirch\t2', '\t')).toEqual([
 			['"Blue" Studio', '1'],

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ExampleSheet } from '@/components/Import/ExampleSheet';
+import { ExampleSpreadsheet } from '@/components/Import/ExampleSpreadsheet';
 import type { SourceStepProps } from '@/components/Import/importSource';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -67,7 +67,7 @@ export function ChooseFileStep({
 						Use a CSV file from your spreadsheet or invoicing tool. One like this is enough:
 					</AppText>
 				</View>
-				<ExampleSheet />
+				<ExampleSpreadsheet />
 				<View className='px-1'>
 					<ListRow
 						icon='table-check'

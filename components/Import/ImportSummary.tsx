@@ -25,7 +25,7 @@ export function ImportSummary({ preview: { totals, leftOutRows } }: ImportSummar
 				<Banner
 					icon='lock-outline'
 					tone='warning'
-					message={`${formatCount(excessCount, 'invoice')} won't fit, because Free holds up to ${FREE_ACTIVE_INVOICE_LIMIT} active invoices.`}>
+					message={`${formatCount(excessCount, 'invoice')} won't fit, because Free allows up to ${FREE_ACTIVE_INVOICE_LIMIT} active invoices.`}>
 					<TextButton label='Import all with Pro' onPress={() => openPaywall('limit')} />
 				</Banner>
 			)}

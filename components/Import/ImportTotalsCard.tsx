@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { ImportTotal } from '@/domain/import/preview';
 import { useFormatter } from '@/hooks/useAppState';
 
@@ -15,7 +16,7 @@ interface ImportTotalsCardProps {
 export function ImportTotalsCard({ totals }: ImportTotalsCardProps): ReactNode {
 	const { formatCount, formatMoney } = useFormatter();
 	return (
-		<View className='rounded-[20px] bg-summary px-5 py-4'>
+		<SummaryCard>
 			{totals.map(({ currency, invoiceCount, amountMinor, outstandingMinor }, index) => (
 				<View key={currency}>
 					{index > 0 && <View className='my-3 h-px bg-onSummary opacity-20' />}
@@ -36,6 +37,6 @@ export function ImportTotalsCard({ totals }: ImportTotalsCardProps): ReactNode {
 					</SpreadRow>
 				</View>
 			))}
-		</View>
+		</SummaryCard>
 	);
 }

@@ -12,8 +12,8 @@ const PLAIN_NUMBER = /^\d[\d.,]*$/;
 /** From the first digit to the last. A separator after a letter belongs to a symbol (`Rs.500`). */
 const NUMBER_PART =
 	/(?:(?<![a-z])[.,])?[\d\u0660-\u0669\u06f0-\u06f9](?:.*[\d\u0660-\u0669\u06f0-\u06f9])?/i;
-/** The ending of `1.200,-` and `1'200.–`, which stands for zero cents. */
-const ZERO_FRACTION_DASH = /(\d)[.,][-–—]+/;
+/** The ending of `1.200,-`, `1'200.–` and `1,200/-`, which marks the end of the amount. */
+const CLOSING_DASH = /(\d)(?:[.,]| ?\/)[-–—=]+/;
 const DASH = /[-−–—]/;
 const NEGATIVE_SIGNS = /[-−–—()]|\bCR$/gi;
 
@@ -22,7 +22,7 @@ export function splitAmountCell(cell: string): AmountCell | undefined {
 	if (PLAIN_NUMBER.test(cell)) return { numberText: cell, isNegative: false };
 	if (cell.length > MAX_AMOUNT_CELL_LENGTH) return undefined;
 
-	const text = cell.normalize('NFKC').replace(ZERO_FRACTION_DASH, '$1');
+	const text = cell.normalize('NFKC').replace(CLOSING_DASH, '$1');
 	const numberText = NUMBER_PART.exec(text)?.[0];
 	// Accounting formats write zero as a dash.
 	if (!numberText) return DASH.test(text) ? splitAmountCell(text.replace(DASH, '0')) : undefined;

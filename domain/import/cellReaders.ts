@@ -18,6 +18,8 @@ export interface ReadContext extends QueryContext {
 	options: ImportOptions;
 }
 
+export const SKIPPABLE_FIELDS = ['paid', 'balance', 'paidDate', 'promisedDate'] as const;
+
 const MAX_QUOTED_CELL_LENGTH = 30;
 
 export function quoteCell(cell: string): string {
@@ -47,6 +49,26 @@ export function readDate(
 	const isValidInOtherOrder = Boolean(candidates.dayFirst ?? candidates.monthFirst);
 	if (isValidInOtherOrder) rejectCell(field, cell, 'Its day and month are in the other order');
 	return rejectCell(field, cell, 'Use a real date with a day, month and year');
+}
+
+/** Returns true for a cell that holds no date or no number. The invoice is read without it. */
+export function isUnreadableCell(
+	values: FieldValues,
+	field: (typeof SKIPPABLE_FIELDS)[number],
+	{ format }: ReadContext,
+): boolean {
+	const cell = values[field];
+	if (cell === undefined) return false;
+	if (field === 'paid' || field === 'balance') return !format.amountsByCell.get(cell);
+	return !format.datesByCell.get(cell)?.[format.dateOrder];
+}
+
+export function readOptionalDate(
+	values: FieldValues,
+	field: 'paidDate' | 'promisedDate',
+	context: ReadContext,
+): IsoDate | undefined {
+	return isUnreadableCell(values, field, context) ? undefined : readDate(values, field, context);
 }
 
 export function readCurrency(values: FieldValues, { format }: ReadContext): string {

@@ -62,7 +62,9 @@ function addInvoice(contents: FileContents, group: RowGroup, context: ReadContex
 	}
 
 	contents.invoices.push(invoice);
-	for (const message of findWarnings(group, invoice)) contents.warnings.push({ invoice, message });
+	for (const message of findWarnings(group, invoice, context)) {
+		contents.warnings.push({ invoice, message });
+	}
 	if (hasRepeatedRows(group, context.options) && !context.options.shouldSumRows) {
 		const repeatedRows = { ...group, rows: group.rows.slice(1) };
 		const message = `Same invoice as line ${invoice.lineNumbers[0]}, so it counts once`;

@@ -1,8 +1,13 @@
 import type { ImportField } from '@/domain/import/fields';
 
+/** Names of the balance that mean the invoice's amount when another column is the balance. */
+export const AMOUNT_DUE_ALIASES = `invoice amount due, amount due, due amount, total due, amount owed,
+	amount owing, total payable, amount payable, fälliger Betrag, montant dû, total a pagar`;
+
 /**
  * Comma-separated column names in English, German, French and Spanish. Case, accents, spaces and
  * punctuation do not matter. When a file has several names of one field, the earliest one is used.
+ * A name also matches with a gross qualifier, such as `incl. VAT`; see `taxColumns.ts`.
  */
 export const HEADER_ALIASES: Record<ImportField, string> = {
 	client: `client name, customer name, customer full name, customer display name, client, customer,
@@ -21,12 +26,9 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
 		núm factura, factura nº, factura n°, folio,
 		invoice, inv, Rechnung, facture, factura, number, num, Nummer, numéro, invoice id,
 		reference, reference number, ref, ref no, no, Nr, n°, id`,
-	amount: `invoice total, total amount, grand total, total incl VAT, total inc VAT, total incl tax,
-		amount incl VAT, amount inc VAT, amount incl tax, gross amount, amount gross, total gross, gross,
-		Bruttobetrag, Betrag brutto, Rechnungsbetrag brutto, Gesamtbetrag brutto, Gesamt brutto,
-		Summe brutto, Brutto, Gesamtbetrag, Rechnungsbetrag, Rechnungssumme, Endbetrag, Gesamtsumme, Gesamt,
-		montant TTC, total TTC, TTC, montant total,
-		importe total, total factura, total con IVA, monto total,
+	amount: `invoice total, total amount, grand total,
+		Gesamtbetrag, Rechnungsbetrag, Rechnungssumme, Endbetrag, Gesamtsumme, Gesamt,
+		montant total, importe total, total factura, monto total,
 		invoice amount, total, invoice value, amount invoiced, invoiced amount, total invoiced,
 		amount billed, billed amount, total billed, original amount, amount, amt,
 		Betrag, Summe, montant, importe, monto, value, valor, sum, fee, Honorar, price`,
@@ -53,10 +55,9 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
 		pagado, pagada, cobrado, cobrada`,
 	balance: `open balance, balance due, outstanding balance, remaining balance, balance, outstanding,
 		outstanding amount, amount outstanding, open amount, amount remaining, remaining, unpaid amount,
-		invoice amount due, amount due, due amount, total due, amount owed, amount owing, owed, owing,
-		offener Betrag, Restbetrag, offen, ausstehend, Saldo,
-		reste à payer, restant dû, reste dû, solde dû, solde, montant dû,
-		importe pendiente, saldo pendiente, pendiente`,
+		owed, owing, offener Betrag, Restbetrag, offen, ausstehend, Saldo,
+		reste à payer, restant dû, reste dû, solde dû, solde,
+		importe pendiente, saldo pendiente, pendiente, ${AMOUNT_DUE_ALIASES}`,
 	paidDate: `paid date, date paid, paid on, paid at, fully paid on date, settled date, settled on,
 		last payment date, payment date, date of payment, date received, received on,
 		bezahlt am, gezahlt am, Zahlungsdatum, Zahldatum,

@@ -5,11 +5,13 @@ import {
 	type ReadContext,
 	readCurrency,
 	readDate,
+	readOptionalDate,
 	rejectCell,
 	rejectMissingCell,
 } from '@/domain/import/cellReaders';
 import type { FieldValues } from '@/domain/import/fields';
 import { readPayment } from '@/domain/import/paymentReader';
+import { parsePaymentTermCell } from '@/domain/import/paymentTermCells';
 import type { RowGroup } from '@/domain/import/rowGroups';
 import { type InvoiceFields, validateInvoiceFields } from '@/domain/invoiceValidation';
 import { assertValid } from '@/domain/validation';
@@ -37,6 +39,16 @@ function hasDifferentValues(values: readonly (string | undefined)[]): boolean {
 	return new Set(values.filter(Boolean)).size > 1;
 }
 
+/** A payment term in the due date column counts from the issue date. */
+function readDueDate(values: FieldValues, context: ReadContext): IsoDate | undefined {
+	const termDays = parsePaymentTermCell(values.dueDate ?? '');
+	if (termDays !== undefined) {
+		const issueDate = readDate(values, 'issueDate', context);
+		if (issueDate) return addCalendarDays(issueDate, termDays);
+	}
+	return readDate(values, 'dueDate', context);
+}
+
 function assertConsistentRows({ rows }: RowGroup, context: ReadContext): void {
 	if (rows.some((row) => row.hasExtraCells)) {
 		const message =
@@ -45,10 +57,10 @@ function assertConsistentRows({ rows }: RowGroup, context: ReadContext): void {
 	}
 	if (rows.length === 1) return;
 
-	for (const field of ['issueDate', 'dueDate'] as const) {
-		if (hasDifferentValues(rows.map(({ values }) => readDate(values, field, context)))) {
-			throw new ValidationError(field, 'These rows have the same number but different dates');
-		}
+	const issueDates = rows.map(({ values }) => readDate(values, 'issueDate', context));
+	const dueDates = rows.map(({ values }) => readDueDate(values, context));
+	if (hasDifferentValues(issueDates) || hasDifferentValues(dueDates)) {
+		throw new ValidationError('dueDate', 'These rows have the same number but different dates');
 	}
 	if (hasDifferentValues(rows.map(({ values }) => values.currency?.toUpperCase()))) {
 		throw new ValidationError(
@@ -56,7 +68,7 @@ function assertConsistentRows({ rows }: RowGroup, context: ReadContext): void {
 			'These rows have the same number but different currencies',
 		);
 	}
-	if (hasDifferentValues(rows.map(({ status }) => status))) {
+	if (hasDifferentValues(rows.map(({ status }) => (status === 'sent' ? 'unpaid' : status)))) {
 		throw new ValidationError('status', 'These rows have the same number but different statuses');
 	}
 }
@@ -66,7 +78,7 @@ function readInvoiceDates(
 	context: ReadContext,
 ): Pick<InvoiceFields, 'issueDate' | 'dueDate'> {
 	const issueDate = readDate(values, 'issueDate', context);
-	const dueDate = readDate(values, 'dueDate', context);
+	const dueDate = readDueDate(values, context);
 	if (dueDate) return { issueDate: issueDate ?? getEarlierDate(dueDate, context.today), dueDate };
 	if (!issueDate) throw new ValidationError('dueDate', 'It has no issue date or due date');
 	return { issueDate, dueDate: addCalendarDays(issueDate, context.options.paymentTermDays) };
@@ -110,7 +122,7 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 		fields,
 		paidMinor,
 		paidDate,
-		promisedDate: readDate(values, 'promisedDate', context),
+		promisedDate: readOptionalDate(values, 'promisedDate', context),
 		isArchived: group.status === 'archived',
 	};
 }

@@ -1,5 +1,7 @@
+import { splitAmountCell } from '@/domain/import/amountCells';
+import { parseCurrencyMark } from '@/domain/import/currencyMarks';
 import { isDateCell } from '@/domain/import/dateCells';
-import type { FieldValues } from '@/domain/import/fields';
+import type { ColumnMapping, FieldValues } from '@/domain/import/fields';
 import type { ImportTable } from '@/domain/import/table';
 import type { CsvRow } from '@/utils/csv';
 
@@ -23,18 +25,51 @@ function isCaption({ cells }: CsvRow, { number }: FieldValues): boolean {
 	return !isInvoiceNumber && text.split(/[;\t|]|,(?! )/).length < MIN_UNSPLIT_PART_COUNT;
 }
 
-function isTotalRow({ cells }: CsvRow, values: FieldValues, isLastRow: boolean): boolean {
+function isLabeledTotal({ cells }: CsvRow, values: FieldValues): boolean {
 	const { client, number, issueDate = '', dueDate = '' } = values;
 	// A client's name can start with a total word, so beside a number only the bare word counts.
 	const labelPattern = client && number ? TOTAL_LABEL : TOTAL_LABEL_START;
 	const hasLabel = cells.some((cell) => labelPattern.test(cell));
-	const isUnlabeledSum = isLastRow && !client && !number;
-	return (hasLabel || isUnlabeledSum) && !isDateCell(issueDate) && !isDateCell(dueDate);
+	return hasLabel && !isDateCell(issueDate) && !isDateCell(dueDate);
+}
+
+function hasInvoiceIdentity({ client, number, issueDate, dueDate }: FieldValues): boolean {
+	return (client ?? number ?? issueDate ?? dueDate) !== undefined;
+}
+
+function hasDescription({ cells }: CsvRow): boolean {
+	return cells.some((cell) => cell !== '' && !splitAmountCell(cell) && !parseCurrencyMark(cell));
 }
 
 /** Returns true for a row that is part of the sheet's layout and describes no invoice. */
 export function isLayoutRow(row: CsvRow, values: FieldValues, table: ImportTable): boolean {
 	if (isRepeatedHeader(row, table.columnNames)) return true;
 	if (values.client && values.number && (values.issueDate ?? values.dueDate)) return false;
-	return isCaption(row, values) || isTotalRow(row, values, row === table.rows.at(-1));
+
+	// A row of bare amounts is a sum. In the line item column it can also be an item, so it is listed.
+	const hasOnlyAmounts = !hasInvoiceIdentity(values) && !hasDescription(row);
+	if (hasOnlyAmounts) return values.lineAmount === undefined || values.amount !== undefined;
+	return isCaption(row, values) || isLabeledTotal(row, values);
+}
+
+/** Returns true for a line item that leaves the client, the number and the dates to the row above. */
+export function isUnnumberedLineItem(row: CsvRow, values: FieldValues): boolean {
+	return values.lineAmount !== undefined && !hasInvoiceIdentity(values) && hasDescription(row);
+}
+
+/** Returns true when the client column has values, but none of them beside an invoice number. */
+export function hasClientHeadings(
+	rows: readonly CsvRow[],
+	{ client, number }: ColumnMapping,
+): boolean {
+	if (client === undefined || number === undefined) return false;
+	return (
+		rows.some(({ cells }) => cells[client]) &&
+		!rows.some(({ cells }) => cells[client] && cells[number])
+	);
+}
+
+/** Returns the client that a layout row names. A total row has more cells, and names none. */
+export function findHeadingClient({ cells }: CsvRow, { client }: FieldValues): string | undefined {
+	return cells.filter(Boolean).length === 1 ? client : undefined;
 }

@@ -1,5 +1,10 @@
 import { ValidationError } from '@/domain/errors';
-import { readAmount, type ReadContext, readDate } from '@/domain/import/cellReaders';
+import {
+	isUnreadableCell,
+	readAmount,
+	type ReadContext,
+	readOptionalDate,
+} from '@/domain/import/cellReaders';
 import { FIELD_LABELS } from '@/domain/import/fields';
 import type { RowGroup } from '@/domain/import/rowGroups';
 import type { InvoiceFields } from '@/domain/invoiceValidation';
@@ -13,6 +18,8 @@ function readPartialAmount(
 	{ amountMinor, currency }: InvoiceFields,
 	context: ReadContext,
 ): number | undefined {
+	if (isUnreadableCell(group.values, field, context)) return undefined;
+
 	const partMinor = readAmount(group, field, currency, context);
 	if (partMinor === undefined || (partMinor >= 0 && partMinor <= amountMinor)) return partMinor;
 
@@ -25,6 +32,11 @@ function readPartialAmount(
 	);
 }
 
+/** Returns true when a paid date or a zero balance may settle the invoice. */
+function canInferFullPayment({ status }: RowGroup): boolean {
+	return status === undefined || status === 'paid' || status === 'archived';
+}
+
 function readStatedPaidMinor(
 	group: RowGroup,
 	fields: InvoiceFields,
@@ -32,22 +44,37 @@ function readStatedPaidMinor(
 ): number | undefined {
 	const paidMinor = readPartialAmount(group, 'paid', fields, context);
 	const balanceMinor = readPartialAmount(group, 'balance', fields, context);
+	const isPaidInFull = paidMinor === fields.amountMinor;
+	// A status such as "Sent" often stays as it is when the payment is entered.
+	if (isPaidInFull && group.status === 'sent') return paidMinor;
+	if ((isPaidInFull || balanceMinor === 0) && !canInferFullPayment(group)) {
+		throw new ValidationError('status', "It isn't marked as paid, but nothing is outstanding");
+	}
 	if (balanceMinor === undefined) return paidMinor;
 
 	// Some tools leave the amount due unchanged after a payment, and a credit lowers only the balance.
 	return Math.max(paidMinor ?? 0, fields.amountMinor - balanceMinor);
 }
 
+function isSettledByPaidDate(group: RowGroup, context: ReadContext): boolean {
+	const { values } = group;
+	if (values.paid || values.balance || !canInferFullPayment(group)) return false;
+	return readOptionalDate(values, 'paidDate', context) !== undefined;
+}
+
 function readPaidMinor(group: RowGroup, fields: InvoiceFields, context: ReadContext): number {
-	const { status, values } = group;
+	const { status, rows } = group;
+	if (rows.some((row) => row.hasStatusConflict)) {
+		throw new ValidationError('status', "Its columns disagree on whether it's paid");
+	}
+
 	const { amountMinor, currency } = fields;
 	const paidMinor = readStatedPaidMinor(group, fields, context);
 	if (status === 'partial' && !paidMinor) {
 		throw new ValidationError('paid', "It's marked as partly paid, but not by how much");
 	}
 	if (paidMinor === undefined) {
-		const isPaid = status === 'paid' || (status !== 'unpaid' && values.paidDate !== undefined);
-		return isPaid ? amountMinor : 0;
+		return status === 'paid' || isSettledByPaidDate(group, context) ? amountMinor : 0;
 	}
 	if (status === 'paid' && paidMinor < amountMinor) {
 		const outstanding = context.formatter.formatMoney(amountMinor - paidMinor, currency);
@@ -63,7 +90,7 @@ export function readPayment(
 	context: ReadContext,
 ): { paidMinor: number; paidDate?: IsoDate } {
 	const paidMinor = readPaidMinor(group, fields, context);
-	const paidDate = paidMinor > 0 ? readDate(group.values, 'paidDate', context) : undefined;
+	const paidDate = paidMinor > 0 ? readOptionalDate(group.values, 'paidDate', context) : undefined;
 	if (paidDate) assertValid(validatePaymentDetails({ date: paidDate }, context.today));
 	return { paidMinor, paidDate };
 }

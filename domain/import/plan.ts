@@ -2,6 +2,7 @@ import type { QueryContext } from '@/domain/context';
 import type { FileInvoice } from '@/domain/import/invoiceReader';
 import type { LeftOutReason, LeftOutRow } from '@/domain/import/leftOutRows';
 import { getInvoiceKey } from '@/domain/import/rowGroups';
+import type { InvoiceFields } from '@/domain/invoiceValidation';
 import { FREE_ACTIVE_INVOICE_LIMIT, getRemainingActiveCount } from '@/domain/limits';
 import { getClient, joinInvoiceRecords } from '@/domain/recordIndex';
 import type { Invoice, RecordCollections } from '@/types/records';
@@ -64,22 +65,48 @@ function getDifferenceMinor(
 	return fileInvoice.paidMinor - sumAmounts(joinInvoiceRecords(records, storedInvoice).payments);
 }
 
+/**
+ * Spreadsheets strip leading zeros. For invoices that differ only in those, the returned function
+ * gives the number of the first one that it was called with.
+ */
+function createNumberResolver(): (clientName: string, fields: InvoiceFields) => string {
+	const numbersByKey = new Map<string, string>();
+	return (clientName, { number, amountMinor, currency, dueDate }) => {
+		if (!/^\d+$/.test(number)) return number;
+
+		const unpaddedKey = getInvoiceKey(clientName, number.replace(/^0+/, ''));
+		const key = `${unpaddedKey}\n${amountMinor} ${currency} ${dueDate}`;
+		const firstNumber = numbersByKey.get(key) ?? number;
+		numbersByKey.set(key, firstNumber);
+		return firstNumber;
+	};
+}
+
 function compareWithRecords(
 	records: RecordCollections,
 	fileInvoices: readonly FileInvoice[],
 	formatter: Formatter,
 ): ImportPlan {
-	const storedInvoicesByKey = new Map(
-		records.invoices.map((invoice) => [
-			getInvoiceKey(getClient(records, invoice.clientId).name, invoice.number),
-			invoice,
-		]),
-	);
+	const resolveNumber = createNumberResolver();
+	const storedInvoicesByKey = new Map<string, Invoice>();
+	for (const invoice of records.invoices) {
+		const clientName = getClient(records, invoice.clientId).name;
+		storedInvoicesByKey.set(getInvoiceKey(clientName, invoice.number), invoice);
+		resolveNumber(clientName, invoice);
+	}
+
+	function resolveKey({ clientName, fields }: FileInvoice): string {
+		const exactKey = getInvoiceKey(clientName, fields.number);
+		if (storedInvoicesByKey.has(exactKey)) return exactKey;
+
+		const number = resolveNumber(clientName, fields);
+		return number === fields.number ? exactKey : getInvoiceKey(clientName, number);
+	}
 
 	const plan: ImportPlan = { newInvoices: [], differences: [], leftOutRows: [] };
 	const visitedKeys = new Set<string>();
 	for (const fileInvoice of fileInvoices) {
-		const key = getInvoiceKey(fileInvoice.clientName, fileInvoice.fields.number);
+		const key = resolveKey(fileInvoice);
 		if (visitedKeys.has(key)) {
 			const message = 'The file has another invoice with this number';
 			plan.leftOutRows.push(toLeftOutRow(fileInvoice, 'duplicate', message));
@@ -136,7 +163,7 @@ export function planImport(
 		newInvoices.filter(isActiveFileInvoice).slice(remainingActiveCount),
 	);
 
-	const limitMessage = `Free holds ${FREE_ACTIVE_INVOICE_LIMIT} active invoices`;
+	const limitMessage = `Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices`;
 	const excessRows = [...excessInvoices].map((invoice) =>
 		toLeftOutRow(invoice, 'free_limit', limitMessage),
 	);

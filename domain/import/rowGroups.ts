@@ -1,6 +1,11 @@
 import type { ColumnMapping, FieldValues } from '@/domain/import/fields';
 import { assertInvoiceCount } from '@/domain/import/file';
-import { isLayoutRow } from '@/domain/import/layoutRows';
+import {
+	findHeadingClient,
+	hasClientHeadings,
+	isLayoutRow,
+	isUnnumberedLineItem,
+} from '@/domain/import/layoutRows';
 import { isExcludedStatus } from '@/domain/import/leftOutRows';
 import { createRowMapper, type MappedRow } from '@/domain/import/rowMapping';
 import type { RowStatus } from '@/domain/import/statusCells';
@@ -17,9 +22,9 @@ export interface RowGroup {
 	status?: RowStatus;
 }
 
-/** Identifies an invoice in a file and among the stored ones. */
+/** Identifies an invoice in a file and among the stored ones. A file cannot contain the separator. */
 export function getInvoiceKey(clientName: string, number: string): string {
-	return `${getComparisonKey(clientName)}\n${getComparisonKey(number)}`;
+	return getComparisonKey(`${clientName.trim()}\0${number.trim()}`);
 }
 
 function getGroupKey({ values, status, lineNumber }: MappedRow, previousGroup?: RowGroup): string {
@@ -42,19 +47,30 @@ export async function groupRows(
 ): Promise<RowGroup[]> {
 	const mapRow = createRowMapper(table, columns);
 	const groupsByKey = new Map<string, RowGroup>();
+	const isGroupedByClient = hasClientHeadings(table.rows, columns);
+	let headingClient: string | undefined;
 	let previousGroup: RowGroup | undefined;
+	/** Undefined after a layout row. */
+	let previousRowKey: string | undefined;
 
 	function addRow(csvRow: CsvRow): void {
 		const row = mapRow(csvRow);
-		if (isLayoutRow(csvRow, row.values, table)) return;
+		if (isLayoutRow(csvRow, row.values, table)) {
+			if (isGroupedByClient) headingClient = findHeadingClient(csvRow, row.values);
+			previousRowKey = undefined;
+			return;
+		}
+		if (headingClient && row.values.number) row.values.client = headingClient;
 
-		const key = getGroupKey(row, previousGroup);
+		const inheritedKey = isUnnumberedLineItem(csvRow, row.values) ? previousRowKey : undefined;
+		const key = inheritedKey ?? getGroupKey(row, previousGroup);
 		const group = groupsByKey.get(key) ?? { rows: [], values: row.values };
 		if (group.rows.length > 0) group.values = { ...row.values, ...group.values };
 		group.status ??= row.status;
 		group.rows.push(row);
 		groupsByKey.set(key, group);
 		previousGroup = group;
+		previousRowKey = key;
 		assertInvoiceCount(groupsByKey.size);
 	}
 

@@ -11,14 +11,26 @@ import type { CsvRow } from '@/utils/csv';
 
 export interface MappedRow {
 	lineNumber: number;
-	/** `paid` is left only with an amount: a date in it is in `paidDate`, a yes or no in `status`. */
+	/** A date in the paid column is in `paidDate`. A status word in either column is in `status`. */
 	values: FieldValues;
 	status?: RowStatus;
+	/** True when one column says paid and another has an unpaid or unknown status. */
+	hasStatusConflict: boolean;
 	/** True when an unquoted separator may have shifted the cells. */
 	hasExtraCells: boolean;
 }
 
-const DOCUMENT_TYPES: (RowStatus | undefined)[] = ['credit_note', 'not_invoice', 'draft', 'void'];
+const DOCUMENT_TYPES: RowStatus[] = ['credit_note', 'not_invoice', 'draft', 'void'];
+/** When a row's columns give several statuses, the earliest one is used. */
+const STATUS_PRECEDENCE: RowStatus[] = [
+	...DOCUMENT_TYPES,
+	'archived',
+	'partial',
+	'paid',
+	'unpaid',
+	'unknown',
+	'sent',
+];
 const PLACEHOLDER = /^([-–—?]+|n\/?a|null|none|tb[acd]|0000-00-00)$/i;
 /** In these fields a dash is text, or the accounting format's zero. */
 const LITERAL_FIELDS: ImportField[] = ['client', 'number', 'amount', 'balance'];
@@ -40,13 +52,39 @@ function parsePaidFlag(cell: string | undefined, isBinaryColumn: boolean): RowSt
 	return cell === '1' ? 'paid' : 'unpaid';
 }
 
-function getRowStatus(values: FieldValues, paidFlag: RowStatus | undefined): RowStatus | undefined {
-	const documentType = parseStatusCell(values.type);
-	if (DOCUMENT_TYPES.includes(documentType)) return documentType;
+/** Removes the status words from `values.paid` and `values.paidDate`, and returns their statuses. */
+function extractPaidFlags(values: FieldValues, isPaidBinary: boolean): RowStatus[] {
+	const paidDateFlag = parsePaidFlag(values.paidDate, false);
+	if (paidDateFlag) delete values.paidDate;
 
-	// A status such as "Sent" often stays as it is when the Paid column is ticked.
-	const status = parseStatusCell(values.status);
-	return status === undefined || status === 'unpaid' ? (paidFlag ?? status) : status;
+	let paidFlag = parsePaidFlag(values.paid, isPaidBinary);
+	if (values.paid && isDateCell(values.paid)) {
+		values.paidDate ??= values.paid;
+		paidFlag = values.balance ? undefined : 'paid';
+		delete values.paid;
+	}
+	if (paidFlag) delete values.paid;
+	return [paidFlag, paidDateFlag].filter((flag) => flag !== undefined);
+}
+
+function parseStatusColumn(cell: string | undefined): RowStatus | undefined {
+	if (cell === undefined) return undefined;
+	// Beside "Amount paid", a column named "Paid" is the status column, and it can hold dates.
+	return parseStatusCell(cell) ?? (isDateCell(cell) ? undefined : 'unknown');
+}
+
+function hasConflict(statuses: readonly (RowStatus | undefined)[]): boolean {
+	return statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('unknown'));
+}
+
+function getRowStatus(
+	values: FieldValues,
+	statuses: readonly (RowStatus | undefined)[],
+): RowStatus | undefined {
+	const documentType = parseStatusCell(values.type);
+	if (documentType && DOCUMENT_TYPES.includes(documentType)) return documentType;
+
+	return STATUS_PRECEDENCE.find((status) => statuses.includes(status));
 }
 
 /** Returns a function that names the cells of a row of `table` by field. */
@@ -63,6 +101,10 @@ export function createRowMapper(
 		columns.paid !== undefined &&
 		columns.balance === undefined &&
 		hasOnlyBinaryDigits(rows, columns.paid);
+	const isBalanceBinary =
+		columns.balance !== undefined &&
+		columns.paid === undefined &&
+		hasOnlyBinaryDigits(rows, columns.balance);
 
 	return ({ lineNumber, cells }) => {
 		const values: FieldValues = {};
@@ -71,15 +113,17 @@ export function createRowMapper(
 			if (cell && !isPlaceholder(field, cell)) values[field] = cell;
 		}
 
-		let paidFlag = parsePaidFlag(values.paid, isPaidBinary);
-		if (values.paid && isDateCell(values.paid)) {
-			values.paidDate ??= values.paid;
-			paidFlag = values.balance ? undefined : 'paid';
-			delete values.paid;
+		const statuses = [parseStatusColumn(values.status), ...extractPaidFlags(values, isPaidBinary)];
+		if (isBalanceBinary && values.balance === '1') {
+			statuses.push('unpaid');
+			delete values.balance;
 		}
-		if (paidFlag) delete values.paid;
-
-		const hasExtraCells = cells.length > columnNames.length;
-		return { lineNumber, values, status: getRowStatus(values, paidFlag), hasExtraCells };
+		return {
+			lineNumber,
+			values,
+			status: getRowStatus(values, statuses),
+			hasStatusConflict: hasConflict(statuses),
+			hasExtraCells: cells.length > columnNames.length,
+		};
 	};
 }

@@ -1,21 +1,36 @@
 import { parseKeywords, toKeyword } from '@/domain/import/keywords';
 
+/** `sent` says nothing about payment. `unknown` stands for a word that is in no list. */
 export type RowStatus =
-	'unpaid' | 'partial' | 'paid' | 'archived' | 'draft' | 'void' | 'credit_note' | 'not_invoice';
+	| 'unknown'
+	| 'sent'
+	| 'unpaid'
+	| 'partial'
+	| 'paid'
+	| 'archived'
+	| 'draft'
+	| 'void'
+	| 'credit_note'
+	| 'not_invoice';
 
 /** Comma-separated values of a status, type or paid column in English, German, French and Spanish. */
 const STATUS_WORDS: [RowStatus, string][] = [
 	[
+		'sent',
+		`sent, viewed, issued, invoiced, approved, authorised, authorized,
+		versendet, gesendet, envoyé, envoyée, enviado, enviada, emitida`,
+	],
+	[
 		'unpaid',
-		`unpaid, not paid, not yet paid, not paid yet, not yet, open, active, sent, viewed, issued, invoiced,
+		`unpaid, not paid, not yet paid, not paid yet, not yet, not received, open, active,
 		due, not due, overdue, past due, late, pending, outstanding, waiting, awaiting payment,
-		approved, authorised, authorized, no, n, false, none, ☐, ✗, ✘, ❌,
-		offen, unbezahlt, nicht bezahlt, fällig, überfällig, ausstehend, versendet, gesendet, gemahnt,
+		no, n, false, none, ☐, ✗, ✘, ❌,
+		offen, unbezahlt, nicht bezahlt, noch nicht, fällig, überfällig, ausstehend, gemahnt,
 		nein, falsch,
 		impayé, impayée, non payé, non payée, non réglé, non réglée, à payer, en attente, en retard,
-		en cours, envoyé, envoyée, échue, non, faux,
+		en cours, pas encore, échue, non, faux,
 		pendiente, pendiente de pago, impagado, impagada, no pagado, no pagada, sin pagar, por cobrar,
-		vencido, vencida, enviado, enviada, emitida, falso`,
+		aún no, vencido, vencida, falso`,
 	],
 	[
 		'partial',
@@ -41,14 +56,14 @@ const STATUS_WORDS: [RowStatus, string][] = [
 	],
 	[
 		'credit_note',
-		`credit note, credit memo, credit, sales credit note, ACCRECCREDIT, refund,
+		`credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, refund,
 		Gutschrift, Stornorechnung, Rechnungskorrektur, avoir, note de crédit,
 		nota de crédito, abono, factura rectificativa`,
 	],
 	[
 		'not_invoice',
 		`payment, bill, bill credit note, ACCPAY, ACCPAYCREDIT, sales overpayment, sales prepayment,
-		sales receipt, journal entry, expense, estimate, quote, quotation,
+		sales receipt, journal entry, expense, estimate, quote, quotation, pro forma,
 		Zahlung, Angebot, Eingangsrechnung, paiement, règlement, devis, pago, presupuesto`,
 	],
 ];

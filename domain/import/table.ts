@@ -1,11 +1,13 @@
 import { isBackupText } from '@/domain/backup';
 import { PAYMENT_EXPORT_COLUMNS } from '@/domain/exports';
 import { inferColumns } from '@/domain/import/columnInference';
+import { suggestColumns } from '@/domain/import/columnSuggestions';
 import { isDateCell } from '@/domain/import/dateCells';
 import { type ColumnMapping, findMissingFields } from '@/domain/import/fields';
 import { assertImportSize, NOT_CSV_MESSAGE, rejectFile } from '@/domain/import/file';
 import { matchColumns } from '@/domain/import/headerMatching';
 import { type CsvRow, parseCsv } from '@/utils/csv';
+import { getMedian } from '@/utils/statistics';
 
 export interface ImportTable {
 	/** One name per column; '' where the file gives none. */
@@ -23,6 +25,7 @@ const SAMPLE_ROW_COUNT = 30;
 /** Fewer cells than this make a title, not a header or an invoice. */
 const MIN_CELL_COUNT = 3;
 const MIN_HEADER_FIELD_COUNT = 2;
+const DITTO_MARKS = ['"', '“', '”', '〃'];
 
 function hasEnoughCells({ cells }: CsvRow): boolean {
 	return cells.filter(Boolean).length >= MIN_CELL_COUNT;
@@ -74,8 +77,7 @@ function detectDelimiter(text: string): string {
 }
 
 function getMedianCellCount(rows: readonly CsvRow[]): number {
-	const cellCounts = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
-	return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+	return rows.length === 0 ? 0 : Math.floor(getMedian(rows.map(({ cells }) => cells.length)));
 }
 
 /** Includes unnamed columns that are empty in every row, as a trailing delimiter makes them. */
@@ -86,6 +88,24 @@ function getColumnNames(header: CsvRow | undefined, sampleRows: readonly CsvRow[
 
 	const columnCount = Math.max(names.length, getMedianCellCount(sampleRows));
 	return Array.from({ length: columnCount }, (_, index) => names[index] ?? '');
+}
+
+function isDittoMark(cell: string): boolean {
+	return cell.length === 1 && DITTO_MARKS.includes(cell);
+}
+
+/** Replaces each ditto mark with the cell above it. */
+function resolveDittoMarks(rows: readonly CsvRow[]): CsvRow[] {
+	const resolvedRows: CsvRow[] = [];
+	for (const row of rows) {
+		const previousCells = resolvedRows.at(-1)?.cells ?? [];
+		const resolveCell = (cell: string, index: number): string =>
+			isDittoMark(cell) ? (previousCells[index] ?? '') : cell;
+		resolvedRows.push(
+			row.cells.some(isDittoMark) ? { ...row, cells: row.cells.map(resolveCell) } : row,
+		);
+	}
+	return resolvedRows;
 }
 
 function parseTableRows(text: string): CsvRow[] {
@@ -115,13 +135,13 @@ export function parseImportTable(text: string): ImportTable {
 		rejectFile("This is Dueward's export of payments. Choose an export of invoices instead.");
 	}
 
-	const rows = header ? allRows.slice(allRows.indexOf(header) + 1) : allRows;
+	const rows = resolveDittoMarks(header ? allRows.slice(allRows.indexOf(header) + 1) : allRows);
 	if (rows.length === 0) rejectFile('No invoices found below the column names.');
 
 	const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(hasEnoughCells);
 	const columnNames = getColumnNames(header, sampleRows);
 	const suggestedColumns = recognizedHeader
-		? matchColumns(columnNames)
+		? suggestColumns(columnNames, rows.slice(0, SAMPLE_ROW_COUNT))
 		: inferColumns(sampleRows, columnNames.length);
 	return { columnNames, rows, suggestedColumns, isMappingInferred: !recognizedHeader };
 }

@@ -12,6 +12,9 @@ describe('import amounts', () => {
 		['$1,234.50 CAD', 123_450, 'CAD'],
 		['R$ 1.234,50', 123_450, 'BRL'],
 		['Rs.1,20,000', 12_000_000, 'INR'],
+		['Rs. 5,000.00/-', 500_000, 'INR'],
+		['5000/-', 500_000, 'EUR'],
+		['KES 5000 /=', 500_000, 'KES'],
 		['8 jpy', 8, 'JPY'],
 	])('should read %s', async (cell, amountMinor, currency) => {
 		expect((await importCsv(buildCsv({ Amount: cell }))).invoices).toMatchObject([
@@ -133,6 +136,15 @@ describe('import amounts', () => {
 			[{ Paid: '24.02.2027' }, 100_000],
 			[{ 'Paid date': '2027-02-24' }, 100_000],
 			[{ 'Paid date': 'n/a' }, 0],
+			[{ 'Date paid': 'unpaid' }, 0],
+			[{ 'Date paid': 'OVERDUE' }, 0],
+			[{ 'Date paid': 'not yet', Paid: '400' }, 40_000],
+			[{ 'Date paid': 'yes' }, 100_000],
+			[{ 'Date paid': '2027-02-24', Status: 'Deposit received' }, 0],
+			[{ 'Date paid': '2027-02-24', Status: 'Part-paid 50%' }, 0],
+			[{ 'Date paid': '2027-02-24', Paid: 'half' }, 0],
+			[{ 'Amount paid': '1000', Paid: '2027-02-24' }, 100_000],
+			[{ 'Outstanding?': '1' }, 0],
 			[{ Status: 'PAID' }, 100_000],
 			[{ Status: 'Not paid' }, 0],
 			[{ Status: 'bezahlt' }, 100_000],
@@ -141,6 +153,30 @@ describe('import amounts', () => {
 			[{ Status: 'Cobrada' }, 100_000],
 		])('should read %j as %d', async (cells, paidMinor) => {
 			expect((await importCsv(buildCsv(cells))).invoices).toMatchObject([{ paidMinor }]);
+		});
+
+		it.each<Record<string, string>>([
+			{ Status: 'Overdue', Balance: '-' },
+			{ Status: 'Unpaid', Balance: '0' },
+			{ Status: 'Sent', Balance: '0' },
+			{ Status: 'Partial', Balance: '0' },
+			{ Status: 'Chased', Paid: '1000' },
+			{ Paid: 'No', Balance: '-' },
+		])('should not read %j as paid', async (cells) => {
+			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([
+				{ message: "It isn't marked as paid, but nothing is outstanding" },
+			]);
+		});
+
+		it.each<Record<string, string>>([
+			{ Status: 'Overdue', Paid: 'Yes' },
+			{ Status: 'Deposit received', Paid: '2027-02-24' },
+			{ Status: 'Closed', Paid: 'No' },
+			{ Status: 'Paid', 'Date paid': 'not yet' },
+		])('should list %j as a conflict', async (cells) => {
+			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([
+				{ message: "Its columns disagree on whether it's paid" },
+			]);
 		});
 
 		it.each<[Record<string, string>, string]>([

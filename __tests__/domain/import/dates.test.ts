@@ -44,6 +44,17 @@ describe('import dates', () => {
 		},
 	);
 
+	it.each([
+		['14 Tage', '2027-01-15'],
+		['Net 30', '2027-01-31'],
+		['7 jours', '2027-01-08'],
+		['Due on receipt', '2027-01-01'],
+	])('should count the term %s from the issue date', async (cell, dueDate) => {
+		const text = buildCsv({ 'Issue date': '2027-01-01', 'Due date': cell });
+
+		expect((await importCsv(text)).invoices).toMatchObject([{ dueDate }]);
+	});
+
 	it('should give only valid dates for arbitrary text', () => {
 		const textArbitrary = fc.oneof(
 			fc.string({ unit: 'binary' }),

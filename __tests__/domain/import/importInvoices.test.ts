@@ -56,6 +56,36 @@ describe('importInvoices', () => {
 		expect(records.promises).toMatchObject([{ promisedDate, state }]);
 	});
 
+	describe('numbers that differ in leading zeros', () => {
+		it.each([
+			['0042', '42'],
+			['42', '0042'],
+		])('should treat a stored %s and an equal %s as one invoice', async (storedNumber, number) => {
+			const { records } = await importCsv(buildCsv({ Number: storedNumber }));
+
+			const { leftOutRows } = await importCsv(buildCsv({ Number: number }), { records });
+
+			expect(leftOutRows).toMatchObject([{ reason: 'duplicate' }]);
+		});
+
+		it.each<Record<string, string>>([
+			{ Amount: '900' },
+			{ 'Due date': '2027-04-01' },
+			{ Client: 'Birch' },
+		])('should keep both when one has %j', async (cells) => {
+			const text = buildCsv({ Number: '0042' }, { Number: '42', ...cells });
+
+			expect((await importCsv(text)).invoices).toHaveLength(2);
+		});
+
+		it('should log a payment once when the file has both', async () => {
+			const { records } = await importCsv(buildCsv({ Number: '0042' }));
+			const text = buildCsv({ Number: '42', Paid: '600' }, { Number: '0042', Paid: '600' });
+
+			expect((await importCsv(text, { records })).differences).toHaveLength(1);
+		});
+	});
+
 	describe('clients', () => {
 		it('should add one client per name, with the first email', async () => {
 			const { records } = await importCsv(

@@ -31,6 +31,12 @@ describe('import rows', () => {
 		['It has a paid date, but is listed as unpaid', { Status: 'Open', 'Paid date': '2027-03-01' }],
 		["Email “ask” isn't one address and won't be saved", { Email: 'ask' }],
 		['Its notes are too long and will be shortened', { Notes: 'x'.repeat(1001) }],
+		["Status is “Sent”, but it's paid in full", { Status: 'Sent', Paid: '1000' }],
+		["Promised date “next week” can't be read and won't be saved", { Promised: 'next week' }],
+		["Paid date “chasing” can't be read and won't be saved", { 'Paid date': 'chasing' }],
+		["Paid “half” can't be read and won't be saved", { Paid: 'half' }],
+		["Balance “some” can't be read and won't be saved", { Balance: 'some' }],
+		['Its due date is a number, which is read as Nov 21, 2036', { 'Due date': '50000' }],
 	])('should warn: %s', async (message, cells) => {
 		expect((await importCsv(buildCsv(cells))).warnings).toMatchObject([{ message }]);
 	});
@@ -100,6 +106,73 @@ describe('import rows', () => {
 
 			expect((await importCsv(text, { shouldSumRows: true })).invoices).toMatchObject([
 				{ amountMinor: 190_000 },
+			]);
+		});
+	});
+
+	describe('without a number', () => {
+		const firstLines = [
+			'Client,Invoice,Due date,Description,Line total',
+			'A,1,2027-02-01,Design,500',
+		];
+
+		it('should add a line item to the invoice above it', async () => {
+			const { invoices } = await importCsv([
+				...firstLines,
+				',,,Hosting,200',
+				'B,2,2027-02-01,Design,300',
+				',,,Hosting,100',
+			]);
+
+			expect(invoices).toMatchObject([{ amountMinor: 70_000 }, { amountMinor: 40_000 }]);
+		});
+
+		it('should warn about the added line item', async () => {
+			expect((await importCsv([...firstLines, ',,,Hosting,200'])).warnings).toMatchObject([
+				{ message: 'Its amount includes the rows below it that have no invoice number' },
+			]);
+		});
+
+		it.each([
+			['a bare amount', ',,,,200'],
+			['an amount with only a currency', ',,,EUR,200'],
+			['a row below a total', ',,,Total,500\n,,,Outstanding,500'],
+		])('should list %s without adding it', async (_name, text) => {
+			expect(await importCsv([...firstLines, text])).toMatchObject({
+				invoices: [{ amountMinor: 50_000 }],
+				leftOutRows: [{ message: 'Client is missing' }],
+			});
+		});
+
+		it('should list a last row with a description under Amount', async () => {
+			const text = buildCsv({}, { Client: '', Number: '', 'Due date': '', Description: 'Hosting' });
+
+			expect((await importCsv(text)).leftOutRows).toMatchObject([{ lineNumbers: [3] }]);
+		});
+	});
+
+	describe('under client headings', () => {
+		const firstLines = [
+			',Date,Transaction Type,Num,Due Date,Open Balance',
+			'Acme,,,,,',
+			',01/15/2027,Invoice,1001,02/14/2027,239.00',
+			'Total for Acme,,,,,$239.00',
+		];
+		const secondInvoiceLine = ',01/16/2027,Invoice,1002,02/15/2027,80.00';
+
+		it('should take each client from its heading', async () => {
+			const { invoices } = await importCsv([
+				...firstLines,
+				'Total Fitness,,,,,',
+				secondInvoiceLine,
+			]);
+
+			expect(invoices).toMatchObject([{ clientName: 'Acme' }, { clientName: 'Total Fitness' }]);
+		});
+
+		it('should not apply a heading below its total', async () => {
+			expect((await importCsv([...firstLines, secondInvoiceLine])).leftOutRows).toMatchObject([
+				{ number: '1002', message: 'Client is missing' },
 			]);
 		});
 	});

@@ -14,7 +14,7 @@ const EXAMPLE_COLUMNS = [
 ];
 
 /** An illustration, so it keeps its size with large text. The text below it says the same. */
-export function ExampleSheet(): ReactNode {
+export function ExampleSpreadsheet(): ReactNode {
 	return (
 		<Card aria-hidden className='flex-row overflow-hidden'>
 			{EXAMPLE_COLUMNS.map((cells, columnIndex) => (
