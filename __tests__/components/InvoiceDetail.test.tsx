@@ -109,10 +109,17 @@ describe('Invoice Detail', () => {
 	describe('deleting the payment of a paid invoice', () => {
 		const payments = [buildPayment({ amountMinor: 100_000 })];
 
-		it('should reopen the invoice after a warning', async () => {
+		it('should warn that the invoice reopens', async () => {
+			await renderDetail({ payments });
+
+			await pressButton('Delete payment of €1,000.00');
+
+			expect(screen.getByText(/reopens the invoice/)).toBeOnTheScreen();
+		});
+
+		it('should reopen the invoice', async () => {
 			await renderDetail({ payments });
 			await pressButton('Delete payment of €1,000.00');
-			expect(screen.getByText(/reopens the invoice/)).toBeOnTheScreen();
 
 			await pressButton('Delete');
 

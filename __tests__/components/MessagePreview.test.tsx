@@ -80,9 +80,14 @@ describe('Message Preview', () => {
 	});
 
 	describe('tone', () => {
+		it('should preselect the tone of the due step', async () => {
+			await renderPreview();
+
+			expect(getRadio('Firm')).toBeChecked();
+		});
+
 		it('should record the step of the chosen tone', async () => {
 			await renderPreview();
-			expect(getRadio('Firm')).toBeChecked();
 
 			await pressRadio('Friendly');
 			await pressButton('Mark as sent');

@@ -50,11 +50,19 @@ describe('Paywall', () => {
 			expect(getRadio('Annual')).toHaveTextContent(/\$39\.99/);
 		});
 
-		it('should offer Retry while the store is unavailable', async () => {
+		it('should say that the store is unavailable', async () => {
+			const services = createFakeServices();
+			services.billing.setConnection('unreachable');
+
+			await renderPaywall(services);
+
+			expect(screen.getByText('Store unavailable, try later')).toBeOnTheScreen();
+		});
+
+		it('should load the offer on Retry once the store is back', async () => {
 			const services = createFakeServices();
 			services.billing.setConnection('unreachable');
 			await renderPaywall(services);
-			expect(screen.getByText('Store unavailable, try later')).toBeOnTheScreen();
 
 			services.billing.setConnection('online');
 			await pressButton('Retry');

@@ -127,10 +127,10 @@ describe('a broken promise', () => {
 
 	describe('after a payment', () => {
 		it.each([
-			[100_000, '2027-03-13', 'kept'],
-			[100_000, '2027-03-14', 'broken'],
-			[99_999, '2027-03-13', 'broken'],
-		])('should with %i dated %s be %s', (amountMinor, date, expectedState) => {
+			['kept', 100_000, '2027-03-13'],
+			['broken', 100_000, '2027-03-14'],
+			['broken', 99_999, '2027-03-13'],
+		])('should be %s with %i dated %s', (expectedState, amountMinor, date) => {
 			const scenario = createBrokenScenario('2027-03-15');
 			scenario.logPayment(amountMinor, { date });
 			expect(scenario.getPromiseStates()).toEqual([expectedState]);

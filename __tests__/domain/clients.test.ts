@@ -20,17 +20,17 @@ describe('clients', () => {
 		});
 
 		it.each([
-			['name', ' '],
-			['name', ' acme  STUDIO '],
-			['email', 'billing'],
-			['email', 'a@example.com, b@example.com'],
-			['phone', 'call us'],
-			['phone', '123'],
-			['greetingName', 'N'.repeat(81)],
-		])('should reject %s %j', (field, value) => {
-			expect(
-				validateClient(records, { id: 'client-2', name: 'Birch', [field]: value })[field],
-			).toBeDefined();
+			['name', ' ', "Enter the client's name"],
+			['name', ' acme  STUDIO ', 'You already have a client with this name'],
+			['email', 'billing', 'Enter one address, like name@example.com'],
+			['email', 'a@example.com, b@example.com', 'Enter one address, like name@example.com'],
+			['phone', 'call us', 'Enter one phone number, like +1 202 555 0143'],
+			['phone', '123', 'Enter one phone number, like +1 202 555 0143'],
+			['greetingName', 'N'.repeat(81), 'Use at most 80 characters'],
+		])('should reject %s %j', (field, value, expectedMessage) => {
+			expect(validateClient(records, { id: 'client-2', name: 'Birch', [field]: value })).toEqual({
+				[field]: expectedMessage,
+			});
 		});
 
 		it.each(['client-1', 'client-2'])(

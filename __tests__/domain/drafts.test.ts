@@ -32,7 +32,7 @@ describe('buildDrafts', () => {
 			[{ email: CONTACT.email }, ['mailto:']],
 			[{ phone: CONTACT.phone }, ['sms:', 'whatsapp:']],
 			[CONTACT, ['mailto:', 'sms:', 'whatsapp:']],
-		])('should for %j use the schemes %j', (contact, expectedSchemes) => {
+		])('should give the contact %j the schemes %j', (contact, expectedSchemes) => {
 			const drafts = buildDrafts(buildClient(contact), { subject: 'S', text: 'T' }, 'ios');
 			expect(drafts.map(({ url }) => new URL(url).protocol)).toEqual(expectedSchemes);
 		});
@@ -40,7 +40,7 @@ describe('buildDrafts', () => {
 		it.each([
 			['ios', 'sms:+12025550143&body=Hi%20there'],
 			['android', 'sms:+12025550143?body=Hi%20there'],
-		])('should on %s build %s', (platform, expectedUrl) => {
+		])('should build the %s URL %s', (platform, expectedUrl) => {
 			expect(getDraftUrl('text', 'Hi there', {}, platform)).toBe(expectedUrl);
 		});
 
@@ -48,7 +48,7 @@ describe('buildDrafts', () => {
 			['+44 (0)20 7946 0000', 'whatsapp://send?phone=442079460000&text=Hi'],
 			['0044 20 7946 0000', 'whatsapp://send?phone=442079460000&text=Hi'],
 			['020 7946 0000', 'whatsapp://send?text=Hi'],
-		])('should for phone %s build %s', (phone, expectedUrl) => {
+		])('should convert the phone number %s to %s', (phone, expectedUrl) => {
 			expect(getDraftUrl('whatsapp', 'Hi', { phone })).toBe(expectedUrl);
 		});
 	});

@@ -75,7 +75,7 @@ describe('invoices', () => {
 			['2027-03-21', 0, '2027-03-22'],
 			['2027-04-10', 0, '2027-04-11'],
 		])(
-			'should on 21 March with new due date %s set step %i, next on %s',
+			'should give the due date %s, set on 21 March, step %i with a follow-up on %s',
 			(dueDate, sequenceStep, nextFollowUpDate) => {
 				const scenario = createScenario({
 					today: '2027-03-21',
@@ -124,9 +124,9 @@ describe('invoices', () => {
 		});
 
 		it.each([
-			[40_000, 'active'],
-			[100_000, 'paid'],
-		])('should with %i paid be reversed to %s', (paidMinor, status) => {
+			['active', 40_000],
+			['paid', 100_000],
+		])('should be reversed to %s with %i paid', (status, paidMinor) => {
 			const scenario = createScenario();
 			scenario.logPayment(paidMinor);
 			scenario.runCommand(archiveInvoice, 'invoice-1');

@@ -49,9 +49,9 @@ describe('buildMessage', () => {
 
 	describe('values', () => {
 		it.each([
-			['2026-04-01', 'March 31, 2026: 1 day'],
-			['2026-04-10', 'March 31, 2026: 10 days'],
-		])('should on %s read %p', (today, expectedText) => {
+			['March 31, 2026: 1 day', '2026-04-01'],
+			['March 31, 2026: 10 days', '2026-04-10'],
+		])('should read %p on %s', (expectedText, today) => {
 			const invoices = buildInvoices({ dueDate: '2026-03-31' });
 			expect(renderBody('{due_date}: {days_overdue}', { today, invoices })).toBe(expectedText);
 		});

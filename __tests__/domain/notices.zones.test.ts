@@ -30,7 +30,7 @@ describe('planNotices', () => {
 		});
 
 		it.each(['2027-02-02', '2027-02-26'])(
-			'should on %s plan step 1 but no pre-due note',
+			'should plan step 1 but no pre-due note on %s',
 			(today) => {
 				expect(getSchedule(createScenario({ today }))).toEqual(['follow_up 2027-03-02 09:00']);
 			},
@@ -60,7 +60,7 @@ describe('planNotices', () => {
 			['2027-03-02', '09:00', '2027-03-03'],
 			['2027-03-21', '08:59', '2027-03-21'],
 			['2027-03-21', '23:59', '2027-03-22'],
-		])('should on %s at %s plan a due follow-up for %s', (today, time, expectedDate) => {
+		])('should plan a follow-up that is due on %s at %s for %s', (today, time, expectedDate) => {
 			expect(getSchedule(createScenario({ today }), time)).toEqual([
 				`follow_up ${expectedDate} 09:00`,
 			]);

@@ -63,7 +63,7 @@ describe('a pause', () => {
 		});
 
 		it.each(['2027-03-01', '2027-03-02', '2027-04-31'])(
-			'should on 2 March reject resumeDate %s',
+			'should reject resumeDate %s on 2 March',
 			(resumeDate) => {
 				expect(() => createScenario().pauseInvoice(resumeDate)).toThrow(ValidationError);
 			},
@@ -103,7 +103,7 @@ describe('a pause', () => {
 			['2027-03-20', 1],
 			['2027-03-27', 2],
 			['2027-04-10', 3],
-		])('should after a second pause from %s resume at step %i', (secondStartDate, step) => {
+		])('should resume a second pause from %s at step %i', (secondStartDate, step) => {
 			const scenario = createScenario();
 			scenario.pauseInvoice('2027-03-20');
 			scenario.setToday(secondStartDate);

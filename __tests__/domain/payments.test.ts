@@ -12,14 +12,17 @@ describe('payments', () => {
 		});
 
 		it.each([
-			[59_999, 'active'],
-			[60_000, 'paid'],
-		])('should after 40000 and %i set the status to %s', (amountMinor, expectedStatus) => {
-			const scenario = createScenario();
-			scenario.logPayment(40_000);
-			scenario.logPayment(amountMinor);
-			expect(scenario.getInvoice().status).toBe(expectedStatus);
-		});
+			['active', 59_999],
+			['paid', 60_000],
+		])(
+			'should set the status to %s after payments of 40000 and %i',
+			(expectedStatus, amountMinor) => {
+				const scenario = createScenario();
+				scenario.logPayment(40_000);
+				scenario.logPayment(amountMinor);
+				expect(scenario.getInvoice().status).toBe(expectedStatus);
+			},
+		);
 
 		it('should mark an invoice paid after its final reminder', () => {
 			const scenario = createScenario();

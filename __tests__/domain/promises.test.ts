@@ -100,9 +100,9 @@ describe('promises', () => {
 		});
 
 		it.each([
-			['2027-03-10', 'open'],
-			['2027-03-11', 'broken'],
-		])('should after deleting the payment on %s be %s', (today, expectedState) => {
+			['open', '2027-03-10'],
+			['broken', '2027-03-11'],
+		])('should be %s after the payment is deleted on %s', (expectedState, today) => {
 			const scenario = createPromisedScenario();
 			scenario.logPayment(100_000);
 			scenario.setToday(today);
@@ -113,10 +113,10 @@ describe('promises', () => {
 
 	describe('for less than the balance', () => {
 		it.each([
-			[50_000, '2027-03-10', true],
-			[49_999, '2027-03-10', false],
-			[50_000, '2027-03-11', false],
-		])('should with %i paid on %s have keepable %s', (amountMinor, date, expected) => {
+			[true, 50_000, '2027-03-10'],
+			[false, 49_999, '2027-03-10'],
+			[false, 50_000, '2027-03-11'],
+		])('should report keepable as %s with %i paid on %s', (expected, amountMinor, date) => {
 			const scenario = createPromisedScenario(50_000);
 			scenario.setToday('2027-03-12');
 			scenario.logPayment(amountMinor, { date });
@@ -140,11 +140,11 @@ describe('promises', () => {
 		});
 
 		it.each([
-			[30_000, true],
-			[20_000, false],
+			[true, 30_000],
+			[false, 20_000],
 		])(
-			'should after 30000 is paid and the promise is edited to %i have keepable %s',
-			(amountMinor, expected) => {
+			'should report keepable as %s when a paid promise of 30000 is edited to %i',
+			(expected, amountMinor) => {
 				const scenario = createPromisedScenario(30_000);
 				scenario.logPayment(30_000);
 				scenario.savePromise('2027-03-20', { amountMinor });

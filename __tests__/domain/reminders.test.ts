@@ -36,7 +36,7 @@ describe('reminders', () => {
 			['friendly', '2027-04-15', 3, 3],
 			['firm', '2027-04-15', 4, 4],
 		] as const)(
-			'should for %s on %s move step %i to %i',
+			'should make a %s reminder on %s move step %i to %i',
 			(stage, today, sequenceStep, expectedStep) => {
 				const scenario = createScenario({ today, invoices: [buildInvoice({ sequenceStep })] });
 				scenario.markSent(stage);
@@ -154,7 +154,7 @@ describe('reminders', () => {
 			['final', '2027-02-01', 3, 4],
 			['final', '2027-02-01', 4, 4],
 		] as const)(
-			'should for %s on 21 March move an included invoice due %s from step %i to %i',
+			'should make a %s reminder on 21 March move an included invoice due %s from step %i to %i',
 			(stage, dueDate, sequenceStep, expectedStep) => {
 				const scenario = createScenario({
 					today: '2027-03-21',

@@ -49,15 +49,15 @@ describe('sequence', () => {
 
 	describe('first reminder', () => {
 		it.each([
-			['2027-03-02', 1],
-			['2027-03-08', 1],
-			['2027-03-09', 2],
-			['2027-03-15', 2],
-			['2027-03-16', 3],
-			['2027-03-21', 3],
-			['2027-04-01', 3],
-			['2028-01-01', 3],
-		])('should on %s be step %i', (today, step) => {
+			[1, '2027-03-02'],
+			[1, '2027-03-08'],
+			[2, '2027-03-09'],
+			[2, '2027-03-15'],
+			[3, '2027-03-16'],
+			[3, '2027-03-21'],
+			[3, '2027-04-01'],
+			[3, '2028-01-01'],
+		])('should be step %i on %s', (step, today) => {
 			expect(createScenario({ today }).getNextAction()).toEqual({
 				kind: 'send_reminder',
 				step,
@@ -116,10 +116,10 @@ describe('sequence', () => {
 
 	describe('pre-due note', () => {
 		it.each([
-			['2027-02-25', 'wait_for_step'],
-			['2027-02-26', 'send_pre_due_note'],
-			['2027-03-01', 'send_pre_due_note'],
-		])('should on %s be upcoming with action %s', (today, kind) => {
+			['wait_for_step', '2027-02-25'],
+			['send_pre_due_note', '2027-02-26'],
+			['send_pre_due_note', '2027-03-01'],
+		])('should be upcoming with action %s on %s', (kind, today) => {
 			expect(createScenario({ today }).getQueue().upcoming).toMatchObject([
 				{ daysOverdue: 0, action: { kind } },
 			]);
@@ -150,9 +150,9 @@ describe('sequence', () => {
 		});
 
 		it.each([
-			['2027-04-05', 'upcoming'],
-			['2027-04-06', 'needsAction'],
-		] as const)('should on %s ask for a payment under %s', (today, section) => {
+			['upcoming', '2027-04-05'],
+			['needsAction', '2027-04-06'],
+		] as const)('should ask for a payment under %s on %s', (section, today) => {
 			const scenario = createScenario({ today: '2027-04-01' });
 			scenario.markSent('final');
 			scenario.setToday(today);
@@ -171,10 +171,10 @@ describe('sequence', () => {
 
 	describe('on Free', () => {
 		it.each([
-			['2027-03-08', 1, false],
-			['2027-03-09', 2, true],
-			['2027-03-21', 3, true],
-		])('should on %s show first step %i with isLocked %s', (today, step, isLocked) => {
+			[1, false, '2027-03-08'],
+			[2, true, '2027-03-09'],
+			[3, true, '2027-03-21'],
+		])('should show first step %i with isLocked %s on %s', (step, isLocked, today) => {
 			expect(createScenario({ today, isPro: false }).getNextAction()).toEqual({
 				kind: 'send_reminder',
 				step,
@@ -183,9 +183,9 @@ describe('sequence', () => {
 		});
 
 		it.each([
-			['2027-03-08', 'upcoming'],
-			['2027-03-09', 'needsAction'],
-		] as const)('should on %s list the locked step 2 under %s', (today, section) => {
+			['upcoming', '2027-03-08'],
+			['needsAction', '2027-03-09'],
+		] as const)('should list the locked step 2 under %s on %s', (section, today) => {
 			const scenario = createScenario({ today: '2027-03-03', isPro: false });
 			scenario.markSent('friendly');
 			scenario.setToday(today);

@@ -5,10 +5,10 @@ import { getAvailableStages, getDefaultStage, isStageLocked } from '@/domain/sta
 describe('stages', () => {
 	describe('getAvailableStages', () => {
 		it.each([
-			['2027-02-02', ['pre_due']],
-			['2027-03-01', ['pre_due']],
-			['2027-03-02', ['friendly', 'firm', 'final']],
-		])('should on %s offer %j', (today, expectedStages) => {
+			[['pre_due'], '2027-02-02'],
+			[['pre_due'], '2027-03-01'],
+			[['friendly', 'firm', 'final'], '2027-03-02'],
+		])('should offer %j on %s', (expectedStages, today) => {
 			expect(getAvailableStages(createScenario().getInvoiceRecords(), today)).toEqual(
 				expectedStages,
 			);
@@ -29,14 +29,14 @@ describe('stages', () => {
 
 	describe('getDefaultStage', () => {
 		it.each([
-			['2027-03-01', 0, 'pre_due'],
-			['2027-03-02', 0, 'friendly'],
-			['2027-04-15', 0, 'firm'],
-			['2027-03-03', 1, 'firm'],
-			['2027-04-15', 2, 'firm'],
-			['2027-04-15', 3, 'final'],
-			['2027-04-15', 4, 'final'],
-		] as const)('should on %s after step %i select %s', (today, sequenceStep, expectedStage) => {
+			['pre_due', '2027-03-01', 0],
+			['friendly', '2027-03-02', 0],
+			['firm', '2027-04-15', 0],
+			['firm', '2027-03-03', 1],
+			['firm', '2027-04-15', 2],
+			['final', '2027-04-15', 3],
+			['final', '2027-04-15', 4],
+		] as const)('should select %s on %s after step %i', (expectedStage, today, sequenceStep) => {
 			const scenario = createScenario({ today, invoices: [buildInvoice({ sequenceStep })] });
 			expect(getDefaultStage(scenario.getInvoiceRecords(), scenario.getContext())).toBe(
 				expectedStage,
@@ -49,11 +49,11 @@ describe('stages', () => {
 		});
 
 		it.each([
-			[49_999, 'promise_follow_up'],
-			[50_000, 'firm'],
+			['promise_follow_up', 49_999],
+			['firm', 50_000],
 		])(
-			'should after %i paid of an expired promise of 50000 select %s',
-			(paidMinor, expectedStage) => {
+			'should select %s when %i of an expired promise of 50000 is paid',
+			(expectedStage, paidMinor) => {
 				const scenario = createScenario();
 				scenario.savePromise('2027-03-10', { amountMinor: 50_000 });
 				scenario.logPayment(paidMinor);
@@ -67,12 +67,12 @@ describe('stages', () => {
 
 	describe('isStageLocked', () => {
 		it.each([
-			['pre_due', false],
-			['friendly', false],
-			['promise_follow_up', false],
-			['firm', true],
-			['final', true],
-		] as const)('should for %s on Free return %s', (stage, expected) => {
+			[false, 'pre_due'],
+			[false, 'friendly'],
+			[false, 'promise_follow_up'],
+			[true, 'firm'],
+			[true, 'final'],
+		] as const)('should return %s for %s on Free', (expected, stage) => {
 			expect(isStageLocked(stage, false)).toBe(expected);
 		});
 	});

@@ -17,7 +17,7 @@ describe('templates', () => {
 			['friendly', '{Client}'],
 			['friendly', '{promised_date}'],
 			['pre_due', '{days_overdue}'],
-		] as const)('should in a %s text name the unknown placeholder %s', (stage, token) => {
+		] as const)('should reject a %s text with the unknown placeholder %s', (stage, token) => {
 			expect(validateTemplate({ stage, body: `{client} ${token}` }).body).toContain(
 				`${token} isn't a placeholder`,
 			);
@@ -26,7 +26,7 @@ describe('templates', () => {
 		it.each([
 			[2000, undefined],
 			[2001, 'Use at most 2000 characters'],
-		])('should for %i characters report %p', (length, expectedError) => {
+		])('should give a text of %i characters the error %p', (length, expectedError) => {
 			expect(validateTemplate({ stage: 'firm', body: 'N'.repeat(length) }).body).toBe(
 				expectedError,
 			);

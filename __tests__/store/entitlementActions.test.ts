@@ -78,11 +78,11 @@ describe('entitlement actions', () => {
 
 	describe('purchasePro', () => {
 		it.each([
-			['purchased', true],
-			['cancelled', false],
-			['failed', false],
-			['pending', false],
-		] as const)('should after result %s set isPro %s', async (result, expected) => {
+			[true, 'purchased'],
+			[false, 'cancelled'],
+			[false, 'failed'],
+			[false, 'pending'],
+		] as const)('should set isPro to %s after a %s result', async (expected, result) => {
 			const store = await createTestStore({ isPro: false });
 			store.services.billing.setNextPurchaseResult(result);
 			await store.actions.purchasePro(PRODUCT_IDS.monthly);

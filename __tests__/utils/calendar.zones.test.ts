@@ -61,13 +61,13 @@ describe('calendar', () => {
 
 	describe('isIsoDate', () => {
 		it.each([
-			['2028-02-29', true],
-			['2027-02-29', false],
-			['2027-13-01', false],
-			['2027-3-1', false],
-			['2027-03-01T00:00', false],
-			['', false],
-		])('should for %j return %s', (text, expected) => {
+			[true, '2028-02-29'],
+			[false, '2027-02-29'],
+			[false, '2027-13-01'],
+			[false, '2027-3-1'],
+			[false, '2027-03-01T00:00'],
+			[false, ''],
+		])('should return %s for %j', (expected, text) => {
 			expect(isIsoDate(text)).toBe(expected);
 		});
 	});

@@ -13,9 +13,12 @@ describe('createFormatter', () => {
 			['en-US', 12_435, 'BHD', 'BHD\u00a012.435'],
 			['en-US', 1050, 'HUF', 'HUF\u00a010.50'],
 			['en-US', 99_999_999_999, 'EUR', '€999,999,999.99'],
-		])('should in %s format %i %s as %s', (languageTag, amountMinor, currency, expectedText) => {
-			expect(buildFormatter(languageTag).formatMoney(amountMinor, currency)).toBe(expectedText);
-		});
+		])(
+			'should use %s to format %i %s as %s',
+			(languageTag, amountMinor, currency, expectedText) => {
+				expect(buildFormatter(languageTag).formatMoney(amountMinor, currency)).toBe(expectedText);
+			},
+		);
 
 		it.each([
 			['USD', 'USD\u00a01.00'],
@@ -48,7 +51,7 @@ describe('createFormatter', () => {
 			['formatLongDate', 'April 1, 2027'],
 			['formatWeekdayDate', 'Thu, Apr 1'],
 			['formatMonth', 'Apr'],
-		] as const)('should with %s give %s', (method, expectedText) => {
+		] as const)('should format a date with %s as %s', (method, expectedText) => {
 			expect(buildFormatter()[method]('2027-04-01')).toBe(expectedText);
 		});
 

@@ -77,7 +77,7 @@ describe('invoice form', () => {
 			['1.005', 'EUR', 'EUR amounts have at most 2 decimals'],
 			['8.5', 'JPY', 'JPY amounts have no decimals'],
 			['1000000000', 'EUR', "Amount can't be more than €999,999,999.99"],
-		])('should for %j %s report %p', (amount, currency, expectedError) => {
+		])('should reject %j %s with %p', (amount, currency, expectedError) => {
 			expect(getFormErrors(submitForm({ amount, currency }))).toEqual({ amount: expectedError });
 		});
 

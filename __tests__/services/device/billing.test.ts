@@ -207,14 +207,19 @@ describe('deviceBilling', () => {
 			expect(store.addListener).toHaveBeenCalledWith('onPurchasesChanged', listener);
 		});
 
-		it('should remove the subscription on unsubscribe', () => {
-			const remove = jest.fn();
-			linkStore().addListener.mockReturnValue({ remove });
-			const unsubscribe = billing.onChange(jest.fn());
+		it('should not call the listener after unsubscribe', () => {
+			const nativeListeners = new Set<() => void>();
+			linkStore().addListener.mockImplementation((_eventName, nativeListener) => {
+				nativeListeners.add(nativeListener);
+				return { remove: () => nativeListeners.delete(nativeListener) };
+			});
+			const listener = jest.fn();
+			const unsubscribe = billing.onChange(listener);
 
 			unsubscribe();
+			nativeListeners.forEach((nativeListener) => nativeListener());
 
-			expect(remove).toHaveBeenCalledTimes(1);
+			expect(listener).not.toHaveBeenCalled();
 		});
 	});
 
@@ -233,8 +238,10 @@ describe('deviceBilling', () => {
 			await expect(billing[method](MONTHLY_ID)).rejects.toThrow(StoreUnavailable);
 		});
 
-		it('should return a working unsubscribe function', () => {
-			expect(billing.onChange(jest.fn())).not.toThrow();
+		it('should unsubscribe without calling the listener', () => {
+			const listener = jest.fn();
+			billing.onChange(listener)();
+			expect(listener).not.toHaveBeenCalled();
 		});
 	});
 });
