@@ -23,6 +23,8 @@ interface HeaderColumn {
 const MAX_COLUMN_NAME_LENGTH = 80;
 /** Splits `Amount (EUR)`, `amount_eur` or `Betrag in €` before the last word. */
 const NAME_AND_LAST_WORD = /^(.+?)[\s_,([]+(?:in\s)?([^\s_()[\]]+)[)\]]?$/i;
+/** In `Total all`, the last word is not the code of the Albanian lek. In `Total (ALL)` it is. */
+const ENDS_WITH_WORD_ALL = /[\s_]all$/i;
 const BRACKETED_SUFFIX = /[([].*$/;
 const AMOUNT_DUE_KEYWORDS = parseKeywords(AMOUNT_DUE_ALIASES);
 /** A net column understates the debt, so only the user can assign it to one of these fields. */
@@ -37,7 +39,7 @@ export function splitColumnName(columnName: string): { name: string; mark?: Curr
 	if (columnName.length > MAX_COLUMN_NAME_LENGTH) return { name: '' };
 
 	const [, name = '', lastWord = ''] = NAME_AND_LAST_WORD.exec(columnName) ?? [];
-	const mark = parseCurrencyMark(lastWord);
+	const mark = ENDS_WITH_WORD_ALL.test(columnName) ? undefined : parseCurrencyMark(lastWord);
 	return mark ? { name, mark } : { name: columnName };
 }
 

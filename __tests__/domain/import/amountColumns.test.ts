@@ -1,4 +1,5 @@
 import { importCsv } from '@/__tests__/support/importCsv';
+import { splitColumnName } from '@/domain/import/headerMatching';
 
 function importColumns(columnNames: string, cells: string) {
 	return importCsv([`Client,Invoice,Date,${columnNames}`, `Birch,1,2027-01-01,${cells}`]);
@@ -66,5 +67,15 @@ describe('import amount columns', () => {
 
 			expect(invoices).toMatchObject([{ dueDate: '2027-02-01', paidMinor: 0 }]);
 		});
+	});
+});
+
+describe('a currency in a column name', () => {
+	it.each([
+		['Total all', 'Total all'],
+		['TOTAL ALL', 'TOTAL ALL'],
+		['Total (ALL)', 'Total'],
+	])('should read the name of %j as %j', (columnName, expectedName) => {
+		expect(splitColumnName(columnName).name).toBe(expectedName);
 	});
 });
