@@ -161,7 +161,7 @@ describe('Queue', () => {
 });
 
 describe('Search', () => {
-	async function openSearch() {
+	async function renderSearch() {
 		await renderApp({
 			clients: [buildClient(), buildClient({ id: 'client-2', name: 'Café Müller' })],
 			invoices: buildInvoices(
@@ -175,7 +175,7 @@ describe('Search', () => {
 	}
 
 	it('should match a client without case or accents', async () => {
-		await openSearch();
+		await renderSearch();
 
 		await enterText('Search invoices', 'CAFE muller');
 
@@ -183,7 +183,7 @@ describe('Search', () => {
 	});
 
 	it('should filter by status', async () => {
-		await openSearch();
+		await renderSearch();
 
 		await pressRadio('Paid');
 
@@ -191,7 +191,7 @@ describe('Search', () => {
 	});
 
 	it('should say when nothing matches', async () => {
-		await openSearch();
+		await renderSearch();
 
 		await enterText('Search invoices', 'bakery');
 
@@ -199,7 +199,7 @@ describe('Search', () => {
 	});
 
 	it('should open an archived invoice', async () => {
-		await openSearch();
+		await renderSearch();
 
 		await pressButton('INV-3');
 

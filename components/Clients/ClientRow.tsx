@@ -17,7 +17,7 @@ interface ClientRowProps {
 export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): ReactNode {
 	const { client, invoiceCount, overdueCount, totals } = summary;
 	const { formatMoney, formatCount, formatNumber } = useFormatter();
-	const { isCompact } = useLayout();
+	const { isCompact, isTextLarge } = useLayout();
 	// Destructuring takes a whole code point, where an index could split an emoji.
 	const [initial] = client.name.toUpperCase();
 
@@ -37,7 +37,7 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 					</View>
 				)}
 				<SpreadRow className='-mr-2 flex-1'>
-					<View className='grow basis-28'>
+					<View className={isTextLarge ? 'w-full' : 'grow basis-28'}>
 						<AppText variant='label' numberOfLines={1}>
 							{client.name}
 						</AppText>

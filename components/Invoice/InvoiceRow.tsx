@@ -10,6 +10,7 @@ import { SpreadRow } from '@/components/ui/SpreadRow';
 import type { InvoiceBalance } from '@/domain/balance';
 import { openInvoice } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 
 interface InvoiceRowProps {
 	balance: InvoiceBalance;
@@ -22,6 +23,7 @@ interface InvoiceRowProps {
 /** A card that opens Invoice Detail. A paid invoice shows its total, any other its balance. */
 export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): ReactNode {
 	const context = useQueryContext();
+	const { isTextLarge } = useLayout();
 	const { formatMoney, formatShortDate } = context.formatter;
 	const { invoice, outstandingMinor } = balance;
 	const title = clientName ?? `Due ${formatShortDate(invoice.dueDate)}`;
@@ -37,7 +39,10 @@ export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): 
 				onPress={handlePress}
 				className={clsx('px-4 pt-3 active:opacity-60', !children && 'pb-3')}>
 				<SpreadRow>
-					<AppText variant='label' numberOfLines={1} className='grow basis-20'>
+					<AppText
+						variant='label'
+						numberOfLines={1}
+						className={isTextLarge ? 'w-full' : 'grow basis-20'}>
 						{title}
 					</AppText>
 					<AppText variant='amount'>{amount}</AppText>

@@ -24,17 +24,18 @@ const BAR_CLASSES: Record<TimelineStep['state'], string> = {
 	locked: 'bg-surfaceMuted',
 };
 
-function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): string {
+/** Returns parts that wrap as units, so that a date never breaks across lines. */
+function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): string[] {
 	switch (step.state) {
 		case 'sent':
-			return step.date ? `Sent ${formatShortDate(step.date)}` : 'Sent';
+			return step.date ? ['Sent ', formatShortDate(step.date)] : ['Sent'];
 		case 'skipped':
-			return 'Skipped';
+			return ['Skipped'];
 		case 'due':
-			return 'Today';
+			return ['Today'];
 		case 'scheduled':
 		case 'locked':
-			return formatShortDate(step.date);
+			return [formatShortDate(step.date)];
 	}
 }
 
@@ -44,23 +45,27 @@ export function StepTimeline({ steps }: StepTimelineProps): ReactNode {
 
 	function renderStep(step: TimelineStep): ReactNode {
 		const label = SHORT_STAGE_LABELS[STEP_STAGES[step.step]];
-		const stateText = describeStepState(step, formatter);
+		const stateParts = describeStepState(step, formatter);
 		const isLocked = step.state === 'locked';
 		return (
 			<View
 				key={step.step}
 				accessible
 				role='group'
-				aria-label={`Step ${step.step}, ${label}, ${stateText}${isLocked ? ', part of Pro' : ''}`}
+				aria-label={`Step ${step.step}, ${label}, ${stateParts.join('')}${isLocked ? ', part of Pro' : ''}`}
 				className={clsx('grow', isCompact ? 'basis-2/5' : 'basis-0')}>
 				<View className={clsx('mb-1.5 h-1.5 rounded-full', BAR_CLASSES[step.state])} />
 				<View className='flex-row items-center gap-1'>
 					<AppText variant='caption'>{label}</AppText>
 					{isLocked && <Icon name='lock-outline' size={13} color='textMuted' />}
 				</View>
-				<AppText variant='footnote' color='textMuted'>
-					{stateText}
-				</AppText>
+				<View className='flex-row flex-wrap'>
+					{stateParts.map((part) => (
+						<AppText key={part} variant='footnote' color='textMuted'>
+							{part}
+						</AppText>
+					))}
+				</View>
 			</View>
 		);
 	}

@@ -16,3 +16,9 @@ div[aria-hidden='true'][style*='display: none'] {
 	display: flex !important;
 	visibility: hidden;
 }
+
+/* A phone breaks a word that is wider than its line. */
+[dir='auto'] {
+	min-width: 0;
+	overflow-wrap: anywhere !important;
+}

@@ -24,7 +24,7 @@ function buildSizeVariant(width: number, height: number): Variant {
 
 /** Runs in the page. Approximates a phone at 200%, where `AppText` caps the growth of headings. */
 function enlargeText(): void {
-	const textSizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
+	const textSizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
 		.map((element) => ({ element, style: getComputedStyle(element) }))
 		.filter(({ style }) => /Figtree|SpaceMono/.test(style.fontFamily))
 		.map(({ element, style }) => ({ element, fontSize: parseFloat(style.fontSize) }));
