@@ -22,6 +22,7 @@ interface MessageParts {
 
 /** A last paragraph of at most 60 characters without a placeholder, such as "Thank you". */
 const SIGN_OFF_PATTERN = /\n\s*\n([^\s{}](?:[^\n{}]|\n(?!\s*\n)){0,59})$/;
+const THROUGH_AMOUNT_PARAGRAPH = /^[\s\S]*?\{amount\}[\s\S]*?(?=\n\s*\n)/;
 
 function splitSignOff(body: string): { content: string; signOff: string } {
 	const match = SIGN_OFF_PATTERN.exec(body);
@@ -41,12 +42,23 @@ function appendSignature(signOff: string, senderName: string | undefined): strin
 	return `${signOff}${needsComma ? ',' : ''}\n${senderName}`;
 }
 
-/** Fills in a template. The invoice list and the payment instructions go before its sign-off. */
+/** Splits after the paragraph that states the amount, or else at the end. */
+function splitAfterAmount(content: string): { opening: string; request: string } {
+	const opening = THROUGH_AMOUNT_PARAGRAPH.exec(content)?.[0] ?? content;
+	return { opening, request: content.slice(opening.length).trimStart() };
+}
+
+/**
+ * Fills in a template. The invoice list follows the amount, so that the request covers every invoice.
+ * The payment instructions go before the sign-off.
+ */
 export function composeMessageText({ body, values, sender, invoiceList }: MessageParts): string {
 	const { content, signOff } = splitSignOff(body.trim());
+	const { opening, request } = splitAfterAmount(content);
 	const paragraphs = [
-		fillPlaceholders(content, values),
+		fillPlaceholders(opening, values),
 		invoiceList,
+		fillPlaceholders(request, values),
 		sender.paymentInstructions && `Payment instructions:\n${sender.paymentInstructions}`,
 		appendSignature(signOff, sender.senderName),
 	];

@@ -8,6 +8,7 @@ import {
 	isPromisedAmountPaid,
 	isPromiseExpired,
 } from '@/domain/promiseState';
+import { setPromiseState } from '@/domain/reconcile';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/recordIndex';
 import {
 	applyInvoiceChanges,
@@ -20,13 +21,7 @@ import {
 	validateDate,
 	validateLength,
 } from '@/domain/validation';
-import {
-	type IsoDate,
-	MAX_LENGTH,
-	type Payment,
-	type PaymentPromise,
-	type RecordCollections,
-} from '@/types/records';
+import { type IsoDate, MAX_LENGTH, type Payment, type RecordCollections } from '@/types/records';
 import { trimToUndefined } from '@/utils/text';
 
 type PaymentFields = Pick<Payment, 'date' | 'amountMinor' | 'note' | 'isDateEstimated'>;
@@ -101,22 +96,27 @@ export function logPayment(
 
 /** Reopens each promise that was kept because of `deletedPayment`, for `reconcileInvoice`. */
 function reopenKeptPromises(
-	{ payments, promises }: InvoiceRecords,
+	invoiceRecords: InvoiceRecords,
 	deletedPayment: Payment,
-	today: IsoDate,
-): PaymentPromise[] {
+	context: CommandContext,
+): InvoiceRecords {
+	const { payments, promises } = invoiceRecords;
 	const latestPromise = findLatestPromise(promises);
-	return promises.map((promise) => {
-		const isAffected =
+	const affectedPromises = promises.filter(
+		(promise) =>
 			promise.state === 'kept' &&
 			isPaidByPromisedDate(deletedPayment, promise) &&
-			!isPromisedAmountPaid(promise, payments);
-		if (!isAffected) return promise;
+			!isPromisedAmountPaid(promise, payments),
+	);
 
+	let updatedRecords = invoiceRecords;
+	for (const promise of affectedPromises) {
 		// Only the latest promise can stay open. An earlier one that has expired becomes broken.
-		const isSuperseded = promise !== latestPromise && !isPromiseExpired(promise, today);
-		return { ...promise, state: isSuperseded ? 'cleared' : 'open' };
-	});
+		const isSuperseded = promise !== latestPromise && !isPromiseExpired(promise, context.today);
+		const state = isSuperseded ? 'cleared' : 'open';
+		updatedRecords = setPromiseState(updatedRecords, promise, state, context);
+	}
+	return updatedRecords;
 }
 
 export function deletePayment(
@@ -133,8 +133,8 @@ export function deletePayment(
 		payments: invoiceRecords.payments.filter(({ id }) => id !== paymentId),
 		events: invoiceRecords.events.filter((event) => event.paymentId !== paymentId),
 	};
-	const promises = reopenKeptPromises(remainingRecords, payment, context.today);
+	const reopenedRecords = reopenKeptPromises(remainingRecords, payment, context);
 	const status = shouldArchive ? 'archived' : invoiceRecords.invoice.status;
-	const change = setInvoiceFields({ ...remainingRecords, promises }, { status });
+	const change = setInvoiceFields(reopenedRecords, { status });
 	return applyInvoiceChanges(records, [change], context);
 }

@@ -101,7 +101,11 @@ function closePromise(
 		throw new ConflictError(`invoice ${id} has no promise that can change to state ${state}`);
 	}
 	const updatedRecords = setPromiseState(invoiceRecords, promise, state, context);
-	return appendEvent(updatedRecords, { kind: 'note', summary: `Promise ${state}` }, context);
+	return appendEvent(
+		updatedRecords,
+		{ kind: 'note', promiseId: promise.id, summary: `Promise ${state}` },
+		context,
+	);
 }
 
 export function clearPromise(

@@ -8,7 +8,7 @@ import type { Invoice, PaymentPromise } from '@/types/records';
 import { toLocalInstant } from '@/utils/calendar';
 import { replaceItem } from '@/utils/collections';
 
-/** Sets a promise's state. A promise has one `promise_broken` event exactly while it is broken. */
+/** Sets a promise's state, and removes the history event of the outcome that no longer holds. */
 export function setPromiseState(
 	invoiceRecords: InvoiceRecords,
 	promise: PaymentPromise,
@@ -21,7 +21,7 @@ export function setPromiseState(
 		...invoiceRecords,
 		promises: replaceItem(invoiceRecords.promises, { ...promise, state }),
 		events: invoiceRecords.events.filter(
-			(event) => event.kind !== 'promise_broken' || event.promiseId !== promise.id,
+			(event) => event.kind === 'reminder_sent' || event.promiseId !== promise.id,
 		),
 	};
 	if (state !== 'broken') return updatedRecords;

@@ -131,7 +131,7 @@ export function markMessageSent(
 		const fields = {
 			stage,
 			step: findIncludedStep(includedRecords, stage, today),
-			summary: `${summary} with ${invoiceRecords.invoice.number}`,
+			summary: `Included in the message for ${invoiceRecords.invoice.number}`,
 		};
 		return appendReminder(includedRecords, fields, context);
 	});

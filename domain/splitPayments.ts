@@ -1,4 +1,4 @@
-import type { InvoiceBalance } from '@/domain/balance';
+import { getCurrencyTotals, type InvoiceBalance } from '@/domain/balance';
 import { getActiveBalances } from '@/domain/clientSummaries';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
@@ -7,7 +7,6 @@ import type { InvoiceRecords } from '@/domain/recordIndex';
 import { applyInvoiceChanges, getActiveInvoiceRecords } from '@/domain/recordUpdates';
 import { assertValid } from '@/domain/validation';
 import type { IsoDate, Payment, RecordCollections } from '@/types/records';
-import { groupByKey } from '@/utils/collections';
 
 export type PaymentShare = Pick<Payment, 'invoiceId' | 'amountMinor'>;
 
@@ -22,14 +21,17 @@ export interface PayableInvoices {
 	balances: readonly InvoiceBalance[];
 }
 
+/** Returns one entry per currency, in the order of the client's totals. */
 export function getPayableInvoices(
 	records: RecordCollections,
 	clientId: string,
 	today: IsoDate,
 ): PayableInvoices[] {
 	const activeBalances = getActiveBalances(records, clientId, today);
-	const balancesByCurrency = groupByKey(activeBalances, ({ invoice }) => invoice.currency);
-	return [...balancesByCurrency].map(([currency, balances]) => ({ currency, balances }));
+	return getCurrencyTotals(activeBalances).map(({ currency }) => ({
+		currency,
+		balances: activeBalances.filter(({ invoice }) => invoice.currency === currency),
+	}));
 }
 
 /** Fills each of `balances` in order. Returns one share per balance, 0 once `totalMinor` runs out. */

@@ -2,9 +2,14 @@ import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { assertWithinFreeLimit } from '@/domain/limits';
 import { reconcileInvoice } from '@/domain/reconcile';
-import { findClient, getClientInvoices, joinInvoiceRecords } from '@/domain/recordIndex';
+import {
+	findClient,
+	findInvoice,
+	getClientInvoices,
+	joinInvoiceRecords,
+} from '@/domain/recordIndex';
 import { replaceInvoiceRecords } from '@/domain/recordUpdates';
-import type { Client, RecordCollections } from '@/types/records';
+import type { Client, Invoice, RecordCollections } from '@/types/records';
 
 /** The records on both sides of one commit. */
 export interface RecordChange {
@@ -34,6 +39,12 @@ function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
 		...getSymmetricDifference(before.invoices, after.invoices).map(({ id }) => id),
 		...childRecords.map(({ invoiceId }) => invoiceId),
 	]);
+}
+
+/** Returns the invoice that `change` affected, if it affected exactly one. */
+export function findChangedInvoice(change: RecordChange): Invoice | undefined {
+	const [invoiceId, ...otherIds] = getChangedInvoiceIds(change);
+	return invoiceId && otherIds.length === 0 ? findInvoice(change.after, invoiceId) : undefined;
 }
 
 /** Removes the clients that `change` added, unless they were edited or given an invoice since. */

@@ -14,7 +14,7 @@ Thank you`,
 
 A friendly reminder that invoice {number} was due on {due_date}, {days_overdue} ago. The open balance is {amount}.
 
-Could you let me know when I can expect it? If it's already on its way, please disregard this note.
+Could you let me know when I can expect payment? If it's already on its way, please disregard this note.
 
 Thank you`,
 
@@ -30,7 +30,7 @@ Thank you`,
 
 This is a final reminder that invoice {number}, due on {due_date}, is now {days_overdue} overdue. The open balance is {amount}.
 
-Please pay it in full within five days. If you can't, contact me today so that we can agree on how to settle it.
+Please pay in full within five days. If you can't, contact me today so that we can agree on how to settle it.
 
 Thank you`,
 

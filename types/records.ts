@@ -109,7 +109,7 @@ const eventRecordSchema = z.object({
 	previousStep: sequenceStepSchema.optional(),
 	/** `reminder_sent`: the template of the message. */
 	stage: messageStageSchema.optional(),
-	/** `promise_broken` and `reminder_sent`: the promise that was broken or followed up. */
+	/** The promise whose outcome the event records, or that a `reminder_sent` followed up. */
 	promiseId: idSchema.optional(),
 	/** `payment_logged`: the payment. */
 	paymentId: idSchema.optional(),

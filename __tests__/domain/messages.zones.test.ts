@@ -144,6 +144,15 @@ describe('buildMessage', () => {
 			]);
 		});
 
+		it('should list them between the amount and the request', () => {
+			const body = 'Hello,\n\n{amount} is open.\n\nPlease pay today.\n\nThank you';
+			const { text } = renderMessage(
+				{ ...options, templates: [{ stage: 'firm', body }] },
+				{ stage: 'firm', includedInvoiceIds: ['invoice-2'] },
+			);
+			expect(text).toMatch(/is open\.\n\nThis invoice[^]*€300\.00\n\nPlease pay today/);
+		});
+
 		it('should total each currency separately', () => {
 			expect(
 				renderMessage(options, { includedInvoiceIds: ['invoice-2', 'invoice-3'] }).text,

@@ -177,6 +177,14 @@ describe('promises', () => {
 			expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 1 });
 		});
 
+		it('should leave no kept event in the history once its payment is deleted', () => {
+			const scenario = createPromisedScenario(50_000);
+			scenario.logPayment(50_000);
+			scenario.runCommand(markPromiseKept, 'invoice-1');
+			scenario.deleteLastPayment();
+			expect(scenario.getInvoiceRecords().events).toMatchObject([{ kind: 'promise_recorded' }]);
+		});
+
 		it('should stay keepable after it was left to expire', () => {
 			const scenario = createPromisedScenario(50_000);
 			scenario.logPayment(50_000);
