@@ -10,13 +10,17 @@ export interface DevClock {
 	setDate: (date?: IsoDate) => void;
 }
 
-export function createDevClock(): DevClock {
-	let offsetDays = 0;
+export function createDevClock(
+	initialOffsetDays = 0,
+	onOffsetChange?: (offsetDays: number) => void,
+): DevClock {
+	let offsetDays = initialOffsetDays;
 
 	return {
 		getNow: () => addDays(new Date(), offsetDays),
 		setDate(date) {
 			offsetDays = date ? countDaysBetween(toIsoDate(new Date()), date) : 0;
+			onOffsetChange?.(offsetDays);
 		},
 	};
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import uuid from 'react-native-uuid';
+import * as z from 'zod';
 
 import appConfig from '@/app.json';
 import type { FakeAppLauncher } from '@/dev/appLauncher.fake';
@@ -32,7 +33,8 @@ export interface BrowserServices extends DevServices {
 
 /** Keeps the device's storage, locale and ids, which work in a browser, and replaces the rest. */
 export function createBrowserServices(): BrowserServices {
-	const clock = createDevClock();
+	const offsetDays = createPersistedValue('offsetDays', z.int());
+	const clock = createDevClock(offsetDays.read(), offsetDays.write);
 	const storeAccount = createPersistedValue('storeAccount', storeAccountSchema);
 	const permission = createPersistedValue('notificationPermission', notificationPermissionSchema);
 	const entitlementCache = createPersistedValue('entitlementCache', entitlementCacheSchema);

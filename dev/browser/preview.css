@@ -22,3 +22,8 @@ div[aria-hidden='true'][style*='display: none'] {
 	min-width: 0;
 	overflow-wrap: anywhere !important;
 }
+
+/* A browser scrolls a hidden overflow to reveal a focused field, which shifts the whole screen. */
+.overflow-hidden {
+	overflow: clip !important;
+}
