@@ -2,7 +2,7 @@ import { useActions } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
-import type { RecordChange } from '@/domain/undo';
+import { findChangedInvoice, type RecordChange } from '@/domain/undo';
 import { SAVE_FAILED_MESSAGE } from '@/hooks/useTask';
 
 /** Returns a function that confirms a save. With `undoableChange`, its toast offers Undo. */
@@ -29,6 +29,7 @@ export function useSavedToast(): (message: string, undoableChange?: RecordChange
 
 	return (message, undoableChange) => {
 		const onUndo = undoableChange && ((): void => void undoChange(undoableChange));
-		showToast({ kind: 'success', message, onUndo });
+		const invoiceNumber = undoableChange && findChangedInvoice(undoableChange)?.number;
+		showToast({ kind: 'success', message, invoiceNumber, onUndo });
 	};
 }

@@ -10,6 +10,7 @@ import {
 	selectOption,
 	setSwitch,
 } from '@/__tests__/support/interactions';
+import { buildPressEvent } from '@/__tests__/support/pressEvent';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import {
 	getButton,
@@ -117,7 +118,7 @@ describe('Import', () => {
 		it('should show progress for a long file', async () => {
 			await renderImport(buildLongCsv(600));
 
-			await act(async () => fireEvent.press(getButton('Choose file')));
+			await act(async () => fireEvent.press(getButton('Choose file'), buildPressEvent()));
 
 			expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 		});

@@ -8,8 +8,10 @@ import {
 	pressRadio,
 	setSwitch,
 } from '@/__tests__/support/interactions';
+import { buildPressEvent } from '@/__tests__/support/pressEvent';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
+	getButton,
 	getFieldMessage,
 	getFieldValue,
 	getHeading,
@@ -162,4 +164,27 @@ describe('Message templates', () => {
 
 		expect(store.state.getState().records.templates).toEqual([]);
 	});
+});
+
+describe('a second tap that lands on the dialog of Erase all data', () => {
+	async function tapButton(name: string, pageY: number, timestamp: number) {
+		await fireEventAsync.press(getButton(name), buildPressEvent({ pageX: 190, pageY, timestamp }));
+	}
+
+	it.each([
+		['be ignored', 200, 5, 1],
+		['erase', 600, 5, 0],
+		['erase', 200, 60, 0],
+	])(
+		'should %s after %i ms at a distance of %i points',
+		async (_outcome, intervalMs, distance, expectedCount) => {
+			const { store } = await renderApp({ invoices: [buildInvoice()] });
+			await pressButton('Settings');
+
+			await tapButton('Erase all data', 430, 10_000);
+			await tapButton('Erase everything', 430 + distance, 10_000 + intervalMs);
+
+			expect(store.state.getState().records.invoices).toHaveLength(expectedCount);
+		},
+	);
 });

@@ -4,6 +4,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 
 import { confirmDateTime } from '@/__tests__/support/dateTimePicker';
 import { advanceTime, pressAndroidBack } from '@/__tests__/support/deviceEvents';
+import { buildPressEvent } from '@/__tests__/support/pressEvent';
 import { type ElementName, getButton, getRadio } from '@/__tests__/support/screenQueries';
 import type { IsoDate } from '@/types/records';
 
@@ -17,21 +18,21 @@ export async function runAction(action: () => unknown) {
 
 export async function pressButton(name: ElementName) {
 	const button = getButton(name);
-	await runAction(() => fireEvent.press(button));
+	await runAction(() => fireEvent.press(button, buildPressEvent()));
 }
 
 /** Both presses arrive before React renders the result of the first. */
 export async function doublePressButton(name: ElementName) {
 	const button = getButton(name);
 	await runAction(() => {
-		fireEvent.press(button);
-		fireEvent.press(button);
+		fireEvent.press(button, buildPressEvent());
+		fireEvent.press(button, buildPressEvent());
 	});
 }
 
 export async function pressRadio(name: ElementName) {
 	const radio = getRadio(name);
-	await runAction(() => fireEvent.press(radio));
+	await runAction(() => fireEvent.press(radio, buildPressEvent()));
 }
 
 export async function setSwitch(label: string, isOn: boolean) {

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ClientSummary } from '@/domain/clientSummaries';
 import { openClient } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/useAppState';
@@ -23,7 +24,7 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 
 	return (
 		<Card className='mb-2.5'>
-			<Pressable
+			<Touchable
 				role='button'
 				onPress={() => openClient(client.id)}
 				className='flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-60'>
@@ -58,13 +59,13 @@ export const ClientRow = memo(function ClientRow({ summary }: ClientRowProps): R
 						))}
 						{totals.length === 0 && (
 							<AppText variant='caption' color='textMuted'>
-								Nothing owed
+								None active
 							</AppText>
 						)}
 					</View>
 				</SpreadRow>
 				<Icon name='chevron-right' size={22} color='textMuted' />
-			</Pressable>
+			</Touchable>
 		</Card>
 	);
 });

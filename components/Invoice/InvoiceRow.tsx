@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
@@ -7,6 +7,7 @@ import { describeDueStatus, getToneTextColor } from '@/components/Invoice/invoic
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { Touchable } from '@/components/ui/Touchable';
 import type { InvoiceBalance } from '@/domain/balance';
 import { openInvoice } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
@@ -33,7 +34,7 @@ export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): 
 
 	return (
 		<Card className='mb-2.5'>
-			<Pressable
+			<Touchable
 				role='button'
 				aria-label={`${title}, ${amount}, ${invoice.number}, ${dueStatus.label}`}
 				onPress={handlePress}
@@ -55,11 +56,11 @@ export function InvoiceRow({ balance, clientName, children }: InvoiceRowProps): 
 						{dueStatus.label}
 					</AppText>
 				</SpreadRow>
-			</Pressable>
+			</Touchable>
 			{!!children && (
 				<View className='flex-row px-4 pb-1.5 pt-0.5'>
 					{children}
-					<Pressable accessible={false} tabIndex={-1} onPress={handlePress} className='flex-1' />
+					<Touchable accessible={false} tabIndex={-1} onPress={handlePress} className='flex-1' />
 				</View>
 			)}
 		</Card>

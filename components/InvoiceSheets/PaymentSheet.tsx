@@ -25,7 +25,7 @@ export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): Re
 	const offerKeptPromise = useKeptPromiseOffer();
 	const context = useQueryContext();
 	const { today, locale, formatter } = context;
-	const { id: invoiceId, number, currency } = invoiceRecords.invoice;
+	const { id: invoiceId, currency } = invoiceRecords.invoice;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 
 	function buildAmountChoice(name: string, amountMinor: number): Choice<string> {
@@ -47,7 +47,7 @@ export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): Re
 	async function handleSave(input: PaymentInput): Promise<void> {
 		const change = await logPayment(input);
 		const isPaid = input.amountMinor === outstandingMinor;
-		showSavedToast(isPaid ? `${number} is paid` : 'Payment logged', change);
+		showSavedToast(isPaid ? 'Invoice paid' : 'Payment logged', change);
 		offerKeptPromise(change.after, [invoiceId]);
 	}
 

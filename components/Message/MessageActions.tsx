@@ -94,7 +94,6 @@ export function MessageActions({
 					)}
 					{drafts.map((draft) => (
 						<Chip
-							tone='info'
 							key={draft.channel}
 							label={CHANNELS[draft.channel].label}
 							icon={CHANNELS[draft.channel].icon}

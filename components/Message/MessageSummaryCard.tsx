@@ -28,7 +28,8 @@ export function MessageSummaryCard({
 	const { invoice } = invoiceRecords;
 	const { stage } = draft.input;
 	const client = getClient(useRecords(), invoice.clientId);
-	const step = findStageStep(invoiceRecords, stage, today);
+	const step = findStageStep(invoiceRecords, stage, today) ?? 0;
+	const stepText = step > invoice.sequenceStep ? `step ${step} of ${FINAL_STEP}` : undefined;
 	const amount = formatMoney(getOutstandingMinor(invoiceRecords), invoice.currency);
 	const otherAmounts = getCurrencyTotals(draft.includableInvoices).map((total) =>
 		formatMoney(total.outstandingMinor, total.currency),
@@ -38,7 +39,7 @@ export function MessageSummaryCard({
 		<RowGroup>
 			<ListRow
 				{...STAGE_APPEARANCES[stage]}
-				title={joinDetails(STAGE_LABELS[stage], step && `step ${step} of ${FINAL_STEP}`)}
+				title={joinDetails(STAGE_LABELS[stage], stepText)}
 				subtitle={joinDetails(client.name, `${amount} outstanding`)}
 			/>
 			{draft.includableInvoices.length > 0 && (

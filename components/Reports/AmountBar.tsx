@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { Touchable } from '@/components/ui/Touchable';
 import type { CurrencyTotal } from '@/domain/balance';
 import { useFormatter } from '@/hooks/useAppState';
 import type { ColorToken } from '@/utils/theme';
@@ -52,12 +53,12 @@ export function AmountBar({
 		);
 	}
 	return (
-		<Pressable
+		<Touchable
 			role='button'
 			aria-label={accessibilityLabel}
 			onPress={onPress}
 			className='active:opacity-60'>
 			{content}
-		</Pressable>
+		</Touchable>
 	);
 }

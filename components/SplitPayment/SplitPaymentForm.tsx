@@ -49,8 +49,11 @@ export function SplitPaymentForm({
 	function handleCurrencyChange(nextPayable: PayableInvoices): void {
 		if (nextPayable === payable) return;
 		setPayable(nextPayable);
-		const values = { ...form.getValues(), ...getFullPaymentValues(nextPayable, context) };
-		form.reset(values, { keepDefaultValues: true });
+		const values = form.getValues();
+		const isAmountEdited = values.amount !== getFullPaymentValues(payable, context).amount;
+		const { amount } = isAmountEdited ? values : getFullPaymentValues(nextPayable, context);
+		const shares = getShareTexts(amount, nextPayable, context);
+		form.reset({ ...values, amount, shares }, { keepDefaultValues: true });
 	}
 
 	function handleAmountChange(amountText: string): void {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -22,6 +22,11 @@ interface TemplateEditorProps {
 	stage: MessageStage;
 }
 
+interface TextSelection {
+	start: number;
+	end: number;
+}
+
 const PLACEHOLDER_LABELS: Record<Placeholder, string> = {
 	client: 'Client',
 	number: 'Invoice number',
@@ -36,7 +41,9 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 	const { templates, settings } = useRecords();
 	const { isPro } = useQueryContext();
 	const showSavedToast = useSavedToast();
-	const selectionRef = useRef<{ start: number; end: number }>(undefined);
+	const selectionRef = useRef<TextSelection>(undefined);
+	// Set only after an insertion: a selection that is always controlled makes the cursor jump.
+	const [forcedSelection, setForcedSelection] = useState<TextSelection>();
 	const form = useForm({
 		resolver: zodResolver(createTemplateFormSchema(stage)),
 		defaultValues: { body: getTemplateBody(templates, stage, isPro) },
@@ -53,6 +60,13 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 		const textBeforeCursor = `${body.slice(0, start)}{${placeholder}}`;
 		selectionRef.current = { start: textBeforeCursor.length, end: textBeforeCursor.length };
 		setBody(textBeforeCursor + body.slice(end));
+		setForcedSelection(selectionRef.current);
+		form.setFocus('body');
+	}
+
+	function handleSelectionChange(selection: TextSelection): void {
+		selectionRef.current = selection;
+		setForcedSelection(undefined);
 	}
 
 	async function handleSave(values: { body: string }): Promise<void> {
@@ -71,7 +85,8 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 				name='body'
 				label='Template'
 				multiline
-				onSelectionChange={(event) => (selectionRef.current = event.nativeEvent.selection)}
+				selection={forcedSelection}
+				onSelectionChange={(event) => handleSelectionChange(event.nativeEvent.selection)}
 			/>
 			<View className='-my-1.5 flex-row flex-wrap gap-x-2'>
 				{STAGE_PLACEHOLDERS[stage].map((placeholder) => (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { Touchable } from '@/components/ui/Touchable';
 import { BACKDROP_COLOR } from '@/utils/theme';
 
 interface BackdropProps {
@@ -13,10 +14,10 @@ interface BackdropProps {
 export function Backdrop({ onPress }: BackdropProps): ReactNode {
 	return (
 		<Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
-			<Pressable
+			<Touchable
 				accessible={false}
 				tabIndex={-1}
-				onPress={() => onPress()}
+				onPress={onPress}
 				style={{ flex: 1, backgroundColor: BACKDROP_COLOR }}
 			/>
 		</Animated.View>

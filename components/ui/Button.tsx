@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { ColorToken } from '@/utils/theme';
@@ -41,12 +42,12 @@ export function Button({
 	const { isCompact } = useLayout();
 	const { background, foreground } = VARIANT_COLORS[variant];
 	return (
-		<Pressable
+		<Touchable
 			role='button'
 			aria-label={label}
 			aria-busy={isBusy}
 			disabled={isDisabled || isBusy}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className={clsx(
 				'min-h-[52px] flex-row items-center justify-center gap-2 rounded-button px-3 py-2 active:opacity-70',
 				isDisabled && 'opacity-50',
@@ -62,6 +63,6 @@ export function Button({
 				maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
 				{label}
 			</AppText>
-		</Pressable>
+		</Touchable>
 	);
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
 import { type Tone, TONE_COLORS } from '@/utils/theme';
 
@@ -29,12 +30,12 @@ export function Chip({
 	const palette = usePalette();
 	const { foreground, background } = TONE_COLORS[isSelected ? 'primary' : tone];
 	return (
-		<Pressable
+		<Touchable
 			role={isSelected === undefined ? 'button' : 'radio'}
 			aria-checked={isSelected}
 			aria-label={label}
 			accessibilityHint={hint}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className='min-w-11 max-w-full self-start py-1.5 active:opacity-60'>
 			<View
 				className='min-h-8 flex-row items-center justify-center gap-1.5 rounded-card px-3 py-1'
@@ -44,6 +45,6 @@ export function Chip({
 					{label}
 				</AppText>
 			</View>
-		</Pressable>
+		</Touchable>
 	);
 }

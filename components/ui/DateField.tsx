@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
 import { FieldValue } from '@/components/ui/FieldValue';
+import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/context/AppContext';
 import { useQueryContext } from '@/hooks/useAppState';
 import type { IsoDate } from '@/types/records';
@@ -42,13 +43,13 @@ export function DateField({
 
 	return (
 		<FieldFrame {...fieldProps} isFocused={isOpen}>
-			<Pressable
+			<Touchable
 				role='button'
 				aria-label={`${fieldProps.label}, ${text}`}
 				onPress={handleOpen}
 				className='active:opacity-60'>
 				<FieldValue text={text} icon='calendar-outline' />
-			</Pressable>
+			</Touchable>
 			{isOpen && (
 				<DateTimeDialog
 					mode='date'

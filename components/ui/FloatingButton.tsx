@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/utils/theme';
 
 interface FloatingButtonProps {
@@ -11,13 +11,13 @@ interface FloatingButtonProps {
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
 	return (
-		<Pressable
+		<Touchable
 			role='button'
 			aria-label={label}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className='mb-4 h-14 w-14 items-center justify-center self-end rounded-[20px] bg-accent active:opacity-80'
 			style={{ boxShadow: SHADOWS.floating }}>
 			<Icon name='plus' size={28} color='onAccent' />
-		</Pressable>
+		</Touchable>
 	);
 }

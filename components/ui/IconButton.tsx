@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 
 interface IconButtonProps {
 	icon: IconName;
@@ -11,12 +11,12 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress }: IconButtonProps): ReactNode {
 	return (
-		<Pressable
+		<Touchable
 			role='button'
 			aria-label={label}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className='h-11 w-11 items-center justify-center rounded-full active:opacity-50'>
 			<Icon name={icon} size={24} color='primary' />
-		</Pressable>
+		</Touchable>
 	);
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/utils/theme';
 
 interface ListRowProps {
@@ -41,8 +42,8 @@ export function ListRow({
 	if (!onPress) return content;
 
 	return (
-		<Pressable role='button' onPress={() => onPress()} className='active:opacity-60'>
+		<Touchable role='button' onPress={onPress} className='active:opacity-60'>
 			{content}
-		</Pressable>
+		</Touchable>
 	);
 }

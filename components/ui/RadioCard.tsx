@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/utils/theme';
 
 interface RadioCardProps {
@@ -28,10 +29,10 @@ export function RadioCard({
 	onPress,
 }: RadioCardProps): ReactNode {
 	return (
-		<Pressable
+		<Touchable
 			role='radio'
 			aria-checked={isSelected}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className={clsx(
 				'min-h-16 flex-row items-center gap-3 rounded-card bg-surface active:opacity-70',
 				isSelected
@@ -50,6 +51,6 @@ export function RadioCard({
 				</View>
 				<AppText variant='label'>{valueText}</AppText>
 			</SpreadRow>
-		</Pressable>
+		</Touchable>
 	);
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Picker } from '@react-native-picker/picker';
 import { clsx } from 'clsx';
@@ -7,6 +7,7 @@ import { clsx } from 'clsx';
 import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
 import { FieldValue } from '@/components/ui/FieldValue';
 import { PickerModal } from '@/components/ui/PickerModal';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
 
 interface SelectOption {
@@ -56,14 +57,14 @@ function WheelPicker(props: PlatformPickerProps): ReactNode {
 
 	return (
 		<>
-			<Pressable
+			<Touchable
 				role='button'
 				aria-label={`${label}, ${valueText}`}
 				disabled={isDisabled}
 				onPress={handleOpen}
 				className='active:opacity-60'>
 				{children}
-			</Pressable>
+			</Touchable>
 			{draftValue !== undefined && (
 				<PickerModal
 					title={label}

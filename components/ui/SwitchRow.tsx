@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
 
 interface SwitchRowProps {
@@ -16,13 +17,13 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
 	const palette = usePalette();
 	return (
 		<View className='flex-row items-center gap-3'>
-			<Pressable
+			<Touchable
 				accessible={false}
 				tabIndex={-1}
 				onPress={() => onChange(!value)}
 				className='flex-1 active:opacity-60'>
 				<ListRow {...rowProps} />
-			</Pressable>
+			</Touchable>
 			<Switch
 				// The native switch ignores `aria-label`.
 				accessibilityLabel={rowProps.title}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ColorToken } from '@/utils/theme';
 
 interface TextButtonProps {
@@ -23,10 +23,10 @@ export function TextButton({
 	className,
 }: TextButtonProps): ReactNode {
 	return (
-		<Pressable
+		<Touchable
 			role='button'
 			aria-label={label}
-			onPress={() => onPress()}
+			onPress={onPress}
 			className={clsx(
 				'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-50',
 				className,
@@ -35,6 +35,6 @@ export function TextButton({
 			<AppText variant='smallLabel' color={color} className='shrink'>
 				{label}
 			</AppText>
-		</Pressable>
+		</Touchable>
 	);
 }

@@ -1,11 +1,12 @@
 import { type ReactNode, useContext, useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
 import { type Toast, useToast, VisibleToastContext } from '@/context/ToastContext';
 import { SHADOWS } from '@/utils/theme';
@@ -41,14 +42,19 @@ export function ToastView(): ReactNode {
 				boxShadow: SHADOWS.floating,
 			}}>
 			<Icon name={KIND_ICONS[toast.kind]} color='background' />
-			<Pressable
+			<Touchable
 				accessibilityHint='Dismisses this message'
 				onPress={hideToast}
-				className='flex-1 py-3.5'>
+				className='flex-1 flex-row flex-wrap items-baseline gap-x-1 py-3.5'>
 				<AppText variant='caption' color='background'>
 					{toast.message}
 				</AppText>
-			</Pressable>
+				{!!toast.invoiceNumber && (
+					<AppText variant='footnote' color='background' numberOfLines={1}>
+						({toast.invoiceNumber})
+					</AppText>
+				)}
+			</Touchable>
 			{toast.onUndo && (
 				<TextButton label='Undo' icon='undo-variant' color='background' onPress={handleUndo} />
 			)}

@@ -14,8 +14,8 @@ interface VirtualListProps<Item> {
 	emptyState?: ReactElement;
 }
 
-/** Lets the last row scroll clear of the floating button. */
-const BOTTOM_CLEARANCE = 88;
+/** Lets the last row scroll clear of the floating button and a toast. */
+const BOTTOM_CLEARANCE = 140;
 
 export function VirtualList<Item>({
 	items,
