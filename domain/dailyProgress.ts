@@ -1,7 +1,8 @@
-import { findLastSentDate } from '@/domain/events';
-import { getDueMessageItems, getQueueItems, type Queue, type QueueItem } from '@/domain/queue';
-import { joinInvoiceRecords } from '@/domain/recordIndex';
+import { getSentReminders } from '@/domain/events';
+import { getDueMessageItems, type Queue, type QueueItem } from '@/domain/queue';
+import { findInvoice } from '@/domain/recordIndex';
 import type { IsoDate, RecordCollections } from '@/types/records';
+import { addCalendarDays, getStartOfDay } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
 
 export interface DailyProgress {
@@ -21,6 +22,16 @@ export function describePosition(
 	return `${formatNumber(sentCount + 1)} of ${formatNumber(totalCount)}`;
 }
 
+function countFollowedUpInvoices(records: RecordCollections, date: IsoDate): number {
+	const startTime = getStartOfDay(date);
+	const endTime = getStartOfDay(addCalendarDays(date, 1));
+	const dayEvents = records.events.filter(({ at }) => at >= startTime && at < endTime);
+	const invoiceIds = getSentReminders(dayEvents)
+		.map(({ invoiceId }) => invoiceId)
+		.filter((invoiceId) => findInvoice(records, invoiceId)?.status === 'active');
+	return new Set(invoiceIds).size;
+}
+
 /** Returns undefined when no invoice needs a message today. `queue` is built from `records`. */
 export function findDailyProgress(
 	records: RecordCollections,
@@ -31,9 +42,6 @@ export function findDailyProgress(
 	const [nextItem] = dueItems;
 	if (!nextItem) return undefined;
 
-	const sentItems = getQueueItems(queue).filter(
-		({ invoice }) => findLastSentDate(joinInvoiceRecords(records, invoice).events) === today,
-	);
-	const sentCount = sentItems.length;
+	const sentCount = countFollowedUpInvoices(records, today);
 	return { nextItem, sentCount, totalCount: sentCount + dueItems.length };
 }

@@ -3,6 +3,7 @@ import type { InvoiceRecords } from '@/domain/recordIndex';
 import { type FollowUpEvent, type IsoDate, MAX_LENGTH } from '@/types/records';
 import { compareDates, toIsoDate } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
+import { memoizeByReference } from '@/utils/memoize';
 import { truncateText } from '@/utils/text';
 
 type EventFields = Omit<FollowUpEvent, 'id' | 'invoiceId' | 'at'>;
@@ -31,9 +32,12 @@ export function findLastSentReminder(events: readonly FollowUpEvent[]): FollowUp
 	return findLatest(getSentReminders(events), (event) => event.at);
 }
 
+// Every save rebuilds the queue, and converting to the local date is slow.
+const getEventDate = memoizeByReference((event: FollowUpEvent) => toIsoDate(event.at));
+
 export function findLastSentDate(events: readonly FollowUpEvent[]): IsoDate | undefined {
 	const reminder = findLastSentReminder(events);
-	return reminder && toIsoDate(reminder.at);
+	return reminder && getEventDate(reminder);
 }
 
 /** Of events with one timestamp, the one added last comes first. */

@@ -5,7 +5,7 @@ import { findNextFollowUpDate } from '@/domain/nextAction';
 import { evaluatePromiseState, getPromiseExpiryDate } from '@/domain/promiseState';
 import type { InvoiceRecords } from '@/domain/recordIndex';
 import type { Invoice, PaymentPromise } from '@/types/records';
-import { toLocalInstant } from '@/utils/calendar';
+import { getStartOfDay } from '@/utils/calendar';
 import { replaceItem } from '@/utils/collections';
 
 /** Sets a promise's state, and removes the history event of the outcome that no longer holds. */
@@ -27,7 +27,7 @@ export function setPromiseState(
 	if (state !== 'broken') return updatedRecords;
 
 	const summary = `Promise for ${context.formatter.formatShortDate(promise.promisedDate)} broken`;
-	const brokenAt = toLocalInstant(getPromiseExpiryDate(promise), '00:00').toISOString();
+	const brokenAt = getStartOfDay(getPromiseExpiryDate(promise));
 	return appendEvent(
 		updatedRecords,
 		{ kind: 'promise_broken', promiseId: promise.id, summary },

@@ -19,6 +19,10 @@ export function toLocalInstant(date: IsoDate, time = '12:00'): Date {
 	return parseISO(`${date}T${time}`);
 }
 
+export function getStartOfDay(date: IsoDate): IsoDateTime {
+	return toLocalInstant(date, '00:00').toISOString();
+}
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date | IsoDateTime): IsoDate {
 	return formatISO(instant, { representation: 'date' });
