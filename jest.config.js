@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Worker processes inherit these, so results do not depend on the machine's settings.
 process.env.TZ = 'UTC';
 process.env.LC_ALL = 'en_US.UTF-8';
@@ -67,6 +69,8 @@ function createPlatformProject(platform) {
 module.exports = {
 	// The first screen test of a run includes the Babel transform of lazily imported modules.
 	testTimeout: 120_000,
+	// The default leaves one core idle, which is half of a two-core machine.
+	maxWorkers: Math.min(availableParallelism(), 8),
 	projects: [
 		unitProject,
 		...TIME_ZONES.map(createTimeZoneProject),
