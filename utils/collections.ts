@@ -34,7 +34,7 @@ export function findLatest<Item>(
 }
 
 /** Returns true when both arrays hold the same references in the same order. */
-export function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+function hasSameItems<Item>(first: readonly Item[], second: readonly Item[]): boolean {
 	return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
