@@ -2,6 +2,7 @@ import type { InvoiceRecords } from '@/domain/recordIndex';
 import type { Invoice, IsoDate } from '@/types/records';
 import { compareDates, countDaysBetween } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
+import type { Formatter } from '@/utils/formatter';
 import { sumAmounts } from '@/utils/money';
 import { compareNatural } from '@/utils/text';
 
@@ -69,6 +70,16 @@ export function getCurrencyTotals(balances: readonly InvoiceBalance[]): Currency
 	return [...groupByKey(balances, ({ invoice }) => invoice.currency)]
 		.map(([currency, currencyBalances]) => getCurrencyTotal(currency, currencyBalances))
 		.sort(compareCurrencyTotals);
+}
+
+/** Returns the total of each currency, such as `€300.00 and $7.00`. */
+export function describeOutstanding(
+	balances: readonly InvoiceBalance[],
+	{ formatMoney }: Formatter,
+): string {
+	return getCurrencyTotals(balances)
+		.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))
+		.join(' and ');
 }
 
 /** Orders balances by due date, oldest first, then by invoice number. */

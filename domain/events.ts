@@ -33,7 +33,7 @@ export function findLastSentReminder(events: readonly FollowUpEvent[]): FollowUp
 }
 
 // Every save rebuilds the queue, and converting to the local date is slow.
-const getEventDate = memoizeByReference((event: FollowUpEvent) => toIsoDate(event.at));
+export const getEventDate = memoizeByReference((event: FollowUpEvent) => toIsoDate(event.at));
 
 export function findLastSentDate(events: readonly FollowUpEvent[]): IsoDate | undefined {
 	const reminder = findLastSentReminder(events);

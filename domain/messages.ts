@@ -1,4 +1,4 @@
-import { getCurrencyTotals, getInvoiceBalance, type InvoiceBalance } from '@/domain/balance';
+import { describeOutstanding, getInvoiceBalance, type InvoiceBalance } from '@/domain/balance';
 import type { QueryContext } from '@/domain/context';
 import { findLatestPromise } from '@/domain/promiseState';
 import { getClient, getInvoiceRecords } from '@/domain/recordIndex';
@@ -68,19 +68,17 @@ export function composeMessageText({ body, values, sender, invoiceList }: Messag
 function buildInvoiceList(
 	mainBalance: InvoiceBalance,
 	includedBalances: InvoiceBalance[],
-	{ formatMoney, formatLongDate }: Formatter,
+	formatter: Formatter,
 ): string | undefined {
 	if (includedBalances.length === 0) return undefined;
 
 	const subject = includedBalances.length === 1 ? 'This invoice is' : 'These invoices are';
 	const lines = includedBalances.map(({ invoice, outstandingMinor }) => {
-		const amount = formatMoney(outstandingMinor, invoice.currency);
-		return `• ${invoice.number}: ${amount}, due ${formatLongDate(invoice.dueDate)}`;
+		const amount = formatter.formatMoney(outstandingMinor, invoice.currency);
+		return `• ${invoice.number}: ${amount}, due ${formatter.formatLongDate(invoice.dueDate)}`;
 	});
-	const totals = getCurrencyTotals([mainBalance, ...includedBalances]).map((total) =>
-		formatMoney(total.outstandingMinor, total.currency),
-	);
-	const totalLine = `Total open, including ${mainBalance.invoice.number}: ${totals.join(' and ')}`;
+	const totalText = describeOutstanding([mainBalance, ...includedBalances], formatter);
+	const totalLine = `Total open, including ${mainBalance.invoice.number}: ${totalText}`;
 	return [`${subject} also unpaid:`, ...lines, '', totalLine].join('\n');
 }
 

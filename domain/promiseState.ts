@@ -1,5 +1,5 @@
 import { getOutstandingMinor } from '@/domain/balance';
-import { getSentReminders } from '@/domain/events';
+import { getEventDate, getSentReminders } from '@/domain/events';
 import type { InvoiceRecords } from '@/domain/recordIndex';
 import type { IsoDate, Payment, PaymentPromise } from '@/types/records';
 import { addCalendarDays, toIsoDate } from '@/utils/calendar';
@@ -71,7 +71,7 @@ export function findPendingBrokenPromise({
 	if (promise?.state !== 'broken') return undefined;
 
 	const isFollowedUp = getSentReminders(events).some(
-		(event) => event.promiseId === promise.id || toIsoDate(event.at) > promise.promisedDate,
+		(event) => event.promiseId === promise.id || getEventDate(event) > promise.promisedDate,
 	);
 	return isFollowedUp ? undefined : promise;
 }

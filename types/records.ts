@@ -144,6 +144,7 @@ export const recordCollectionsSchema = z.object({
 });
 
 export const MESSAGE_STAGES = messageStageSchema.options;
+export const PAUSE_REASONS = pauseRecordSchema.shape.reason.options;
 
 export type Client = z.infer<typeof clientRecordSchema>;
 export type Invoice = z.infer<typeof invoiceRecordSchema>;

@@ -9,13 +9,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { findLastSentReminder, sortEventsNewestFirst } from '@/domain/events';
+import { findLastSentReminder, getEventDate, sortEventsNewestFirst } from '@/domain/events';
 import type { InvoiceRecords } from '@/domain/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { FollowUpEvent } from '@/types/records';
-import { toIsoDate } from '@/utils/calendar';
 
 interface HistorySectionProps {
 	invoiceRecords: InvoiceRecords;
@@ -65,7 +64,7 @@ export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProp
 				key={event.id}
 				{...EVENT_APPEARANCES[event.kind]}
 				title={event.summary}
-				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(toIsoDate(event.at))}
+				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(getEventDate(event))}
 				trailing={
 					event === removableEvent && (
 						<IconButton

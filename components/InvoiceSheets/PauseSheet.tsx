@@ -16,9 +16,10 @@ import { PAUSE_REASON_LABELS } from '@/domain/pauses';
 import { findActivePause } from '@/domain/sequence';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
+import { PAUSE_REASONS } from '@/types/records';
 import { addCalendarDays } from '@/utils/calendar';
 
-const REASON_CHOICES = (['snoozed', 'disputed'] as const).map((reason) => ({
+const REASON_CHOICES = PAUSE_REASONS.map((reason) => ({
 	value: reason,
 	label: PAUSE_REASON_LABELS[reason],
 	icon: PAUSE_ICONS[reason],

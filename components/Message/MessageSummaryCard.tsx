@@ -4,7 +4,7 @@ import { STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getCurrencyTotals, getOutstandingMinor } from '@/domain/balance';
+import { describeOutstanding, getOutstandingMinor } from '@/domain/balance';
 import { getClient, type InvoiceRecords } from '@/domain/recordIndex';
 import { FINAL_STEP } from '@/domain/sequence';
 import { findStageStep, STAGE_LABELS } from '@/domain/stages';
@@ -31,9 +31,7 @@ export function MessageSummaryCard({
 	const step = findStageStep(invoiceRecords, stage, today) ?? 0;
 	const stepText = step > invoice.sequenceStep ? `step ${step} of ${FINAL_STEP}` : undefined;
 	const amount = formatMoney(getOutstandingMinor(invoiceRecords), invoice.currency);
-	const otherAmounts = getCurrencyTotals(draft.includableInvoices).map((total) =>
-		formatMoney(total.outstandingMinor, total.currency),
-	);
+	const otherTotalText = describeOutstanding(draft.includableInvoices, formatter);
 
 	return (
 		<RowGroup>
@@ -45,7 +43,7 @@ export function MessageSummaryCard({
 			{draft.includableInvoices.length > 0 && (
 				<SwitchRow
 					title={`Include ${formatCount(draft.includableInvoices.length, 'other overdue invoice')}`}
-					subtitle={`${otherAmounts.join(' and ')} more, in this one message`}
+					subtitle={`${otherTotalText} more, in this one message`}
 					value={draft.areOthersIncluded}
 					onChange={onIncludeOthers}
 				/>

@@ -2,11 +2,11 @@ import * as z from 'zod';
 
 import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
 import { type PauseInput, validatePause } from '@/domain/pauses';
-import type { IsoDate } from '@/types/records';
+import { type IsoDate, PAUSE_REASONS } from '@/types/records';
 
 const valuesSchema = z.object({
 	invoiceId: z.string(),
-	reason: z.enum(['snoozed', 'disputed']),
+	reason: z.enum(PAUSE_REASONS),
 	resumeDate: z.string(),
 	note: z.string(),
 });
