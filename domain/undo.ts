@@ -41,10 +41,15 @@ function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
 	]);
 }
 
-/** Returns the invoice that `change` affected, if it affected exactly one. */
-export function findChangedInvoice(change: RecordChange): Invoice | undefined {
-	const [invoiceId, ...otherIds] = getChangedInvoiceIds(change);
-	return invoiceId && otherIds.length === 0 ? findInvoice(change.after, invoiceId) : undefined;
+/**
+ * Returns the invoice that a command affected, if it affected exactly one. `applyInvoiceChanges`
+ * replaces each affected invoice, so the larger collections need no comparison.
+ */
+export function findChangedInvoice({ before, after }: RecordChange): Invoice | undefined {
+	const changedInvoices = after.invoices.filter(
+		(invoice) => invoice !== findInvoice(before, invoice.id),
+	);
+	return changedInvoices.length === 1 ? changedInvoices[0] : undefined;
 }
 
 /** Removes the clients that `change` added, unless they were edited or given an invoice since. */
