@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useAppStore } from '@/context/AppContext';
 import type { QueryContext } from '@/domain/context';
-import type { Queue } from '@/domain/queue';
+import type { Queue } from '@/domain/followUp/queue';
 import { type AppState, selectQueue } from '@/store/appState';
 import type { RecordCollections, Settings } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';

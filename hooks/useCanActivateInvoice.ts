@@ -1,4 +1,4 @@
-import { canActivateInvoice } from '@/domain/limits';
+import { canActivateInvoice } from '@/domain/invoices/limits';
 import { useAppState } from '@/hooks/useAppState';
 
 export function useCanActivateInvoice(): boolean {

@@ -1,4 +1,4 @@
-import { findInvoice, type InvoiceRecords, joinInvoiceRecords } from '@/domain/recordIndex';
+import { findInvoice, type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { useRecords } from '@/hooks/useAppState';
 
 /** Returns undefined for an unknown or deleted invoice. */

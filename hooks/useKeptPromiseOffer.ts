@@ -1,6 +1,6 @@
 import { useShowDialog } from '@/context/DialogContext';
-import { findKeepablePromise } from '@/domain/promiseState';
-import { getInvoiceRecords } from '@/domain/recordIndex';
+import { findKeepablePromise } from '@/domain/promises/promiseState';
+import { getInvoiceRecords } from '@/domain/records/recordIndex';
 import { useMarkPromisesKept } from '@/hooks/useMarkPromisesKept';
 import type { RecordCollections } from '@/types/records';
 

@@ -1,8 +1,8 @@
 import { useActions } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
-import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
-import { findChangedInvoice, type RecordChange } from '@/domain/undo';
+import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
+import { findChangedInvoice, type RecordChange } from '@/domain/records/undo';
 import { SAVE_FAILED_MESSAGE } from '@/hooks/useTask';
 
 /** Returns a function that confirms a save. With `undoableChange`, its toast offers Undo. */

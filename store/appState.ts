@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { LoadFailure } from '@/db/repository';
 import type { QueryContext } from '@/domain/context';
-import { buildQueue, type Queue } from '@/domain/queue';
+import { buildQueue, type Queue } from '@/domain/followUp/queue';
 import type { EntitlementCache } from '@/types/entitlement';
 import type { RecordCollections } from '@/types/records';
 import { memoizeByReference } from '@/utils/memoize';

@@ -1,7 +1,7 @@
-import { getActiveInvoices } from '@/domain/limits';
-import { planNotices } from '@/domain/notices';
-import { findInvoice } from '@/domain/recordIndex';
-import { updateSettings } from '@/domain/settings';
+import { planNotices } from '@/domain/followUp/notices';
+import { getActiveInvoices } from '@/domain/invoices/limits';
+import { findInvoice } from '@/domain/records/recordIndex';
+import { updateSettings } from '@/domain/settings/settings';
 import type { Notifier } from '@/services/notifier';
 import type { Services } from '@/services/services';
 import { selectQueue, type StateStore } from '@/store/appState';

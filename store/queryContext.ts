@@ -1,5 +1,5 @@
 import type { QueryContext } from '@/domain/context';
-import { getUsedCurrencies } from '@/domain/recordIndex';
+import { getUsedCurrencies } from '@/domain/records/recordIndex';
 import type { Services } from '@/services/services';
 import type { EntitlementCache } from '@/types/entitlement';
 import type { RecordCollections } from '@/types/records';

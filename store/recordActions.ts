@@ -1,34 +1,44 @@
-import { type ClientInput, deleteClient, saveClient } from '@/domain/clients';
+import { type ClientInput, deleteClient, saveClient } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
-import { importInvoices } from '@/domain/import/importInvoices';
-import type { ImportInput } from '@/domain/import/plan';
-import { archiveInvoice, deleteInvoice, saveInvoice, unarchiveInvoice } from '@/domain/invoices';
-import type { InvoiceInput } from '@/domain/invoiceValidation';
-import { addNote, type NoteInput } from '@/domain/notes';
-import { type PauseInput, pauseInvoice, resumeInvoice } from '@/domain/pauses';
-import {
-	deletePayment,
-	logPayment,
-	type PaymentDeletion,
-	type PaymentInput,
-} from '@/domain/payments';
-import { clearPromise, markPromiseKept, type PromiseInput, savePromise } from '@/domain/promises';
-import { reconcileAllInvoices } from '@/domain/recordUpdates';
+import { type PauseInput, pauseInvoice, resumeInvoice } from '@/domain/followUp/pauses';
 import {
 	markMessageSent,
 	type MessageInput,
 	type ReminderRemoval,
 	removeLastReminder,
-} from '@/domain/reminders';
+} from '@/domain/followUp/reminders';
+import { addNote, type NoteInput } from '@/domain/history/notes';
+import { importInvoices } from '@/domain/import/plan/importInvoices';
+import type { ImportInput } from '@/domain/import/plan/plan';
+import {
+	archiveInvoice,
+	deleteInvoice,
+	saveInvoice,
+	unarchiveInvoice,
+} from '@/domain/invoices/invoices';
+import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
+import { saveTemplate } from '@/domain/messages/templates';
+import {
+	deletePayment,
+	logPayment,
+	type PaymentDeletion,
+	type PaymentInput,
+} from '@/domain/payments/payments';
+import { logSplitPayment, type SplitPaymentInput } from '@/domain/payments/splitPayments';
+import {
+	clearPromise,
+	markPromiseKept,
+	type PromiseInput,
+	savePromise,
+} from '@/domain/promises/promises';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import { type RecordChange, undoChange } from '@/domain/records/undo';
 import {
 	createEmptyRecords,
 	saveSenderDetails,
 	type SenderDetails,
 	updateSettings,
-} from '@/domain/settings';
-import { logSplitPayment, type SplitPaymentInput } from '@/domain/splitPayments';
-import { saveTemplate } from '@/domain/templates';
-import { type RecordChange, undoChange } from '@/domain/undo';
+} from '@/domain/settings/settings';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { Client, Invoice, RecordCollections, Settings, Template } from '@/types/records';
 

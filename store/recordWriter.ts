@@ -1,8 +1,8 @@
 import { LoadError, type Repository } from '@/db/repository';
 import type { CommandContext } from '@/domain/context';
-import { resolveExpiredPromises } from '@/domain/promises';
-import { createEmptyRecords } from '@/domain/settings';
-import type { RecordChange } from '@/domain/undo';
+import { resolveExpiredPromises } from '@/domain/promises/promises';
+import type { RecordChange } from '@/domain/records/undo';
+import { createEmptyRecords } from '@/domain/settings/settings';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';

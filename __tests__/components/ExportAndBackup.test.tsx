@@ -15,7 +15,7 @@ import {
 	getListedNumbers,
 	getRadio,
 } from '@/__tests__/support/screenQueries';
-import { createBackup } from '@/domain/backup';
+import { createBackup } from '@/domain/backup/backup';
 
 const invoices = [buildInvoice({ number: 'INV-99' })];
 

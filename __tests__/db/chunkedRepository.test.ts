@@ -12,8 +12,8 @@ import {
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { createChunkedRepository } from '@/db/chunkedRepository';
 import { createFakeStorage, getUtf8ByteCount } from '@/dev/storage.fake';
-import { deleteInvoice } from '@/domain/invoices';
-import { logPayment } from '@/domain/payments';
+import { deleteInvoice } from '@/domain/invoices/invoices';
+import { logPayment } from '@/domain/payments/payments';
 import { MAX_LENGTH, type RecordCollections } from '@/types/records';
 
 async function createLoadedRepository(initialRecords: RecordCollections) {

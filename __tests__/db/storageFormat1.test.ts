@@ -1,5 +1,5 @@
+import storedEntries from '@/__tests__/fixtures/format1/minimalStorage.json';
 import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
-import storedEntries from '@/__tests__/fixtures/storageFormat1.json';
 import { launchStore } from '@/__tests__/support/testStore';
 import { createFakeServices } from '@/dev/services.fake';
 import { createFakeStorage } from '@/dev/storage.fake';

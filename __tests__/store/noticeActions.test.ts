@@ -6,7 +6,7 @@ import {
 	launchStore,
 	type TestStore,
 } from '@/__tests__/support/testStore';
-import type { RecordChange } from '@/domain/undo';
+import type { RecordChange } from '@/domain/records/undo';
 import type { AppActions } from '@/store/appStore';
 
 type ActionCase = [description: string, runAction: (actions: AppActions) => Promise<RecordChange>];

@@ -9,7 +9,7 @@ import { buildInvoiceInput, buildInvoices } from '@/__tests__/support/scenario';
 import { COMMIT_FAULTS, MAX_COMMIT_CALL_COUNT } from '@/__tests__/support/storageFaults';
 import { createTestStore, launchStore } from '@/__tests__/support/testStore';
 import type { StorageFault } from '@/dev/storage.fake';
-import type { RecordChange } from '@/domain/undo';
+import type { RecordChange } from '@/domain/records/undo';
 import type { RecordActions } from '@/store/recordActions';
 
 type RunAction = (actions: RecordActions, lastChange: RecordChange) => Promise<unknown>;

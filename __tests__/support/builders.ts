@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/domain/context';
-import { createEmptyRecords } from '@/domain/settings';
+import { createEmptyRecords } from '@/domain/settings/settings';
 import type {
 	Client,
 	FollowUpEvent,

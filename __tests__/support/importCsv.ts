@@ -1,10 +1,10 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import type { CommandContext } from '@/domain/context';
-import { readFileContents } from '@/domain/import/fileContents';
-import { importInvoices } from '@/domain/import/importInvoices';
-import { getDefaultOptions, type ImportOptions } from '@/domain/import/options';
-import { buildImportPreview } from '@/domain/import/preview';
-import { parseImportTable } from '@/domain/import/table';
+import { parseImportTable } from '@/domain/import/columns/table';
+import { importInvoices } from '@/domain/import/plan/importInvoices';
+import { buildImportPreview } from '@/domain/import/plan/preview';
+import { readFileContents } from '@/domain/import/rows/fileContents';
+import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
 import type { RecordCollections } from '@/types/records';
 
 interface ImportSetup extends Partial<ImportOptions> {

@@ -13,7 +13,7 @@ import {
 	type FakeServices,
 	type FakeServicesOptions,
 } from '@/dev/services.fake';
-import { reconcileAllInvoices } from '@/domain/recordUpdates';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import { type AppStore, createAppStore } from '@/store/appStore';
 import { toIsoDate } from '@/utils/calendar';
 

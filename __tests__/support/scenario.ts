@@ -5,22 +5,22 @@ import {
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
 import type { CommandContext } from '@/domain/context';
-import { saveInvoice } from '@/domain/invoices';
-import type { InvoiceInput } from '@/domain/invoiceValidation';
-import { getNextAction } from '@/domain/nextAction';
-import { type PauseInput, pauseInvoice } from '@/domain/pauses';
+import { getNextAction } from '@/domain/followUp/nextAction';
+import { type PauseInput, pauseInvoice } from '@/domain/followUp/pauses';
+import { buildQueue } from '@/domain/followUp/queue';
+import { markMessageSent, type MessageInput } from '@/domain/followUp/reminders';
+import { saveInvoice } from '@/domain/invoices/invoices';
+import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
 import {
 	deletePayment,
 	logPayment,
 	type PaymentDeletion,
 	type PaymentInput,
-} from '@/domain/payments';
-import { type PromiseInput, resolveExpiredPromises, savePromise } from '@/domain/promises';
-import { buildQueue } from '@/domain/queue';
-import { getInvoiceRecords } from '@/domain/recordIndex';
-import { reconcileAllInvoices } from '@/domain/recordUpdates';
-import { markMessageSent, type MessageInput } from '@/domain/reminders';
-import type { RecordChange } from '@/domain/undo';
+} from '@/domain/payments/payments';
+import { type PromiseInput, resolveExpiredPromises, savePromise } from '@/domain/promises/promises';
+import { getInvoiceRecords } from '@/domain/records/recordIndex';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import type { RecordChange } from '@/domain/records/undo';
 import type { Invoice, IsoDate, MessageStage, RecordCollections } from '@/types/records';
 
 interface ScenarioOptions extends RecordOverrides {

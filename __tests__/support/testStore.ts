@@ -6,7 +6,7 @@ import {
 } from '@/__tests__/support/builders';
 import { createChunkedRepository } from '@/db/chunkedRepository';
 import { createFakeServices, type FakeServices } from '@/dev/services.fake';
-import { reconcileAllInvoices } from '@/domain/recordUpdates';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import { createAppStore } from '@/store/appStore';
 
 export type TestStore = Awaited<ReturnType<typeof launchStore>>;

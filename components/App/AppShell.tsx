@@ -4,8 +4,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { AppStack } from '@/components/App/AppStack';
 import { LoadErrorScreen } from '@/components/App/LoadErrorScreen';
-import { useAppFonts } from '@/hooks/useAppFonts';
-import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useAppFonts } from '@/components/App/useAppFonts';
+import { useAppLifecycle } from '@/components/App/useAppLifecycle';
 import { useAppState } from '@/hooks/useAppState';
 
 /** Mounts no route until the records have loaded, so no screen can mistake them for empty. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useNoticeRouting } from '@/components/App/useNoticeRouting';
 import { usePalette } from '@/context/ThemeContext';
-import { useNoticeRouting } from '@/hooks/useNoticeRouting';
 
 export function AppStack(): ReactNode {
 	const palette = usePalette();

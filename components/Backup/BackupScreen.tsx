@@ -14,7 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useActions, useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { createBackup } from '@/domain/backup';
+import { createBackup } from '@/domain/backup/backup';
 import { returnToQueue } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';

@@ -4,9 +4,14 @@ import { describeRestore } from '@/components/Backup/backupTexts';
 import { Button } from '@/components/ui/Button';
 import { useAppStore, useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { assertBackupSize, type Backup, decodeBackupFile, restoreBackup } from '@/domain/backup';
+import {
+	assertBackupSize,
+	type Backup,
+	decodeBackupFile,
+	restoreBackup,
+} from '@/domain/backup/backup';
 import { ValidationError } from '@/domain/errors';
-import { updateSettings } from '@/domain/settings';
+import { updateSettings } from '@/domain/settings/settings';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import { yieldToEventLoop } from '@/utils/batches';

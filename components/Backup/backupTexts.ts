@@ -1,4 +1,4 @@
-import type { Backup } from '@/domain/backup';
+import type { Backup } from '@/domain/backup/backup';
 import type { AppState } from '@/store/appState';
 import type { IsoDateTime, RecordCollections } from '@/types/records';
 import { toIsoDate } from '@/utils/calendar';

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findClient, getClientInvoices } from '@/domain/recordIndex';
+import { findClient, getClientInvoices } from '@/domain/records/recordIndex';
 import { useRecords } from '@/hooks/useAppState';
 import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';
 

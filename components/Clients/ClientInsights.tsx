@@ -8,8 +8,8 @@ import {
 	describeDaysLate,
 	getPaymentHistory,
 	MIN_PAID_INVOICE_COUNT,
-} from '@/domain/paymentHistory';
-import { buildStatementFile } from '@/domain/statement';
+} from '@/domain/payments/paymentHistory';
+import { buildStatementFile } from '@/domain/reports/statement';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { getClientInvoices } from '@/domain/recordIndex';
+import { getClientInvoices } from '@/domain/records/recordIndex';
 import { closeScreen } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ClientSummary } from '@/domain/clientSummaries';
+import type { ClientSummary } from '@/domain/clients/clientSummaries';
 import { openClient } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';

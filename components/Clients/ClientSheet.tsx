@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions, useServices } from '@/context/AppContext';
-import type { ClientInput } from '@/domain/clients';
+import type { ClientInput } from '@/domain/clients/clients';
 import { createClientFormSchema } from '@/domain/forms/textForms';
 import { useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { buildClientSummaries } from '@/domain/clientSummaries';
+import { buildClientSummaries } from '@/domain/clients/clientSummaries';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 
 export function ClientsScreen(): ReactNode {

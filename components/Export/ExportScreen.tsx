@@ -16,7 +16,7 @@ import {
 	createExport,
 	EXPORT_WATERMARK,
 	type ExportScope,
-} from '@/domain/exports';
+} from '@/domain/export/exports';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';

@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useServices } from '@/context/AppContext';
-import { assertImportSize, decodeImportFile } from '@/domain/import/file';
-import { parseImportTable } from '@/domain/import/table';
+import { parseImportTable } from '@/domain/import/columns/table';
+import { assertImportSize, decodeImportFile } from '@/domain/import/sources/file';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTask } from '@/hooks/useTask';
 

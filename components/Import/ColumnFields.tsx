@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
+import type { ImportTable } from '@/domain/import/columns/table';
 import {
 	assignColumn,
 	type ColumnMapping,
@@ -10,8 +11,7 @@ import {
 	findMissingFields,
 	IMPORT_FIELDS,
 	type ImportField,
-} from '@/domain/import/fields';
-import type { ImportTable } from '@/domain/import/table';
+} from '@/domain/import/vocabulary/fields';
 import { useLayout } from '@/hooks/useLayout';
 import { joinDetails, truncateText } from '@/utils/text';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { AnswerProps } from '@/components/Import/answerProps';
 import { QuestionCard } from '@/components/Import/QuestionCard';
 import type { Choice } from '@/components/ui/ChoiceChips';
-import type { DateOrder } from '@/domain/import/dateCells';
+import type { DateOrder } from '@/domain/import/cells/dateCells';
 import { useFormatter } from '@/hooks/useAppState';
 import type { DecimalSeparator } from '@/types/locale';
 import { joinDetails } from '@/utils/text';

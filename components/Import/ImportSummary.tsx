@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ImportTotalsCard } from '@/components/Import/ImportTotalsCard';
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
-import type { ImportPreview } from '@/domain/import/preview';
-import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
+import type { ImportPreview } from '@/domain/import/plan/preview';
+import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import { openPaywall } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/useAppState';
 

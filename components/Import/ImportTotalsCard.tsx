@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import type { ImportTotal } from '@/domain/import/preview';
+import type { ImportTotal } from '@/domain/import/plan/preview';
 import { useFormatter } from '@/hooks/useAppState';
 
 interface ImportTotalsCardProps {

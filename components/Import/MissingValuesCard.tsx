@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { CurrencyField } from '@/components/ui/CurrencyField';
 import { SelectField } from '@/components/ui/SelectField';
 import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
-import { NO_SYMBOL } from '@/domain/import/rowCurrency';
+import { NO_SYMBOL } from '@/domain/import/rows/rowCurrency';
 import { useLayout } from '@/hooks/useLayout';
 
 const LONG_TERM_DAYS = [45, 60, 90];

@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { parseImportTable } from '@/domain/import/table';
+import { parseImportTable } from '@/domain/import/columns/table';
 
 interface PasteStepProps extends SourceStepProps {
 	text: string;

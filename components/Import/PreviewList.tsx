@@ -6,10 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
-import type { FileInvoice } from '@/domain/import/invoiceReader';
-import { describeLines, type LeftOutReason, type LeftOutRow } from '@/domain/import/leftOutRows';
-import type { PaymentDifference } from '@/domain/import/plan';
-import type { ImportPreview } from '@/domain/import/preview';
+import type { PaymentDifference } from '@/domain/import/plan/plan';
+import type { ImportPreview } from '@/domain/import/plan/preview';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import {
+	describeLines,
+	type LeftOutReason,
+	type LeftOutRow,
+} from '@/domain/import/rows/leftOutRows';
 import { useFormatter } from '@/hooks/useAppState';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';

@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextButton } from '@/components/ui/TextButton';
-import { type ColumnMapping, findMissingFields } from '@/domain/import/fields';
-import type { ImportTable } from '@/domain/import/table';
+import type { ImportTable } from '@/domain/import/columns/table';
+import { type ColumnMapping, findMissingFields } from '@/domain/import/vocabulary/fields';
 import { useFormatter } from '@/hooks/useAppState';
 import { joinDetails, truncateText } from '@/utils/text';
 

@@ -1,5 +1,5 @@
-import type { ImportQuestions } from '@/domain/import/fileContents';
-import type { ImportOptions } from '@/domain/import/options';
+import type { ImportQuestions } from '@/domain/import/rows/fileContents';
+import type { ImportOptions } from '@/domain/import/rows/options';
 
 export interface AnswerProps {
 	questions: ImportQuestions;

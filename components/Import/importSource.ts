@@ -1,5 +1,5 @@
 import { ValidationError } from '@/domain/errors';
-import type { ImportTable } from '@/domain/import/table';
+import type { ImportTable } from '@/domain/import/columns/table';
 
 export interface ImportSource {
 	/** The file's name, or a label for pasted rows. */

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { Touchable } from '@/components/ui/Touchable';
-import type { InvoiceBalance } from '@/domain/balance';
+import type { InvoiceBalance } from '@/domain/invoices/balance';
 import { openInvoice } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { getInvoiceBalance } from '@/domain/balance';
-import { getClient, joinInvoiceRecords } from '@/domain/recordIndex';
+import { getInvoiceBalance } from '@/domain/invoices/balance';
+import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import type { Invoice } from '@/types/records';
 

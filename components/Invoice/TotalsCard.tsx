@@ -6,7 +6,7 @@ import { LargeAmount } from '@/components/ui/LargeAmount';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import type { CurrencyTotal } from '@/domain/balance';
+import type { CurrencyTotal } from '@/domain/invoices/balance';
 import { useQueryContext } from '@/hooks/useAppState';
 
 interface TotalsCardProps {

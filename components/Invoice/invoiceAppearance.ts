@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { InvoiceBalance } from '@/domain/balance';
 import type { QueryContext } from '@/domain/context';
+import type { InvoiceBalance } from '@/domain/invoices/balance';
 import type { InvoiceStatus, MessageStage, Pause } from '@/types/records';
 import { countDaysBetween } from '@/utils/calendar';
 import { type ColorToken, type Tone, TONE_COLORS } from '@/utils/theme';

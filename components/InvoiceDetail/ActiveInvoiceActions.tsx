@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { findOpenPromise } from '@/domain/promiseState';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import { findOpenPromise } from '@/domain/promises/promiseState';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openMessage } from '@/hooks/navigation';
 
 interface ActiveInvoiceActionsProps {

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
-import { getInvoiceBalance } from '@/domain/balance';
-import { getClient, type InvoiceRecords } from '@/domain/recordIndex';
+import { getInvoiceBalance } from '@/domain/invoices/balance';
+import { getClient, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { joinDetails } from '@/utils/text';
 

@@ -5,8 +5,8 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { describeDaysLate, findPaidDate } from '@/domain/paymentHistory';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import { describeDaysLate, findPaidDate } from '@/domain/payments/paymentHistory';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
 import { countDaysBetween } from '@/utils/calendar';
 import { joinDetails } from '@/utils/text';

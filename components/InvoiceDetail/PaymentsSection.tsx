@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useConfirmPaymentDeletion } from '@/components/InvoiceDetail/useConfirmPaymentDeletion';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
-import { useConfirmPaymentDeletion } from '@/hooks/useConfirmPaymentDeletion';
 import type { Payment } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import { joinDetails } from '@/utils/text';

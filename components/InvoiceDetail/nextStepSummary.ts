@@ -4,11 +4,11 @@ import {
 	STAGE_APPEARANCES,
 } from '@/components/Invoice/invoiceAppearance';
 import type { QueryContext } from '@/domain/context';
-import type { NextAction } from '@/domain/nextAction';
-import { describePause } from '@/domain/pauses';
-import { describePromise } from '@/domain/promises';
-import { FINAL_STEP, STEP_STAGES } from '@/domain/sequence';
-import { STAGE_LABELS } from '@/domain/stages';
+import type { NextAction } from '@/domain/followUp/nextAction';
+import { describePause } from '@/domain/followUp/pauses';
+import { FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
+import { STAGE_LABELS } from '@/domain/followUp/stages';
+import { describePromise } from '@/domain/promises/promises';
 import type { ReminderStep } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 

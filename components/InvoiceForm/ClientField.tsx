@@ -7,7 +7,7 @@ import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
-import { sortClientsByName } from '@/domain/clientSummaries';
+import { sortClientsByName } from '@/domain/clients/clientSummaries';
 import { useRecords } from '@/hooks/useAppState';
 
 export function ClientField({ form }: InvoiceFormProps): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { InvoiceEditor } from '@/components/InvoiceForm/InvoiceEditor';
 import { getInvoiceValues } from '@/domain/forms/invoiceForm';
-import { isCurrencyLocked } from '@/domain/invoiceValidation';
+import { isCurrencyLocked } from '@/domain/invoices/invoiceValidation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useInvoiceRecords } from '@/hooks/useInvoiceRecords';
 

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps';
 import { Banner } from '@/components/ui/Banner';
-import { getStepDate } from '@/domain/sequence';
+import { getStepDate } from '@/domain/followUp/sequence';
 import { useQueryContext } from '@/hooks/useAppState';
 
 export function FirstReminderHint({ form }: InvoiceFormProps): ReactNode {

@@ -11,7 +11,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
 import { createInvoiceFormSchema, type InvoiceFormValues } from '@/domain/forms/invoiceForm';
-import type { InvoiceInput } from '@/domain/invoiceValidation';
+import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 

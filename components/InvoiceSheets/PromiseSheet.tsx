@@ -12,7 +12,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { createPromiseFormSchema } from '@/domain/forms/promiseForm';
-import { findOpenPromise } from '@/domain/promiseState';
+import { findOpenPromise } from '@/domain/promises/promiseState';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';

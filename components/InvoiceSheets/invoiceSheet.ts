@@ -1,5 +1,5 @@
-import { getOutstandingMinor } from '@/domain/balance';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 

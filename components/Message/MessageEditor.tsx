@@ -4,17 +4,17 @@ import { View } from 'react-native';
 import { SHORT_STAGE_LABELS } from '@/components/Invoice/invoiceAppearance';
 import { MessageBanner } from '@/components/Message/MessageBanner';
 import { MessageSummaryCard } from '@/components/Message/MessageSummaryCard';
+import type { MessageDraft } from '@/components/Message/useMessageDraft';
 import { AppText } from '@/components/ui/AppText';
 import { type Choice, ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import type { InvoiceRecords } from '@/domain/recordIndex';
-import { getAvailableStages, isStageLocked } from '@/domain/stages';
+import { getAvailableStages, isStageLocked } from '@/domain/followUp/stages';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
-import type { MessageDraft } from '@/hooks/useMessageDraft';
 import type { MessageStage } from '@/types/records';
 
 interface MessageEditorProps {

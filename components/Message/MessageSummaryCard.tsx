@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import type { MessageDraft } from '@/components/Message/useMessageDraft';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { describeOutstanding, getOutstandingMinor } from '@/domain/balance';
-import { getClient, type InvoiceRecords } from '@/domain/recordIndex';
-import { FINAL_STEP } from '@/domain/sequence';
-import { findStageStep, STAGE_LABELS } from '@/domain/stages';
+import { FINAL_STEP } from '@/domain/followUp/sequence';
+import { findStageStep, STAGE_LABELS } from '@/domain/followUp/stages';
+import { describeOutstanding, getOutstandingMinor } from '@/domain/invoices/balance';
+import { getClient, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
-import type { MessageDraft } from '@/hooks/useMessageDraft';
 import { joinDetails } from '@/utils/text';
 
 interface MessageSummaryCardProps {

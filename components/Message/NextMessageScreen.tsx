@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { type DailyProgress, describePosition } from '@/domain/dailyProgress';
+import { type DailyProgress, describePosition } from '@/domain/followUp/dailyProgress';
 import { closeScreen } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 

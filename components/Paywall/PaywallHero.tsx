@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/limits';
+import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import type { PaywallReason } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 

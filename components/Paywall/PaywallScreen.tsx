@@ -7,6 +7,7 @@ import { PaywallHero } from '@/components/Paywall/PaywallHero';
 import { PlanPicker } from '@/components/Paywall/PlanPicker';
 import { ProFeatureList } from '@/components/Paywall/ProFeatureList';
 import { PurchaseButton } from '@/components/Paywall/PurchaseButton';
+import { useProducts } from '@/components/Paywall/useProducts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,7 +17,6 @@ import { TextButton } from '@/components/ui/TextButton';
 import { closeScreen } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
-import { useProducts } from '@/hooks/useProducts';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { STORE_UNAVAILABLE_MESSAGE } from '@/hooks/useTask';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { QueueList } from '@/components/Queue/QueueList';
 import { QueueSummary } from '@/components/Queue/QueueSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Queue } from '@/domain/queue';
+import type { Queue } from '@/domain/followUp/queue';
 import { useLayout } from '@/hooks/useLayout';
 
 interface ActiveQueueProps {

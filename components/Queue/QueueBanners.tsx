@@ -6,7 +6,7 @@ import { PermissionBanner } from '@/components/Settings/PermissionBanner';
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions, useServices } from '@/context/AppContext';
-import { isBackupHintDue } from '@/domain/backupHint';
+import { isBackupHintDue } from '@/domain/backup/backupHint';
 import { useAppState } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
 

@@ -4,7 +4,7 @@ import { QueueRow } from '@/components/Queue/QueueRow';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
-import type { Queue, QueueItem, QueueSection } from '@/domain/queue';
+import type { Queue, QueueItem, QueueSection } from '@/domain/followUp/queue';
 import { useFormatter } from '@/hooks/useAppState';
 
 interface QueueListProps {

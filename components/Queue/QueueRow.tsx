@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
 import { getActionChip } from '@/components/Queue/actionChip';
 import { Chip } from '@/components/ui/Chip';
-import type { QueueItem } from '@/domain/queue';
+import type { QueueItem } from '@/domain/followUp/queue';
 import { openInvoice, openMessage } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 

@@ -5,7 +5,7 @@ import { TotalsCard } from '@/components/Invoice/TotalsCard';
 import { QueueBanners } from '@/components/Queue/QueueBanners';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { findNextActionDate, type Queue } from '@/domain/queue';
+import { findNextActionDate, type Queue } from '@/domain/followUp/queue';
 import { useFormatter } from '@/hooks/useAppState';
 
 interface QueueSummaryProps {

@@ -4,10 +4,10 @@ import {
 	STAGE_APPEARANCES,
 } from '@/components/Invoice/invoiceAppearance';
 import type { QueryContext } from '@/domain/context';
-import type { NextAction } from '@/domain/nextAction';
-import { describePause } from '@/domain/pauses';
-import { STEP_STAGES } from '@/domain/sequence';
-import { STAGE_LABELS } from '@/domain/stages';
+import type { NextAction } from '@/domain/followUp/nextAction';
+import { describePause } from '@/domain/followUp/pauses';
+import { STEP_STAGES } from '@/domain/followUp/sequence';
+import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { joinDetails } from '@/utils/text';
 
 interface ActionChip extends Appearance {

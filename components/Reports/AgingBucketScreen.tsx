@@ -9,9 +9,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { buildAgingBuckets } from '@/domain/aging';
-import { sortInvoices } from '@/domain/invoiceOrder';
-import { getQueueItems } from '@/domain/queue';
+import { getQueueItems } from '@/domain/followUp/queue';
+import { sortInvoices } from '@/domain/invoices/invoiceOrder';
+import { buildAgingBuckets } from '@/domain/reports/aging';
 import { useQueryContext, useQueue } from '@/hooks/useAppState';
 import { isCurrencyCode } from '@/utils/currencies';
 

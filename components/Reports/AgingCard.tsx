@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import { AmountBar } from '@/components/Reports/AmountBar';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { AgingBucketId } from '@/domain/aging';
-import type { CurrencyReport } from '@/domain/reports';
+import type { AgingBucketId } from '@/domain/reports/aging';
+import type { CurrencyReport } from '@/domain/reports/reports';
 import type { ColorToken } from '@/utils/theme';
 
 interface AgingCardProps {

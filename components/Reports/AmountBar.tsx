@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { Touchable } from '@/components/ui/Touchable';
-import type { CurrencyTotal } from '@/domain/balance';
+import type { CurrencyTotal } from '@/domain/invoices/balance';
 import { useFormatter } from '@/hooks/useAppState';
 import type { ColorToken } from '@/utils/theme';
 

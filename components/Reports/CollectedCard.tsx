@@ -5,7 +5,7 @@ import { CollectedChart } from '@/components/Reports/CollectedChart';
 import { Statistic } from '@/components/Reports/Statistic';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { CurrencyReport } from '@/domain/reports';
+import type { CurrencyReport } from '@/domain/reports/reports';
 import { useFormatter } from '@/hooks/useAppState';
 
 interface CollectedCardProps {

@@ -5,7 +5,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/context/ThemeContext';
-import type { CollectedMonth } from '@/domain/reports';
+import type { CollectedMonth } from '@/domain/reports/reports';
 import { useFormatter } from '@/hooks/useAppState';
 import { FONT_FAMILIES } from '@/utils/theme';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { CurrencyReport } from '@/domain/reports';
+import type { CurrencyReport } from '@/domain/reports/reports';
 import { useFormatter } from '@/hooks/useAppState';
 import type { ColorToken } from '@/utils/theme';
 

@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SpreadRow } from '@/components/ui/SpreadRow';
-import { type AgingBucketId, buildAgingBuckets } from '@/domain/aging';
+import { type AgingBucketId, buildAgingBuckets } from '@/domain/reports/aging';
 
 const EXAMPLE_PERCENTAGES: Record<AgingBucketId, number> = {
 	'not-due': 78,

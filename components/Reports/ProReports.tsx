@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { buildReports } from '@/domain/reports';
+import { buildReports } from '@/domain/reports/reports';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';
 

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
-import { searchInvoices, type StatusFilter } from '@/domain/search';
+import { searchInvoices, type StatusFilter } from '@/domain/invoices/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 

@@ -8,8 +8,8 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
 import { senderFormSchema } from '@/domain/forms/textForms';
-import type { SenderDetails } from '@/domain/settings';
-import { getTemplateBody } from '@/domain/templates';
+import { getTemplateBody } from '@/domain/messages/templates';
+import type { SenderDetails } from '@/domain/settings/settings';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/context/AppContext';
-import { FREE_ACTIVE_INVOICE_LIMIT, getActiveInvoices } from '@/domain/limits';
+import { FREE_ACTIVE_INVOICE_LIMIT, getActiveInvoices } from '@/domain/invoices/limits';
 import { openPaywall } from '@/hooks/navigation';
 import { useAppState, useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';

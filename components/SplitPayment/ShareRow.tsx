@@ -6,9 +6,9 @@ import type { Control } from 'react-hook-form';
 import { describeDueStatus, getToneTextColor } from '@/components/Invoice/invoiceAppearance';
 import { AppText } from '@/components/ui/AppText';
 import { FormAmountField } from '@/components/ui/FormAmountField';
-import type { InvoiceBalance } from '@/domain/balance';
 import type { SplitPaymentValues } from '@/domain/forms/splitPaymentForm';
-import type { SplitPaymentInput } from '@/domain/splitPayments';
+import type { InvoiceBalance } from '@/domain/invoices/balance';
+import type { SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 

@@ -18,7 +18,7 @@ import {
 	getFullPaymentValues,
 	getShareTexts,
 } from '@/domain/forms/splitPaymentForm';
-import type { PayableInvoices, SplitPaymentInput } from '@/domain/splitPayments';
+import type { PayableInvoices, SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useKeptPromiseOffer } from '@/hooks/useKeptPromiseOffer';
 import { useSavedToast } from '@/hooks/useSavedToast';

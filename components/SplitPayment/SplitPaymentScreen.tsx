@@ -4,8 +4,8 @@ import { Redirect } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { SplitPaymentForm } from '@/components/SplitPayment/SplitPaymentForm';
-import { findClient } from '@/domain/recordIndex';
-import { getPayableInvoices } from '@/domain/splitPayments';
+import { getPayableInvoices } from '@/domain/payments/splitPayments';
+import { findClient } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 
 interface SplitPaymentScreenProps {

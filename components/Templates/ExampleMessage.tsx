@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { composeMessageText } from '@/domain/messages';
-import type { SenderDetails } from '@/domain/settings';
-import type { PlaceholderValues } from '@/domain/templates';
+import { composeMessageText } from '@/domain/messages/messages';
+import type { PlaceholderValues } from '@/domain/messages/templates';
+import type { SenderDetails } from '@/domain/settings/settings';
 import { useQueryContext, useSettings } from '@/hooks/useAppState';
 import { addCalendarDays } from '@/utils/calendar';
 

@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { STAGE_LABELS } from '@/domain/stages';
+import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { MESSAGE_STAGES, type MessageStage } from '@/types/records';
 import { joinDetails } from '@/utils/text';

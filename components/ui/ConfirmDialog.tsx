@@ -4,9 +4,9 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { Button } from '@/components/ui/Button';
+import { useBackButton } from '@/components/ui/useBackButton';
 import type { Dialog } from '@/context/DialogContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBackButton } from '@/hooks/useBackButton';
 
 interface ConfirmDialogProps {
 	dialog: Dialog;

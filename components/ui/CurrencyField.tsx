@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { FieldProps } from '@/components/ui/FieldFrame';
 import { SelectField } from '@/components/ui/SelectField';
-import { getUsedCurrencies } from '@/domain/recordIndex';
+import { getUsedCurrencies } from '@/domain/records/recordIndex';
 import { useRecords } from '@/hooks/useAppState';
 import { CURRENCIES } from '@/utils/currencies';
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useFormSubmit } from '@/components/ui/useFormSubmit';
 import { closeScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface FormScreenProps<Values extends FieldValues, Input> {
 	title: string;

@@ -4,8 +4,8 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useFormSubmit } from '@/components/ui/useFormSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface FormSheetProps<Values extends FieldValues, Input> {
 	title: string;

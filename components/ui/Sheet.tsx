@@ -15,9 +15,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SheetBackground } from '@/components/ui/SheetBackground';
 import { SheetFooter } from '@/components/ui/SheetFooter';
 import { SheetHandle } from '@/components/ui/SheetHandle';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { SheetContext } from '@/context/SheetContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBackButton } from '@/hooks/useBackButton';
 import { COLUMN_MAX_WIDTH } from '@/utils/theme';
 
 interface SheetProps {

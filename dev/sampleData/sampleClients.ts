@@ -1,4 +1,4 @@
-import type { ClientInput } from '@/domain/clients';
+import type { ClientInput } from '@/domain/clients/clients';
 
 /** Invented businesses, with reserved example addresses and phone numbers. */
 export const SAMPLE_CLIENTS: ClientInput[] = [

@@ -5,15 +5,15 @@ import {
 	type SampleActivity,
 	type SampleInvoice,
 } from '@/dev/sampleData/sampleInvoices';
-import { saveClient } from '@/domain/clients';
+import { saveClient } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
-import { archiveInvoice, saveInvoice } from '@/domain/invoices';
-import { addNote } from '@/domain/notes';
-import { pauseInvoice } from '@/domain/pauses';
-import { logPayment } from '@/domain/payments';
-import { savePromise } from '@/domain/promises';
-import { markMessageSent } from '@/domain/reminders';
-import { createEmptyRecords } from '@/domain/settings';
+import { pauseInvoice } from '@/domain/followUp/pauses';
+import { markMessageSent } from '@/domain/followUp/reminders';
+import { addNote } from '@/domain/history/notes';
+import { archiveInvoice, saveInvoice } from '@/domain/invoices/invoices';
+import { logPayment } from '@/domain/payments/payments';
+import { savePromise } from '@/domain/promises/promises';
+import { createEmptyRecords } from '@/domain/settings/settings';
 import type { DeviceLocale } from '@/types/locale';
 import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { addCalendarDays, toLocalInstant } from '@/utils/calendar';

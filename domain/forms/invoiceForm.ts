@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
-import { suggestInvoiceNumber } from '@/domain/invoiceNumber';
-import { type InvoiceInput, validateInvoice } from '@/domain/invoiceValidation';
+import { suggestInvoiceNumber } from '@/domain/invoices/invoiceNumber';
+import { type InvoiceInput, validateInvoice } from '@/domain/invoices/invoiceValidation';
 import type { Invoice, RecordCollections } from '@/types/records';
 import { addCalendarDays } from '@/utils/calendar';
 import { isCurrencyCode } from '@/utils/currencies';

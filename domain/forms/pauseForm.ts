@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { type PauseInput, validatePause } from '@/domain/followUp/pauses';
 import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
-import { type PauseInput, validatePause } from '@/domain/pauses';
 import { type IsoDate, PAUSE_REASONS } from '@/types/records';
 
 const valuesSchema = z.object({

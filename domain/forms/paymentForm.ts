@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
-import { type PaymentInput, validatePayment } from '@/domain/payments';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import { type PaymentInput, validatePayment } from '@/domain/payments/payments';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 
 const valuesSchema = z.object({ amount: z.string(), date: z.string(), note: z.string() });
 

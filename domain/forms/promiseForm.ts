@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
-import { type PromiseInput, validatePromise } from '@/domain/promises';
-import type { InvoiceRecords } from '@/domain/recordIndex';
+import { type PromiseInput, validatePromise } from '@/domain/promises/promises';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
 
 const valuesSchema = z.object({ promisedDate: z.string(), amount: z.string(), note: z.string() });
 

@@ -1,15 +1,15 @@
 import * as z from 'zod';
 
-import { getCurrencyTotal, type InvoiceBalance, sumOutstanding } from '@/domain/balance';
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
-import { validatePaymentDetails } from '@/domain/payments';
+import { getCurrencyTotal, type InvoiceBalance, sumOutstanding } from '@/domain/invoices/balance';
+import { validatePaymentDetails } from '@/domain/payments/payments';
 import {
 	allocatePayment,
 	type PayableInvoices,
 	type PaymentShare,
 	type SplitPaymentInput,
-} from '@/domain/splitPayments';
+} from '@/domain/payments/splitPayments';
 import { validateAmountWithinBalance } from '@/domain/validation';
 import { sumAmounts, toDecimalText } from '@/utils/money';
 

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
-import { type ClientInput, validateClient } from '@/domain/clients';
+import { type ClientInput, validateClient } from '@/domain/clients/clients';
 import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
-import { validateNote } from '@/domain/notes';
-import { validateSenderDetails } from '@/domain/settings';
-import { validateTemplate } from '@/domain/templates';
+import { validateNote } from '@/domain/history/notes';
+import { validateTemplate } from '@/domain/messages/templates';
+import { validateSenderDetails } from '@/domain/settings/settings';
 import type { MessageStage, RecordCollections } from '@/types/records';
 
 // Schemas of the forms that have only text fields, and so need no conversion.

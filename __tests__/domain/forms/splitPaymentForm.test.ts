@@ -1,7 +1,7 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import { getFormErrors } from '@/__tests__/support/formErrors';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { getActiveBalances } from '@/domain/clientSummaries';
+import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import {
 	createSplitPaymentFormSchema,
 	getFullPaymentValues,

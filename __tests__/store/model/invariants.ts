@@ -1,9 +1,9 @@
 import { buildContext } from '@/__tests__/support/builders';
 import type { TestStore } from '@/__tests__/support/testStore';
 import { createChunkedRepository } from '@/db/chunkedRepository';
-import { getQueueItems } from '@/domain/queue';
-import { reconcileAllInvoices } from '@/domain/recordUpdates';
-import { buildReports } from '@/domain/reports';
+import { getQueueItems } from '@/domain/followUp/queue';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import { buildReports } from '@/domain/reports/reports';
 import { selectQueue } from '@/store/appState';
 import { type Invoice, type RecordCollections, recordCollectionsSchema } from '@/types/records';
 

@@ -11,7 +11,7 @@ import {
 	stepValuesArbitrary,
 } from '@/__tests__/store/model/steps';
 import { createTestStore, flushPromises, type TestStore } from '@/__tests__/support/testStore';
-import type { RecordChange } from '@/domain/undo';
+import type { RecordChange } from '@/domain/records/undo';
 
 // For a long run: MODEL_STEP_COUNT=100000 MODEL_SEED=2 npx jest model.test
 const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 2000);

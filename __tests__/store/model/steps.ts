@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
 import type { TestStore } from '@/__tests__/support/testStore';
-import { getOutstandingMinor } from '@/domain/balance';
-import { findLastSentReminder } from '@/domain/events';
-import type { InvoiceInput } from '@/domain/invoiceValidation';
-import { findKeepablePromise } from '@/domain/promiseState';
-import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/recordIndex';
-import { allocatePayment, getPayableInvoices } from '@/domain/splitPayments';
-import { getAvailableStages } from '@/domain/stages';
-import type { RecordChange } from '@/domain/undo';
+import { getAvailableStages } from '@/domain/followUp/stages';
+import { findLastSentReminder } from '@/domain/history/events';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
+import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
+import { allocatePayment, getPayableInvoices } from '@/domain/payments/splitPayments';
+import { findKeepablePromise } from '@/domain/promises/promiseState';
+import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import type { RecordChange } from '@/domain/records/undo';
 import type { RecordActions } from '@/store/recordActions';
 import { addCalendarDays, getEarlierDate } from '@/utils/calendar';
 

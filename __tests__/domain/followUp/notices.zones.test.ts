@@ -1,0 +1,178 @@
+import { format } from 'date-fns/format';
+
+import { buildTimestamp } from '@/__tests__/support/builders';
+import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
+import { planNotices } from '@/domain/followUp/notices';
+import { updateSettings } from '@/domain/settings/settings';
+import type { Settings } from '@/types/records';
+import { addCalendarDays } from '@/utils/calendar';
+
+function getNotices(scenario: Scenario, time = '08:00', settings: Partial<Settings> = {}) {
+	const context = scenario.getContext();
+	const records = updateSettings(scenario.getRecords(), { notificationsOn: true, ...settings });
+	return planNotices(records, scenario.getQueue(), {
+		...context,
+		now: buildTimestamp(context.today, time),
+	});
+}
+
+/** Returns each notice's kind and local time. */
+function getSchedule(...parameters: Parameters<typeof getNotices>) {
+	return getNotices(...parameters).map(
+		({ kind, fireAt }) => `${kind} ${format(fireAt, 'yyyy-MM-dd HH:mm')}`,
+	);
+}
+
+describe('planNotices', () => {
+	describe('follow-ups', () => {
+		it('should plan nothing while notifications are off', () => {
+			expect(getSchedule(createScenario(), '08:00', { notificationsOn: false })).toEqual([]);
+		});
+
+		it.each(['2027-02-02', '2027-02-26'])(
+			'should plan step 1 but no pre-due note on %s',
+			(today) => {
+				expect(getSchedule(createScenario({ today }))).toEqual(['follow_up 2027-03-02 09:00']);
+			},
+		);
+
+		it('should use the reminder time', () => {
+			expect(getSchedule(createScenario(), '12:00', { reminderTime: '17:45' })).toEqual([
+				'follow_up 2027-03-02 17:45',
+			]);
+		});
+
+		it.each([
+			['2026-10-30', '2026-11-01', '2026-11-02'],
+			['2027-03-12', '2027-03-13', '2027-03-14'],
+			['2027-04-02', '2027-04-03', '2027-04-04'],
+		])(
+			'should keep the local time across the daylight-saving change after %s',
+			(today, dueDate, expectedDate) => {
+				expect(
+					getSchedule(createScenario({ today, invoices: buildInvoices({ dueDate }) })),
+				).toEqual([`follow_up ${expectedDate} 09:00`]);
+			},
+		);
+
+		it.each([
+			['2027-03-02', '08:59', '2027-03-02'],
+			['2027-03-02', '09:00', '2027-03-03'],
+			['2027-03-21', '08:59', '2027-03-21'],
+			['2027-03-21', '23:59', '2027-03-22'],
+		])('should plan a follow-up that is due on %s at %s for %s', (today, time, expectedDate) => {
+			expect(getSchedule(createScenario({ today }), time)).toEqual([
+				`follow_up ${expectedDate} 09:00`,
+			]);
+		});
+
+		it('should plan nothing for a locked step', () => {
+			const scenario = createScenario({ isPro: false });
+			scenario.markSent('friendly');
+			expect(getSchedule(scenario)).toEqual([]);
+		});
+
+		it('should plan a late first reminder on Free', () => {
+			expect(getSchedule(createScenario({ today: '2027-03-21', isPro: false }))).toEqual([
+				'follow_up 2027-03-21 09:00',
+			]);
+		});
+
+		it('should plan nothing after the final step', () => {
+			const scenario = createScenario();
+			scenario.markSent('final');
+			expect(getSchedule(scenario)).toEqual([]);
+		});
+	});
+
+	describe('promises', () => {
+		function createPromisedScenario(today = '2027-03-02') {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-13');
+			scenario.setToday(today);
+			return scenario;
+		}
+
+		it('should plan the promised date with a follow-up on the day after', () => {
+			expect(getSchedule(createPromisedScenario())).toEqual([
+				'promise 2027-03-13 09:00',
+				'follow_up 2027-03-14 09:00',
+			]);
+		});
+
+		it('should show only the invoice number with the reason', () => {
+			expect(getNotices(createPromisedScenario()).map(({ text }) => text)).toEqual([
+				'INV-1: Payment promised today',
+				'INV-1: Follow-up due',
+			]);
+		});
+
+		it('should keep only the follow-up while promise reminders are off', () => {
+			expect(getSchedule(createPromisedScenario(), '08:00', { promiseRemindersOn: false })).toEqual(
+				['follow_up 2027-03-14 09:00'],
+			);
+		});
+
+		it('should drop a promise notice whose time has passed', () => {
+			expect(getSchedule(createPromisedScenario('2027-03-13'), '09:01')).toEqual([
+				'follow_up 2027-03-14 09:00',
+			]);
+		});
+	});
+
+	describe('pauses', () => {
+		it('should plan the follow-up for the resume date', () => {
+			const scenario = createScenario();
+			scenario.pauseInvoice('2027-03-20');
+			expect(getSchedule(scenario)).toEqual(['follow_up 2027-03-20 09:00']);
+		});
+
+		it.each([
+			['2027-03-10', ['follow_up 2027-03-20 09:00']],
+			['2027-03-20', ['promise 2027-03-20 09:00', 'follow_up 2027-03-21 09:00']],
+		])(
+			'should plan nothing before the resume date for a promise for %s',
+			(promisedDate, expectedSchedule) => {
+				const scenario = createScenario();
+				scenario.savePromise(promisedDate);
+				scenario.pauseInvoice('2027-03-20');
+				expect(getSchedule(scenario)).toEqual(expectedSchedule);
+			},
+		);
+
+		it('should plan nothing for a locked step', () => {
+			const scenario = createScenario({ isPro: false });
+			scenario.markSent('friendly');
+			scenario.pauseInvoice('2027-03-20');
+			expect(getSchedule(scenario)).toEqual([]);
+		});
+	});
+
+	describe('limits', () => {
+		it('should postpone only the first five in queue order', () => {
+			const invoices = buildInvoices(
+				...[1, 7, 2, 6, 3, 5, 4].map((amountMinor) => ({
+					id: `amount-${amountMinor}`,
+					amountMinor,
+				})),
+			);
+			expect(
+				getNotices(createScenario({ today: '2027-03-05', invoices })).map(
+					({ invoiceId }) => invoiceId,
+				),
+			).toEqual(['amount-7', 'amount-6', 'amount-5', 'amount-4', 'amount-3']);
+		});
+
+		it('should keep the soonest 60', () => {
+			const futureFields = Array.from({ length: 60 }, (_, index) => ({
+				dueDate: addCalendarDays('2027-03-02', index),
+			}));
+			const invoices = buildInvoices({}, ...futureFields);
+			const scenario = createScenario({ invoices });
+			scenario.pauseInvoice('2027-12-01');
+			expect(getNotices(scenario).map(({ invoiceId }) => invoiceId)).toEqual(
+				invoices.slice(1).map(({ id }) => id),
+			);
+		});
+	});
+});

@@ -1,0 +1,244 @@
+import {
+	buildClient,
+	buildEvent,
+	buildInvoice,
+	buildTimestamp,
+} from '@/__tests__/support/builders';
+import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
+import { ConflictError, ProRequiredError } from '@/domain/errors';
+import { getIncludableInvoices, removeLastReminder } from '@/domain/followUp/reminders';
+
+function removeEvent(scenario: Scenario, eventIndex: number) {
+	const eventId = scenario.getInvoiceRecords().events.at(eventIndex)?.id ?? '';
+	scenario.runCommand(removeLastReminder, { invoiceId: 'invoice-1', eventId });
+}
+
+function getIncludableNumbers(scenario: Scenario) {
+	const balances = getIncludableInvoices(
+		scenario.getRecords(),
+		scenario.getInvoice(),
+		scenario.getContext().today,
+	);
+	return balances.map(({ invoice }) => invoice.number);
+}
+
+describe('reminders', () => {
+	describe('markMessageSent', () => {
+		it.each([
+			['friendly', '2027-04-15', 0, 1],
+			['firm', '2027-03-02', 0, 2],
+			['firm', '2027-03-09', 0, 2],
+			['firm', '2027-03-21', 0, 3],
+			['firm', '2027-04-15', 1, 2],
+			['firm', '2027-03-03', 2, 3],
+			['firm', '2027-04-15', 3, 3],
+			['final', '2027-03-02', 0, 4],
+			['friendly', '2027-04-15', 3, 3],
+			['firm', '2027-04-15', 4, 4],
+		] as const)(
+			'should make a %s reminder on %s move step %i to %i',
+			(stage, today, sequenceStep, expectedStep) => {
+				const scenario = createScenario({ today, invoices: [buildInvoice({ sequenceStep })] });
+				scenario.markSent(stage);
+				expect(scenario.getInvoice().sequenceStep).toBe(expectedStep);
+			},
+		);
+
+		it('should add one history event', () => {
+			const scenario = createScenario();
+			scenario.markSent('friendly');
+			expect(scenario.getRecords().events).toMatchObject([
+				{ kind: 'reminder_sent', stage: 'friendly', step: 1 },
+			]);
+		});
+
+		it('should schedule step 2 five days after a late friendly reminder', () => {
+			const scenario = createScenario({ today: '2027-04-15' });
+			scenario.markSent('friendly');
+			expect(scenario.getNextAction()).toEqual({
+				kind: 'wait_for_step',
+				step: 2,
+				date: '2027-04-20',
+			});
+		});
+
+		it('should leave a partial payment in the balance', () => {
+			const scenario = createScenario();
+			scenario.logPayment(40_000);
+			scenario.markSent('friendly');
+			expect(scenario.getQueue().upcoming).toMatchObject([{ outstandingMinor: 60_000 }]);
+		});
+
+		it('should leave a promise open when sent during it', () => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-10');
+			scenario.markSent('friendly');
+			expect(scenario.getSection()).toBe('promised');
+		});
+
+		it.each(['firm', 'final'] as const)('should reject %s on Free', (stage) => {
+			expect(() => createScenario({ isPro: false }).markSent(stage)).toThrow(ProRequiredError);
+		});
+
+		it.each([
+			['friendly', '2027-03-01'],
+			['pre_due', '2027-03-02'],
+			['promise_follow_up', '2027-03-02'],
+		] as const)('should reject %s on %s, where its text is untrue', (stage, today) => {
+			expect(() => createScenario({ today }).markSent(stage)).toThrow(ConflictError);
+		});
+
+		it('should reject a paid invoice', () => {
+			const scenario = createScenario();
+			scenario.logPayment(100_000);
+			expect(() => scenario.markSent('friendly')).toThrow(ConflictError);
+		});
+	});
+
+	describe('getIncludableInvoices', () => {
+		it('should order other overdue invoices by due date, then by number', () => {
+			const invoices = buildInvoices(
+				{},
+				{ number: 'B-10' },
+				{ number: 'B-9' },
+				{ number: 'C-1', dueDate: '2027-02-10' },
+			);
+			expect(getIncludableNumbers(createScenario({ invoices }))).toEqual(['C-1', 'B-9', 'B-10']);
+		});
+
+		it.each([
+			['due today', { dueDate: '2027-03-02' }],
+			['archived', { status: 'archived' }],
+			['of another client', { clientId: 'client-2' }],
+			[
+				'paused',
+				{ pause: { reason: 'disputed', startDate: '2027-03-02', resumeDate: '2027-03-03' } },
+			],
+		] as const)('should omit an invoice that is %s', (_description, fields) => {
+			const clients = [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })];
+			expect(
+				getIncludableNumbers(createScenario({ clients, invoices: buildInvoices({}, fields) })),
+			).toEqual([]);
+		});
+
+		it('should omit an invoice with an open promise', () => {
+			const scenario = createScenario({ invoices: buildInvoices({}, {}) });
+			scenario.savePromise('2027-03-10', { invoiceId: 'invoice-2' });
+			expect(getIncludableNumbers(scenario)).toEqual([]);
+		});
+	});
+
+	describe('combined message', () => {
+		it('should add one event to each includable invoice that was selected', () => {
+			const scenario = createScenario({
+				invoices: buildInvoices({}, {}, {}, { dueDate: '2027-04-01' }),
+			});
+			scenario.markSent('friendly', {
+				includedInvoiceIds: ['invoice-1', 'invoice-2', 'invoice-2', 'invoice-4'],
+			});
+			expect(scenario.getRecords().events.map(({ invoiceId }) => invoiceId)).toEqual([
+				'invoice-1',
+				'invoice-2',
+			]);
+		});
+
+		it.each([
+			['firm', '2027-03-20', 0, 1],
+			['firm', '2027-03-13', 1, 2],
+			['firm', '2027-03-14', 1, 1],
+			['firm', '2027-03-01', 2, 3],
+			['firm', '2027-02-01', 3, 3],
+			['friendly', '2027-02-01', 0, 1],
+			['friendly', '2027-02-01', 1, 1],
+			['final', '2027-02-01', 1, 2],
+			['final', '2027-02-01', 3, 4],
+			['final', '2027-02-01', 4, 4],
+		] as const)(
+			'should make a %s reminder on 21 March move an included invoice due %s from step %i to %i',
+			(stage, dueDate, sequenceStep, expectedStep) => {
+				const scenario = createScenario({
+					today: '2027-03-21',
+					invoices: buildInvoices({}, { dueDate, sequenceStep }),
+				});
+				scenario.markSent(stage, { includedInvoiceIds: ['invoice-2'] });
+				expect(scenario.getInvoice('invoice-2').sequenceStep).toBe(expectedStep);
+			},
+		);
+
+		it('should record no step for an included invoice that does not advance', () => {
+			const scenario = createScenario({
+				today: '2027-03-21',
+				invoices: buildInvoices({}, { sequenceStep: 1 }),
+			});
+			scenario.markSent('friendly', { includedInvoiceIds: ['invoice-2'] });
+			expect(scenario.getInvoiceRecords('invoice-2').events).toMatchObject([{ step: undefined }]);
+		});
+
+		it('should not advance an included invoice with a text that uses no step', () => {
+			const scenario = createScenario({ invoices: buildInvoices({ dueDate: '2027-03-04' }, {}) });
+			scenario.markSent('pre_due', { includedInvoiceIds: ['invoice-2'] });
+			expect(scenario.getInvoice('invoice-2').sequenceStep).toBe(0);
+		});
+
+		it('should not advance an included invoice beyond step 1 on Free', () => {
+			const scenario = createScenario({
+				today: '2027-03-21',
+				isPro: false,
+				invoices: buildInvoices({}, {}),
+			});
+			scenario.markSent('friendly', { includedInvoiceIds: ['invoice-2'] });
+			expect(scenario.getInvoice('invoice-2').sequenceStep).toBe(1);
+		});
+	});
+
+	describe('removeLastReminder', () => {
+		it('should restore the schedule before the reminder', () => {
+			const scenario = createScenario();
+			scenario.markSent('friendly');
+			scenario.setToday('2027-03-12');
+			scenario.markSent('final');
+			removeEvent(scenario, -1);
+			expect(scenario.getInvoiceRecords()).toMatchObject({
+				invoice: { sequenceStep: 1, nextFollowUpDate: '2027-03-09' },
+				events: [{ step: 1 }],
+			});
+		});
+
+		it('should reject an earlier reminder', () => {
+			const scenario = createScenario();
+			scenario.markSent('friendly');
+			scenario.markSent('firm');
+			expect(() => removeEvent(scenario, 0)).toThrow(ConflictError);
+		});
+
+		it('should make a followed-up broken promise due again', () => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-10');
+			scenario.setToday('2027-03-11');
+			scenario.markSent('promise_follow_up');
+			removeEvent(scenario, -1);
+			expect(scenario.getNextAction().kind).toBe('follow_up_promise');
+		});
+
+		it('should not raise the step after a new due date restarted the sequence', () => {
+			const scenario = createScenario();
+			scenario.markSent('friendly');
+			scenario.markSent('firm');
+			scenario.editInvoice({ dueDate: '2027-04-01' });
+			removeEvent(scenario, -1);
+			expect(scenario.getInvoice().sequenceStep).toBe(0);
+		});
+
+		it('should use the remaining history for an event without previousStep', () => {
+			const scenario = createScenario({
+				invoices: [buildInvoice({ sequenceStep: 3 })],
+				events: [
+					buildEvent({ step: 1 }),
+					buildEvent({ id: 'event-2', step: 3, at: buildTimestamp('2027-03-20') }),
+				],
+			});
+			removeEvent(scenario, -1);
+			expect(scenario.getInvoice().sequenceStep).toBe(1);
+		});
+	});
+});

@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+
+import { buildCsv, importCsv } from '@/__tests__/support/importCsv';
+import { parseDateCell } from '@/domain/import/cells/dateCells';
+import { isIsoDate } from '@/utils/calendar';
+
+function buildDatesCsv(...dueDates: string[]) {
+	return buildCsv(...dueDates.map((dueDate) => ({ 'Due date': dueDate })));
+}
+
+describe('import dates', () => {
+	it.each([
+		'2026-03-24',
+		'2026/3/24',
+		'20260324',
+		'24.03.2026',
+		'3/24/2026',
+		'24/03/26',
+		'24-Mar-26',
+		'March 24th, 2026',
+		'Tue, 24th of March 2026',
+		'24. März 2026',
+		'mar. 24 mars 2026',
+		'24 de marzo de 2026',
+		'2026-03-24 23:59',
+		'2026-03-24T23:59:00-08:00',
+		'3/24/2026 9:30 PM',
+		'46105',
+	])('should read %s', async (cell) => {
+		expect((await importCsv(buildDatesCsv(cell))).invoices).toMatchObject([
+			{ dueDate: '2026-03-24' },
+		]);
+	});
+
+	it.each(['31/02/2026', '24 March', 'March 2026', '24/03/206', 'Net 30', '30'])(
+		'should list %s as invalid',
+		async (cell) => {
+			expect((await importCsv(buildDatesCsv(cell))).leftOutRows).toMatchObject([
+				{
+					reason: 'invalid',
+					message: `Due date is “${cell}”. Use a real date with a day, month and year`,
+				},
+			]);
+		},
+	);
+
+	it.each([
+		['14 Tage', '2027-01-15'],
+		['Net 30', '2027-01-31'],
+		['7 jours', '2027-01-08'],
+		['Due on receipt', '2027-01-01'],
+	])('should count the term %s from the issue date', async (cell, dueDate) => {
+		const text = buildCsv({ 'Issue date': '2027-01-01', 'Due date': cell });
+
+		expect((await importCsv(text)).invoices).toMatchObject([{ dueDate }]);
+	});
+
+	it('should give only valid dates for arbitrary text', () => {
+		const textArbitrary = fc.oneof(
+			fc.string({ unit: 'binary' }),
+			fc.stringMatching(/^\d{1,4}[/. -]\d{1,2}[/. -]\d{1,4}$/),
+		);
+		const property = fc.property(textArbitrary, (text) =>
+			Object.values(parseDateCell(text)).filter(Boolean).every(isIsoDate),
+		);
+
+		fc.assert(property, { seed: 1, numRuns: 500 });
+	});
+
+	describe('order', () => {
+		it.each([
+			['24/01/2026', '2026-01-09'],
+			['01/24/2026', '2026-09-01'],
+		])('should follow %s in the same file', async (otherCell, expectedDate) => {
+			const { invoices } = await importCsv(buildDatesCsv('09/01/2026', otherCell));
+
+			expect(invoices[0]?.dueDate).toBe(expectedDate);
+		});
+
+		it('should ask when every date is ambiguous', async () => {
+			const { questions } = await importCsv(buildDatesCsv('01/01/2026', '09/01/2026'));
+
+			expect(questions.dateOrder).toEqual({
+				exampleCell: '09/01/2026',
+				choices: [
+					{ order: 'dayFirst', date: '2026-01-09' },
+					{ order: 'monthFirst', date: '2026-09-01' },
+				],
+			});
+		});
+
+		it.each([
+			['is ambiguous', ['09/01/2026']],
+			['has both orders', ['24/01/2026', '01/25/2026']],
+			['may start with a two-digit year', ['27-01-15', '26-12-20']],
+		])('should import nothing unanswered from a file that %s', async (_name, cells) => {
+			expect(await importCsv(buildDatesCsv(...cells))).toMatchObject({
+				isComplete: false,
+				invoices: [],
+			});
+		});
+
+		it('should not ask when both orders give the same dates', async () => {
+			expect((await importCsv(buildDatesCsv('01/01/2026'))).isComplete).toBe(true);
+		});
+
+		it('should apply the answer', async () => {
+			const { invoices } = await importCsv(buildDatesCsv('09/01/2026'), {
+				dateOrder: 'monthFirst',
+			});
+
+			expect(invoices).toMatchObject([{ dueDate: '2026-09-01' }]);
+		});
+
+		it('should list a date that contradicts the answer', async () => {
+			const { leftOutRows } = await importCsv(buildDatesCsv('24/01/2026', '01/25/2026'), {
+				dateOrder: 'dayFirst',
+			});
+
+			expect(leftOutRows[0]?.message).toContain('in the other order');
+		});
+	});
+
+	describe('missing dates', () => {
+		it.each([
+			['2027-02-10', '2027-02-10'],
+			['2027-04-10', '2027-03-02'],
+		])('should issue an invoice due %s on %s', async (dueDate, issueDate) => {
+			expect((await importCsv(buildDatesCsv(dueDate))).invoices).toMatchObject([{ issueDate }]);
+		});
+
+		it('should add the payment term to the issue date', async () => {
+			const text = buildCsv({ 'Issue date': '2027-01-01', 'Due date': '' });
+
+			expect((await importCsv(text, { paymentTermDays: 14 })).invoices).toMatchObject([
+				{ dueDate: '2027-01-15' },
+			]);
+		});
+	});
+});

@@ -1,0 +1,81 @@
+import { importCsv } from '@/__tests__/support/importCsv';
+import { splitColumnName } from '@/domain/import/columns/headerMatching';
+
+function importColumns(columnNames: string, cells: string) {
+	return importCsv([`Client,Invoice,Date,${columnNames}`, `Birch,1,2027-01-01,${cells}`]);
+}
+
+describe('import amount columns', () => {
+	describe('with tax', () => {
+		it.each([
+			'Total (ex GST),GST,Total (inc GST)',
+			'Total (excl. VAT),VAT,Total (incl. VAT)',
+			'Amount,VAT,Total with VAT',
+			'Amount,VAT 20%,Total due',
+			'Total,Tax,Amount including tax',
+			'Total,Tax,GrossAmount',
+			'Net,VAT,Gross',
+			'Betrag (netto),MwSt,Betrag inkl. MwSt',
+			'Nettobetrag,USt,Bruttobetrag',
+			'Total (HT),TVA,Total TTC',
+			'Importe,IVA,Total IVA incluido',
+		])('should read the gross amount of %s', async (columnNames) => {
+			const { invoices } = await importColumns(columnNames, '1000,200,1200');
+
+			expect(invoices).toMatchObject([{ amountMinor: 120_000, paidMinor: 0 }]);
+		});
+
+		it.each(['Total (ex GST),GST,Charged', 'Amount,VAT,Charged', 'Amount,VAT,Balance'])(
+			'should leave the amount of %s to the user',
+			async (columnNames) => {
+				expect((await importColumns(columnNames, '1000,200,1200')).isComplete).toBe(false);
+			},
+		);
+
+		it('should not take a VAT number for a tax column', async () => {
+			const { invoices } = await importColumns('Amount,VAT number', '1000,GB123');
+
+			expect(invoices).toMatchObject([{ amountMinor: 100_000 }]);
+		});
+	});
+
+	describe('with an amount due', () => {
+		it.each([
+			['Amount Due,Balance', '1000,400'],
+			['Outstanding,Total due', '400,1000'],
+			['Montant dû,Solde', '1000,400'],
+			['Total,Due', '1000.00,400.00'],
+		])('should read the payment from %s', async (columnNames, cells) => {
+			const { invoices } = await importColumns(columnNames, cells);
+
+			expect(invoices).toMatchObject([{ amountMinor: 100_000, paidMinor: 60_000 }]);
+		});
+
+		it.each([
+			['Total,Paid,Due', '50000,0,50000'],
+			['Total,Paid,Due', '60000,10000,50000'],
+			['Total,Payment due', '€1000,€600'],
+			['Total,Due (EUR)', '60000,50000'],
+		])('should take no due date from %s = %s', async (columnNames, cells) => {
+			const { invoices } = await importColumns(columnNames, cells);
+
+			expect(invoices).toMatchObject([{ dueDate: '2027-01-31' }]);
+		});
+
+		it('should still read a serial date under Due', async () => {
+			const { invoices } = await importColumns('Total,Due', '500000,46419');
+
+			expect(invoices).toMatchObject([{ dueDate: '2027-02-01', paidMinor: 0 }]);
+		});
+	});
+});
+
+describe('a currency in a column name', () => {
+	it.each([
+		['Total all', 'Total all'],
+		['TOTAL ALL', 'TOTAL ALL'],
+		['Total (ALL)', 'Total'],
+	])('should read the name of %j as %j', (columnName, expectedName) => {
+		expect(splitColumnName(columnName).name).toBe(expectedName);
+	});
+});

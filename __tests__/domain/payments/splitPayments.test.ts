@@ -1,0 +1,100 @@
+import { buildContext, buildPayment, buildRecords } from '@/__tests__/support/builders';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import { getActiveBalances } from '@/domain/clients/clientSummaries';
+import { ConflictError, ValidationError } from '@/domain/errors';
+import {
+	allocatePayment,
+	getPayableInvoices,
+	logSplitPayment,
+} from '@/domain/payments/splitPayments';
+import { type Invoice } from '@/types/records';
+
+const TODAY = '2027-03-02';
+
+describe('getPayableInvoices', () => {
+	it('should group open invoices by currency, oldest due date first', () => {
+		const invoices = buildInvoices({}, { currency: 'USD' }, { dueDate: '2027-02-15' });
+
+		expect(getPayableInvoices(buildRecords({ invoices }), 'client-1', TODAY)).toMatchObject([
+			{
+				currency: 'EUR',
+				balances: [{ invoice: { number: 'INV-3' } }, { invoice: { number: 'INV-1' } }],
+			},
+			{ currency: 'USD', balances: [{ invoice: { number: 'INV-2' } }] },
+		]);
+	});
+});
+
+describe('allocatePayment', () => {
+	const records = buildRecords({
+		invoices: buildInvoices({ amountMinor: 500 }, { amountMinor: 200 }),
+		payments: [buildPayment({ amountMinor: 400 })],
+	});
+
+	it.each([
+		[0, [0, 0]],
+		[99, [99, 0]],
+		[100, [100, 0]],
+		[101, [100, 1]],
+		[300, [100, 200]],
+		[301, [100, 200]],
+	])('should split %i over balances of 100 and 200 as %j', (totalMinor, expectedAmounts) => {
+		const shares = allocatePayment(getActiveBalances(records, 'client-1', TODAY), totalMinor);
+
+		expect(shares.map(({ amountMinor }) => amountMinor)).toEqual(expectedAmounts);
+	});
+});
+
+describe('logSplitPayment', () => {
+	const fullShare = { invoiceId: 'invoice-1', amountMinor: 100_000 };
+	const partialShare = { invoiceId: 'invoice-2', amountMinor: 20_000 };
+
+	function logShares(shares: (typeof fullShare)[], secondInvoice: Partial<Invoice> = {}) {
+		const records = buildRecords({ invoices: buildInvoices({}, secondInvoice) });
+		return logSplitPayment(
+			records,
+			{ shares, date: '2027-03-01', note: 'Transfer' },
+			buildContext(),
+		);
+	}
+
+	it('should log one payment per share with the common details', () => {
+		expect(logShares([fullShare, partialShare]).payments).toMatchObject([
+			{ invoiceId: 'invoice-1', amountMinor: 100_000, date: '2027-03-01', note: 'Transfer' },
+			{ invoiceId: 'invoice-2', amountMinor: 20_000, date: '2027-03-01', note: 'Transfer' },
+		]);
+	});
+
+	it('should mark only the fully covered invoice as paid', () => {
+		const { invoices } = logShares([fullShare, partialShare]);
+
+		expect(invoices.map(({ status }) => status)).toEqual(['paid', 'active']);
+	});
+
+	it('should add a history event to each invoice', () => {
+		expect(logShares([fullShare, partialShare]).events).toMatchObject([
+			{ invoiceId: 'invoice-1', kind: 'payment_logged' },
+			{ invoiceId: 'invoice-2', kind: 'payment_logged' },
+		]);
+	});
+
+	it.each([0, 100_001])('should reject a share of %i', (amountMinor) => {
+		expect(() => logShares([fullShare, { ...partialShare, amountMinor }])).toThrow(ValidationError);
+	});
+
+	it.each<Partial<Invoice>>([
+		{ currency: 'USD' },
+		{ clientId: 'client-2' },
+		{ status: 'archived' },
+	])('should reject a second invoice with %j', (secondInvoice) => {
+		expect(() => logShares([fullShare, partialShare], secondInvoice)).toThrow(ConflictError);
+	});
+
+	it('should reject two shares for one invoice', () => {
+		expect(() => logShares([fullShare, fullShare])).toThrow(ConflictError);
+	});
+
+	it('should reject an empty list of shares', () => {
+		expect(() => logShares([])).toThrow(ConflictError);
+	});
+});

@@ -1,0 +1,73 @@
+import type { QueryContext } from '@/domain/context';
+import {
+	applyReminderInterval,
+	findActivePause,
+	findNextStep,
+	isPreDueNoteSuggested,
+	isStepLocked,
+} from '@/domain/followUp/sequence';
+import { findLastSentDate } from '@/domain/history/events';
+import {
+	findOpenPromise,
+	findPendingBrokenPromise,
+	getPromiseExpiryDate,
+} from '@/domain/promises/promiseState';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { IsoDate, Pause, PaymentPromise, ReminderStep } from '@/types/records';
+import { getLaterDate } from '@/utils/calendar';
+
+export type NextAction =
+	| { kind: 'paused'; pause: Pause }
+	| { kind: 'check_promise'; promise: PaymentPromise }
+	| { kind: 'follow_up_promise'; promise: PaymentPromise }
+	| { kind: 'send_pre_due_note' }
+	| { kind: 'send_reminder'; step: ReminderStep; isLocked: boolean }
+	| { kind: 'wait_for_step'; step: ReminderStep; date: IsoDate }
+	/** On Free, the next step needs Pro. */
+	| { kind: 'upgrade'; step: ReminderStep; date: IsoDate }
+	/** The final step is sent. */
+	| { kind: 'log_payment'; date: IsoDate };
+
+function getSequenceAction(
+	invoiceRecords: InvoiceRecords,
+	{ today, isPro }: QueryContext,
+): NextAction {
+	const { invoice, events } = invoiceRecords;
+	const nextStep = findNextStep(invoiceRecords, today);
+	if (!nextStep) {
+		const date = applyReminderInterval(invoice.dueDate, findLastSentDate(events));
+		return { kind: 'log_payment', date };
+	}
+
+	const { step, date } = nextStep;
+	const isLocked = isStepLocked(step, isPro);
+	if (isLocked && invoice.sequenceStep > 0) return { kind: 'upgrade', step, date };
+	if (date <= today) return { kind: 'send_reminder', step, isLocked };
+	if (isPreDueNoteSuggested(invoiceRecords, today)) return { kind: 'send_pre_due_note' };
+	return { kind: 'wait_for_step', step, date };
+}
+
+/** Returns the most useful next action for an active invoice. */
+export function getNextAction(invoiceRecords: InvoiceRecords, context: QueryContext): NextAction {
+	const pause = findActivePause(invoiceRecords.invoice, context.today);
+	if (pause) return { kind: 'paused', pause };
+
+	const openPromise = findOpenPromise(invoiceRecords.promises);
+	if (openPromise) return { kind: 'check_promise', promise: openPromise };
+
+	const brokenPromise = findPendingBrokenPromise(invoiceRecords);
+	if (brokenPromise) return { kind: 'follow_up_promise', promise: brokenPromise };
+
+	return getSequenceAction(invoiceRecords, context);
+}
+
+/** Returns the date from which an active invoice needs its next message, on either tier. */
+export function findNextFollowUpDate(
+	invoiceRecords: InvoiceRecords,
+	today: IsoDate,
+): IsoDate | undefined {
+	const { invoice, promises } = invoiceRecords;
+	const promise = findOpenPromise(promises) ?? findPendingBrokenPromise(invoiceRecords);
+	const date = promise ? getPromiseExpiryDate(promise) : findNextStep(invoiceRecords, today)?.date;
+	return date && invoice.pause ? getLaterDate(date, invoice.pause.resumeDate) : date;
+}

@@ -1,0 +1,82 @@
+import type { CommandContext } from '@/domain/context';
+import { ConflictError, type FieldErrors } from '@/domain/errors';
+import { findActivePause, getAgeDate } from '@/domain/followUp/sequence';
+import { appendEvent } from '@/domain/history/events';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import {
+	applyInvoiceChanges,
+	getActiveInvoiceRecords,
+	setInvoiceFields,
+} from '@/domain/records/recordUpdates';
+import { assertValid, validateDate, validateLength } from '@/domain/validation';
+import { type IsoDate, MAX_LENGTH, type Pause, type RecordCollections } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+import { joinDetails, trimToUndefined } from '@/utils/text';
+
+export interface PauseInput extends Omit<Pause, 'startDate'> {
+	invoiceId: string;
+}
+
+export const PAUSE_REASON_LABELS: Record<Pause['reason'], string> = {
+	snoozed: 'Snoozed',
+	disputed: 'Disputed',
+};
+
+export function describePause({ reason, resumeDate }: Pause, formatter: Formatter): string {
+	return `${PAUSE_REASON_LABELS[reason]} until ${formatter.formatShortDate(resumeDate)}`;
+}
+
+export function validatePause({ resumeDate, note }: PauseInput, today: IsoDate): FieldErrors {
+	return {
+		resumeDate: resumeDate <= today ? 'Choose a date after today' : validateDate(resumeDate),
+		note: validateLength(note, MAX_LENGTH.shortNote),
+	};
+}
+
+export function pauseInvoice(
+	records: RecordCollections,
+	input: PauseInput,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
+	assertValid(validatePause(input, context.today));
+
+	const pause: Pause = {
+		reason: input.reason,
+		// Backdated by the length of the pause that this one replaces.
+		startDate: getAgeDate(invoiceRecords.invoice, context.today),
+		resumeDate: input.resumeDate,
+		note: trimToUndefined(input.note),
+	};
+	const change = appendEvent(
+		setInvoiceFields(invoiceRecords, { pause }),
+		{ kind: 'paused', summary: joinDetails(describePause(pause, context.formatter), pause.note) },
+		context,
+	);
+	return applyInvoiceChanges(records, [change], context);
+}
+
+/** Ends an active pause on `today`. Its record stays, so that the paused days still do not count. */
+export function endPause(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceRecords {
+	const pause = findActivePause(invoiceRecords.invoice, today);
+	if (!pause) return invoiceRecords;
+	return setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: today } });
+}
+
+export function resumeInvoice(
+	records: RecordCollections,
+	invoiceId: string,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
+	if (!findActivePause(invoiceRecords.invoice, context.today)) {
+		throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
+	}
+
+	const change = appendEvent(
+		endPause(invoiceRecords, context.today),
+		{ kind: 'note', summary: 'Follow-ups resumed' },
+		context,
+	);
+	return applyInvoiceChanges(records, [change], context);
+}

@@ -1,0 +1,54 @@
+import type { DateCandidates, DateOrder } from '@/domain/import/cells/dateCells';
+import type { IsoDate } from '@/types/records';
+import { countDaysBetween } from '@/utils/calendar';
+
+export interface DateOrderQuestion {
+	/** A cell of the file whose meaning depends on the answer. */
+	exampleCell: string;
+	/** `date` is what `exampleCell` means in that order. */
+	choices: { order: DateOrder; date?: IsoDate }[];
+}
+
+/** Any `24/01/26` is a valid year-first date, so that order counts only for dates this near today. */
+const MAX_YEAR_FIRST_DISTANCE_DAYS = 730;
+
+function isYearFirstPlausible({ yearFirst }: DateCandidates, today: IsoDate): boolean {
+	if (yearFirst === undefined) return false;
+	return Math.abs(countDaysBetween(today, yearFirst)) <= MAX_YEAR_FIRST_DISTANCE_DAYS;
+}
+
+function countDistinctDates(candidates: DateCandidates, orders: readonly DateOrder[]): number {
+	return new Set(orders.map((order) => candidates[order]).filter(Boolean)).size;
+}
+
+/** Returns the one order that fits all of a file's dates, or a question if several or none do. */
+export function detectDateOrder(
+	candidatesByCell: ReadonlyMap<string, DateCandidates>,
+	today: IsoDate,
+): { value?: DateOrder; question?: DateOrderQuestion } {
+	const dependentCells = [...candidatesByCell].filter(
+		([, { dayFirst, monthFirst, yearFirst }]) => dayFirst !== monthFirst || dayFirst !== yearFirst,
+	);
+	const orders: DateOrder[] = ['dayFirst', 'monthFirst'];
+	if (dependentCells.every(([, candidates]) => isYearFirstPlausible(candidates, today))) {
+		orders.push('yearFirst');
+	}
+
+	const validCells = dependentCells.filter(([, candidates]) =>
+		orders.some((order) => candidates[order]),
+	);
+	const fittingOrders = orders.filter((order) =>
+		validCells.every(([, candidates]) => candidates[order]),
+	);
+	const hasConflict = fittingOrders.length === 0;
+	const offeredOrders = hasConflict ? orders : fittingOrders;
+	const ambiguousCell = validCells.find(
+		([, candidates]) => countDistinctDates(candidates, offeredOrders) > 1,
+	);
+	const example = ambiguousCell ?? (hasConflict ? validCells[0] : undefined);
+	if (!example) return { value: fittingOrders[0] };
+
+	const [exampleCell, candidates] = example;
+	const choices = offeredOrders.map((order) => ({ order, date: candidates[order] }));
+	return { question: { exampleCell, choices } };
+}

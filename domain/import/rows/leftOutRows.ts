@@ -1,0 +1,41 @@
+import type { RowStatus } from '@/domain/import/cells/statusCells';
+
+export const EXCLUDED_STATUS_MESSAGES = {
+	draft: "It hasn't been sent yet",
+	void: 'It was cancelled or written off',
+	credit_note: "It isn't money owed to you",
+	not_invoice: "It's a payment, a bill or a quote",
+};
+
+type ExcludedStatus = keyof typeof EXCLUDED_STATUS_MESSAGES;
+
+export type LeftOutReason = ExcludedStatus | 'invalid' | 'duplicate' | 'free_limit';
+
+/** A row that is not imported, or all rows of such an invoice. */
+export interface LeftOutRow {
+	lineNumbers: number[];
+	clientName?: string;
+	number?: string;
+	reason: LeftOutReason;
+	/** The cause, in the user's words. */
+	message: string;
+}
+
+export function isExcludedStatus(status: RowStatus | undefined): status is ExcludedStatus {
+	return status !== undefined && status in EXCLUDED_STATUS_MESSAGES;
+}
+
+const MAX_LISTED_LINE_COUNT = 3;
+
+/** Returns `Line 4`, `Lines 4–7` or `Lines 4, 9, 12 and 2 more`. `lineNumbers` is ascending. */
+export function describeLines(lineNumbers: readonly number[]): string {
+	const [firstLine = 0] = lineNumbers;
+	if (lineNumbers.length === 1) return `Line ${firstLine}`;
+
+	const lastLine = firstLine + lineNumbers.length - 1;
+	if (lineNumbers.at(-1) === lastLine) return `Lines ${firstLine}–${lastLine}`;
+
+	const listedLines = `Lines ${lineNumbers.slice(0, MAX_LISTED_LINE_COUNT).join(', ')}`;
+	const unlistedCount = lineNumbers.length - MAX_LISTED_LINE_COUNT;
+	return unlistedCount > 0 ? `${listedLines} and ${unlistedCount} more` : listedLines;
+}

@@ -1,0 +1,91 @@
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { Invoice, IsoDate } from '@/types/records';
+import { compareDates, countDaysBetween } from '@/utils/calendar';
+import { groupByKey } from '@/utils/collections';
+import type { Formatter } from '@/utils/formatter';
+import { sumAmounts } from '@/utils/money';
+import { compareNatural } from '@/utils/text';
+
+export interface InvoiceBalance {
+	invoice: Invoice;
+	outstandingMinor: number;
+	daysOverdue: number;
+}
+
+export interface CurrencyTotal {
+	currency: string;
+	invoiceCount: number;
+	outstandingMinor: number;
+	overdueMinor: number;
+}
+
+export function getOutstandingMinor({
+	invoice,
+	payments,
+}: Pick<InvoiceRecords, 'invoice' | 'payments'>): number {
+	return invoice.amountMinor - sumAmounts(payments);
+}
+
+export function getBalanceStatus(invoiceRecords: InvoiceRecords): 'active' | 'paid' {
+	return getOutstandingMinor(invoiceRecords) === 0 ? 'paid' : 'active';
+}
+
+/** `daysOverdue` is 0 for an invoice that is paid in full. */
+export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceBalance {
+	const { invoice } = invoiceRecords;
+	const outstandingMinor = getOutstandingMinor(invoiceRecords);
+	const isOverdue = outstandingMinor > 0 && today > invoice.dueDate;
+	const daysOverdue = isOverdue ? countDaysBetween(invoice.dueDate, today) : 0;
+	return { invoice, outstandingMinor, daysOverdue };
+}
+
+/** All `balances` must be in one currency. */
+export function sumOutstanding(balances: readonly InvoiceBalance[]): number {
+	let totalMinor = 0;
+	for (const balance of balances) totalMinor += balance.outstandingMinor;
+	return totalMinor;
+}
+
+/** All `balances` must be in `currency`. */
+export function getCurrencyTotal(
+	currency: string,
+	balances: readonly InvoiceBalance[],
+): CurrencyTotal {
+	return {
+		currency,
+		invoiceCount: balances.length,
+		outstandingMinor: sumOutstanding(balances),
+		overdueMinor: sumOutstanding(balances.filter(({ daysOverdue }) => daysOverdue > 0)),
+	};
+}
+
+/** Orders the currency with the most invoices first. */
+export function compareCurrencyTotals(first: CurrencyTotal, second: CurrencyTotal): number {
+	return (
+		second.invoiceCount - first.invoiceCount || compareNatural(first.currency, second.currency)
+	);
+}
+
+export function getCurrencyTotals(balances: readonly InvoiceBalance[]): CurrencyTotal[] {
+	return [...groupByKey(balances, ({ invoice }) => invoice.currency)]
+		.map(([currency, currencyBalances]) => getCurrencyTotal(currency, currencyBalances))
+		.sort(compareCurrencyTotals);
+}
+
+/** Returns the total of each currency, such as `€300.00 and $7.00`. */
+export function describeOutstanding(
+	balances: readonly InvoiceBalance[],
+	{ formatMoney }: Formatter,
+): string {
+	return getCurrencyTotals(balances)
+		.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))
+		.join(' and ');
+}
+
+/** Orders balances by due date, oldest first, then by invoice number. */
+export function compareByDueDate(first: InvoiceBalance, second: InvoiceBalance): number {
+	return (
+		compareDates(first.invoice.dueDate, second.invoice.dueDate) ||
+		compareNatural(first.invoice.number, second.invoice.number)
+	);
+}

@@ -1,0 +1,121 @@
+import { buildClientRecord, findClientByName } from '@/domain/clients/clients';
+import type { CommandContext } from '@/domain/context';
+import { findActivePause } from '@/domain/followUp/sequence';
+import {
+	type ClientChoice,
+	type InvoiceFields,
+	type InvoiceInput,
+	validateInvoice,
+} from '@/domain/invoices/invoiceValidation';
+import { findInvoice, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
+import {
+	applyInvoiceChanges,
+	replaceInvoiceRecords,
+	setInvoiceFields,
+} from '@/domain/records/recordUpdates';
+import { assertValid } from '@/domain/validation';
+import type { Client, Invoice, IsoDate, RecordCollections } from '@/types/records';
+import { trimToUndefined } from '@/utils/text';
+
+type EditableFields = InvoiceFields & Pick<Invoice, 'id' | 'clientId'>;
+
+function normalizeFields(fields: EditableFields): EditableFields {
+	return {
+		id: fields.id,
+		clientId: fields.clientId,
+		number: fields.number.trim(),
+		issueDate: fields.issueDate,
+		dueDate: fields.dueDate,
+		amountMinor: fields.amountMinor,
+		currency: fields.currency,
+		notes: trimToUndefined(fields.notes),
+	};
+}
+
+/** Returns a new invoice for `applyInvoiceChanges`. `fields` must be valid. */
+export function buildNewInvoice(fields: EditableFields, { now }: CommandContext): InvoiceRecords {
+	const invoice: Invoice = {
+		...normalizeFields(fields),
+		status: 'active',
+		sequenceStep: 0,
+		createdAt: now,
+		updatedAt: now,
+	};
+	return { invoice, payments: [], promises: [], events: [] };
+}
+
+function editInvoice(
+	invoiceRecords: InvoiceRecords,
+	fields: EditableFields,
+	today: IsoDate,
+): InvoiceRecords {
+	const { invoice } = invoiceRecords;
+	const editedRecords = setInvoiceFields(invoiceRecords, normalizeFields(fields));
+	if (fields.dueDate === invoice.dueDate) return editedRecords;
+
+	return setInvoiceFields(editedRecords, {
+		sequenceStep: fields.dueDate >= today ? 0 : invoice.sequenceStep,
+		pause: findActivePause(invoice, today),
+	});
+}
+
+function resolveClientChoice(
+	{ clients }: RecordCollections,
+	choice: ClientChoice,
+	context: CommandContext,
+): { clients: Client[]; clientId: string } {
+	if ('id' in choice) return { clients, clientId: choice.id };
+
+	const matchingClient = findClientByName(clients, choice.name);
+	if (matchingClient) return { clients, clientId: matchingClient.id };
+
+	const newClient = buildClientRecord({ id: context.createId(), name: choice.name }, context);
+	return { clients: [...clients, newClient], clientId: newClient.id };
+}
+
+/** Adds the invoice, or edits the one with `input.id`. A new client is saved with it. */
+export function saveInvoice(
+	records: RecordCollections,
+	input: InvoiceInput,
+	context: CommandContext,
+): RecordCollections {
+	assertValid(validateInvoice(records, input, context));
+
+	const { clients, clientId } = resolveClientChoice(records, input.client, context);
+	const fields = { ...input, clientId };
+	const storedInvoice = findInvoice(records, input.id);
+	const change = storedInvoice
+		? editInvoice(getInvoiceRecords(records, input.id), fields, context.today)
+		: buildNewInvoice(fields, context);
+
+	const isCurrencyChosen = input.currency !== storedInvoice?.currency;
+	const settings = isCurrencyChosen
+		? { ...records.settings, lastCurrency: input.currency }
+		: records.settings;
+	return applyInvoiceChanges({ ...records, clients, settings }, [change], context);
+}
+
+export function archiveInvoice(
+	records: RecordCollections,
+	invoiceId: string,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	const change = setInvoiceFields(invoiceRecords, { status: 'archived', pause: undefined });
+	return applyInvoiceChanges(records, [change], context);
+}
+
+export function unarchiveInvoice(
+	records: RecordCollections,
+	invoiceId: string,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	const status = invoiceRecords.invoice.archivedFromStatus ?? 'active';
+	return applyInvoiceChanges(records, [setInvoiceFields(invoiceRecords, { status })], context);
+}
+
+/** Also deletes the invoice's payments, promises and events. */
+export function deleteInvoice(records: RecordCollections, invoiceId: string): RecordCollections {
+	return replaceInvoiceRecords(records, new Set([invoiceId]), []);
+}

@@ -1,0 +1,63 @@
+import { sortInvoices } from '@/domain/invoices/invoiceOrder';
+import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import type { Invoice, InvoiceStatus, RecordCollections } from '@/types/records';
+import { memoizeByReference } from '@/utils/memoize';
+import { removeAccents } from '@/utils/text';
+
+export type StatusFilter = InvoiceStatus | 'all';
+
+/** Letters and punctuation that Unicode decomposition does not reduce to what people type. */
+const PLAIN_SPELLINGS: Record<string, string> = {
+	ß: 'ss',
+	æ: 'ae',
+	œ: 'oe',
+	ø: 'o',
+	ł: 'l',
+	đ: 'd',
+	ı: 'i',
+	ς: 'σ',
+	'’': "'",
+};
+const SPECIAL_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
+
+function toSearchText(text: string): string {
+	return removeAccents(text.toLowerCase()).replace(
+		SPECIAL_CHARACTERS,
+		(character) => PLAIN_SPELLINGS[character] ?? character,
+	);
+}
+
+function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): string {
+	const { payments, promises, events } = joinInvoiceRecords(records, invoice);
+	const texts = [
+		getClient(records, invoice.clientId).name,
+		invoice.number,
+		invoice.notes,
+		invoice.pause?.note,
+		...[...payments, ...promises].map(({ note }) => note),
+		...events
+			.filter(({ kind }) => kind === 'note' || kind === 'paused')
+			.map(({ summary }) => summary),
+	];
+	return toSearchText(texts.join('\n'));
+}
+
+const getSearchIndex = memoizeByReference((records: RecordCollections) =>
+	sortInvoices(records.invoices).map((invoice) => ({
+		invoice,
+		text: getInvoiceSearchText(records, invoice),
+	})),
+);
+
+/** Returns the invoices whose client, number and notes contain every word of `query`. */
+export function searchInvoices(
+	records: RecordCollections,
+	query: string,
+	statusFilter: StatusFilter,
+): Invoice[] {
+	const words = toSearchText(query).split(/\s+/).filter(Boolean);
+	return getSearchIndex(records)
+		.filter(({ invoice }) => statusFilter === 'all' || invoice.status === statusFilter)
+		.filter(({ text }) => words.every((word) => text.includes(word)))
+		.map(({ invoice }) => invoice);
+}

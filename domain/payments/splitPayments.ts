@@ -1,0 +1,74 @@
+import { getActiveBalances } from '@/domain/clients/clientSummaries';
+import type { CommandContext } from '@/domain/context';
+import { ConflictError } from '@/domain/errors';
+import { getCurrencyTotals, type InvoiceBalance } from '@/domain/invoices/balance';
+import { appendPayment, validatePayment } from '@/domain/payments/payments';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import { applyInvoiceChanges, getActiveInvoiceRecords } from '@/domain/records/recordUpdates';
+import { assertValid } from '@/domain/validation';
+import type { IsoDate, Payment, RecordCollections } from '@/types/records';
+
+export type PaymentShare = Pick<Payment, 'invoiceId' | 'amountMinor'>;
+
+export interface SplitPaymentInput extends Pick<Payment, 'date' | 'note'> {
+	/** One per invoice, all for one client and in one currency. */
+	shares: PaymentShare[];
+}
+
+/** The open invoices of one client in one currency, oldest due date first. */
+export interface PayableInvoices {
+	currency: string;
+	balances: readonly InvoiceBalance[];
+}
+
+/** Returns one entry per currency, in the order of the client's totals. */
+export function getPayableInvoices(
+	records: RecordCollections,
+	clientId: string,
+	today: IsoDate,
+): PayableInvoices[] {
+	const activeBalances = getActiveBalances(records, clientId, today);
+	return getCurrencyTotals(activeBalances).map(({ currency }) => ({
+		currency,
+		balances: activeBalances.filter(({ invoice }) => invoice.currency === currency),
+	}));
+}
+
+/** Fills each of `balances` in order. Returns one share per balance, 0 once `totalMinor` runs out. */
+export function allocatePayment(
+	balances: readonly InvoiceBalance[],
+	totalMinor: number,
+): PaymentShare[] {
+	let remainingMinor = totalMinor;
+	return balances.map(({ invoice, outstandingMinor }) => {
+		const amountMinor = Math.min(outstandingMinor, remainingMinor);
+		remainingMinor -= amountMinor;
+		return { invoiceId: invoice.id, amountMinor };
+	});
+}
+
+function assertSingleAccount(changes: InvoiceRecords[]): void {
+	const invoiceIds = new Set(changes.map(({ invoice }) => invoice.id));
+	const accounts = new Set(changes.map(({ invoice }) => `${invoice.clientId} ${invoice.currency}`));
+	if (invoiceIds.size !== changes.length || accounts.size !== 1) {
+		throw new ConflictError(
+			`shares must name distinct invoices of one client and currency, got ${[...invoiceIds].join(', ')}`,
+		);
+	}
+}
+
+/** Logs one payment per share, all or none. */
+export function logSplitPayment(
+	records: RecordCollections,
+	{ shares, date, note }: SplitPaymentInput,
+	context: CommandContext,
+): RecordCollections {
+	const changes = shares.map(({ invoiceId, amountMinor }) => {
+		const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
+		const fields = { amountMinor, date, note };
+		assertValid(validatePayment(invoiceRecords, fields, context));
+		return appendPayment(invoiceRecords, fields, context);
+	});
+	assertSingleAccount(changes);
+	return applyInvoiceChanges(records, changes, context);
+}

@@ -1,0 +1,89 @@
+import type { CommandContext } from '@/domain/context';
+import { ConflictError } from '@/domain/errors';
+import { assertWithinFreeLimit } from '@/domain/invoices/limits';
+import { reconcileInvoice } from '@/domain/records/reconcile';
+import {
+	getInvoiceRecords,
+	type InvoiceRecords,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
+import type { Invoice, RecordCollections } from '@/types/records';
+import { replaceItems } from '@/utils/collections';
+
+export function getActiveInvoiceRecords(
+	records: RecordCollections,
+	invoiceId: string,
+): InvoiceRecords {
+	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	const { status } = invoiceRecords.invoice;
+	if (status !== 'active') {
+		throw new ConflictError(`invoice ${invoiceId} has status ${status}, expected active`);
+	}
+	return invoiceRecords;
+}
+
+export function setInvoiceFields(
+	invoiceRecords: InvoiceRecords,
+	fields: Partial<Invoice>,
+): InvoiceRecords {
+	return { ...invoiceRecords, invoice: { ...invoiceRecords.invoice, ...fields } };
+}
+
+/** Replaces all records of the invoices in `invoiceIds`. One without a replacement is removed. */
+export function replaceInvoiceRecords(
+	records: RecordCollections,
+	invoiceIds: ReadonlySet<string>,
+	replacements: readonly InvoiceRecords[],
+): RecordCollections {
+	const isReplaced = (record: { invoiceId: string }): boolean => invoiceIds.has(record.invoiceId);
+	const invoices = replacements.map((replacement) => replacement.invoice);
+	const payments = replacements.flatMap((replacement) => replacement.payments);
+	const promises = replacements.flatMap((replacement) => replacement.promises);
+	const events = replacements.flatMap((replacement) => replacement.events);
+	return {
+		...records,
+		invoices: replaceItems(records.invoices, ({ id }) => invoiceIds.has(id), invoices),
+		payments: replaceItems(records.payments, isReplaced, payments),
+		promises: replaceItems(records.promises, isReplaced, promises),
+		events: replaceItems(records.events, isReplaced, events),
+	};
+}
+
+/** Reconciles each of `changes` and writes it into `records`. */
+export function reconcileInvoices(
+	records: RecordCollections,
+	changes: readonly InvoiceRecords[],
+	context: CommandContext,
+): RecordCollections {
+	if (changes.length === 0) return records;
+
+	const invoiceIds = new Set(changes.map(({ invoice }) => invoice.id));
+	const reconciledChanges = changes.map((change) => reconcileInvoice(change, context));
+	return replaceInvoiceRecords(records, invoiceIds, reconciledChanges);
+}
+
+/** For records from outside the app, whose derived fields can be out of date. */
+export function reconcileAllInvoices(
+	records: RecordCollections,
+	context: CommandContext,
+): RecordCollections {
+	const changes = records.invoices.map((invoice) => joinInvoiceRecords(records, invoice));
+	return reconcileInvoices(records, changes, context);
+}
+
+/**
+ * The last step of every command that adds or changes invoices: sets `updatedAt`, reconciles, and
+ * enforces the Free limit.
+ */
+export function applyInvoiceChanges(
+	records: RecordCollections,
+	changes: readonly InvoiceRecords[],
+	context: CommandContext,
+): RecordCollections {
+	const datedChanges = changes.map((change) =>
+		setInvoiceFields(change, { updatedAt: context.now }),
+	);
+	const nextRecords = reconcileInvoices(records, datedChanges, context);
+	assertWithinFreeLimit(records.invoices, nextRecords.invoices, context.isPro);
+	return nextRecords;
+}

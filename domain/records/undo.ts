@@ -1,0 +1,94 @@
+import type { CommandContext } from '@/domain/context';
+import { ConflictError } from '@/domain/errors';
+import { assertWithinFreeLimit } from '@/domain/invoices/limits';
+import { reconcileInvoice } from '@/domain/records/reconcile';
+import {
+	findClient,
+	findInvoice,
+	getClientInvoices,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
+import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
+import type { Client, Invoice, RecordCollections } from '@/types/records';
+
+/** The records on both sides of one commit. */
+export interface RecordChange {
+	before: RecordCollections;
+	after: RecordCollections;
+}
+
+/** Returns the items that are in exactly one of the arrays, compared by reference. */
+function getSymmetricDifference<Item>(first: Item[], second: Item[]): Item[] {
+	if (first === second) return [];
+
+	const firstItems = new Set(first);
+	const secondItems = new Set(second);
+	return [
+		...first.filter((item) => !secondItems.has(item)),
+		...second.filter((item) => !firstItems.has(item)),
+	];
+}
+
+function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
+	const childRecords = [
+		...getSymmetricDifference(before.payments, after.payments),
+		...getSymmetricDifference(before.promises, after.promises),
+		...getSymmetricDifference(before.events, after.events),
+	];
+	return new Set([
+		...getSymmetricDifference(before.invoices, after.invoices).map(({ id }) => id),
+		...childRecords.map(({ invoiceId }) => invoiceId),
+	]);
+}
+
+/**
+ * Returns the invoice that a command affected, if it affected exactly one. `applyInvoiceChanges`
+ * replaces each affected invoice, so the larger collections need no comparison.
+ */
+export function findChangedInvoice({ before, after }: RecordChange): Invoice | undefined {
+	const changedInvoices = after.invoices.filter(
+		(invoice) => invoice !== findInvoice(before, invoice.id),
+	);
+	return changedInvoices.length === 1 ? changedInvoices[0] : undefined;
+}
+
+/** Removes the clients that `change` added, unless they were edited or given an invoice since. */
+function removeAddedClients(records: RecordCollections, change: RecordChange): RecordCollections {
+	if (change.before.clients === change.after.clients) return records;
+
+	const isRemovable = (client: Client): boolean =>
+		!findClient(change.before, client.id) &&
+		findClient(change.after, client.id) === client &&
+		getClientInvoices(records, client.id).length === 0;
+	return { ...records, clients: records.clients.filter((client) => !isRemovable(client)) };
+}
+
+/**
+ * Reverts the invoices that `change` added or modified, and keeps every later change.
+ * Throws `ConflictError` when one of those invoices has changed or lost its client since.
+ */
+export function undoChange(
+	records: RecordCollections,
+	change: RecordChange,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceIds = getChangedInvoiceIds(change);
+	for (const invoiceId of getChangedInvoiceIds({ before: change.after, after: records })) {
+		if (invoiceIds.has(invoiceId)) {
+			throw new ConflictError(`invoice ${invoiceId} was modified after the change to undo`);
+		}
+	}
+
+	const replacements = change.before.invoices
+		.filter(({ id }) => invoiceIds.has(id))
+		.map((invoice) => reconcileInvoice(joinInvoiceRecords(change.before, invoice), context));
+	for (const { invoice } of replacements) {
+		if (!findClient(records, invoice.clientId)) {
+			throw new ConflictError(`client ${invoice.clientId} was deleted after the change to undo`);
+		}
+	}
+
+	const revertedRecords = replaceInvoiceRecords(records, invoiceIds, replacements);
+	assertWithinFreeLimit(records.invoices, revertedRecords.invoices, context.isPro);
+	return removeAddedClients(revertedRecords, change);
+}
