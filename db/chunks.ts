@@ -1,3 +1,5 @@
+import { chunk as splitIntoArrays } from 'es-toolkit/array';
+
 import type { CollectionName } from '@/db/manifest';
 import { getChunkKey } from '@/db/storageKeys';
 
@@ -69,12 +71,7 @@ function mergeSegments(segments: readonly Segment[], maxRecordCount: number): Se
 
 function splitSegment(segment: Segment, maxRecordCount: number): Segment[] {
 	if (segment.records.length <= maxRecordCount) return [segment];
-
-	const segments: Segment[] = [];
-	for (let index = 0; index < segment.records.length; index += maxRecordCount) {
-		segments.push({ records: segment.records.slice(index, index + maxRecordCount) });
-	}
-	return segments;
+	return splitIntoArrays(segment.records, maxRecordCount).map((records) => ({ records }));
 }
 
 /**

@@ -1,3 +1,6 @@
+import { differenceBy } from 'es-toolkit/array';
+import { limitAsync } from 'es-toolkit/promise';
+
 import { planNotices } from '@/domain/followUp/notices';
 import { getActiveInvoices } from '@/domain/invoices/limits';
 import { findInvoice } from '@/domain/records/recordIndex';
@@ -8,7 +11,6 @@ import { selectQueue, type StateStore } from '@/store/appState';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { ScheduledNotice } from '@/types/notices';
 import type { Invoice, RecordCollections } from '@/types/records';
-import { createTaskQueue } from '@/utils/taskQueue';
 
 export interface NoticeActions {
 	/** Makes the device's pending notices match the records. Never rejects. */
@@ -24,22 +26,14 @@ function getNoticeKey({ localId, fireAt, text }: ScheduledNotice): string {
 	return `${localId} ${fireAt} ${text}`;
 }
 
-function excludeNotices(
-	notices: ScheduledNotice[],
-	excludedNotices: ScheduledNotice[],
-): ScheduledNotice[] {
-	const excludedKeys = new Set(excludedNotices.map(getNoticeKey));
-	return notices.filter((notice) => !excludedKeys.has(getNoticeKey(notice)));
-}
-
 /** A notice that fails does not stop the others, and the next synchronization retries it. */
 async function applyNoticePlan(
 	notifier: Notifier,
 	plannedNotices: ScheduledNotice[],
 ): Promise<void> {
 	const scheduledNotices = await notifier.getScheduled();
-	const obsoleteNotices = excludeNotices(scheduledNotices, plannedNotices);
-	const missingNotices = excludeNotices(plannedNotices, scheduledNotices);
+	const obsoleteNotices = differenceBy(scheduledNotices, plannedNotices, getNoticeKey);
+	const missingNotices = differenceBy(plannedNotices, scheduledNotices, getNoticeKey);
 	await Promise.allSettled(obsoleteNotices.map(({ localId }) => notifier.cancel(localId)));
 	await Promise.allSettled(missingNotices.map((notice) => notifier.schedule(notice)));
 }
@@ -49,7 +43,7 @@ export function createNoticeActions(
 	writer: RecordWriter,
 	{ notifier, getNow }: Services,
 ): NoticeActions {
-	const enqueueTask = createTaskQueue();
+	const enqueueSync = limitAsync(syncNotices, 1);
 	let syncedInvoices: Invoice[] = [];
 
 	/** Also withdraws delivered notices, which `applyNoticePlan` does not see. */
@@ -91,7 +85,7 @@ export function createNoticeActions(
 	}
 
 	return {
-		syncNotices: () => enqueueTask(syncNotices).catch(() => undefined),
+		syncNotices: () => enqueueSync().catch(() => undefined),
 		setNotificationsOn,
 		refreshNotificationPermission,
 		dismissPermissionDenial: () => state.setState({ isNotificationPermissionDenied: false }),

@@ -1,3 +1,5 @@
+import { limitAsync } from 'es-toolkit/promise';
+
 import { LoadError, type Repository } from '@/db/repository';
 import type { CommandContext } from '@/domain/context';
 import { resolveExpiredPromises } from '@/domain/promises/promises';
@@ -7,7 +9,6 @@ import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';
 import type { RecordCollections } from '@/types/records';
-import { createTaskQueue } from '@/utils/taskQueue';
 
 type RecordUpdate = (records: RecordCollections, context: CommandContext) => RecordCollections;
 
@@ -36,7 +37,7 @@ export function createRecordWriter({
 	services,
 	readQueryContext,
 }: RecordWriterOptions): RecordWriter {
-	const enqueueTask = createTaskQueue();
+	const enqueueTask = limitAsync(<Result>(task: () => Promise<Result>) => task(), 1);
 
 	function createCommandContext(records: RecordCollections): CommandContext {
 		return {

@@ -1,3 +1,5 @@
+import { escape as escapeHtml } from 'es-toolkit/string';
+
 import { PALETTES } from '@/utils/theme';
 
 /** Every string is plain text, already formatted. `renderStatementHtml` escapes all of them. */
@@ -21,14 +23,6 @@ export interface StatementAccount {
 	paymentRows: string[][];
 	paymentTotal: string;
 }
-
-const HTML_ESCAPES: Record<string, string> = {
-	'&': '&amp;',
-	'<': '&lt;',
-	'>': '&gt;',
-	'"': '&quot;',
-	"'": '&#39;',
-};
 
 const { text, textMuted, primary, border, background, danger } = PALETTES.light;
 
@@ -54,10 +48,6 @@ th, td { padding: 5pt 0 5pt 8pt; border-bottom: 0.5pt solid ${border}; text-alig
 th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: normal; overflow-wrap: anywhere; }
 .total td { border-top: 1pt solid ${text}; border-bottom: 0; font-size: 10pt; font-weight: 700; }
 .total { break-before: avoid; }`;
-
-function escapeHtml(value: string): string {
-	return value.replace(/[&<>"']/g, (character) => HTML_ESCAPES[character] ?? character);
-}
 
 function renderParagraph(className: string, value: string | undefined): string {
 	return value ? `<p class="${className}">${escapeHtml(value)}</p>` : '';

@@ -122,7 +122,7 @@ const templateRecordSchema = z.object({
 
 const settingsRecordSchema = z.object({
 	notificationsOn: z.boolean(),
-	reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+	reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
 	promiseRemindersOn: z.boolean(),
 	lastCurrency: currencySchema,
 	appearance: z.enum(['system', 'light', 'dark']).optional(),

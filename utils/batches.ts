@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit/promise';
+
 /** Receives the completed fraction, from 0 to 1. Work resumes when the promise resolves. */
 export type ProgressHandler = (fraction: number) => Promise<void>;
 
@@ -17,5 +19,5 @@ export async function processInBatches<Item>(
 
 /** Resolves in a later task, after pending renders and touches have been handled. */
 export function yieldToEventLoop(): Promise<void> {
-	return new Promise((resolve) => setTimeout(resolve, 0));
+	return delay(0);
 }

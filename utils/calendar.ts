@@ -2,13 +2,12 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
+import * as z from 'zod';
 
 import type { IsoDate, IsoDateTime } from '@/types/records';
-import { memoizeByValue } from '@/utils/memoize';
 
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const EPOCH_DATE = '2000-01-01';
 
 /**
@@ -29,18 +28,16 @@ export function toIsoDate(instant: Date | IsoDateTime): IsoDate {
 }
 
 // Thousands of invoices share a few hundred dates, and date-fns is slow without a JIT compiler.
-const getDayIndex = memoizeByValue((date: IsoDate): number =>
+const getDayIndex = memoize((date: IsoDate): number =>
 	differenceInCalendarDays(toLocalInstant(date), toLocalInstant(EPOCH_DATE)),
 );
 
-const getDateAtDayIndex = memoizeByValue((dayIndex: number): IsoDate =>
+const getDateAtDayIndex = memoize((dayIndex: number): IsoDate =>
 	toIsoDate(addDays(toLocalInstant(EPOCH_DATE), dayIndex)),
 );
 
-const isExistingDate = memoizeByValue((date: IsoDate): boolean => isValid(toLocalInstant(date)));
-
 export function isIsoDate(text: string): boolean {
-	return ISO_DATE_PATTERN.test(text) && isExistingDate(text);
+	return z.regexes.date.test(text);
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {

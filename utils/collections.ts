@@ -1,4 +1,4 @@
-/** Groups `items` in their original order. Hermes has no built-in equivalent. */
+/** Groups into a Map: es-toolkit's `groupBy` fills an object, where the key `__proto__` is lost. */
 export function groupByKey<Item, Key>(
 	items: readonly Item[],
 	getKey: (item: Item) => Key,
@@ -14,9 +14,7 @@ export function groupByKey<Item, Key>(
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-	const itemsById = new Map<string, Item>();
-	for (const item of items) itemsById.set(item.id, item);
-	return itemsById;
+	return new Map(items.map((item) => [item.id, item]));
 }
 
 /** Returns the item with the greatest date or timestamp; of equal ones, the last. */

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit/function';
+
 import type { IsoDate, IsoDateTime } from '@/types/records';
 import { countDaysBetween, toIsoDate } from '@/utils/calendar';
 import { findAmbiguousCurrencies, getCurrencyExponent } from '@/utils/currencies';
-import { memoizeByValue } from '@/utils/memoize';
 import { toMajorUnits } from '@/utils/money';
 
 /** Formats values for display in the device's locale. The examples are for `en-US`. */
@@ -54,7 +55,7 @@ export function createFormatter({ languageTag, today, currencies }: FormatterOpt
 	const ambiguousCurrencies = findAmbiguousCurrencies(currencies);
 	const numberFormat = new Intl.NumberFormat(languageTag);
 
-	const getMoneyFormat = memoizeByValue(
+	const getMoneyFormat = memoize(
 		(currency: string) =>
 			new Intl.NumberFormat(languageTag, {
 				style: 'currency',
@@ -66,7 +67,7 @@ export function createFormatter({ languageTag, today, currencies }: FormatterOpt
 	);
 
 	// Local date and time components are formatted as UTC, so no time zone can shift them.
-	const getDateFormat = memoizeByValue(
+	const getDateFormat = memoize(
 		(style: DateStyle) =>
 			new Intl.DateTimeFormat(languageTag, { ...DATE_FORMAT_OPTIONS[style], timeZone: 'UTC' }),
 	);

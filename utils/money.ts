@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { DecimalSeparator } from '@/types/locale';
 import { getCurrencyExponent } from '@/utils/currencies';
 
@@ -28,7 +30,5 @@ export function toDecimalText(
 
 /** All `records` must be in one currency. */
 export function sumAmounts(records: readonly { amountMinor: number }[]): number {
-	let totalMinor = 0;
-	for (const record of records) totalMinor += record.amountMinor;
-	return totalMinor;
+	return sumBy(records, (record) => record.amountMinor);
 }

@@ -9,6 +9,7 @@ import { getComparisonKey, trimToUndefined } from '@/utils/text';
 
 export type ClientInput = Omit<Client, 'createdAt' | 'updatedAt'>;
 
+/** zod's default pattern rejects international addresses, and its Unicode one accepts `a@b,c`. */
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>.]+$/;
 const PHONE_PATTERN = /^\+?\d{5,15}$/;
 /** Includes the dashes and direction marks in a number that is pasted from a contacts app. */

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { Invoice, IsoDate } from '@/types/records';
 import { compareDates, countDaysBetween } from '@/utils/calendar';
@@ -41,9 +43,7 @@ export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate
 
 /** All `balances` must be in one currency. */
 export function sumOutstanding(balances: readonly InvoiceBalance[]): number {
-	let totalMinor = 0;
-	for (const balance of balances) totalMinor += balance.outstandingMinor;
-	return totalMinor;
+	return sumBy(balances, (balance) => balance.outstandingMinor);
 }
 
 /** All `balances` must be in `currency`. */

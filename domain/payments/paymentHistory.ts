@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit/math';
+
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
 	getClientInvoices,
@@ -8,7 +10,6 @@ import type { IsoDate, PaymentPromise, RecordCollections } from '@/types/records
 import { countDaysBetween } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
-import { getMedian } from '@/utils/statistics';
 
 export const MIN_PAID_INVOICE_COUNT = 3;
 
@@ -54,7 +55,7 @@ export function getPaymentHistory(records: RecordCollections, clientId: string):
 	return {
 		...countPromiseOutcomes(promises),
 		paidInvoiceCount: daysLate.length,
-		medianDaysLate: hasEnoughHistory ? Math.round(getMedian(daysLate)) : undefined,
+		medianDaysLate: hasEnoughHistory ? Math.round(median(daysLate)) : undefined,
 	};
 }
 

@@ -1,3 +1,5 @@
+import { xor } from 'es-toolkit/array';
+
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
@@ -17,26 +19,14 @@ export interface RecordChange {
 	after: RecordCollections;
 }
 
-/** Returns the items that are in exactly one of the arrays, compared by reference. */
-function getSymmetricDifference<Item>(first: Item[], second: Item[]): Item[] {
-	if (first === second) return [];
-
-	const firstItems = new Set(first);
-	const secondItems = new Set(second);
-	return [
-		...first.filter((item) => !secondItems.has(item)),
-		...second.filter((item) => !firstItems.has(item)),
-	];
-}
-
 function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
 	const childRecords = [
-		...getSymmetricDifference(before.payments, after.payments),
-		...getSymmetricDifference(before.promises, after.promises),
-		...getSymmetricDifference(before.events, after.events),
+		...xor(before.payments, after.payments),
+		...xor(before.promises, after.promises),
+		...xor(before.events, after.events),
 	];
 	return new Set([
-		...getSymmetricDifference(before.invoices, after.invoices).map(({ id }) => id),
+		...xor(before.invoices, after.invoices).map(({ id }) => id),
 		...childRecords.map(({ invoiceId }) => invoiceId),
 	]);
 }

@@ -1,5 +1,6 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
+import { memoize } from 'es-toolkit/function';
 
 import {
 	compareCurrencyTotals,
@@ -18,7 +19,6 @@ import { buildForecast, type Forecast } from '@/domain/reports/forecast';
 import type { IsoDate, Payment, RecordCollections } from '@/types/records';
 import { toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
-import { memoizeByValue } from '@/utils/memoize';
 import { sumAmounts } from '@/utils/money';
 
 const MONTH_OFFSETS = [5, 4, 3, 2, 1, 0];
@@ -52,7 +52,7 @@ function getCollectedMonths(payments: Payment[], today: IsoDate): CollectedMonth
 
 /** Returns one report per currency, in the order of the Queue's totals. */
 export function buildReports(records: RecordCollections, today: IsoDate): CurrencyReport[] {
-	const getMedianDaysLate = memoizeByValue(
+	const getMedianDaysLate = memoize(
 		(clientId: string) => getPaymentHistory(records, clientId).medianDaysLate ?? 0,
 	);
 

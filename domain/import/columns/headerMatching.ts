@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+
 import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
 import {
 	isGrossColumn,
@@ -13,7 +15,6 @@ import {
 import { AMOUNT_DUE_ALIASES, HEADER_ALIASES } from '@/domain/import/vocabulary/headerAliases';
 import { parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
 import { groupByKey } from '@/utils/collections';
-import { memoizeByValue } from '@/utils/memoize';
 
 interface HeaderColumn {
 	index: number;
@@ -34,9 +35,7 @@ const AMOUNT_DUE_KEYWORDS = parseKeywords(AMOUNT_DUE_ALIASES);
 /** A net column understates the debt, so only the user can assign it to one of these fields. */
 const GROSS_FIELDS: ImportField[] = ['amount', 'lineAmount', 'balance'];
 
-const getAliasKeywords = memoizeByValue((field: ImportField) =>
-	parseKeywords(HEADER_ALIASES[field]),
-);
+const getAliasKeywords = memoize((field: ImportField) => parseKeywords(HEADER_ALIASES[field]));
 
 /** Separates a trailing currency from a column name. */
 export function splitColumnName(columnName: string): { name: string; mark?: CurrencyMark } {

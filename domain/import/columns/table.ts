@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit/math';
+
 import { isBackupText } from '@/domain/backup/backup';
 import { PAYMENT_EXPORT_COLUMNS } from '@/domain/export/exports';
 import { isDateCell } from '@/domain/import/cells/dateCells';
@@ -7,7 +9,6 @@ import { matchColumns } from '@/domain/import/columns/headerMatching';
 import { assertImportSize, NOT_CSV_MESSAGE, rejectFile } from '@/domain/import/sources/file';
 import { type ColumnMapping, findMissingFields } from '@/domain/import/vocabulary/fields';
 import { type CsvRow, parseCsv } from '@/utils/csv';
-import { getMedian } from '@/utils/statistics';
 
 export interface ImportTable {
 	/** One name per column; '' where the file gives none. */
@@ -77,7 +78,7 @@ function detectDelimiter(text: string): string {
 }
 
 function getMedianCellCount(rows: readonly CsvRow[]): number {
-	return rows.length === 0 ? 0 : Math.floor(getMedian(rows.map(({ cells }) => cells.length)));
+	return rows.length === 0 ? 0 : Math.floor(median(rows.map(({ cells }) => cells.length)));
 }
 
 /** Includes unnamed columns that are empty in every row, as a trailing delimiter makes them. */
