@@ -74,7 +74,7 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		// The keys of an interrupted commit may occupy the space that this one needs.
 		await removeUnprotectedKeys(storedKeys);
 
-		// Data keys without a revision key mean damage, so the first commit writes that key first.
+		// Data keys without a revision key mean corruption, so the first commit writes that key first.
 		if (currentSnapshot === EMPTY_SNAPSHOT || !storedKeys.some(isRepositoryKey)) {
 			await storage.setItem(REVISION_KEY, String(EMPTY_REVISION));
 		}
@@ -87,5 +87,5 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		}
 	}
 
-	return { load: loadRecords, commit: commitRecords };
+	return { loadRecords, commitRecords };
 }

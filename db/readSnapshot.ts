@@ -11,7 +11,7 @@ function throwReadError(cause: unknown): never {
 }
 
 function parseStoredJson(key: string, json: string | null | undefined): unknown {
-	if (!json) throw new LoadError('damaged', `key ${key} has no value`);
+	if (!json) throw new LoadError('corrupt', `key ${key} has no value`);
 	return JSON.parse(json);
 }
 
@@ -34,7 +34,7 @@ function parseSnapshot(
 
 			const chunkRecords = parseStoredJson(key, valuesByKey.get(key));
 			if (!hasRecordCount<Item>(chunkRecords, recordCount)) {
-				throw new LoadError('damaged', `chunk ${key} does not hold ${recordCount} records`);
+				throw new LoadError('corrupt', `chunk ${key} does not hold ${recordCount} records`);
 			}
 			chunks.push({ key, collectionName, records: chunkRecords });
 			items.push(...chunkRecords);
@@ -61,7 +61,7 @@ async function readRevision(storage: KeyValueStorage): Promise<number> {
 	// A failed read can return null, so only the absence of every key proves a fresh install.
 	const storedKeys = await storage.getAllKeys().catch(throwReadError);
 	if (storedKeys.some(isRepositoryKey)) {
-		throw new LoadError('damaged', `key ${REVISION_KEY} has value ${JSON.stringify(value)}`);
+		throw new LoadError('corrupt', `key ${REVISION_KEY} has value ${JSON.stringify(value)}`);
 	}
 	return EMPTY_REVISION;
 }
@@ -81,6 +81,6 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot> 
 		return parseSnapshot(revision, manifest, new Map(entries));
 	} catch (error) {
 		if (error instanceof LoadError) throw error;
-		throw new LoadError('damaged', `revision ${revision} cannot be parsed`, { cause: error });
+		throw new LoadError('corrupt', `revision ${revision} cannot be parsed`, { cause: error });
 	}
 }

@@ -1,6 +1,6 @@
 import type { RecordCollections } from '@/types/records';
 
-export type LoadFailure = 'read_failed' | 'damaged' | 'newer_format';
+export type LoadFailure = 'read_failed' | 'corrupt' | 'newer_format';
 
 export class LoadError extends Error {
 	override name = 'LoadError';
@@ -17,11 +17,11 @@ export class LoadError extends Error {
 /** The caller runs one operation at a time. */
 export interface Repository {
 	/** Resolves to undefined only on a fresh install. Rejects with a `LoadError`. */
-	load(): Promise<RecordCollections | undefined>;
+	loadRecords(): Promise<RecordCollections | undefined>;
 	/**
 	 * Makes `records` the stored data, atomically: after a rejection or an interruption, storage holds
 	 * either the previous records or these. Only what differs by reference from the last loaded or
-	 * committed records is written. After a failed `load`, it replaces whatever is stored.
+	 * committed records is written. After a failed load, it replaces whatever is stored.
 	 */
-	commit(records: RecordCollections): Promise<void>;
+	commitRecords(records: RecordCollections): Promise<void>;
 }

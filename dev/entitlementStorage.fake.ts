@@ -5,8 +5,8 @@ export function createFakeEntitlementStorage(initialCache?: EntitlementCache): E
 	let storedCache = initialCache;
 
 	return {
-		read: async () => storedCache,
-		async write(cache) {
+		readEntitlement: async () => storedCache,
+		async writeEntitlement(cache) {
 			storedCache = cache;
 		},
 	};

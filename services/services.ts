@@ -8,8 +8,8 @@ import type { KeyValueStorage } from '@/types/storage';
 
 export interface EntitlementStorage {
 	/** Resolves to undefined when the cache is absent or unreadable. */
-	read(): Promise<EntitlementCache | undefined>;
-	write(cache: EntitlementCache): Promise<void>;
+	readEntitlement(): Promise<EntitlementCache | undefined>;
+	writeEntitlement(cache: EntitlementCache): Promise<void>;
 }
 
 export interface Sharing {

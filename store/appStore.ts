@@ -44,7 +44,7 @@ export function createAppStore(services: Services): AppStore {
 
 	async function loadApp(): Promise<void> {
 		await entitlementActions.loadCachedEntitlement();
-		await writer.load();
+		await writer.loadRecords();
 	}
 
 	async function refreshApp(): Promise<void> {

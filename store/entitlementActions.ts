@@ -43,11 +43,11 @@ export function createEntitlementActions(
 		const cache = { ...entitlement, checkedAt: getNow().toISOString() };
 		publishEntitlement(cache);
 		// The next launch asks the store again, so a failed cache write must not fail a purchase.
-		await entitlementStorage.write(cache).catch(() => undefined);
+		await entitlementStorage.writeEntitlement(cache).catch(() => undefined);
 	}
 
 	async function loadCachedEntitlement(): Promise<void> {
-		const cache = await entitlementStorage.read();
+		const cache = await entitlementStorage.readEntitlement();
 		if (cache && !state.getState().entitlement) publishEntitlement(cache);
 	}
 

@@ -66,7 +66,7 @@ export function createNoticeActions(
 	}
 
 	async function saveNotificationsOn(notificationsOn: boolean): Promise<void> {
-		await writer.commit((records) => updateSettings(records, { notificationsOn }));
+		await writer.commitRecords((records) => updateSettings(records, { notificationsOn }));
 	}
 
 	async function setNotificationsOn(isOn: boolean): Promise<void> {

@@ -81,7 +81,7 @@ export interface RecordActions {
 
 export function createRecordActions(writer: RecordWriter): RecordActions {
 	function bindCommand<Input>(command: Command<Input>): RecordAction<Input> {
-		return (input) => writer.commit((records, context) => command(records, input, context));
+		return (input) => writer.commitRecords((records, context) => command(records, input, context));
 	}
 
 	return {
@@ -108,8 +108,8 @@ export function createRecordActions(writer: RecordWriter): RecordActions {
 		updateSettings: bindCommand(updateSettings),
 		undoChange: bindCommand(undoChange),
 		restoreRecords: (restoredRecords) =>
-			writer.replace((_records, context) => reconcileAllInvoices(restoredRecords, context)),
+			writer.replaceRecords((_records, context) => reconcileAllInvoices(restoredRecords, context)),
 		eraseRecords: () =>
-			writer.commit((_records, { locale }) => createEmptyRecords(locale.currency)),
+			writer.commitRecords((_records, { locale }) => createEmptyRecords(locale.currency)),
 	};
 }

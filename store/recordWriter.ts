@@ -15,11 +15,11 @@ type RecordUpdate = (records: RecordCollections, context: CommandContext) => Rec
 /** The only code that reads, writes and publishes records. Its operations run one at a time. */
 export interface RecordWriter {
 	/** Reads storage and sets `loadStatus`. */
-	load: () => Promise<void>;
+	loadRecords: () => Promise<void>;
 	/** Rejects, with the state unchanged, if `update` throws, the write fails or nothing is loaded. */
-	commit: (update: RecordUpdate) => Promise<RecordChange>;
-	/** As `commit`, but also after a failed load. Only for a restore that the user confirmed. */
-	replace: (update: RecordUpdate) => Promise<RecordChange>;
+	commitRecords: (update: RecordUpdate) => Promise<RecordChange>;
+	/** As `commitRecords`, but also after a failed load. Only for a restore that the user confirmed. */
+	replaceRecords: (update: RecordUpdate) => Promise<RecordChange>;
 	/** Publishes the current date and the promises that have expired by it. */
 	refreshDate: () => Promise<void>;
 }
@@ -56,19 +56,19 @@ export function createRecordWriter({
 		const resolvedRecords = resolveExpiredPromises(records, createCommandContext(records));
 		if (resolvedRecords !== records) {
 			// Expiry follows from the date, so after a failed write it is shown and stored next time.
-			await repository.commit(resolvedRecords).catch(() => undefined);
+			await repository.commitRecords(resolvedRecords).catch(() => undefined);
 		}
 		publishRecords(resolvedRecords);
 	}
 
 	async function loadRecords(): Promise<void> {
 		try {
-			const storedRecords = await repository.load();
+			const storedRecords = await repository.loadRecords();
 			await publishResolvedRecords(
 				storedRecords ?? createEmptyRecords(services.getLocale().currency),
 			);
 		} catch (error) {
-			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'damaged' });
+			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'corrupt' });
 		}
 	}
 
@@ -77,7 +77,7 @@ export function createRecordWriter({
 		const context = createCommandContext(records);
 		const before = resolveExpiredPromises(records, context);
 		const after = update(before, context);
-		await repository.commit(after);
+		await repository.commitRecords(after);
 		publishRecords(after);
 		return { before, after };
 	}
@@ -94,9 +94,9 @@ export function createRecordWriter({
 	}
 
 	return {
-		load: () => enqueueTask(loadRecords),
-		commit: (update) => enqueueTask(() => commitRecords(update)),
-		replace: (update) => enqueueTask(() => writeRecords(update)),
+		loadRecords: () => enqueueTask(loadRecords),
+		commitRecords: (update) => enqueueTask(() => commitRecords(update)),
+		replaceRecords: (update) => enqueueTask(() => writeRecords(update)),
 		refreshDate: () => enqueueTask(refreshDate),
 	};
 }

@@ -108,7 +108,7 @@ describe('Check 12: restore', () => {
 	async function restoreAfterReinstall() {
 		const services = createFakeServices();
 		services.billing.setRestorablePurchase();
-		expect(await services.entitlementStorage.read()).toBeUndefined();
+		expect(await services.entitlementStorage.readEntitlement()).toBeUndefined();
 		await renderApp({ services });
 		await pressButton('Settings');
 		expect(getButton('Free plan')).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('Check 12: restore', () => {
 		const { entitlementStorage } = await restoreAfterReinstall();
 
 		expect(getButton('Dueward Pro')).toHaveTextContent(/Active/);
-		expect(await entitlementStorage.read()).toMatchObject({ isPro: true });
+		expect(await entitlementStorage.readEntitlement()).toMatchObject({ isPro: true });
 	});
 
 	it('should unlock Reports', async () => {

@@ -18,14 +18,14 @@ import { MAX_LENGTH, type RecordCollections } from '@/types/records';
 
 async function createLoadedRepository(initialRecords: RecordCollections) {
 	const storage = createFakeStorage();
-	await createChunkedRepository(storage).commit(initialRecords);
+	await createChunkedRepository(storage).commitRecords(initialRecords);
 	const repository = createChunkedRepository(storage);
-	const records = (await repository.load()) ?? buildRecords();
+	const records = (await repository.loadRecords()) ?? buildRecords();
 	return {
 		storage,
 		repository,
 		records,
-		reloadRecords: () => createChunkedRepository(storage).load(),
+		reloadRecords: () => createChunkedRepository(storage).loadRecords(),
 	};
 }
 
@@ -63,7 +63,7 @@ describe('createChunkedRepository', () => {
 	describe('load', () => {
 		it('should report a fresh install when only foreign keys exist', async () => {
 			expect(
-				await createChunkedRepository(createFakeStorage({ other: '1' })).load(),
+				await createChunkedRepository(createFakeStorage({ other: '1' })).loadRecords(),
 			).toBeUndefined();
 		});
 
@@ -72,37 +72,37 @@ describe('createChunkedRepository', () => {
 			async (key) => {
 				const { storage, repository } = await createLoadedRepository(buildRecordHistory(100));
 				await storage.multiRemove([key]);
-				await expect(repository.load()).rejects.toMatchObject({
+				await expect(repository.loadRecords()).rejects.toMatchObject({
 					name: 'LoadError',
-					failure: 'damaged',
+					failure: 'corrupt',
 				});
 			},
 		);
 
 		it.each([
-			['dueward:revision', '', 'damaged'],
-			['dueward:revision', '7', 'damaged'],
-			['dueward:1:manifest', '{"formatVersion":1}', 'damaged'],
-			['dueward:1:manifest', 'null', 'damaged'],
-			['dueward:1:invoices:0', '[{"id":', 'damaged'],
-			['dueward:1:invoices:0', '[]', 'damaged'],
+			['dueward:revision', '', 'corrupt'],
+			['dueward:revision', '7', 'corrupt'],
+			['dueward:1:manifest', '{"formatVersion":1}', 'corrupt'],
+			['dueward:1:manifest', 'null', 'corrupt'],
+			['dueward:1:invoices:0', '[{"id":', 'corrupt'],
+			['dueward:1:invoices:0', '[]', 'corrupt'],
 			['dueward:1:manifest', '{"formatVersion":2}', 'newer_format'],
 		])('should report %s with value %j as %s', async (key, value, failure) => {
 			const { storage, repository } = await createLoadedRepository(buildRecordHistory(1));
 			await storage.setItem(key, value);
-			await expect(repository.load()).rejects.toMatchObject({ name: 'LoadError', failure });
+			await expect(repository.loadRecords()).rejects.toMatchObject({ name: 'LoadError', failure });
 		});
 
 		it.each([0, 1, 2])('should report a rejection of read %i', async (callIndex) => {
 			const { storage, repository } = await createLoadedRepository(buildRecordHistory(1));
 			storage.scheduleFault({ callIndex });
-			await expect(repository.load()).rejects.toMatchObject({ failure: 'read_failed' });
+			await expect(repository.loadRecords()).rejects.toMatchObject({ failure: 'read_failed' });
 		});
 
 		it('should not report a fresh install when the keys cannot be listed', async () => {
 			const storage = createFakeStorage();
 			storage.scheduleFault({ callIndex: 1 });
-			await expect(createChunkedRepository(storage).load()).rejects.toMatchObject({
+			await expect(createChunkedRepository(storage).loadRecords()).rejects.toMatchObject({
 				failure: 'read_failed',
 			});
 		});
@@ -134,7 +134,7 @@ describe('createChunkedRepository', () => {
 					buildRecordHistory(2000),
 				);
 				const initialByteCount = storage.getWrittenByteCount();
-				await repository.commit(updateRecords(records));
+				await repository.commitRecords(updateRecords(records));
 				expect(storage.getWrittenByteCount() - initialByteCount).toBeLessThan(
 					storage.getStoredByteCount() / 10,
 				);
@@ -144,8 +144,10 @@ describe('createChunkedRepository', () => {
 		it('should not add a chunk for each appended record', async () => {
 			const { storage, repository } = await createLoadedRepository(buildRecords());
 			const client = buildClient();
-			await repository.commit(buildRecords({ clients: [client] }));
-			await repository.commit(buildRecords({ clients: [client, buildClient({ id: 'client-2' })] }));
+			await repository.commitRecords(buildRecords({ clients: [client] }));
+			await repository.commitRecords(
+				buildRecords({ clients: [client, buildClient({ id: 'client-2' })] }),
+			);
 			expect(await storage.getAllKeys()).toEqual([
 				'dueward:revision',
 				'dueward:3:clients:0',
@@ -156,7 +158,7 @@ describe('createChunkedRepository', () => {
 		it('should remove its own obsolete keys only', async () => {
 			const { storage, repository } = await createLoadedRepository(buildRecordHistory(100));
 			await storage.setItem('other', '1');
-			await repository.commit(buildRecords());
+			await repository.commitRecords(buildRecords());
 			expect(await storage.getAllKeys()).toEqual([
 				'dueward:revision',
 				'other',
@@ -169,8 +171,8 @@ describe('createChunkedRepository', () => {
 				buildRecordHistory(1),
 			);
 			await storage.multiRemove(['dueward:1:invoices:0']);
-			await Promise.allSettled([repository.load()]);
-			await repository.commit(records);
+			await Promise.allSettled([repository.loadRecords()]);
+			await repository.commitRecords(records);
 			expect(await reloadRecords()).toEqual(records);
 		});
 
@@ -192,7 +194,7 @@ describe('createChunkedRepository', () => {
 				let { clients } = records;
 				for (const { index, removedCount, addedCount } of splices) {
 					clients = clients.toSpliced(index, removedCount, ...buildClients(addedCount));
-					await repository.commit({ ...records, clients });
+					await repository.commitRecords({ ...records, clients });
 				}
 				expect((await reloadRecords())?.clients).toEqual(clients);
 			});

@@ -13,25 +13,25 @@ const CALL_INDEX = { writeChunks: 1, switchRevision: 2, cleanUp: 3, rollBack: 3 
 
 async function createDevice(records?: RecordCollections) {
 	const storage = createFakeStorage();
-	if (records) await createChunkedRepository(storage).commit(records);
+	if (records) await createChunkedRepository(storage).commitRecords(records);
 	let repository = createChunkedRepository(storage);
-	await repository.load();
+	await repository.loadRecords();
 	return {
 		storage,
 		/** Resolves to false when the commit rejects. */
 		tryCommit: (nextRecords: RecordCollections) =>
-			repository.commit(nextRecords).then(
+			repository.commitRecords(nextRecords).then(
 				() => true,
 				() => false,
 			),
 		async failLoad() {
 			storage.failNextRead();
-			await Promise.allSettled([repository.load()]);
+			await Promise.allSettled([repository.loadRecords()]);
 		},
 		relaunchApp() {
 			storage.restartProcess();
 			repository = createChunkedRepository(storage);
-			return repository.load();
+			return repository.loadRecords();
 		},
 	};
 }

@@ -40,7 +40,7 @@ describe('createAppStore', () => {
 			await services.storage.multiRemove(['dueward:1:invoices:0']);
 			const store = await launchStore(services);
 			await store.actions.refreshApp();
-			expect(store.getState().loadStatus).toBe('damaged');
+			expect(store.getState().loadStatus).toBe('corrupt');
 		});
 	});
 

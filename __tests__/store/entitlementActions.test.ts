@@ -24,7 +24,7 @@ describe('entitlement actions', () => {
 			const { services, actions } = await createTestStore();
 			services.billing.setProEntitlement(false);
 			await actions.refreshEntitlement();
-			expect(await services.entitlementStorage.read()).toEqual({
+			expect(await services.entitlementStorage.readEntitlement()).toEqual({
 				isPro: false,
 				checkedAt: '2027-03-02T08:00:00.000Z',
 			});
@@ -110,7 +110,7 @@ describe('entitlement actions', () => {
 		it('should succeed when the cache cannot be written', async () => {
 			const { services, actions } = await createTestStore({ isPro: false });
 			jest
-				.spyOn(services.entitlementStorage, 'write')
+				.spyOn(services.entitlementStorage, 'writeEntitlement')
 				.mockRejectedValue(new Error('keychain write failed'));
 			expect(await actions.purchasePro(PRODUCT_IDS.annual)).toBe('purchased');
 		});

@@ -28,7 +28,7 @@ const ACTION_RUNNERS: Record<keyof RecordActions, RunAction> = {
 	logSplitPayment: (actions) =>
 		actions.logSplitPayment({
 			date: '2027-03-02',
-			shares: [
+			allocations: [
 				{ invoiceId, amountMinor: 60_000 },
 				{ invoiceId: 'invoice-2', amountMinor: 500 },
 			],

@@ -43,12 +43,12 @@ export interface RenderedApp {
 async function seedStorage(services: FakeServices, overrides: RecordOverrides) {
 	const context = buildContext({
 		today: toIsoDate(services.getNow()),
-		isPro: (await services.entitlementStorage.read())?.isPro ?? false,
+		isPro: (await services.entitlementStorage.readEntitlement())?.isPro ?? false,
 		locale: services.getLocale(),
 		createId: services.createId,
 	});
 	const records = reconcileAllInvoices(buildRecords(overrides), context);
-	await createChunkedRepository(services.storage).commit(records);
+	await createChunkedRepository(services.storage).commitRecords(records);
 
 	if (records.settings.notificationsOn && services.notifier.getPermission() === 'undetermined') {
 		services.notifier.setPermission('granted');

@@ -8,7 +8,7 @@ import {
 	assertBackupSize,
 	type Backup,
 	decodeBackupFile,
-	restoreBackup,
+	parseBackup,
 } from '@/domain/backup/backup';
 import { ValidationError } from '@/domain/errors';
 import { updateSettings } from '@/domain/settings/settings';
@@ -61,7 +61,7 @@ export function RestoreBackupButton({ onRestored }: RestoreBackupButtonProps): R
 
 		try {
 			assertBackupSize(file.byteCount);
-			confirmRestore(restoreBackup({ text: decodeBackupFile(await file.readBytes()) }));
+			confirmRestore(parseBackup({ text: decodeBackupFile(await file.readBytes()) }));
 		} catch (error) {
 			if (!(error instanceof ValidationError)) throw error;
 			showRefusal(error);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { ShareRow } from '@/components/SplitPayment/ShareRow';
+import { AllocationRow } from '@/components/SplitPayment/AllocationRow';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormAmountField } from '@/components/ui/FormAmountField';
 import { FormDateField } from '@/components/ui/FormDateField';
@@ -16,7 +16,7 @@ import { useActions } from '@/context/AppContext';
 import {
 	createSplitPaymentFormSchema,
 	getFullPaymentValues,
-	getShareTexts,
+	getAllocationTexts,
 } from '@/domain/forms/splitPaymentForm';
 import type { PayableInvoices, SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
@@ -52,21 +52,21 @@ export function SplitPaymentForm({
 		const values = form.getValues();
 		const isAmountEdited = values.amount !== getFullPaymentValues(payable, context).amount;
 		const { amount } = isAmountEdited ? values : getFullPaymentValues(nextPayable, context);
-		const shares = getShareTexts(amount, nextPayable, context);
-		form.reset({ ...values, amount, shares }, { keepDefaultValues: true });
+		const allocations = getAllocationTexts(amount, nextPayable, context);
+		form.reset({ ...values, amount, allocations }, { keepDefaultValues: true });
 	}
 
 	function handleAmountChange(amountText: string): void {
-		form.setValue('shares', getShareTexts(amountText, payable, context));
+		form.setValue('allocations', getAllocationTexts(amountText, payable, context));
 	}
 
 	async function handleSave(input: SplitPaymentInput): Promise<void> {
 		const change = await logSplitPayment(input);
-		const invoiceCountText = context.formatter.formatCount(input.shares.length, 'invoice');
+		const invoiceCountText = context.formatter.formatCount(input.allocations.length, 'invoice');
 		showSavedToast(`Payment logged on ${invoiceCountText}`, change);
 		offerKeptPromise(
 			change.after,
-			input.shares.map(({ invoiceId }) => invoiceId),
+			input.allocations.map(({ invoiceId }) => invoiceId),
 		);
 	}
 
@@ -100,7 +100,12 @@ export function SplitPaymentForm({
 				<SectionHeader title='Split, oldest invoice first' />
 				<RowGroup>
 					{payable.balances.map((balance, index) => (
-						<ShareRow key={balance.invoice.id} control={control} index={index} balance={balance} />
+						<AllocationRow
+							key={balance.invoice.id}
+							control={control}
+							index={index}
+							balance={balance}
+						/>
 					))}
 				</RowGroup>
 			</View>

@@ -15,7 +15,7 @@ interface SplitPaymentScreenProps {
 export function SplitPaymentScreen({ clientId }: SplitPaymentScreenProps): ReactNode {
 	const records = useRecords();
 	const { today } = useQueryContext();
-	// Read once, because the form's shares refer to these invoices by index.
+	// Read once, because the form's allocations refer to these invoices by index.
 	const [payables] = useState(() => getPayableInvoices(records, clientId, today));
 	const [initialPayable] = payables;
 	const client = findClient(records, clientId);

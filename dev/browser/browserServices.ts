@@ -34,7 +34,7 @@ export interface BrowserServices extends DevServices {
 /** Keeps the device's storage, locale and ids, which work in a browser, and replaces the rest. */
 export function createBrowserServices(): BrowserServices {
 	const offsetDays = createPersistedValue('offsetDays', z.int());
-	const clock = createDevClock(offsetDays.read(), offsetDays.write);
+	const clock = createDevClock(offsetDays.readValue(), offsetDays.writeValue);
 	const storeAccount = createPersistedValue('storeAccount', storeAccountSchema);
 	const permission = createPersistedValue('notificationPermission', notificationPermissionSchema);
 	const entitlementCache = createPersistedValue('entitlementCache', entitlementCacheSchema);
@@ -43,17 +43,17 @@ export function createBrowserServices(): BrowserServices {
 		...clock,
 		storage: addStorageFaults(AsyncStorage),
 		entitlementStorage: {
-			read: async () => entitlementCache.read(),
-			write: async (cache) => entitlementCache.write(cache),
+			readEntitlement: async () => entitlementCache.readValue(),
+			writeEntitlement: async (cache) => entitlementCache.writeValue(cache),
 		},
 		billing: createFakeBilling({
 			getNow: clock.getNow,
-			initialAccount: storeAccount.read(),
-			onAccountChange: storeAccount.write,
+			initialAccount: storeAccount.readValue(),
+			onAccountChange: storeAccount.writeValue,
 		}),
 		notifier: createFakeNotifier({
-			initialPermission: permission.read(),
-			onPermissionChange: permission.write,
+			initialPermission: permission.readValue(),
+			onPermissionChange: permission.writeValue,
 		}),
 		sharing: createBrowserSharing(),
 		filePicker: createFakeFilePicker(browserFilePicker),

@@ -2,8 +2,8 @@ import type * as z from 'zod';
 
 interface PersistedValue<Value> {
 	/** Returns undefined when the value is absent or invalid. */
-	read: () => Value | undefined;
-	write: (value: Value) => void;
+	readValue: () => Value | undefined;
+	writeValue: (value: Value) => void;
 }
 
 /** Keeps across reloads what a phone keeps outside the app's storage. */
@@ -14,13 +14,13 @@ export function createPersistedValue<Value>(
 	const key = `dev.${name}`;
 
 	return {
-		read() {
+		readValue() {
 			try {
 				return schema.parse(JSON.parse(localStorage.getItem(key) ?? ''));
 			} catch {
 				return undefined;
 			}
 		},
-		write: (value) => localStorage.setItem(key, JSON.stringify(value)),
+		writeValue: (value) => localStorage.setItem(key, JSON.stringify(value)),
 	};
 }

@@ -87,7 +87,7 @@ function parseRecords(value: unknown): RecordCollections {
 }
 
 /** Returns the validated contents of a backup. Throws a `ValidationError` that gives the cause. */
-export function restoreBackup({ text }: Pick<TextFile, 'text'>): Backup {
+export function parseBackup({ text }: Pick<TextFile, 'text'>): Backup {
 	const json = parseJson(text);
 	const { formatVersion } = versionSchema.safeParse(json).data ?? rejectBackup(MESSAGES.foreign);
 	if (formatVersion > BACKUP_FORMAT_VERSION) rejectBackup(MESSAGES.newer);

@@ -4,7 +4,7 @@ import { findActivePause, getAgeDate } from '@/domain/followUp/sequence';
 import { appendEvent } from '@/domain/history/events';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceChanges,
+	applyInvoiceUpdates,
 	getActiveInvoiceRecords,
 	setInvoiceFields,
 } from '@/domain/records/recordUpdates';
@@ -48,12 +48,12 @@ export function pauseInvoice(
 		resumeDate: input.resumeDate,
 		note: trimToUndefined(input.note),
 	};
-	const change = appendEvent(
+	const updatedInvoice = appendEvent(
 		setInvoiceFields(invoiceRecords, { pause }),
 		{ kind: 'paused', summary: joinDetails(describePause(pause, context.formatter), pause.note) },
 		context,
 	);
-	return applyInvoiceChanges(records, [change], context);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 /** Ends an active pause on `today`. Its record stays, so that the paused days still do not count. */
@@ -73,10 +73,10 @@ export function resumeInvoice(
 		throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
 	}
 
-	const change = appendEvent(
+	const updatedInvoice = appendEvent(
 		endPause(invoiceRecords, context.today),
 		{ kind: 'note', summary: 'Follow-ups resumed' },
 		context,
 	);
-	return applyInvoiceChanges(records, [change], context);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }

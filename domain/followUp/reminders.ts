@@ -22,7 +22,7 @@ import {
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceChanges,
+	applyInvoiceUpdates,
 	getActiveInvoiceRecords,
 	setInvoiceFields,
 } from '@/domain/records/recordUpdates';
@@ -128,9 +128,9 @@ export function markMessageSent(
 
 	const summary = `${STAGE_LABELS[stage]} sent`;
 	const step = findStageStep(invoiceRecords, stage, today);
-	const mainChange = appendReminder(invoiceRecords, { stage, step, summary }, context);
+	const mainInvoice = appendReminder(invoiceRecords, { stage, step, summary }, context);
 
-	const includedChanges = getIncludedInvoices(records, input, today).map(({ invoice }) => {
+	const includedInvoices = getIncludedInvoices(records, input, today).map(({ invoice }) => {
 		const includedRecords = joinInvoiceRecords(records, invoice);
 		const fields = {
 			stage,
@@ -139,7 +139,7 @@ export function markMessageSent(
 		};
 		return appendReminder(includedRecords, fields, context);
 	});
-	return applyInvoiceChanges(records, [mainChange, ...includedChanges], context);
+	return applyInvoiceUpdates(records, [mainInvoice, ...includedInvoices], context);
 }
 
 function getHighestSentStep(events: readonly FollowUpEvent[]): SequenceStep {
@@ -163,6 +163,6 @@ export function removeLastReminder(
 	// A new due date can have restarted the sequence since the reminder.
 	const currentStep = invoiceRecords.invoice.sequenceStep;
 	const sequenceStep = previousStep < currentStep ? previousStep : currentStep;
-	const change = setInvoiceFields({ ...invoiceRecords, events }, { sequenceStep });
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = setInvoiceFields({ ...invoiceRecords, events }, { sequenceStep });
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }

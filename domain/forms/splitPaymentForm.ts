@@ -7,7 +7,7 @@ import { validatePaymentDetails } from '@/domain/payments/payments';
 import {
 	allocatePayment,
 	type PayableInvoices,
-	type PaymentShare,
+	type PaymentAllocation,
 	type SplitPaymentInput,
 } from '@/domain/payments/splitPayments';
 import { validateAmountWithinBalance } from '@/domain/validation';
@@ -15,16 +15,16 @@ import { sumAmounts, toDecimalText } from '@/utils/money';
 
 const valuesSchema = z.object({
 	amount: z.string(),
-	/** One per balance, in the same order. An empty share pays nothing. */
-	shares: z.array(z.string()),
+	/** One per balance, in the same order. An empty allocation pays nothing. */
+	allocations: z.array(z.string()),
 	date: z.string(),
 	note: z.string(),
 });
 
 export type SplitPaymentValues = z.infer<typeof valuesSchema>;
 
-/** Returns the share fields for a typed total. */
-export function getShareTexts(
+/** Returns the allocation fields for a typed total. */
+export function getAllocationTexts(
 	amountText: string,
 	{ currency, balances }: PayableInvoices,
 	context: QueryContext,
@@ -38,17 +38,17 @@ export function getShareTexts(
 export function getFullPaymentValues(
 	payable: PayableInvoices,
 	context: QueryContext,
-): Pick<SplitPaymentValues, 'amount' | 'shares'> {
+): Pick<SplitPaymentValues, 'amount' | 'allocations'> {
 	const totalMinor = sumOutstanding(payable.balances);
 	const amount = toDecimalText(totalMinor, payable.currency, context.locale.decimalSeparator);
-	return { amount, shares: getShareTexts(amount, payable, context) };
+	return { amount, allocations: getAllocationTexts(amount, payable, context) };
 }
 
-function parseShare(
+function parseAllocation(
 	text: string,
 	{ invoice, outstandingMinor }: InvoiceBalance,
 	context: QueryContext,
-): PaymentShare & { error?: string } {
+): PaymentAllocation & { error?: string } {
 	const { id: invoiceId, currency } = invoice;
 	const { amountMinor, error } = parseAmountField(text.trim() || '0', currency, context);
 	if (amountMinor === 0) return { invoiceId, amountMinor, error };
@@ -60,7 +60,7 @@ function parseShare(
 
 function validateTotal(
 	amountText: string,
-	shares: PaymentShare[],
+	allocations: PaymentAllocation[],
 	{ currency, balances }: PayableInvoices,
 	context: QueryContext,
 ): string | undefined {
@@ -69,9 +69,9 @@ function validateTotal(
 	const amountError =
 		error ??
 		validateAmountWithinBalance(amountMinor, getCurrencyTotal(currency, balances), formatter);
-	const sharesMinor = sumAmounts(shares);
-	if (amountError !== undefined || sharesMinor === amountMinor) return amountError;
-	return `The amounts below add up to ${formatter.formatMoney(sharesMinor, currency)}`;
+	const allocationsMinor = sumAmounts(allocations);
+	if (amountError !== undefined || allocationsMinor === amountMinor) return amountError;
+	return `The amounts below add up to ${formatter.formatMoney(allocationsMinor, currency)}`;
 }
 
 export function createSplitPaymentFormSchema(
@@ -79,20 +79,20 @@ export function createSplitPaymentFormSchema(
 	context: QueryContext,
 ): FormSchema<SplitPaymentValues, SplitPaymentInput> {
 	return valuesSchema.transform((values, refinement) => {
-		const parsedShares = payable.balances.map((balance, index) =>
-			parseShare(values.shares[index] ?? '', balance, context),
+		const parsedAllocations = payable.balances.map((balance, index) =>
+			parseAllocation(values.allocations[index] ?? '', balance, context),
 		);
-		parsedShares.forEach(({ error }, index) =>
-			addFieldErrors(refinement, { [`shares.${index}`]: error }),
+		parsedAllocations.forEach(({ error }, index) =>
+			addFieldErrors(refinement, { [`allocations.${index}`]: error }),
 		);
 		addFieldErrors(refinement, {
-			amount: validateTotal(values.amount, parsedShares, payable, context),
+			amount: validateTotal(values.amount, parsedAllocations, payable, context),
 			...validatePaymentDetails(values, context.today),
 		});
 
-		const shares = parsedShares
+		const allocations = parsedAllocations
 			.filter(({ amountMinor }) => amountMinor > 0)
 			.map(({ invoiceId, amountMinor }) => ({ invoiceId, amountMinor }));
-		return { shares, date: values.date, note: values.note };
+		return { allocations, date: values.date, note: values.note };
 	});
 }

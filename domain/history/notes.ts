@@ -2,7 +2,7 @@ import type { CommandContext } from '@/domain/context';
 import type { FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/history/events';
 import { getInvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceChanges } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import { assertValid, validateRequiredText } from '@/domain/validation';
 import { MAX_LENGTH, type RecordCollections } from '@/types/records';
 
@@ -23,6 +23,10 @@ export function addNote(
 	assertValid(validateNote(input));
 
 	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
-	const change = appendEvent(invoiceRecords, { kind: 'note', summary: input.text.trim() }, context);
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = appendEvent(
+		invoiceRecords,
+		{ kind: 'note', summary: input.text.trim() },
+		context,
+	);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }

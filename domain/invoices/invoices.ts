@@ -9,7 +9,7 @@ import {
 } from '@/domain/invoices/invoiceValidation';
 import { findInvoice, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceChanges,
+	applyInvoiceUpdates,
 	replaceInvoiceRecords,
 	setInvoiceFields,
 } from '@/domain/records/recordUpdates';
@@ -32,7 +32,7 @@ function normalizeFields(fields: EditableFields): EditableFields {
 	};
 }
 
-/** Returns a new invoice for `applyInvoiceChanges`. `fields` must be valid. */
+/** Returns a new invoice for `applyInvoiceUpdates`. `fields` must be valid. */
 export function buildNewInvoice(fields: EditableFields, { now }: CommandContext): InvoiceRecords {
 	const invoice: Invoice = {
 		...normalizeFields(fields),
@@ -84,7 +84,7 @@ export function saveInvoice(
 	const { clients, clientId } = resolveClientChoice(records, input.client, context);
 	const fields = { ...input, clientId };
 	const storedInvoice = findInvoice(records, input.id);
-	const change = storedInvoice
+	const updatedInvoice = storedInvoice
 		? editInvoice(getInvoiceRecords(records, input.id), fields, context.today)
 		: buildNewInvoice(fields, context);
 
@@ -92,7 +92,7 @@ export function saveInvoice(
 	const settings = isCurrencyChosen
 		? { ...records.settings, lastCurrency: input.currency }
 		: records.settings;
-	return applyInvoiceChanges({ ...records, clients, settings }, [change], context);
+	return applyInvoiceUpdates({ ...records, clients, settings }, [updatedInvoice], context);
 }
 
 export function archiveInvoice(
@@ -101,8 +101,8 @@ export function archiveInvoice(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const change = setInvoiceFields(invoiceRecords, { status: 'archived', pause: undefined });
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = setInvoiceFields(invoiceRecords, { status: 'archived', pause: undefined });
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 export function unarchiveInvoice(
@@ -112,7 +112,7 @@ export function unarchiveInvoice(
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
 	const status = invoiceRecords.invoice.archivedFromStatus ?? 'active';
-	return applyInvoiceChanges(records, [setInvoiceFields(invoiceRecords, { status })], context);
+	return applyInvoiceUpdates(records, [setInvoiceFields(invoiceRecords, { status })], context);
 }
 
 /** Also deletes the invoice's payments, promises and events. */

@@ -11,7 +11,7 @@ import {
 import { setPromiseState } from '@/domain/records/reconcile';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceChanges,
+	applyInvoiceUpdates,
 	getActiveInvoiceRecords,
 	setInvoiceFields,
 } from '@/domain/records/recordUpdates';
@@ -91,7 +91,7 @@ export function logPayment(
 ): RecordCollections {
 	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
 	assertValid(validatePayment(invoiceRecords, input, context));
-	return applyInvoiceChanges(records, [appendPayment(invoiceRecords, input, context)], context);
+	return applyInvoiceUpdates(records, [appendPayment(invoiceRecords, input, context)], context);
 }
 
 /** Reopens each promise that was kept because of `deletedPayment`, for `reconcileInvoice`. */
@@ -135,6 +135,6 @@ export function deletePayment(
 	};
 	const reopenedRecords = reopenKeptPromises(remainingRecords, payment, context);
 	const status = shouldArchive ? 'archived' : invoiceRecords.invoice.status;
-	const change = setInvoiceFields(reopenedRecords, { status });
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = setInvoiceFields(reopenedRecords, { status });
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }

@@ -4,15 +4,15 @@ import { ConflictError } from '@/domain/errors';
 import { getCurrencyTotals, type InvoiceBalance } from '@/domain/invoices/balance';
 import { appendPayment, validatePayment } from '@/domain/payments/payments';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceChanges, getActiveInvoiceRecords } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates, getActiveInvoiceRecords } from '@/domain/records/recordUpdates';
 import { assertValid } from '@/domain/validation';
 import type { IsoDate, Payment, RecordCollections } from '@/types/records';
 
-export type PaymentShare = Pick<Payment, 'invoiceId' | 'amountMinor'>;
+export type PaymentAllocation = Pick<Payment, 'invoiceId' | 'amountMinor'>;
 
 export interface SplitPaymentInput extends Pick<Payment, 'date' | 'note'> {
 	/** One per invoice, all for one client and in one currency. */
-	shares: PaymentShare[];
+	allocations: PaymentAllocation[];
 }
 
 /** The open invoices of one client in one currency, oldest due date first. */
@@ -34,11 +34,11 @@ export function getPayableInvoices(
 	}));
 }
 
-/** Fills each of `balances` in order. Returns one share per balance, 0 once `totalMinor` runs out. */
+/** Fills each of `balances` in order. Returns one allocation per balance, 0 once `totalMinor` runs out. */
 export function allocatePayment(
 	balances: readonly InvoiceBalance[],
 	totalMinor: number,
-): PaymentShare[] {
+): PaymentAllocation[] {
 	let remainingMinor = totalMinor;
 	return balances.map(({ invoice, outstandingMinor }) => {
 		const amountMinor = Math.min(outstandingMinor, remainingMinor);
@@ -47,28 +47,30 @@ export function allocatePayment(
 	});
 }
 
-function assertSingleAccount(changes: InvoiceRecords[]): void {
-	const invoiceIds = new Set(changes.map(({ invoice }) => invoice.id));
-	const accounts = new Set(changes.map(({ invoice }) => `${invoice.clientId} ${invoice.currency}`));
-	if (invoiceIds.size !== changes.length || accounts.size !== 1) {
+function assertSingleAccount(updatedInvoices: InvoiceRecords[]): void {
+	const invoiceIds = new Set(updatedInvoices.map(({ invoice }) => invoice.id));
+	const accounts = new Set(
+		updatedInvoices.map(({ invoice }) => `${invoice.clientId} ${invoice.currency}`),
+	);
+	if (invoiceIds.size !== updatedInvoices.length || accounts.size !== 1) {
 		throw new ConflictError(
-			`shares must name distinct invoices of one client and currency, got ${[...invoiceIds].join(', ')}`,
+			`allocations must name distinct invoices of one client and currency, got ${[...invoiceIds].join(', ')}`,
 		);
 	}
 }
 
-/** Logs one payment per share, all or none. */
+/** Logs one payment per allocation, all or none. */
 export function logSplitPayment(
 	records: RecordCollections,
-	{ shares, date, note }: SplitPaymentInput,
+	{ allocations, date, note }: SplitPaymentInput,
 	context: CommandContext,
 ): RecordCollections {
-	const changes = shares.map(({ invoiceId, amountMinor }) => {
+	const updatedInvoices = allocations.map(({ invoiceId, amountMinor }) => {
 		const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
 		const fields = { amountMinor, date, note };
 		assertValid(validatePayment(invoiceRecords, fields, context));
 		return appendPayment(invoiceRecords, fields, context);
 	});
-	assertSingleAccount(changes);
-	return applyInvoiceChanges(records, changes, context);
+	assertSingleAccount(updatedInvoices);
+	return applyInvoiceUpdates(records, updatedInvoices, context);
 }

@@ -11,7 +11,7 @@ import {
 import { setPromiseState } from '@/domain/records/reconcile';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceChanges,
+	applyInvoiceUpdates,
 	getActiveInvoiceRecords,
 	reconcileInvoices,
 } from '@/domain/records/recordUpdates';
@@ -86,12 +86,12 @@ export function savePromise(
 	const promise = buildPromiseRecord(input, findOpenPromise(invoiceRecords.promises), context);
 	const promises = [...invoiceRecords.promises.filter(({ id }) => id !== promise.id), promise];
 	const description = describePromise(promise, invoiceRecords.invoice.currency, context.formatter);
-	const change = appendEvent(
+	const updatedInvoice = appendEvent(
 		endPause({ ...invoiceRecords, promises }, context.today),
 		{ kind: 'promise_recorded', summary: joinDetails(description, promise.note) },
 		context,
 	);
-	return applyInvoiceChanges(records, [change], context);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 function closePromise(
@@ -119,8 +119,8 @@ export function clearPromise(
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
 	const promise = findOpenPromise(invoiceRecords.promises);
-	const change = closePromise(invoiceRecords, promise, 'cleared', context);
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = closePromise(invoiceRecords, promise, 'cleared', context);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 export function markPromiseKept(
@@ -129,8 +129,13 @@ export function markPromiseKept(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const change = closePromise(invoiceRecords, findKeepablePromise(invoiceRecords), 'kept', context);
-	return applyInvoiceChanges(records, [change], context);
+	const updatedInvoice = closePromise(
+		invoiceRecords,
+		findKeepablePromise(invoiceRecords),
+		'kept',
+		context,
+	);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 /** Returns `records` itself when no open promise has expired. */
@@ -138,8 +143,8 @@ export function resolveExpiredPromises(
 	records: RecordCollections,
 	context: CommandContext,
 ): RecordCollections {
-	const changes = records.promises
+	const updatedInvoices = records.promises
 		.filter((promise) => promise.state === 'open' && isPromiseExpired(promise, context.today))
 		.map((promise) => getInvoiceRecords(records, promise.invoiceId));
-	return reconcileInvoices(records, changes, context);
+	return reconcileInvoices(records, updatedInvoices, context);
 }

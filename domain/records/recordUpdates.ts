@@ -49,17 +49,19 @@ export function replaceInvoiceRecords(
 	};
 }
 
-/** Reconciles each of `changes` and writes it into `records`. */
+/** Reconciles each of `updatedInvoices` and writes it into `records`. */
 export function reconcileInvoices(
 	records: RecordCollections,
-	changes: readonly InvoiceRecords[],
+	updatedInvoices: readonly InvoiceRecords[],
 	context: CommandContext,
 ): RecordCollections {
-	if (changes.length === 0) return records;
+	if (updatedInvoices.length === 0) return records;
 
-	const invoiceIds = new Set(changes.map(({ invoice }) => invoice.id));
-	const reconciledChanges = changes.map((change) => reconcileInvoice(change, context));
-	return replaceInvoiceRecords(records, invoiceIds, reconciledChanges);
+	const invoiceIds = new Set(updatedInvoices.map(({ invoice }) => invoice.id));
+	const reconciledInvoices = updatedInvoices.map((updatedInvoice) =>
+		reconcileInvoice(updatedInvoice, context),
+	);
+	return replaceInvoiceRecords(records, invoiceIds, reconciledInvoices);
 }
 
 /** For records from outside the app, whose derived fields can be out of date. */
@@ -67,23 +69,23 @@ export function reconcileAllInvoices(
 	records: RecordCollections,
 	context: CommandContext,
 ): RecordCollections {
-	const changes = records.invoices.map((invoice) => joinInvoiceRecords(records, invoice));
-	return reconcileInvoices(records, changes, context);
+	const updatedInvoices = records.invoices.map((invoice) => joinInvoiceRecords(records, invoice));
+	return reconcileInvoices(records, updatedInvoices, context);
 }
 
 /**
  * The last step of every command that adds or changes invoices: sets `updatedAt`, reconciles, and
  * enforces the Free limit.
  */
-export function applyInvoiceChanges(
+export function applyInvoiceUpdates(
 	records: RecordCollections,
-	changes: readonly InvoiceRecords[],
+	updatedInvoices: readonly InvoiceRecords[],
 	context: CommandContext,
 ): RecordCollections {
-	const datedChanges = changes.map((change) =>
-		setInvoiceFields(change, { updatedAt: context.now }),
+	const datedInvoices = updatedInvoices.map((updatedInvoice) =>
+		setInvoiceFields(updatedInvoice, { updatedAt: context.now }),
 	);
-	const nextRecords = reconcileInvoices(records, datedChanges, context);
+	const nextRecords = reconcileInvoices(records, datedInvoices, context);
 	assertWithinFreeLimit(records.invoices, nextRecords.invoices, context.isPro);
 	return nextRecords;
 }

@@ -32,7 +32,7 @@ function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
 }
 
 /**
- * Returns the invoice that a command affected, if it affected exactly one. `applyInvoiceChanges`
+ * Returns the invoice that a command affected, if it affected exactly one. `applyInvoiceUpdates`
  * replaces each affected invoice, so the larger collections need no comparison.
  */
 export function findChangedInvoice({ before, after }: RecordChange): Invoice | undefined {

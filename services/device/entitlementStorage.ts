@@ -10,7 +10,7 @@ const KEYCHAIN_OPTIONS: SecureStore.SecureStoreOptions = {
 	keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-async function readCache(): Promise<EntitlementCache | undefined> {
+async function readEntitlement(): Promise<EntitlementCache | undefined> {
 	try {
 		const json = await SecureStore.getItemAsync(CACHE_KEY, KEYCHAIN_OPTIONS);
 		return json === null ? undefined : entitlementCacheSchema.parse(JSON.parse(json));
@@ -19,8 +19,8 @@ async function readCache(): Promise<EntitlementCache | undefined> {
 	}
 }
 
-async function writeCache(cache: EntitlementCache): Promise<void> {
+async function writeEntitlement(cache: EntitlementCache): Promise<void> {
 	await SecureStore.setItemAsync(CACHE_KEY, JSON.stringify(cache), KEYCHAIN_OPTIONS);
 }
 
-export const deviceEntitlementStorage: EntitlementStorage = { read: readCache, write: writeCache };
+export const deviceEntitlementStorage: EntitlementStorage = { readEntitlement, writeEntitlement };

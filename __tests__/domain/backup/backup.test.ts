@@ -18,7 +18,7 @@ import {
 	assertBackupSize,
 	createBackup,
 	decodeBackupFile,
-	restoreBackup,
+	parseBackup,
 } from '@/domain/backup/backup';
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 
@@ -54,9 +54,9 @@ describe('createBackup', () => {
 	});
 });
 
-describe('restoreBackup', () => {
+describe('parseBackup', () => {
 	it('should open a format 1 backup whole', () => {
-		expect(restoreBackup({ text: JSON.stringify(backupFormat1) })).toEqual({
+		expect(parseBackup({ text: JSON.stringify(backupFormat1) })).toEqual({
 			createdAt: '2027-03-12T11:00:00.000Z',
 			records: FORMAT_1_RECORDS,
 		});
@@ -64,7 +64,7 @@ describe('restoreBackup', () => {
 
 	it('should return any records that were backed up', () => {
 		const property = fc.property(recordsArbitrary, (records) => {
-			expect(restoreBackup(createBackup(records, NOW)).records).toEqual(records);
+			expect(parseBackup(createBackup(records, NOW)).records).toEqual(records);
 		});
 
 		fc.assert(property, { seed: 1, numRuns: 50 });
@@ -76,7 +76,7 @@ describe('restoreBackup', () => {
 		['a byte order mark', `\ufeff${BACKUP_TEXT}`],
 		['escaped characters', BACKUP_TEXT.replace('ü', '\\u00fc')],
 	])('should accept a copy saved with %s', (_name, text) => {
-		expect(restoreBackup({ text }).records).toEqual(FORMAT_1_RECORDS);
+		expect(parseBackup({ text }).records).toEqual(FORMAT_1_RECORDS);
 	});
 
 	it.each([
@@ -89,7 +89,7 @@ describe('restoreBackup', () => {
 		['a CSV file', 'number,client', "isn't a Dueward backup"],
 		['an empty file', '', "isn't a Dueward backup"],
 	])('should refuse %s', (_name, text, expectedMessage) => {
-		expect(() => restoreBackup({ text })).toThrow(expectedMessage);
+		expect(() => parseBackup({ text })).toThrow(expectedMessage);
 	});
 
 	it.each<[string, RecordOverrides]>([
@@ -121,7 +121,7 @@ describe('restoreBackup', () => {
 	])('should refuse inconsistent records: %s', (expectedMessage, overrides) => {
 		const backup = createBackup(buildRecords({ invoices: [buildInvoice()], ...overrides }), NOW);
 
-		expect(() => restoreBackup(backup)).toThrow(expectedMessage);
+		expect(() => parseBackup(backup)).toThrow(expectedMessage);
 	});
 });
 

@@ -5,7 +5,7 @@ import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import {
 	createSplitPaymentFormSchema,
 	getFullPaymentValues,
-	getShareTexts,
+	getAllocationTexts,
 	type SplitPaymentValues,
 } from '@/domain/forms/splitPaymentForm';
 
@@ -21,7 +21,7 @@ const payable = {
 function parseValues(overrides: Partial<SplitPaymentValues>) {
 	const values = {
 		amount: '150',
-		shares: ['100', '50'],
+		allocations: ['100', '50'],
 		date: '2027-03-02',
 		note: '',
 		...overrides,
@@ -29,14 +29,14 @@ function parseValues(overrides: Partial<SplitPaymentValues>) {
 	return createSplitPaymentFormSchema(payable, context).safeParse(values);
 }
 
-describe('getShareTexts', () => {
+describe('getAllocationTexts', () => {
 	it.each([
 		['150', ['100.00', '50.00']],
 		['99,5', ['99.50', '']],
 		['', ['', '']],
 		['abc', ['', '']],
 	])('should split %j as %j', (amountText, expectedTexts) => {
-		expect(getShareTexts(amountText, payable, context)).toEqual(expectedTexts);
+		expect(getAllocationTexts(amountText, payable, context)).toEqual(expectedTexts);
 	});
 });
 
@@ -46,32 +46,38 @@ describe('getFullPaymentValues', () => {
 
 		const values = getFullPaymentValues(payable, buildContext({ locale }));
 
-		expect(values).toEqual({ amount: '300,50', shares: ['100,00', '200,50'] });
+		expect(values).toEqual({ amount: '300,50', allocations: ['100,00', '200,50'] });
 	});
 });
 
 describe('createSplitPaymentFormSchema', () => {
-	it('should convert the shares to minor units', () => {
-		expect(parseValues({ amount: '150', shares: ['99.5', '50.50'] }).data?.shares).toEqual([
+	it('should convert the allocations to minor units', () => {
+		expect(
+			parseValues({ amount: '150', allocations: ['99.5', '50.50'] }).data?.allocations,
+		).toEqual([
 			{ invoiceId: 'invoice-1', amountMinor: 9950 },
 			{ invoiceId: 'invoice-2', amountMinor: 5050 },
 		]);
 	});
 
-	it.each(['', ' ', '0'])('should omit a share of %j', (shareText) => {
-		const result = parseValues({ amount: '150', shares: [shareText, '150'] });
+	it.each(['', ' ', '0'])('should omit an allocation of %j', (allocationText) => {
+		const result = parseValues({ amount: '150', allocations: [allocationText, '150'] });
 
-		expect(result.data?.shares).toEqual([{ invoiceId: 'invoice-2', amountMinor: 15_000 }]);
+		expect(result.data?.allocations).toEqual([{ invoiceId: 'invoice-2', amountMinor: 15_000 }]);
 	});
 
 	it.each<[Partial<SplitPaymentValues>, string, string]>([
 		[{ amount: '' }, 'amount', 'Enter an amount'],
-		[{ amount: '0', shares: ['', ''] }, 'amount', 'Amount must be greater than 0'],
+		[{ amount: '0', allocations: ['', ''] }, 'amount', 'Amount must be greater than 0'],
 		[{ amount: '300.51' }, 'amount', 'Amount exceeds the outstanding €300.50'],
-		[{ amount: '150', shares: ['100', '49.99'] }, 'amount', 'The amounts below add up to €149.99'],
-		[{ shares: ['150', ''] }, 'shares.0', 'Amount exceeds the outstanding €100.00'],
-		[{ shares: ['100', 'abc'] }, 'shares.1', 'Enter a number, like 1250.50'],
-		[{ shares: ['-50', '200'] }, 'shares.0', 'Amount must be greater than 0'],
+		[
+			{ amount: '150', allocations: ['100', '49.99'] },
+			'amount',
+			'The amounts below add up to €149.99',
+		],
+		[{ allocations: ['150', ''] }, 'allocations.0', 'Amount exceeds the outstanding €100.00'],
+		[{ allocations: ['100', 'abc'] }, 'allocations.1', 'Enter a number, like 1250.50'],
+		[{ allocations: ['-50', '200'] }, 'allocations.0', 'Amount must be greater than 0'],
 		[{ date: '2027-03-03' }, 'date', "Payment date can't be in the future"],
 	])('should reject %j at %s', (values, field, expectedMessage) => {
 		expect(getFormErrors(parseValues(values))[field]).toBe(expectedMessage);

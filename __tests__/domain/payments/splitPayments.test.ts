@@ -39,47 +39,52 @@ describe('allocatePayment', () => {
 		[300, [100, 200]],
 		[301, [100, 200]],
 	])('should split %i over balances of 100 and 200 as %j', (totalMinor, expectedAmounts) => {
-		const shares = allocatePayment(getActiveBalances(records, 'client-1', TODAY), totalMinor);
+		const allocations = allocatePayment(getActiveBalances(records, 'client-1', TODAY), totalMinor);
 
-		expect(shares.map(({ amountMinor }) => amountMinor)).toEqual(expectedAmounts);
+		expect(allocations.map(({ amountMinor }) => amountMinor)).toEqual(expectedAmounts);
 	});
 });
 
 describe('logSplitPayment', () => {
-	const fullShare = { invoiceId: 'invoice-1', amountMinor: 100_000 };
-	const partialShare = { invoiceId: 'invoice-2', amountMinor: 20_000 };
+	const fullAllocation = { invoiceId: 'invoice-1', amountMinor: 100_000 };
+	const partialAllocation = { invoiceId: 'invoice-2', amountMinor: 20_000 };
 
-	function logShares(shares: (typeof fullShare)[], secondInvoice: Partial<Invoice> = {}) {
+	function logAllocations(
+		allocations: (typeof fullAllocation)[],
+		secondInvoice: Partial<Invoice> = {},
+	) {
 		const records = buildRecords({ invoices: buildInvoices({}, secondInvoice) });
 		return logSplitPayment(
 			records,
-			{ shares, date: '2027-03-01', note: 'Transfer' },
+			{ allocations, date: '2027-03-01', note: 'Transfer' },
 			buildContext(),
 		);
 	}
 
-	it('should log one payment per share with the common details', () => {
-		expect(logShares([fullShare, partialShare]).payments).toMatchObject([
+	it('should log one payment per allocation with the common details', () => {
+		expect(logAllocations([fullAllocation, partialAllocation]).payments).toMatchObject([
 			{ invoiceId: 'invoice-1', amountMinor: 100_000, date: '2027-03-01', note: 'Transfer' },
 			{ invoiceId: 'invoice-2', amountMinor: 20_000, date: '2027-03-01', note: 'Transfer' },
 		]);
 	});
 
 	it('should mark only the fully covered invoice as paid', () => {
-		const { invoices } = logShares([fullShare, partialShare]);
+		const { invoices } = logAllocations([fullAllocation, partialAllocation]);
 
 		expect(invoices.map(({ status }) => status)).toEqual(['paid', 'active']);
 	});
 
 	it('should add a history event to each invoice', () => {
-		expect(logShares([fullShare, partialShare]).events).toMatchObject([
+		expect(logAllocations([fullAllocation, partialAllocation]).events).toMatchObject([
 			{ invoiceId: 'invoice-1', kind: 'payment_logged' },
 			{ invoiceId: 'invoice-2', kind: 'payment_logged' },
 		]);
 	});
 
-	it.each([0, 100_001])('should reject a share of %i', (amountMinor) => {
-		expect(() => logShares([fullShare, { ...partialShare, amountMinor }])).toThrow(ValidationError);
+	it.each([0, 100_001])('should reject an allocation of %i', (amountMinor) => {
+		expect(() => logAllocations([fullAllocation, { ...partialAllocation, amountMinor }])).toThrow(
+			ValidationError,
+		);
 	});
 
 	it.each<Partial<Invoice>>([
@@ -87,14 +92,16 @@ describe('logSplitPayment', () => {
 		{ clientId: 'client-2' },
 		{ status: 'archived' },
 	])('should reject a second invoice with %j', (secondInvoice) => {
-		expect(() => logShares([fullShare, partialShare], secondInvoice)).toThrow(ConflictError);
+		expect(() => logAllocations([fullAllocation, partialAllocation], secondInvoice)).toThrow(
+			ConflictError,
+		);
 	});
 
-	it('should reject two shares for one invoice', () => {
-		expect(() => logShares([fullShare, fullShare])).toThrow(ConflictError);
+	it('should reject two allocations for one invoice', () => {
+		expect(() => logAllocations([fullAllocation, fullAllocation])).toThrow(ConflictError);
 	});
 
-	it('should reject an empty list of shares', () => {
-		expect(() => logShares([])).toThrow(ConflictError);
+	it('should reject an empty list of allocations', () => {
+		expect(() => logAllocations([])).toThrow(ConflictError);
 	});
 });

@@ -53,13 +53,13 @@ describe('createDeviceServices', () => {
 		const { entitlementStorage } = services;
 
 		it('should read the cache that it wrote', async () => {
-			await entitlementStorage.write(PRO_CACHE);
+			await entitlementStorage.writeEntitlement(PRO_CACHE);
 
-			expect(await entitlementStorage.read()).toEqual(PRO_CACHE);
+			expect(await entitlementStorage.readEntitlement()).toEqual(PRO_CACHE);
 		});
 
 		it('should restrict the cache to this device', async () => {
-			await entitlementStorage.write(PRO_CACHE);
+			await entitlementStorage.writeEntitlement(PRO_CACHE);
 
 			expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
 				'dueward.entitlement',
@@ -71,7 +71,7 @@ describe('createDeviceServices', () => {
 		});
 
 		it('should return undefined on a fresh install', async () => {
-			expect(await entitlementStorage.read()).toBeUndefined();
+			expect(await entitlementStorage.readEntitlement()).toBeUndefined();
 		});
 
 		it.each(['{"isPro":', '{"isPro":"yes"}'])(
@@ -79,14 +79,14 @@ describe('createDeviceServices', () => {
 			async (json) => {
 				mockSecureItems.set('dueward.entitlement', json);
 
-				expect(await entitlementStorage.read()).toBeUndefined();
+				expect(await entitlementStorage.readEntitlement()).toBeUndefined();
 			},
 		);
 
 		it('should return undefined when decryption fails', async () => {
 			jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('decryption failed'));
 
-			expect(await entitlementStorage.read()).toBeUndefined();
+			expect(await entitlementStorage.readEntitlement()).toBeUndefined();
 		});
 	});
 
@@ -100,7 +100,7 @@ describe('createDeviceServices', () => {
 
 		beforeEach(async () => {
 			jest.mocked(requireOptionalNativeModule).mockReturnValue(store);
-			await services.entitlementStorage.write(PRO_CACHE);
+			await services.entitlementStorage.writeEntitlement(PRO_CACHE);
 		});
 
 		it.each(['ERR_STORE_UNAVAILABLE', 'ERR_STORE_FAILED'] as const)(
@@ -110,7 +110,7 @@ describe('createDeviceServices', () => {
 
 				await refreshEntitlement();
 
-				expect(await services.entitlementStorage.read()).toEqual(PRO_CACHE);
+				expect(await services.entitlementStorage.readEntitlement()).toEqual(PRO_CACHE);
 			},
 		);
 
@@ -119,7 +119,7 @@ describe('createDeviceServices', () => {
 
 			await refreshEntitlement();
 
-			expect(await services.entitlementStorage.read()).toMatchObject({ isPro: false });
+			expect(await services.entitlementStorage.readEntitlement()).toMatchObject({ isPro: false });
 		});
 	});
 

@@ -94,7 +94,7 @@ function expectAgingToAddUp(store: TestStore): void {
 }
 
 async function expectStorageToEqualMemory({ services, getRecords }: TestStore): Promise<void> {
-	const storedRecords = await createChunkedRepository(services.storage).load();
+	const storedRecords = await createChunkedRepository(services.storage).loadRecords();
 	expect(JSON.stringify(storedRecords)).toBe(JSON.stringify(getRecords()));
 }
 

@@ -98,10 +98,10 @@ const ACTION_STEPS: Record<keyof RecordActions, RunStep> = {
 		const { balances } = pickItem(
 			getPayableInvoices(records, pickInvoice().invoice.clientId, today),
 		);
-		const shares = allocatePayment(balances, amountMinor * 3).filter(
-			(share) => share.amountMinor > 0,
+		const allocations = allocatePayment(balances, amountMinor * 3).filter(
+			(allocation) => allocation.amountMinor > 0,
 		);
-		return actions.logSplitPayment({ shares, date: pastDate });
+		return actions.logSplitPayment({ allocations, date: pastDate });
 	},
 	importInvoices(step) {
 		const fields = buildNewInput(step);

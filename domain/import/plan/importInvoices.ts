@@ -12,7 +12,7 @@ import { buildNewInvoice } from '@/domain/invoices/invoices';
 import { appendPayment } from '@/domain/payments/payments';
 import { describePromise } from '@/domain/promises/promises';
 import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceChanges, setInvoiceFields } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import type { Client, IsoDate, PaymentPromise, RecordCollections } from '@/types/records';
 import { getEarlierDate } from '@/utils/calendar';
 import { getComparisonKey } from '@/utils/text';
@@ -74,7 +74,7 @@ function buildImportedInvoice(
 	return isArchived ? setInvoiceFields(invoiceRecords, { status: 'archived' }) : invoiceRecords;
 }
 
-function buildDifferenceChange(
+function applyPaymentDifference(
 	records: RecordCollections,
 	{ fileInvoice, storedInvoice, amountMinor }: PaymentDifference,
 	context: CommandContext,
@@ -109,12 +109,12 @@ export function importInvoices(
 	}
 
 	const loggedDifferences = input.shouldLogDifferences ? differences : [];
-	const changes = [
+	const updatedInvoices = [
 		...newInvoices.map((invoice) =>
 			buildImportedInvoice(invoice, resolveClientId(invoice), context),
 		),
-		...loggedDifferences.map((difference) => buildDifferenceChange(records, difference, context)),
+		...loggedDifferences.map((difference) => applyPaymentDifference(records, difference, context)),
 	];
 	const clients = [...records.clients, ...newClientsByName.values()];
-	return applyInvoiceChanges({ ...records, clients }, changes, context);
+	return applyInvoiceUpdates({ ...records, clients }, updatedInvoices, context);
 }

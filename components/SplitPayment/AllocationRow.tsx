@@ -12,13 +12,13 @@ import type { SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 
-interface ShareRowProps {
+interface AllocationRowProps {
 	control: Control<SplitPaymentValues, unknown, SplitPaymentInput>;
 	index: number;
 	balance: InvoiceBalance;
 }
 
-export function ShareRow({ control, index, balance }: ShareRowProps): ReactNode {
+export function AllocationRow({ control, index, balance }: AllocationRowProps): ReactNode {
 	const context = useQueryContext();
 	const { isCompact } = useLayout();
 	const { number, currency } = balance.invoice;
@@ -36,7 +36,7 @@ export function ShareRow({ control, index, balance }: ShareRowProps): ReactNode 
 			</View>
 			<FormAmountField
 				control={control}
-				name={`shares.${index}`}
+				name={`allocations.${index}`}
 				label={`Amount for ${number}`}
 				isLabelHidden
 				currency={currency}
