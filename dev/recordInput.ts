@@ -1,4 +1,4 @@
-import { createEmptyRecords } from '@/domain/settings/settings';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import { type RecordCollections, recordCollectionsSchema, type Settings } from '@/types/records';
 
 export type RecordInput = Partial<Omit<RecordCollections, 'settings'>> & {

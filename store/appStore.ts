@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createChunkedRepository } from '@/db/chunkedRepository';
-import { createEmptyRecords } from '@/domain/settings/settings';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import type { Services } from '@/services/services';
 import type { AppState, StateStore } from '@/store/appState';
 import { createEntitlementActions, type EntitlementActions } from '@/store/entitlementActions';

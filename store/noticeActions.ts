@@ -2,8 +2,7 @@ import { differenceBy } from 'es-toolkit/array';
 import { limitAsync } from 'es-toolkit/promise';
 
 import { planNotices } from '@/domain/followUp/notices';
-import { getActiveInvoices } from '@/domain/invoices/limits';
-import { findInvoice } from '@/domain/records/recordIndex';
+import { getActiveInvoices, findInvoice } from '@/domain/records/recordIndex';
 import { updateSettings } from '@/domain/settings/settings';
 import type { Notifier } from '@/services/notifier';
 import type { Services } from '@/services/services';

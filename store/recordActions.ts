@@ -31,14 +31,10 @@ import {
 	type PromiseInput,
 	savePromise,
 } from '@/domain/promises/promises';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import { type RecordChange, undoChange } from '@/domain/records/undo';
-import {
-	createEmptyRecords,
-	saveSenderDetails,
-	type SenderDetails,
-	updateSettings,
-} from '@/domain/settings/settings';
+import { saveSenderDetails, type SenderDetails, updateSettings } from '@/domain/settings/settings';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { Client, Invoice, RecordCollections, Settings, Template } from '@/types/records';
 

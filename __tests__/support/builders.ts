@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/domain/context';
-import { createEmptyRecords } from '@/domain/settings/settings';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import type {
 	Client,
 	FollowUpEvent,

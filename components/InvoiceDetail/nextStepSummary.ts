@@ -5,10 +5,10 @@ import {
 } from '@/components/Invoice/invoiceAppearance';
 import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/followUp/nextAction';
-import { describePause } from '@/domain/followUp/pauses';
+import { describePause } from '@/domain/followUp/pauseState';
 import { FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
-import { describePromise } from '@/domain/promises/promises';
+import { describePromise } from '@/domain/promises/promiseState';
 import type { ReminderStep } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { findActivePause } from '@/domain/followUp/sequence';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import { closeScreen, openClient } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';

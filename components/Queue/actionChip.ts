@@ -5,7 +5,7 @@ import {
 } from '@/components/Invoice/invoiceAppearance';
 import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/followUp/nextAction';
-import { describePause } from '@/domain/followUp/pauses';
+import { describePause } from '@/domain/followUp/pauseState';
 import { STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { joinDetails } from '@/utils/text';

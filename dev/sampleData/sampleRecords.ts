@@ -13,7 +13,7 @@ import { addNote } from '@/domain/history/notes';
 import { archiveInvoice, saveInvoice } from '@/domain/invoices/invoices';
 import { logPayment } from '@/domain/payments/payments';
 import { savePromise } from '@/domain/promises/promises';
-import { createEmptyRecords } from '@/domain/settings/settings';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import type { DeviceLocale } from '@/types/locale';
 import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { addCalendarDays, toLocalInstant } from '@/utils/calendar';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { ValidationError } from '@/domain/errors';
-import type { TextFile } from '@/domain/export/exports';
 import { describeCollection, findIntegrityError } from '@/domain/records/integrity';
+import type { TextFile } from '@/types/files';
 import { type IsoDateTime, type RecordCollections, recordCollectionsSchema } from '@/types/records';
 import { toIsoDate } from '@/utils/calendar';
 import { computeChecksum } from '@/utils/checksum';

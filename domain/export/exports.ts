@@ -1,20 +1,19 @@
 import type { QueryContext } from '@/domain/context';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
-import { getActiveInvoices } from '@/domain/invoices/limits';
 import { findOpenPromise } from '@/domain/promises/promiseState';
-import { getClient, getInvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import {
+	getActiveInvoices,
+	getClient,
+	getInvoiceRecords,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
+import type { TextFile } from '@/types/files';
 import type { Invoice, IsoDate, Payment, RecordCollections } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import { addFormulaGuard, formatCsv } from '@/utils/csv';
 import { toDecimalText } from '@/utils/money';
 
 export type ExportScope = 'active-invoices' | 'all-invoices' | 'payments';
-
-export interface TextFile {
-	fileName: string;
-	mimeType: string;
-	text: string;
-}
 
 export const EXPORT_WATERMARK = 'Exported with the free version of the app';
 

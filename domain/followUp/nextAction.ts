@@ -1,7 +1,7 @@
 import type { QueryContext } from '@/domain/context';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import {
 	applyReminderInterval,
-	findActivePause,
 	findNextStep,
 	isPreDueNoteSuggested,
 	isStepLocked,

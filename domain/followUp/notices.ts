@@ -1,7 +1,7 @@
 import type { QueryContext } from '@/domain/context';
 import { getNextAction, type NextAction } from '@/domain/followUp/nextAction';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import { getQueueItems, type Queue, type QueueItem } from '@/domain/followUp/queue';
-import { findActivePause } from '@/domain/followUp/sequence';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { ScheduledNotice } from '@/types/notices';
 import type { Invoice, IsoDate, IsoDateTime, RecordCollections } from '@/types/records';

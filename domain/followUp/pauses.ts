@@ -1,29 +1,15 @@
 import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
-import { findActivePause, getAgeDate } from '@/domain/followUp/sequence';
+import { describePause, findActivePause, getAgeDate } from '@/domain/followUp/pauseState';
 import { appendEvent } from '@/domain/history/events';
-import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import {
-	applyInvoiceUpdates,
-	getActiveInvoiceRecords,
-	setInvoiceFields,
-} from '@/domain/records/recordUpdates';
+import { type InvoiceRecords, getActiveInvoiceRecords } from '@/domain/records/recordIndex';
+import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import { assertValid, validateDate, validateLength } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH, type Pause, type RecordCollections } from '@/types/records';
-import type { Formatter } from '@/utils/formatter';
 import { joinDetails, trimToUndefined } from '@/utils/text';
 
 export interface PauseInput extends Omit<Pause, 'startDate'> {
 	invoiceId: string;
-}
-
-export const PAUSE_REASON_LABELS: Record<Pause['reason'], string> = {
-	snoozed: 'Snoozed',
-	disputed: 'Disputed',
-};
-
-export function describePause({ reason, resumeDate }: Pause, formatter: Formatter): string {
-	return `${PAUSE_REASON_LABELS[reason]} until ${formatter.formatShortDate(resumeDate)}`;
 }
 
 export function validatePause({ resumeDate, note }: PauseInput, today: IsoDate): FieldErrors {

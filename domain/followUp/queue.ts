@@ -6,8 +6,7 @@ import {
 	getInvoiceBalance,
 	type InvoiceBalance,
 } from '@/domain/invoices/balance';
-import { getActiveInvoices } from '@/domain/invoices/limits';
-import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import { getActiveInvoices, getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { Client, Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';

@@ -1,6 +1,7 @@
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { ConflictError, ProRequiredError } from '@/domain/errors';
-import { findActivePause, findNextStep, REMINDER_STEPS } from '@/domain/followUp/sequence';
+import { findActivePause } from '@/domain/followUp/pauseState';
+import { findNextStep, REMINDER_STEPS } from '@/domain/followUp/sequence';
 import {
 	findStageStep,
 	getAvailableStages,
@@ -20,12 +21,9 @@ import {
 	getInvoiceRecords,
 	type InvoiceRecords,
 	joinInvoiceRecords,
-} from '@/domain/records/recordIndex';
-import {
-	applyInvoiceUpdates,
 	getActiveInvoiceRecords,
-	setInvoiceFields,
-} from '@/domain/records/recordUpdates';
+} from '@/domain/records/recordIndex';
+import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import type {
 	FollowUpEvent,
 	Invoice,

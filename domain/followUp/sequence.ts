@@ -1,7 +1,8 @@
+import { getAgeDate } from '@/domain/followUp/pauseState';
 import { findLastSentDate } from '@/domain/history/events';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { Invoice, IsoDate, MessageStage, Pause, ReminderStep } from '@/types/records';
-import { addCalendarDays, countDaysBetween, getEarlierDate, getLaterDate } from '@/utils/calendar';
+import type { IsoDate, MessageStage, ReminderStep } from '@/types/records';
+import { addCalendarDays, countDaysBetween, getLaterDate } from '@/utils/calendar';
 
 export type ReminderStage = Extract<MessageStage, 'friendly' | 'firm' | 'final'>;
 
@@ -46,19 +47,6 @@ export function isPreDueNoteSuggested(
 
 	const scheduledDate = addCalendarDays(invoice.dueDate, PRE_DUE_OFFSET_DAYS);
 	return today >= applyReminderInterval(scheduledDate, findLastSentDate(events));
-}
-
-export function findActivePause(invoice: Invoice, today: IsoDate): Pause | undefined {
-	return invoice.pause && today < invoice.pause.resumeDate ? invoice.pause : undefined;
-}
-
-/** Returns `date` minus the overdue days spent paused, which do not escalate a first reminder. */
-export function getAgeDate({ dueDate, pause }: Invoice, date: IsoDate): IsoDate {
-	if (!pause) return date;
-
-	const startDate = getLaterDate(pause.startDate, dueDate);
-	const pausedDayCount = countDaysBetween(startDate, getEarlierDate(pause.resumeDate, date));
-	return pausedDayCount > 0 ? addCalendarDays(date, -pausedDayCount) : date;
 }
 
 /** A first reminder fits the invoice's age on `date`, but is never the final one. */

@@ -1,6 +1,6 @@
 import { buildClientRecord, findClientByName } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
-import { findActivePause } from '@/domain/followUp/sequence';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import {
 	type ClientChoice,
 	type InvoiceFields,

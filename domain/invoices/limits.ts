@@ -1,12 +1,8 @@
 import { FreeLimitError } from '@/domain/errors';
+import { getActiveInvoices } from '@/domain/records/recordIndex';
 import type { Invoice } from '@/types/records';
-import { memoizeByReference } from '@/utils/memoize';
 
 export const FREE_ACTIVE_INVOICE_LIMIT = 3;
-
-export const getActiveInvoices = memoizeByReference((invoices: Invoice[]): Invoice[] =>
-	invoices.filter((invoice) => invoice.status === 'active'),
-);
 
 /** Returns how many more invoices can become active; `Infinity` on Pro. */
 export function getRemainingActiveCount(invoices: Invoice[], isPro: boolean): number {

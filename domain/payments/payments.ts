@@ -9,12 +9,12 @@ import {
 	isPromiseExpired,
 } from '@/domain/promises/promiseState';
 import { setPromiseState } from '@/domain/records/reconcile';
-import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceUpdates,
+	getInvoiceRecords,
+	type InvoiceRecords,
 	getActiveInvoiceRecords,
-	setInvoiceFields,
-} from '@/domain/records/recordUpdates';
+} from '@/domain/records/recordIndex';
+import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
 	validateAmountWithinBalance,

@@ -3,8 +3,8 @@ import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { getCurrencyTotals, type InvoiceBalance } from '@/domain/invoices/balance';
 import { appendPayment, validatePayment } from '@/domain/payments/payments';
-import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceUpdates, getActiveInvoiceRecords } from '@/domain/records/recordUpdates';
+import { type InvoiceRecords, getActiveInvoiceRecords } from '@/domain/records/recordIndex';
+import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import { assertValid } from '@/domain/validation';
 import type { IsoDate, Payment, RecordCollections } from '@/types/records';
 

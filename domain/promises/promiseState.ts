@@ -4,6 +4,7 @@ import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, Payment, PaymentPromise } from '@/types/records';
 import { addCalendarDays, toIsoDate } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
+import type { Formatter } from '@/utils/formatter';
 import { sumAmounts } from '@/utils/money';
 
 export function findOpenPromise(promises: readonly PaymentPromise[]): PaymentPromise | undefined {
@@ -90,4 +91,14 @@ export function evaluatePromiseState(
 	if (getOutstandingMinor({ invoice, payments }) === 0) return 'kept';
 	if (isPromiseExpired(promise, today)) return 'broken';
 	return invoice.status === 'archived' ? 'cleared' : 'open';
+}
+
+export function describePromise(
+	{ promisedDate, amountMinor }: PaymentPromise,
+	currency: string,
+	formatter: Formatter,
+): string {
+	const subject =
+		amountMinor === undefined ? 'Payment' : formatter.formatMoney(amountMinor, currency);
+	return `${subject} promised for ${formatter.formatShortDate(promisedDate)}`;
 }

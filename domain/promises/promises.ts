@@ -4,17 +4,18 @@ import { endPause } from '@/domain/followUp/pauses';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
+	describePromise,
 	findKeepablePromise,
 	findOpenPromise,
 	isPromiseExpired,
 } from '@/domain/promises/promiseState';
 import { setPromiseState } from '@/domain/records/reconcile';
-import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
-	applyInvoiceUpdates,
+	getInvoiceRecords,
+	type InvoiceRecords,
 	getActiveInvoiceRecords,
-	reconcileInvoices,
-} from '@/domain/records/recordUpdates';
+} from '@/domain/records/recordIndex';
+import { applyInvoiceUpdates, reconcileInvoices } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
 	validateAmountWithinBalance,
@@ -22,7 +23,6 @@ import {
 	validateLength,
 } from '@/domain/validation';
 import { MAX_LENGTH, type PaymentPromise, type RecordCollections } from '@/types/records';
-import type { Formatter } from '@/utils/formatter';
 import { joinDetails, trimToUndefined } from '@/utils/text';
 
 export type PromiseInput = Pick<
@@ -44,16 +44,6 @@ export function validatePromise(
 		amount: hasAmount ? validateAmountWithinBalance(amountMinor, balance, formatter) : undefined,
 		note: validateLength(note, MAX_LENGTH.shortNote),
 	};
-}
-
-export function describePromise(
-	{ promisedDate, amountMinor }: PaymentPromise,
-	currency: string,
-	formatter: Formatter,
-): string {
-	const subject =
-		amountMinor === undefined ? 'Payment' : formatter.formatMoney(amountMinor, currency);
-	return `${subject} promised for ${formatter.formatShortDate(promisedDate)}`;
 }
 
 function buildPromiseRecord(

@@ -1,4 +1,4 @@
-import { RecordNotFoundError } from '@/domain/errors';
+import { ConflictError, RecordNotFoundError } from '@/domain/errors';
 import type {
 	Client,
 	FollowUpEvent,
@@ -30,6 +30,10 @@ const getPromisesByInvoiceId = memoizeByReference(groupByInvoiceId<PaymentPromis
 const getEventsByInvoiceId = memoizeByReference(groupByInvoiceId<FollowUpEvent>);
 const getInvoicesByClientId = memoizeByReference((invoices: Invoice[]) =>
 	groupByKey(invoices, (invoice) => invoice.clientId),
+);
+
+export const getActiveInvoices = memoizeByReference((invoices: Invoice[]): Invoice[] =>
+	invoices.filter((invoice) => invoice.status === 'active'),
 );
 
 /** Returns the distinct currencies of `invoices`, ordered by code. */
@@ -71,4 +75,16 @@ export function getInvoiceRecords(records: RecordCollections, invoiceId: string)
 	const invoice = findInvoice(records, invoiceId);
 	if (!invoice) throw new RecordNotFoundError('invoices', invoiceId);
 	return joinInvoiceRecords(records, invoice);
+}
+
+export function getActiveInvoiceRecords(
+	records: RecordCollections,
+	invoiceId: string,
+): InvoiceRecords {
+	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	const { status } = invoiceRecords.invoice;
+	if (status !== 'active') {
+		throw new ConflictError(`invoice ${invoiceId} has status ${status}, expected active`);
+	}
+	return invoiceRecords;
 }

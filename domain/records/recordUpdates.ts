@@ -1,26 +1,9 @@
 import type { CommandContext } from '@/domain/context';
-import { ConflictError } from '@/domain/errors';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
 import { reconcileInvoice } from '@/domain/records/reconcile';
-import {
-	getInvoiceRecords,
-	type InvoiceRecords,
-	joinInvoiceRecords,
-} from '@/domain/records/recordIndex';
+import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { Invoice, RecordCollections } from '@/types/records';
 import { replaceItems } from '@/utils/collections';
-
-export function getActiveInvoiceRecords(
-	records: RecordCollections,
-	invoiceId: string,
-): InvoiceRecords {
-	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const { status } = invoiceRecords.invoice;
-	if (status !== 'active') {
-		throw new ConflictError(`invoice ${invoiceId} has status ${status}, expected active`);
-	}
-	return invoiceRecords;
-}
 
 export function setInvoiceFields(
 	invoiceRecords: InvoiceRecords,

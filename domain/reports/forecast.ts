@@ -1,4 +1,4 @@
-import { findActivePause } from '@/domain/followUp/sequence';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { findOpenPromise, getPaidTowardPromiseMinor } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';

@@ -5,26 +5,6 @@ import { trimToUndefined } from '@/utils/text';
 
 export type SenderDetails = Pick<Settings, 'senderName' | 'paymentInstructions'>;
 
-const DEFAULT_REMINDER_TIME = '09:00';
-
-/** Returns the records of a fresh install. */
-export function createEmptyRecords(defaultCurrency: string): RecordCollections {
-	return {
-		clients: [],
-		invoices: [],
-		payments: [],
-		promises: [],
-		events: [],
-		templates: [],
-		settings: {
-			notificationsOn: false,
-			reminderTime: DEFAULT_REMINDER_TIME,
-			promiseRemindersOn: true,
-			lastCurrency: defaultCurrency,
-		},
-	};
-}
-
 export function updateSettings(
 	records: RecordCollections,
 	fields: Partial<Settings>,

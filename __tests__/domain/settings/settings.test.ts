@@ -1,6 +1,7 @@
 import { buildRecords } from '@/__tests__/support/builders';
 import { ValidationError } from '@/domain/errors';
-import { createEmptyRecords, saveSenderDetails } from '@/domain/settings/settings';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
+import { saveSenderDetails } from '@/domain/settings/settings';
 
 describe('settings', () => {
 	describe('createEmptyRecords', () => {

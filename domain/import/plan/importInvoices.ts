@@ -10,7 +10,7 @@ import {
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { buildNewInvoice } from '@/domain/invoices/invoices';
 import { appendPayment } from '@/domain/payments/payments';
-import { describePromise } from '@/domain/promises/promises';
+import { describePromise } from '@/domain/promises/promiseState';
 import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import type { Client, IsoDate, PaymentPromise, RecordCollections } from '@/types/records';

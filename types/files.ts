@@ -1,0 +1,5 @@
+export interface TextFile {
+	fileName: string;
+	mimeType: string;
+	text: string;
+}
