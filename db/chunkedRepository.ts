@@ -1,5 +1,5 @@
 import { readSnapshot } from '@/db/readSnapshot';
-import type { Repository } from '@/db/repository';
+import { type Repository, SaveError } from '@/db/repository';
 import { EMPTY_SNAPSHOT, getSnapshotKeys, planCommit, type Snapshot } from '@/db/snapshot';
 import {
 	EMPTY_REVISION,
@@ -8,14 +8,19 @@ import {
 	isRepositoryKey,
 	REVISION_KEY,
 } from '@/db/storageKeys';
+import type { Logger } from '@/types/logger';
 import type { RecordCollections } from '@/types/records';
 import type { KeyValueStorage } from '@/types/storage';
+
+function throwSaveError(cause: unknown): never {
+	throw new SaveError(cause);
+}
 
 /**
  * A commit writes the changed chunks and a manifest under new keys, then switches the revision key
  * in a separate call, because `multiSet` is not atomic on iOS.
  */
-export function createChunkedRepository(storage: KeyValueStorage): Repository {
+export function createChunkedRepository(storage: KeyValueStorage, logger: Logger): Repository {
 	/** The last loaded or committed revision. Undefined while the stored data is unknown. */
 	let currentSnapshot: Snapshot | undefined;
 	/**
@@ -32,7 +37,10 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 	async function removeUnprotectedKeys(keys: readonly string[]): Promise<void> {
 		const retainedKeys = new Set(protectedKeys);
 		const obsoleteKeys = keys.filter((key) => !retainedKeys.has(key) && isDataKey(key));
-		if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys).catch(() => undefined);
+		if (obsoleteKeys.length === 0) return;
+		await storage
+			.multiRemove(obsoleteKeys)
+			.catch((error: unknown) => logger.logError('removeObsoleteKeys', error));
 	}
 
 	async function activateSnapshot(snapshot: Snapshot): Promise<void> {
@@ -47,8 +55,12 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 		try {
 			await activateSnapshot(snapshot);
 		} catch (error) {
-			if (currentSnapshot) await activateSnapshot(currentSnapshot).catch(() => undefined);
-			throw error;
+			if (currentSnapshot) {
+				await activateSnapshot(currentSnapshot).catch((rollbackError: unknown) =>
+					logger.logError('rollBackCommit', rollbackError),
+				);
+			}
+			throw new SaveError(error);
 		}
 	}
 
@@ -65,7 +77,7 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 	}
 
 	async function commitRecords(records: RecordCollections): Promise<void> {
-		const storedKeys = await storage.getAllKeys();
+		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
 		// Without a successful load, any stored key may belong to the live revision.
 		protectedKeys ??= storedKeys;
 		const revision = getHighestRevision([...storedKeys, ...protectedKeys]) + 1;
@@ -76,11 +88,11 @@ export function createChunkedRepository(storage: KeyValueStorage): Repository {
 
 		// Data keys without a revision key mean corruption, so the first commit writes that key first.
 		if (currentSnapshot === EMPTY_SNAPSHOT || !storedKeys.some(isRepositoryKey)) {
-			await storage.setItem(REVISION_KEY, String(EMPTY_REVISION));
+			await storage.setItem(REVISION_KEY, String(EMPTY_REVISION)).catch(throwSaveError);
 		}
 
 		try {
-			await storage.multiSet(entries);
+			await storage.multiSet(entries).catch(throwSaveError);
 			await activateSnapshotOrRollBack(snapshot);
 		} finally {
 			await removeUnprotectedKeys([...storedKeys, ...entries.map(([key]) => key)]);

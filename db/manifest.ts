@@ -28,11 +28,18 @@ const manifestSchema = z.object({
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 export type Manifest = z.infer<typeof manifestSchema>;
 
-/** Throws `LoadError` for a newer `formatVersion`, whatever its shape, and `ZodError` otherwise. */
+function parseOrThrow<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+	const result = schema.safeParse(value);
+	if (!result.success)
+		throw new LoadError('corrupt', 'manifest is invalid', { cause: result.error });
+	return result.data;
+}
+
+/** Throws a `LoadError`. A newer `formatVersion` is reported as such, whatever its shape. */
 export function parseManifest(value: unknown): Manifest {
-	const { formatVersion } = versionSchema.parse(value);
+	const { formatVersion } = parseOrThrow(versionSchema, value);
 	if (formatVersion > FORMAT_VERSION) {
 		throw new LoadError('newer_format', `formatVersion ${formatVersion} exceeds ${FORMAT_VERSION}`);
 	}
-	return manifestSchema.parse(value);
+	return parseOrThrow(manifestSchema, value);
 }

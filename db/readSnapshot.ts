@@ -12,7 +12,11 @@ function throwReadError(cause: unknown): never {
 
 function parseStoredJson(key: string, json: string | null | undefined): unknown {
 	if (!json) throw new LoadError('corrupt', `key ${key} has no value`);
-	return JSON.parse(json);
+	try {
+		return JSON.parse(json);
+	} catch (cause) {
+		throw new LoadError('corrupt', `key ${key} does not hold JSON`, { cause });
+	}
 }
 
 /** Checks the count only: the records were valid when written, and a schema is too slow at launch. */
@@ -71,16 +75,11 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot> 
 	const revision = await readRevision(storage);
 	if (revision === EMPTY_REVISION) return EMPTY_SNAPSHOT;
 
-	try {
-		const manifestKey = getManifestKey(revision);
-		const manifestJson = await storage.getItem(manifestKey).catch(throwReadError);
-		const manifest = parseManifest(parseStoredJson(manifestKey, manifestJson));
-		const chunkKeys = manifest.chunks.map(({ key }) => key);
-		const entries =
-			chunkKeys.length > 0 ? await storage.multiGet(chunkKeys).catch(throwReadError) : [];
-		return parseSnapshot(revision, manifest, new Map(entries));
-	} catch (error) {
-		if (error instanceof LoadError) throw error;
-		throw new LoadError('corrupt', `revision ${revision} cannot be parsed`, { cause: error });
-	}
+	const manifestKey = getManifestKey(revision);
+	const manifestJson = await storage.getItem(manifestKey).catch(throwReadError);
+	const manifest = parseManifest(parseStoredJson(manifestKey, manifestJson));
+	const chunkKeys = manifest.chunks.map(({ key }) => key);
+	const entries =
+		chunkKeys.length > 0 ? await storage.multiGet(chunkKeys).catch(throwReadError) : [];
+	return parseSnapshot(revision, manifest, new Map(entries));
 }

@@ -1,6 +1,6 @@
 import type { RecordCollections } from '@/types/records';
 
-export type LoadFailure = 'read_failed' | 'corrupt' | 'newer_format';
+export type LoadFailure = 'read_failed' | 'corrupt' | 'newer_format' | 'unexpected';
 
 export class LoadError extends Error {
 	override name = 'LoadError';
@@ -14,6 +14,15 @@ export class LoadError extends Error {
 	}
 }
 
+/** Storage rejected a commit. `cause` is its error. */
+export class SaveError extends Error {
+	override name = 'SaveError';
+
+	constructor(cause: unknown) {
+		super(`storage rejected a commit: ${String(cause)}`, { cause });
+	}
+}
+
 /** The caller runs one operation at a time. */
 export interface Repository {
 	/** Resolves to undefined only on a fresh install. Rejects with a `LoadError`. */
@@ -22,6 +31,7 @@ export interface Repository {
 	 * Makes `records` the stored data, atomically: after a rejection or an interruption, storage holds
 	 * either the previous records or these. Only what differs by reference from the last loaded or
 	 * committed records is written. After a failed load, it replaces whatever is stored.
+	 * Rejects with a `SaveError`.
 	 */
 	commitRecords(records: RecordCollections): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { createFakeBilling, type FakeBilling } from '@/dev/billing.fake';
 import { createFakeEntitlementStorage } from '@/dev/entitlementStorage.fake';
 import { createFakeFilePicker, type FakeFilePicker } from '@/dev/filePicker.fake';
 import { createFakeHaptics, type FakeHaptics } from '@/dev/haptics.fake';
+import { createFakeLogger, type FakeLogger } from '@/dev/logger.fake';
 import { createFakeNotifier, type FakeNotifier } from '@/dev/notifier.fake';
 import { createFakeSharing, type FakeSharing } from '@/dev/sharing.fake';
 import { createFakeStorage, type FakeStorage } from '@/dev/storage.fake';
@@ -25,6 +26,7 @@ export interface FakeServices extends Services {
 	filePicker: FakeFilePicker;
 	appLauncher: FakeAppLauncher;
 	haptics: FakeHaptics;
+	logger: FakeLogger;
 	/** Takes the same values as the `now` option. */
 	setNow: (now: Date | string) => void;
 }
@@ -62,6 +64,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
 		filePicker: createFakeFilePicker(),
 		appLauncher: createFakeAppLauncher(),
 		haptics: createFakeHaptics(),
+		logger: createFakeLogger(),
 		DateTimeDialog: () => null,
 		appVersion: '1.0.0',
 		getLocale: () => locale,

@@ -4,6 +4,7 @@ import type { Billing } from '@/services/billing';
 import type { Notifier } from '@/services/notifier';
 import type { EntitlementCache } from '@/types/entitlement';
 import type { DeviceLocale } from '@/types/locale';
+import type { Logger } from '@/types/logger';
 import type { KeyValueStorage } from '@/types/storage';
 
 export interface EntitlementStorage {
@@ -67,6 +68,7 @@ export interface Services {
 	filePicker: FilePicker;
 	appLauncher: AppLauncher;
 	haptics: Haptics;
+	logger: Logger;
 	DateTimeDialog: ComponentType<DateTimeDialogProps>;
 	appVersion: string;
 	getLocale: () => DeviceLocale;

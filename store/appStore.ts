@@ -9,6 +9,7 @@ import { createNoticeActions, type NoticeActions } from '@/store/noticeActions';
 import { createQueryContextReader } from '@/store/queryContext';
 import { createRecordActions, type RecordActions } from '@/store/recordActions';
 import { createRecordWriter } from '@/store/recordWriter';
+import { settleTasks } from '@/utils/settleTasks';
 
 export interface AppActions extends RecordActions, NoticeActions, EntitlementActions {
 	/** Loads the cached entitlement and the records. Runs at launch, and to retry a failed load. */
@@ -32,7 +33,7 @@ export function createAppStore(services: Services): AppStore {
 		isNotificationPermissionDenied: false,
 	}));
 
-	const repository = createChunkedRepository(services.storage);
+	const repository = createChunkedRepository(services.storage, services.logger);
 	const writer = createRecordWriter({ state, repository, services, readQueryContext });
 	const noticeActions = createNoticeActions(state, writer, services);
 	const entitlementActions = createEntitlementActions(state, readQueryContext, services);
@@ -49,7 +50,7 @@ export function createAppStore(services: Services): AppStore {
 
 	async function refreshApp(): Promise<void> {
 		await writer.refreshDate();
-		await Promise.allSettled([
+		await settleTasks(services.logger, 'refreshApp', [
 			noticeActions.refreshNotificationPermission(),
 			noticeActions.syncNotices(),
 			entitlementActions.refreshEntitlement(),

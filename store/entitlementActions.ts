@@ -1,4 +1,4 @@
-import type { PurchaseResult } from '@/services/billing';
+import { type PurchaseResult, StoreUnavailable } from '@/services/billing';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';
@@ -17,7 +17,7 @@ export interface EntitlementActions {
 export function createEntitlementActions(
 	state: StateStore,
 	readQueryContext: ReadQueryContext,
-	{ billing, entitlementStorage, getNow }: Services,
+	{ billing, entitlementStorage, logger, getNow }: Services,
 ): EntitlementActions {
 	// Requests are numbered, so that a slow reply cannot overwrite a newer one.
 	let latestRequestId = 0;
@@ -43,7 +43,19 @@ export function createEntitlementActions(
 		const cache = { ...entitlement, checkedAt: getNow().toISOString() };
 		publishEntitlement(cache);
 		// The next launch asks the store again, so a failed cache write must not fail a purchase.
-		await entitlementStorage.writeEntitlement(cache).catch(() => undefined);
+		await entitlementStorage
+			.writeEntitlement(cache)
+			.catch((error: unknown) => logger.logError('writeEntitlement', error));
+	}
+
+	/** Resolves to undefined when the store gives no answer. */
+	async function queryEntitlement(): Promise<Entitlement | undefined> {
+		try {
+			return await billing.getEntitlement();
+		} catch (error) {
+			if (!(error instanceof StoreUnavailable)) logger.logError('getEntitlement', error);
+			return undefined;
+		}
 	}
 
 	async function loadCachedEntitlement(): Promise<void> {
@@ -53,7 +65,7 @@ export function createEntitlementActions(
 
 	async function refreshEntitlement(): Promise<void> {
 		const requestId = createRequestId();
-		const entitlement = await billing.getEntitlement().catch(() => undefined);
+		const entitlement = await queryEntitlement();
 		if (entitlement) await saveEntitlement(entitlement, requestId);
 	}
 
@@ -62,7 +74,7 @@ export function createEntitlementActions(
 		if (result !== 'purchased') return result;
 
 		// The purchase itself proves Pro. The query adds only the renewal date.
-		const entitlement = await billing.getEntitlement().catch(() => undefined);
+		const entitlement = await queryEntitlement();
 		await saveEntitlement(entitlement?.isPro ? entitlement : { isPro: true, productId });
 		return result;
 	}

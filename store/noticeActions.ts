@@ -4,12 +4,12 @@ import { limitAsync } from 'es-toolkit/promise';
 import { planNotices } from '@/domain/followUp/notices';
 import { getActiveInvoices, findInvoice } from '@/domain/records/recordIndex';
 import { updateSettings } from '@/domain/settings/settings';
-import type { Notifier } from '@/services/notifier';
 import type { Services } from '@/services/services';
 import { selectQueue, type StateStore } from '@/store/appState';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { ScheduledNotice } from '@/types/notices';
 import type { Invoice, RecordCollections } from '@/types/records';
+import { settleTasks } from '@/utils/settleTasks';
 
 export interface NoticeActions {
 	/** Makes the device's pending notices match the records. Never rejects. */
@@ -27,21 +27,30 @@ function getNoticeKey({ localId, fireAt, text }: ScheduledNotice): string {
 
 /** A notice that fails does not stop the others, and the next synchronization retries it. */
 async function applyNoticePlan(
-	notifier: Notifier,
+	{ notifier, logger }: Services,
 	plannedNotices: ScheduledNotice[],
 ): Promise<void> {
 	const scheduledNotices = await notifier.getScheduled();
 	const obsoleteNotices = differenceBy(scheduledNotices, plannedNotices, getNoticeKey);
 	const missingNotices = differenceBy(plannedNotices, scheduledNotices, getNoticeKey);
-	await Promise.allSettled(obsoleteNotices.map(({ localId }) => notifier.cancel(localId)));
-	await Promise.allSettled(missingNotices.map((notice) => notifier.schedule(notice)));
+	await settleTasks(
+		logger,
+		'cancelNotice',
+		obsoleteNotices.map(({ localId }) => notifier.cancel(localId)),
+	);
+	await settleTasks(
+		logger,
+		'scheduleNotice',
+		missingNotices.map((notice) => notifier.schedule(notice)),
+	);
 }
 
 export function createNoticeActions(
 	state: StateStore,
 	writer: RecordWriter,
-	{ notifier, getNow }: Services,
+	services: Services,
 ): NoticeActions {
+	const { notifier, logger, getNow } = services;
 	const enqueueSync = limitAsync(syncNotices, 1);
 	let syncedInvoices: Invoice[] = [];
 
@@ -51,7 +60,11 @@ export function createNoticeActions(
 			({ id }) => findInvoice(records, id)?.status !== 'active',
 		);
 		syncedInvoices = records.settings.notificationsOn ? getActiveInvoices(records.invoices) : [];
-		await Promise.allSettled(deactivatedInvoices.map(({ id }) => notifier.cancelAllFor(id)));
+		await settleTasks(
+			logger,
+			'cancelInvoiceNotices',
+			deactivatedInvoices.map(({ id }) => notifier.cancelAllFor(id)),
+		);
 	}
 
 	async function syncNotices(): Promise<void> {
@@ -61,7 +74,7 @@ export function createNoticeActions(
 		const { records } = appState;
 		await cancelInactiveNotices(records);
 		const context = { ...appState.context, now: getNow().toISOString() };
-		await applyNoticePlan(notifier, planNotices(records, selectQueue(appState), context));
+		await applyNoticePlan(services, planNotices(records, selectQueue(appState), context));
 	}
 
 	async function saveNotificationsOn(notificationsOn: boolean): Promise<void> {
@@ -84,7 +97,8 @@ export function createNoticeActions(
 	}
 
 	return {
-		syncNotices: () => enqueueSync().catch(() => undefined),
+		syncNotices: () =>
+			enqueueSync().catch((error: unknown) => logger.logError('syncNotices', error)),
 		setNotificationsOn,
 		refreshNotificationPermission,
 		dismissPermissionDenial: () => state.setState({ isNotificationPermissionDenied: false }),

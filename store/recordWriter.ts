@@ -56,7 +56,9 @@ export function createRecordWriter({
 		const resolvedRecords = resolveExpiredPromises(records, createCommandContext(records));
 		if (resolvedRecords !== records) {
 			// Expiry follows from the date, so after a failed write it is shown and stored next time.
-			await repository.commitRecords(resolvedRecords).catch(() => undefined);
+			await repository
+				.commitRecords(resolvedRecords)
+				.catch((error: unknown) => services.logger.logError('commitDerivedFields', error));
 		}
 		publishRecords(resolvedRecords);
 	}
@@ -68,7 +70,8 @@ export function createRecordWriter({
 				storedRecords ?? createEmptyRecords(services.getLocale().currency),
 			);
 		} catch (error) {
-			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'corrupt' });
+			services.logger.logError('loadRecords', error);
+			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'unexpected' });
 		}
 	}
 

@@ -11,6 +11,7 @@ import {
 } from '@/__tests__/support/builders';
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { createChunkedRepository } from '@/db/chunkedRepository';
+import { createFakeLogger } from '@/dev/logger.fake';
 import { createFakeStorage, getUtf8ByteCount } from '@/dev/storage.fake';
 import { deleteInvoice } from '@/domain/invoices/invoices';
 import { logPayment } from '@/domain/payments/payments';
@@ -18,14 +19,14 @@ import { MAX_LENGTH, type RecordCollections } from '@/types/records';
 
 async function createLoadedRepository(initialRecords: RecordCollections) {
 	const storage = createFakeStorage();
-	await createChunkedRepository(storage).commitRecords(initialRecords);
-	const repository = createChunkedRepository(storage);
+	await createChunkedRepository(storage, createFakeLogger()).commitRecords(initialRecords);
+	const repository = createChunkedRepository(storage, createFakeLogger());
 	const records = (await repository.loadRecords()) ?? buildRecords();
 	return {
 		storage,
 		repository,
 		records,
-		reloadRecords: () => createChunkedRepository(storage).loadRecords(),
+		reloadRecords: () => createChunkedRepository(storage, createFakeLogger()).loadRecords(),
 	};
 }
 
@@ -63,7 +64,10 @@ describe('createChunkedRepository', () => {
 	describe('load', () => {
 		it('should report a fresh install when only foreign keys exist', async () => {
 			expect(
-				await createChunkedRepository(createFakeStorage({ other: '1' })).loadRecords(),
+				await createChunkedRepository(
+					createFakeStorage({ other: '1' }),
+					createFakeLogger(),
+				).loadRecords(),
 			).toBeUndefined();
 		});
 
@@ -102,7 +106,9 @@ describe('createChunkedRepository', () => {
 		it('should not report a fresh install when the keys cannot be listed', async () => {
 			const storage = createFakeStorage();
 			storage.scheduleFault({ callIndex: 1 });
-			await expect(createChunkedRepository(storage).loadRecords()).rejects.toMatchObject({
+			await expect(
+				createChunkedRepository(storage, createFakeLogger()).loadRecords(),
+			).rejects.toMatchObject({
 				failure: 'read_failed',
 			});
 		});

@@ -1,6 +1,7 @@
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { COMMIT_FAULTS } from '@/__tests__/support/storageFaults';
 import { createChunkedRepository } from '@/db/chunkedRepository';
+import { createFakeLogger } from '@/dev/logger.fake';
 import { createFakeStorage } from '@/dev/storage.fake';
 import type { RecordCollections } from '@/types/records';
 
@@ -13,8 +14,8 @@ const CALL_INDEX = { writeChunks: 1, switchRevision: 2, cleanUp: 3, rollBack: 3 
 
 async function createDevice(records?: RecordCollections) {
 	const storage = createFakeStorage();
-	if (records) await createChunkedRepository(storage).commitRecords(records);
-	let repository = createChunkedRepository(storage);
+	if (records) await createChunkedRepository(storage, createFakeLogger()).commitRecords(records);
+	let repository = createChunkedRepository(storage, createFakeLogger());
 	await repository.loadRecords();
 	return {
 		storage,
@@ -30,7 +31,7 @@ async function createDevice(records?: RecordCollections) {
 		},
 		relaunchApp() {
 			storage.restartProcess();
-			repository = createChunkedRepository(storage);
+			repository = createChunkedRepository(storage, createFakeLogger());
 			return repository.loadRecords();
 		},
 	};

@@ -48,7 +48,7 @@ async function seedStorage(services: FakeServices, overrides: RecordOverrides) {
 		createId: services.createId,
 	});
 	const records = reconcileAllInvoices(buildRecords(overrides), context);
-	await createChunkedRepository(services.storage).commitRecords(records);
+	await createChunkedRepository(services.storage, services.logger).commitRecords(records);
 
 	if (records.settings.notificationsOn && services.notifier.getPermission() === 'undetermined') {
 		services.notifier.setPermission('granted');

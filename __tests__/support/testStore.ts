@@ -34,7 +34,7 @@ export async function createTestStore({
 		buildContext(),
 	);
 	if (records.settings.notificationsOn) services.notifier.setPermission('granted');
-	await createChunkedRepository(services.storage).commitRecords(records);
+	await createChunkedRepository(services.storage, services.logger).commitRecords(records);
 	return launchStore(services);
 }
 

@@ -17,6 +17,7 @@ const FAILURE_MESSAGES: Record<LoadFailure, string> = {
 	read_failed: "The device's storage didn't respond. Nothing has been changed or deleted.",
 	corrupt: 'Part of the saved data is missing or damaged. Try again, or restore a backup.',
 	newer_format: 'They were saved by a newer version of Dueward. Update the app to open them.',
+	unexpected: 'Something went wrong. Nothing has been changed or deleted.',
 };
 
 export function LoadErrorScreen({ failure }: LoadErrorScreenProps): ReactNode {

@@ -22,6 +22,7 @@ import {
 import type { FakeSharing } from '@/dev/sharing.fake';
 import { addStorageFaults } from '@/dev/storageFaults';
 import { getDeviceLocale } from '@/services/device/locale';
+import { deviceLogger } from '@/services/device/logger';
 import { entitlementCacheSchema } from '@/types/entitlement';
 
 export interface BrowserServices extends DevServices {
@@ -59,6 +60,7 @@ export function createBrowserServices(): BrowserServices {
 		filePicker: createFakeFilePicker(browserFilePicker),
 		appLauncher: createBrowserAppLauncher(),
 		haptics: createFakeHaptics(),
+		logger: deviceLogger,
 		DateTimeDialog: BrowserDateTimeDialog,
 		appVersion: appConfig.expo.version,
 		getLocale: getDeviceLocale,

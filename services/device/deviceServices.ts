@@ -8,6 +8,7 @@ import { deviceEntitlementStorage } from '@/services/device/entitlementStorage';
 import { deviceFilePicker } from '@/services/device/filePicker';
 import { deviceHaptics } from '@/services/device/haptics';
 import { getDeviceLocale } from '@/services/device/locale';
+import { deviceLogger } from '@/services/device/logger';
 import { createDeviceNotifier } from '@/services/device/notifier';
 import { deviceSharing } from '@/services/device/sharing';
 import type { Services } from '@/services/services';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Omit<Services, 'DateTimeDialog'> {
 		filePicker: deviceFilePicker,
 		appLauncher: deviceAppLauncher,
 		haptics: deviceHaptics,
+		logger: deviceLogger,
 		appVersion: Constants.expoConfig?.version ?? '',
 		getLocale: getDeviceLocale,
 		getNow: () => new Date(),

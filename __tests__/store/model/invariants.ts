@@ -94,7 +94,10 @@ function expectAgingToAddUp(store: TestStore): void {
 }
 
 async function expectStorageToEqualMemory({ services, getRecords }: TestStore): Promise<void> {
-	const storedRecords = await createChunkedRepository(services.storage).loadRecords();
+	const storedRecords = await createChunkedRepository(
+		services.storage,
+		services.logger,
+	).loadRecords();
 	expect(JSON.stringify(storedRecords)).toBe(JSON.stringify(getRecords()));
 }
 
