@@ -6,6 +6,7 @@ import type {
 	Invoice,
 	IsoDate,
 	IsoDateTime,
+	Pause,
 	Payment,
 	PaymentPromise,
 	RecordCollections,
@@ -84,6 +85,11 @@ export function buildEvent(overrides: Partial<FollowUpEvent> = {}): FollowUpEven
 		summary: 'Friendly reminder sent',
 		...overrides,
 	};
+}
+
+/** Snoozed from 2027-03-02 until 2027-03-10. */
+export function buildPause(overrides: Partial<Pause> = {}): Pause {
+	return { reason: 'snoozed', startDate: '2027-03-02', resumeDate: '2027-03-10', ...overrides };
 }
 
 /** Collections are empty by default, except that the default client accompanies any invoices. */
