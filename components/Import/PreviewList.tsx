@@ -13,7 +13,7 @@ import {
 	describeLines,
 	type LeftOutReason,
 	type LeftOutRow,
-} from '@/domain/import/rows/leftOutRows';
+} from '@/domain/import/rows/skippedRows';
 import { useFormatter } from '@/hooks/useAppState';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';

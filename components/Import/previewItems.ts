@@ -1,7 +1,7 @@
 import type { PaymentDifference } from '@/domain/import/plan/plan';
 import type { ImportPreview } from '@/domain/import/plan/preview';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import type { LeftOutRow } from '@/domain/import/rows/leftOutRows';
+import type { LeftOutRow } from '@/domain/import/rows/skippedRows';
 
 export type PreviewItem =
 	| { type: 'header'; title: string; count: number }

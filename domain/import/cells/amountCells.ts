@@ -1,4 +1,4 @@
-import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
+import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
 
 export interface AmountCell {
 	/** The digits and separators, for `parseAmount`. */

@@ -1,5 +1,5 @@
 import { splitAmountCell } from '@/domain/import/cells/amountCells';
-import { parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
+import { parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
 import { isDateCell, parseDateCell } from '@/domain/import/cells/dateCells';
 import { parseStatusCell } from '@/domain/import/cells/statusCells';
 import type { ColumnMapping, ImportField } from '@/domain/import/vocabulary/fields';

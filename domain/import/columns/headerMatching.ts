@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 
-import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
+import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
 import {
 	isGrossColumn,
 	isNetColumn,

@@ -1,5 +1,5 @@
 import { splitAmountCell } from '@/domain/import/cells/amountCells';
-import { parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
+import { parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
 import { isDateCell } from '@/domain/import/cells/dateCells';
 import type { ImportTable } from '@/domain/import/columns/table';
 import type { ColumnMapping, FieldValues } from '@/domain/import/vocabulary/fields';

@@ -1,7 +1,7 @@
 import type { QueryContext } from '@/domain/context';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import type { LeftOutReason, LeftOutRow } from '@/domain/import/rows/leftOutRows';
 import { getInvoiceKey } from '@/domain/import/rows/rowGroups';
+import type { LeftOutReason, LeftOutRow } from '@/domain/import/rows/skippedRows';
 import type { InvoiceFields } from '@/domain/invoices/invoiceValidation';
 import { FREE_ACTIVE_INVOICE_LIMIT, getRemainingActiveCount } from '@/domain/invoices/limits';
 import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';

@@ -2,7 +2,7 @@ import type { QueryContext } from '@/domain/context';
 import { type ImportPlan, planImport } from '@/domain/import/plan/plan';
 import type { FileContents, ImportWarning } from '@/domain/import/rows/fileContents';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import type { LeftOutRow } from '@/domain/import/rows/leftOutRows';
+import type { LeftOutRow } from '@/domain/import/rows/skippedRows';
 import type { RecordCollections } from '@/types/records';
 
 export interface ImportTotal {

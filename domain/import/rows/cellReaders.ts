@@ -1,7 +1,7 @@
 import type { QueryContext } from '@/domain/context';
 import { ValidationError } from '@/domain/errors';
 import { describeAmountError } from '@/domain/forms/formSchema';
-import { canDenoteCurrency, parseCurrencyMark } from '@/domain/import/cells/currencyMarks';
+import { canDenoteCurrency, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
 import type { FileFormat } from '@/domain/import/rows/fileFormat';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import { findCurrencyMarks, findPrimaryMark, NO_SYMBOL } from '@/domain/import/rows/rowCurrency';

@@ -4,14 +4,14 @@ import type { ImportTable } from '@/domain/import/columns/table';
 import type { ReadContext } from '@/domain/import/rows/cellReaders';
 import { detectFileFormat, type FormatQuestions } from '@/domain/import/rows/fileFormat';
 import { type FileInvoice, readInvoice } from '@/domain/import/rows/invoiceReader';
+import type { ImportOptions } from '@/domain/import/rows/options';
+import { groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
 import {
 	EXCLUDED_STATUS_MESSAGES,
 	isExcludedStatus,
 	type LeftOutReason,
 	type LeftOutRow,
-} from '@/domain/import/rows/leftOutRows';
-import type { ImportOptions } from '@/domain/import/rows/options';
-import { groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
+} from '@/domain/import/rows/skippedRows';
 import { findWarnings } from '@/domain/import/rows/warnings';
 import { findMissingFields } from '@/domain/import/vocabulary/fields';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';

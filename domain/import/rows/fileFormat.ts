@@ -1,6 +1,6 @@
 import { INVOICE_EXPORT_COLUMNS } from '@/domain/export/exports';
 import { type AmountCell, splitAmountCell } from '@/domain/import/cells/amountCells';
-import type { CurrencyMark } from '@/domain/import/cells/currencyMarks';
+import type { CurrencyMark } from '@/domain/import/cells/currencyTokens';
 import {
 	type DateCandidates,
 	type DateOrder,

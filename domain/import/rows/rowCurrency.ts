@@ -3,7 +3,7 @@ import {
 	canDenoteCurrency,
 	type CurrencyMark,
 	parseCurrencyMark,
-} from '@/domain/import/cells/currencyMarks';
+} from '@/domain/import/cells/currencyTokens';
 import type { FieldValues } from '@/domain/import/vocabulary/fields';
 
 /** The currency of amounts with a shared symbol such as `$`, and under `NO_SYMBOL` of bare ones. */

@@ -6,8 +6,8 @@ import {
 	isUnnumberedLineItem,
 } from '@/domain/import/columns/layoutRows';
 import type { ImportTable } from '@/domain/import/columns/table';
-import { isExcludedStatus } from '@/domain/import/rows/leftOutRows';
 import { createRowMapper, type MappedRow } from '@/domain/import/rows/rowMapping';
+import { isExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { assertInvoiceCount } from '@/domain/import/sources/file';
 import type { ColumnMapping, FieldValues } from '@/domain/import/vocabulary/fields';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';

@@ -1,5 +1,5 @@
 import { buildCsv, importCsv } from '@/__tests__/support/importCsv';
-import { describeLines } from '@/domain/import/rows/leftOutRows';
+import { describeLines } from '@/domain/import/rows/skippedRows';
 
 describe('import rows', () => {
 	it.each<[Record<string, string>, string]>([
