@@ -11,6 +11,10 @@ const LAYERS = [
 	['db', 'services', 'domain', 'modules'],
 	['templates', 'types', 'utils'],
 ];
+/** A stage of the invoice importer imports only from itself and the stages before it. */
+const IMPORTER_STAGES = ['sources', 'vocabulary', 'cells', 'columns', 'rows', 'plan'].map(
+	(stage) => `domain/import/${stage}`,
+);
 const ENTRY_FILES = ['index.ts', 'AppRoot.tsx'];
 const APP_FILES = [...ENTRY_FILES, `{${LAYERS.flat().join(',')}}/**/*.{ts,tsx}`];
 const DEVELOPMENT_DIRECTORIES = ['dev', '__tests__', 'e2e', 'bench'];
@@ -20,6 +24,11 @@ const IMPORT_ZONES = [
 		target: layer,
 		from: LAYERS.slice(0, index + 1).flat(),
 		message: 'Imports point from app/ toward utils/. See LAYERS in eslint.config.js.',
+	})),
+	...IMPORTER_STAGES.slice(0, -1).map((stage, index) => ({
+		target: stage,
+		from: IMPORTER_STAGES.slice(index + 1),
+		message: 'A stage imports nothing from a later one. See IMPORTER_STAGES in eslint.config.js.',
 	})),
 	{ target: 'domain', from: ['db', 'services', 'modules'], message: 'domain/ performs no I/O.' },
 	{
@@ -61,7 +70,10 @@ const DOM_GLOBALS = [
 ].map((name) => ({ name, message: 'Browser code belongs in dev/.' }));
 
 const RELATIVE_IMPORTS = { regex: '^\\.', message: 'Import through the @/ alias.' };
-const DATE_FNS_ROOT = { regex: '^date-fns$', message: 'Import date-fns functions by subpath.' };
+const PACKAGE_ROOT_IMPORTS = {
+	regex: '^(date-fns|es-toolkit)$',
+	message: 'Import by subpath, such as date-fns/addDays or es-toolkit/array.',
+};
 const FRAMEWORK_IMPORTS = {
 	regex: '^@?(react|expo)($|[-/])',
 	message: 'domain/ is independent of React, React Native and Expo.',
@@ -126,7 +138,7 @@ module.exports = defineConfig([
 		files: [...APP_FILES, 'dev/**/*.{ts,tsx}'],
 		rules: {
 			'@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-			'no-restricted-imports': ['error', { patterns: [RELATIVE_IMPORTS, DATE_FNS_ROOT] }],
+			'no-restricted-imports': ['error', { patterns: [RELATIVE_IMPORTS, PACKAGE_ROOT_IMPORTS] }],
 		},
 	},
 	{
@@ -155,7 +167,7 @@ module.exports = defineConfig([
 		rules: {
 			'no-restricted-imports': [
 				'error',
-				{ patterns: [RELATIVE_IMPORTS, DATE_FNS_ROOT, FRAMEWORK_IMPORTS] },
+				{ patterns: [RELATIVE_IMPORTS, PACKAGE_ROOT_IMPORTS, FRAMEWORK_IMPORTS] },
 			],
 		},
 	},
