@@ -3,7 +3,7 @@ const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 const naturalCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
-/** Orders text as a reader expects: ignoring case, and `INV-2` before `INV-10`. */
+/** Compares in natural sort order: case-insensitive, with `INV-2` before `INV-10`. */
 export function compareNatural(first: string, second: string): number {
 	return naturalCollator.compare(first, second);
 }

@@ -22,7 +22,7 @@ const DATE_RANGES = [
 
 describe('calendar', () => {
 	describe('day arithmetic', () => {
-		it.each(DATE_RANGES)('should move %s by %i days to %s', (startDate, dayCount, endDate) => {
+		it.each(DATE_RANGES)('should offset %s by %i days to %s', (startDate, dayCount, endDate) => {
 			expect(addCalendarDays(startDate, dayCount)).toBe(endDate);
 		});
 

@@ -1,4 +1,9 @@
-import { CURRENCIES, getCurrencyExponent, isCurrencyCode } from '@/utils/currencies';
+import {
+	CURRENCIES,
+	findAmbiguousCurrencies,
+	getCurrencyExponent,
+	isCurrencyCode,
+} from '@/utils/currencies';
 
 describe('currencies', () => {
 	it.each([
@@ -17,6 +22,22 @@ describe('currencies', () => {
 	it.each(['XAU', 'XTS', 'XXX', 'ABC', 'eur', ''])('should not accept %j', (code) => {
 		expect(isCurrencyCode(code)).toBe(false);
 	});
+
+	it.each([
+		[
+			['EGP', 'EUR', 'GBP'],
+			['EGP', 'GBP'],
+		],
+		[
+			['INR', 'LKR', 'PKR'],
+			['LKR', 'PKR'],
+		],
+	])(
+		'should find the currencies of %j that are displayed with one symbol',
+		(codes, expectedCodes) => {
+			expect(findAmbiguousCurrencies(codes)).toEqual(expectedCodes);
+		},
+	);
 
 	it('should list each code once', () => {
 		expect(new Set(CURRENCIES.map(({ code }) => code)).size).toBe(CURRENCIES.length);

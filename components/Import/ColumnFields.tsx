@@ -44,7 +44,7 @@ export function ColumnFields({ table, columns, onChange }: ColumnFieldsProps): R
 	const [areAllFieldsShown, setAreAllFieldsShown] = useState(false);
 	const descriptions = useMemo(() => describeColumns(table), [table]);
 	const missingFields = findMissingFields(columns);
-	const shownFields = IMPORT_FIELDS.filter(
+	const visibleFields = IMPORT_FIELDS.filter(
 		(field) =>
 			areAllFieldsShown ||
 			MAIN_FIELDS.includes(field) ||
@@ -81,9 +81,9 @@ export function ColumnFields({ table, columns, onChange }: ColumnFieldsProps): R
 	return (
 		<View className='pb-1'>
 			<View className='flex-row flex-wrap justify-between gap-y-3 pb-3'>
-				{shownFields.map(renderField)}
+				{visibleFields.map(renderField)}
 			</View>
-			{shownFields.length < IMPORT_FIELDS.length && (
+			{visibleFields.length < IMPORT_FIELDS.length && (
 				<TextButton
 					label='More fields'
 					icon='plus'

@@ -13,7 +13,7 @@ const EXAMPLE_COLUMNS = [
 	['Due date', '2027-01-15', '2027-01-28', '2027-02-04'],
 ];
 
-/** An illustration, so it keeps its size with large text. The text below it says the same. */
+/** Decorative, so it ignores the font scale. The text below it has the same information. */
 export function ExampleSpreadsheet(): ReactNode {
 	return (
 		<Card aria-hidden className='flex-row overflow-hidden'>

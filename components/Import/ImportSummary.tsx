@@ -12,9 +12,9 @@ interface ImportSummaryProps {
 	preview: ImportPreview;
 }
 
-export function ImportSummary({ preview: { totals, leftOutRows } }: ImportSummaryProps): ReactNode {
+export function ImportSummary({ preview: { totals, skippedRows } }: ImportSummaryProps): ReactNode {
 	const { formatCount } = useFormatter();
-	const excessCount = leftOutRows.filter(({ reason }) => reason === 'free_limit').length;
+	const excessCount = skippedRows.filter(({ reason }) => reason === 'free_limit').length;
 	return (
 		<>
 			{totals.length > 0 && <ImportTotalsCard totals={totals} />}

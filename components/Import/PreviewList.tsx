@@ -11,8 +11,8 @@ import type { ImportPreview } from '@/domain/import/plan/preview';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import {
 	describeLines,
-	type LeftOutReason,
-	type LeftOutRow,
+	type SkippedReason,
+	type SkippedRow,
 } from '@/domain/import/rows/skippedRows';
 import { useFormatter } from '@/hooks/useAppState';
 import type { Formatter } from '@/utils/formatter';
@@ -24,7 +24,7 @@ interface PreviewListProps {
 	header: ReactElement;
 }
 
-const REASON_BADGES: Record<LeftOutReason, { label: string; tone?: Tone }> = {
+const REASON_BADGES: Record<SkippedReason, { label: string; tone?: Tone }> = {
 	invalid: { label: 'Invalid', tone: 'danger' },
 	duplicate: { label: 'Duplicate' },
 	draft: { label: 'Draft' },
@@ -89,7 +89,7 @@ function renderDifference(
 	);
 }
 
-function renderLeftOutRow({ reason, lineNumbers, ...texts }: LeftOutRow): ReactElement {
+function renderSkippedRow({ reason, lineNumbers, ...texts }: SkippedRow): ReactElement {
 	const badge = <Badge {...REASON_BADGES[reason]} />;
 	return <PreviewRow {...texts} trailing={badge} detail={describeLines(lineNumbers)} />;
 }
@@ -109,8 +109,8 @@ export function PreviewList({ preview, header }: PreviewListProps): ReactNode {
 				);
 			case 'difference':
 				return renderDifference(item.difference, formatter);
-			case 'leftOut':
-				return renderLeftOutRow(item.row);
+			case 'skipped':
+				return renderSkippedRow(item.row);
 			case 'invoice':
 				return renderInvoice(item.invoice, item.warning, formatter);
 		}

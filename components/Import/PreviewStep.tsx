@@ -83,7 +83,7 @@ export function PreviewStep({
 			<SourceCard
 				source={source}
 				columns={options.columns}
-				leftOutCount={preview.leftOutRows.flatMap((row) => row.lineNumbers).length}
+				skippedCount={preview.skippedRows.flatMap((row) => row.lineNumbers).length}
 				onChangeColumns={(columns) => updateOptions({ columns })}
 				onChangeSource={onChangeSource}
 			/>

@@ -15,7 +15,7 @@ import { joinDetails, truncateText } from '@/utils/text';
 interface SourceCardProps {
 	source: ImportSource;
 	columns: ColumnMapping;
-	leftOutCount: number;
+	skippedCount: number;
 	onChangeColumns: (columns: ColumnMapping) => void;
 	onChangeSource: () => void;
 }
@@ -30,7 +30,7 @@ function findMappingWarning(table: ImportTable, columns: ColumnMapping): string 
 export function SourceCard({
 	source: { name, table },
 	columns,
-	leftOutCount,
+	skippedCount,
 	onChangeColumns,
 	onChangeSource,
 }: SourceCardProps): ReactNode {
@@ -38,14 +38,14 @@ export function SourceCard({
 	const warning = findMappingWarning(table, columns);
 	const [isExpanded, setIsExpanded] = useState(warning !== undefined);
 	const usedColumnCount = Object.values(columns).filter(Number.isInteger).length;
-	const leftOutText = leftOutCount > 0 ? `${formatNumber(leftOutCount)} left out` : undefined;
+	const skippedText = skippedCount > 0 ? `${formatNumber(skippedCount)} left out` : undefined;
 
 	return (
 		<RowGroup>
 			<ListRow
 				icon='file-delimited-outline'
 				title={truncateText(name, MAX_NAME_LENGTH)}
-				subtitle={joinDetails(formatCount(table.rows.length, 'row'), leftOutText)}
+				subtitle={joinDetails(formatCount(table.rows.length, 'row'), skippedText)}
 				trailing={<TextButton label='Change' onPress={onChangeSource} />}
 			/>
 			<View>

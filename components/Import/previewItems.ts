@@ -1,12 +1,12 @@
 import type { PaymentDifference } from '@/domain/import/plan/plan';
 import type { ImportPreview } from '@/domain/import/plan/preview';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import type { LeftOutRow } from '@/domain/import/rows/skippedRows';
+import type { SkippedRow } from '@/domain/import/rows/skippedRows';
 
 export type PreviewItem =
 	| { type: 'header'; title: string; count: number }
 	| { type: 'difference'; difference: PaymentDifference }
-	| { type: 'leftOut'; row: LeftOutRow }
+	| { type: 'skipped'; row: SkippedRow }
 	| { type: 'invoice'; invoice: FileInvoice; warning?: string };
 
 interface KeyedItem {
@@ -25,7 +25,7 @@ function buildSection(title: string, items: PreviewItem[]): KeyedItem[] {
 export function buildPreviewItems({
 	differences,
 	warnings,
-	leftOutRows,
+	skippedRows,
 	newInvoices,
 }: ImportPreview): KeyedItem[] {
 	const itemsByTitle: Record<string, PreviewItem[]> = {
@@ -35,7 +35,7 @@ export function buildPreviewItems({
 			invoice,
 			warning: message,
 		})),
-		'Left out': leftOutRows.map((row) => ({ type: 'leftOut', row })),
+		'Left out': skippedRows.map((row) => ({ type: 'skipped', row })),
 		'To import': newInvoices.map((invoice) => ({ type: 'invoice', invoice })),
 	};
 	return Object.entries(itemsByTitle).flatMap(([title, items]) => buildSection(title, items));

@@ -1,10 +1,10 @@
-import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
+import { type CurrencyToken, parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 
 export interface AmountCell {
 	/** The digits and separators, for `parseAmount`. */
 	numberText: string;
 	isNegative: boolean;
-	mark?: CurrencyMark;
+	currencyToken?: CurrencyToken;
 }
 
 const MAX_AMOUNT_CELL_LENGTH = 60;
@@ -29,8 +29,8 @@ export function splitAmountCell(cell: string): AmountCell | undefined {
 
 	const affixes = text.replace(numberText, ' ');
 	const unsignedAffixes = affixes.replace(NEGATIVE_SIGNS, '');
-	const markText = unsignedAffixes.replace('+', '').trim();
-	const mark = parseCurrencyMark(markText);
-	if (markText !== '' && !mark) return undefined;
-	return { numberText, isNegative: unsignedAffixes !== affixes, mark };
+	const tokenText = unsignedAffixes.replace('+', '').trim();
+	const currencyToken = parseCurrencyToken(tokenText);
+	if (tokenText !== '' && !currencyToken) return undefined;
+	return { numberText, isNegative: unsignedAffixes !== affixes, currencyToken };
 }

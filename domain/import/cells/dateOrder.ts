@@ -9,7 +9,7 @@ export interface DateOrderQuestion {
 	choices: { order: DateOrder; date?: IsoDate }[];
 }
 
-/** Any `24/01/26` is a valid year-first date, so that order counts only for dates this near today. */
+/** Any `24/01/26` is a valid year-first date, so that order requires dates this close to `today`. */
 const MAX_YEAR_FIRST_DISTANCE_DAYS = 730;
 
 function isYearFirstPlausible({ yearFirst }: DateCandidates, today: IsoDate): boolean {
@@ -21,7 +21,7 @@ function countDistinctDates(candidates: DateCandidates, orders: readonly DateOrd
 	return new Set(orders.map((order) => candidates[order]).filter(Boolean)).size;
 }
 
-/** Returns the one order that fits all of a file's dates, or a question if several or none do. */
+/** Returns the only order in which every date is valid, or a question if there are several or none. */
 export function detectDateOrder(
 	candidatesByCell: ReadonlyMap<string, DateCandidates>,
 	today: IsoDate,
@@ -37,18 +37,18 @@ export function detectDateOrder(
 	const validCells = dependentCells.filter(([, candidates]) =>
 		orders.some((order) => candidates[order]),
 	);
-	const fittingOrders = orders.filter((order) =>
+	const consistentOrders = orders.filter((order) =>
 		validCells.every(([, candidates]) => candidates[order]),
 	);
-	const hasConflict = fittingOrders.length === 0;
-	const offeredOrders = hasConflict ? orders : fittingOrders;
+	const hasConflict = consistentOrders.length === 0;
+	const candidateOrders = hasConflict ? orders : consistentOrders;
 	const ambiguousCell = validCells.find(
-		([, candidates]) => countDistinctDates(candidates, offeredOrders) > 1,
+		([, candidates]) => countDistinctDates(candidates, candidateOrders) > 1,
 	);
 	const example = ambiguousCell ?? (hasConflict ? validCells[0] : undefined);
-	if (!example) return { value: fittingOrders[0] };
+	if (!example) return { value: consistentOrders[0] };
 
 	const [exampleCell, candidates] = example;
-	const choices = offeredOrders.map((order) => ({ order, date: candidates[order] }));
+	const choices = candidateOrders.map((order) => ({ order, date: candidates[order] }));
 	return { question: { exampleCell, choices } };
 }

@@ -16,7 +16,7 @@ function findDecimalSeparator(numberText: string): DecimalSeparator | undefined 
 	return numberText.indexOf(',') === commaIndex ? ',' : '.';
 }
 
-/** Returns the separator that a file's numbers agree on, or a question if a value depends on it. */
+/** Returns the separator that is consistent with all `numberTexts`, or a question if it is ambiguous. */
 export function detectDecimalSeparator(
 	numberTexts: readonly string[],
 	isOwnExport: boolean,

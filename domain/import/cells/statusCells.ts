@@ -1,6 +1,6 @@
 import { parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
 
-/** `sent` says nothing about payment. `unknown` stands for a word that is in no list. */
+/** `sent` implies no payment state. `unknown` is a word that is not in `STATUS_WORDS`. */
 export type RowStatus =
 	| 'unknown'
 	| 'sent'

@@ -1,5 +1,5 @@
 import { splitAmountCell } from '@/domain/import/cells/amountCells';
-import { parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
+import { parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import { isDateCell, parseDateCell } from '@/domain/import/cells/dateCells';
 import { parseStatusCell } from '@/domain/import/cells/statusCells';
 import type { ColumnMapping, ImportField } from '@/domain/import/vocabulary/fields';
@@ -7,10 +7,10 @@ import type { CsvRow } from '@/utils/csv';
 
 type CellPredicate = (cell: string) => boolean;
 
-/** Each rule takes the first unused column that it fits, so the most specific rules come first. */
+/** Each rule maps the first unused column that matches, so the most specific rules come first. */
 const INFERENCE_RULES: [ImportField, CellPredicate][] = [
 	['email', (cell) => /^\S+@\S+$/.test(cell)],
-	['currency', (cell) => parseCurrencyMark(cell) !== undefined],
+	['currency', (cell) => parseCurrencyToken(cell) !== undefined],
 	['status', (cell) => parseStatusCell(cell) !== undefined],
 	['amount', (cell) => isPositiveAmount(cell) && /[^\w-]/.test(cell)],
 	['number', (cell) => /\d/.test(cell) && !/\s/.test(cell)],
@@ -35,7 +35,7 @@ function isLaterInEveryOrder(firstCell = '', secondCell = ''): boolean {
 	return comparisons.length > 0 && comparisons.every(Boolean);
 }
 
-/** A single date column can be either date, so it is left for the user to assign. */
+/** A single date column can be either date, so it remains unmapped. */
 function inferDateColumns(rows: readonly CsvRow[], [first, second]: number[]): ColumnMapping {
 	if (first === undefined || second === undefined) return {};
 

@@ -11,7 +11,7 @@ const DUE_KEYWORDS = parseKeywords('due, payment due, fällig');
 const MONEY_FORMAT = /^\d{3,}[.,]\d{2}$|^\d{1,3}([., ']\d{3})+([.,]\d{2})?$|^0[.,]00$/;
 
 function isMoneyCell(cell: string): boolean {
-	return MONEY_FORMAT.test(cell) || splitAmountCell(cell)?.mark !== undefined;
+	return MONEY_FORMAT.test(cell) || splitAmountCell(cell)?.currencyToken !== undefined;
 }
 
 function isRowBalance(
@@ -35,16 +35,16 @@ function isMoneyColumn(
 	return cells.some(isMoneyCell) || rows.some((row) => isRowBalance(row, columnIndex, columns));
 }
 
-/** Maps fields to columns by name, and by the cells of `rows` where a name leaves it open. */
+/** Maps fields to columns by name, and by the cells of `rows` where a name is ambiguous. */
 export function suggestColumns(
 	columnNames: readonly string[],
 	rows: readonly CsvRow[],
 ): ColumnMapping {
 	const columnsByName = matchColumns(columnNames);
 	const resolvedNames = columnNames.map((columnName, index) => {
-		const { name, mark } = splitColumnName(columnName);
+		const { name, currencyToken } = splitColumnName(columnName);
 		if (!DUE_KEYWORDS.includes(toKeyword(name))) return columnName;
-		return mark || isMoneyColumn(rows, index, columnsByName) ? 'Amount due' : columnName;
+		return currencyToken || isMoneyColumn(rows, index, columnsByName) ? 'Amount due' : columnName;
 	});
 	const columns = matchColumns(resolvedNames);
 	if (columns.client !== undefined || columnNames[0] !== '') return columns;

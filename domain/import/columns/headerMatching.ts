@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function';
 
-import { type CurrencyMark, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
+import { type CurrencyToken, parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import {
 	isGrossColumn,
 	isNetColumn,
@@ -38,19 +38,24 @@ const GROSS_FIELDS: ImportField[] = ['amount', 'lineAmount', 'balance'];
 const getAliasKeywords = memoize((field: ImportField) => parseKeywords(HEADER_ALIASES[field]));
 
 /** Separates a trailing currency from a column name. */
-export function splitColumnName(columnName: string): { name: string; mark?: CurrencyMark } {
+export function splitColumnName(columnName: string): {
+	name: string;
+	currencyToken?: CurrencyToken;
+} {
 	if (columnName.length > MAX_COLUMN_NAME_LENGTH) return { name: '' };
 
 	const [, name = '', lastWord = ''] = NAME_AND_LAST_WORD.exec(columnName) ?? [];
-	const mark = ENDS_WITH_WORD_ALL.test(columnName) ? undefined : parseCurrencyMark(lastWord);
-	return mark ? { name, mark } : { name: columnName };
+	const currencyToken = ENDS_WITH_WORD_ALL.test(columnName)
+		? undefined
+		: parseCurrencyToken(lastWord);
+	return currencyToken ? { name, currencyToken } : { name: columnName };
 }
 
 function isAlias(keyword: string): boolean {
 	return IMPORT_FIELDS.some((field) => getAliasKeywords(field).includes(keyword));
 }
 
-/** `Date (UTC)` also counts as `Date`, after any column with that name. `Date (due)` does not. */
+/** `Date (UTC)` also matches `Date`, with lower priority than an exact name. `Date (due)` does not. */
 function indexColumnsByKeyword(columnNames: readonly string[]): Map<string, HeaderColumn[]> {
 	const names = columnNames.map((columnName) => splitColumnName(columnName).name);
 	const headerColumns = names.map((name, index) => {
@@ -92,7 +97,7 @@ export function matchColumns(columnNames: readonly string[]): ColumnMapping {
 	const amountDueIndex = findColumns(AMOUNT_DUE_KEYWORDS).find(({ isNet }) => !isNet)?.index;
 	const hasNetAmount = findColumns(getAliasKeywords('amount')).length > 0;
 	const amountIndex = amountDueIndex ?? (hasNetAmount ? undefined : columns.balance);
-	// Beside a paid column, a single such column can be the amount before or after the payment.
+	// With `columns.paid` set, a single such column can be the amount before or after the payment.
 	const isAmbiguous = amountIndex === columns.balance && columns.paid !== undefined;
 	return amountIndex === undefined || isAmbiguous
 		? columns

@@ -1,7 +1,6 @@
 import { splitAmountCell } from '@/domain/import/cells/amountCells';
-import { parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
+import { parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import { isDateCell } from '@/domain/import/cells/dateCells';
-import type { ImportTable } from '@/domain/import/columns/table';
 import type { ColumnMapping, FieldValues } from '@/domain/import/vocabulary/fields';
 import type { CsvRow } from '@/utils/csv';
 
@@ -38,26 +37,30 @@ function hasInvoiceIdentity({ client, number, issueDate, dueDate }: FieldValues)
 }
 
 function hasDescription({ cells }: CsvRow): boolean {
-	return cells.some((cell) => cell !== '' && !splitAmountCell(cell) && !parseCurrencyMark(cell));
+	return cells.some((cell) => cell !== '' && !splitAmountCell(cell) && !parseCurrencyToken(cell));
 }
 
 /** Returns true for a row that is part of the sheet's layout and describes no invoice. */
-export function isLayoutRow(row: CsvRow, values: FieldValues, table: ImportTable): boolean {
-	if (isRepeatedHeader(row, table.columnNames)) return true;
+export function isLayoutRow(
+	row: CsvRow,
+	values: FieldValues,
+	columnNames: readonly string[],
+): boolean {
+	if (isRepeatedHeader(row, columnNames)) return true;
 	if (values.client && values.number && (values.issueDate ?? values.dueDate)) return false;
 
-	// A row of bare amounts is a sum. In the line item column it can also be an item, so it is listed.
+	// A row with only amounts is a sum, unless it has only `lineAmount` and can be a line item.
 	const hasOnlyAmounts = !hasInvoiceIdentity(values) && !hasDescription(row);
 	if (hasOnlyAmounts) return values.lineAmount === undefined || values.amount !== undefined;
 	return isCaption(row, values) || isLabeledTotal(row, values);
 }
 
-/** Returns true for a line item that leaves the client, the number and the dates to the row above. */
+/** Returns true for a line item that inherits its client, number and dates from the previous row. */
 export function isUnnumberedLineItem(row: CsvRow, values: FieldValues): boolean {
 	return values.lineAmount !== undefined && !hasInvoiceIdentity(values) && hasDescription(row);
 }
 
-/** Returns true when the client column has values, but none of them beside an invoice number. */
+/** Returns true when the client column has values, but none in a row with an invoice number. */
 export function hasClientHeadings(
 	rows: readonly CsvRow[],
 	{ client, number }: ColumnMapping,

@@ -23,17 +23,17 @@ export interface ImportTable {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
 const SAMPLE_ROW_COUNT = 30;
-/** Fewer cells than this make a title, not a header or an invoice. */
+/** A row with fewer non-empty cells is a title, not a header or an invoice. */
 const MIN_CELL_COUNT = 3;
 const MIN_HEADER_FIELD_COUNT = 2;
 const DITTO_MARKS = ['"', '“', '”', '〃'];
 
-function hasEnoughCells({ cells }: CsvRow): boolean {
+function hasMinCellCount({ cells }: CsvRow): boolean {
 	return cells.filter(Boolean).length >= MIN_CELL_COUNT;
 }
 
 function canBeHeader(row: CsvRow): boolean {
-	return hasEnoughCells(row) && !row.cells.some(isDateCell);
+	return hasMinCellCount(row) && !row.cells.some(isDateCell);
 }
 
 /** Returns the first row that names every required field, or else the one that names the most. */
@@ -54,16 +54,16 @@ function findRecognizedHeader(sampleRows: readonly CsvRow[]): CsvRow | undefined
 
 /** Finds a header in another language: a first full row without a digit. */
 function findUnrecognizedHeader(sampleRows: readonly CsvRow[]): CsvRow | undefined {
-	const firstRow = sampleRows.find(hasEnoughCells);
+	const firstRow = sampleRows.find(hasMinCellCount);
 	return firstRow?.cells.some((cell) => /\d/.test(cell)) ? undefined : firstRow;
 }
 
-/** Papa Parse's own detection is misled by title rows and decimal commas. */
+/** Papa Parse's own detection fails on title rows and decimal commas. */
 function detectDelimiter(text: string): string {
 	const sampleText = text.slice(0, SAMPLE_LENGTH);
 	const samples = DELIMITERS.map((delimiter) => ({
 		delimiter,
-		rows: parseCsv(sampleText, delimiter).slice(0, SAMPLE_ROW_COUNT).filter(hasEnoughCells),
+		rows: parseCsv(sampleText, delimiter).slice(0, SAMPLE_ROW_COUNT).filter(hasMinCellCount),
 	}));
 	const maxRowCount = Math.max(...samples.map(({ rows }) => rows.length));
 	const sample =
@@ -139,7 +139,7 @@ export function parseImportTable(text: string): ImportTable {
 	const rows = resolveDittoMarks(header ? allRows.slice(allRows.indexOf(header) + 1) : allRows);
 	if (rows.length === 0) rejectFile('No invoices found below the column names.');
 
-	const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(hasEnoughCells);
+	const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(hasMinCellCount);
 	const columnNames = getColumnNames(header, sampleRows);
 	const suggestedColumns = recognizedHeader
 		? suggestColumns(columnNames, rows.slice(0, SAMPLE_ROW_COUNT))

@@ -1,13 +1,13 @@
 import type { QueryContext } from '@/domain/context';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { getInvoiceKey } from '@/domain/import/rows/rowGroups';
-import type { LeftOutReason, LeftOutRow } from '@/domain/import/rows/skippedRows';
+import type { SkippedReason, SkippedRow } from '@/domain/import/rows/skippedRows';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import type { InvoiceFields } from '@/domain/invoices/invoiceValidation';
 import { FREE_ACTIVE_INVOICE_LIMIT, getRemainingActiveCount } from '@/domain/invoices/limits';
 import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { Invoice, RecordCollections } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
-import { sumAmounts } from '@/utils/money';
 
 export interface ImportInput {
 	invoices: readonly FileInvoice[];
@@ -25,18 +25,24 @@ export interface ImportPlan {
 	newInvoices: FileInvoice[];
 	/** Listed whether or not `shouldLogDifferences` is set. */
 	differences: PaymentDifference[];
-	leftOutRows: LeftOutRow[];
+	skippedRows: SkippedRow[];
+}
+
+interface InvoiceKeys {
+	exactKey: string;
+	/** Equal for invoices that differ only in the number's leading zeros, which spreadsheets strip. */
+	unpaddedKey: string;
 }
 
 export function isActiveFileInvoice({ fields, paidMinor, isArchived }: FileInvoice): boolean {
 	return !isArchived && paidMinor < fields.amountMinor;
 }
 
-function toLeftOutRow(
+function toSkippedRow(
 	{ lineNumbers, clientName, fields }: FileInvoice,
-	reason: LeftOutReason,
+	reason: SkippedReason,
 	message: string,
-): LeftOutRow {
+): SkippedRow {
 	return { lineNumbers, clientName, number: fields.number, reason, message };
 }
 
@@ -62,24 +68,57 @@ function getDifferenceMinor(
 	storedInvoice: Invoice,
 ): number {
 	if (storedInvoice.status !== 'active' || !hasSameAmount(fileInvoice, storedInvoice)) return 0;
-	return fileInvoice.paidMinor - sumAmounts(joinInvoiceRecords(records, storedInvoice).payments);
+
+	const fileOutstandingMinor = fileInvoice.fields.amountMinor - fileInvoice.paidMinor;
+	return getOutstandingMinor(joinInvoiceRecords(records, storedInvoice)) - fileOutstandingMinor;
 }
 
-/**
- * Spreadsheets strip leading zeros. For invoices that differ only in those, the returned function
- * gives the number of the first one that it was called with.
- */
-function createNumberResolver(): (clientName: string, fields: InvoiceFields) => string {
-	const numbersByKey = new Map<string, string>();
-	return (clientName, { number, amountMinor, currency, dueDate }) => {
-		if (!/^\d+$/.test(number)) return number;
+function getInvoiceKeys(
+	clientName: string,
+	{ number, amountMinor, currency, dueDate }: InvoiceFields,
+): InvoiceKeys {
+	const exactKey = getInvoiceKey(clientName, number);
+	if (!/^\d+$/.test(number)) return { exactKey, unpaddedKey: exactKey };
 
-		const unpaddedKey = getInvoiceKey(clientName, number.replace(/^0+/, ''));
-		const key = `${unpaddedKey}\n${amountMinor} ${currency} ${dueDate}`;
-		const firstNumber = numbersByKey.get(key) ?? number;
-		numbersByKey.set(key, firstNumber);
-		return firstNumber;
-	};
+	const numberKey = getInvoiceKey(clientName, number.replace(/^0+/, ''));
+	return { exactKey, unpaddedKey: `${numberKey}\n${amountMinor} ${currency} ${dueDate}` };
+}
+
+/** Maps each `unpaddedKey` to the `exactKey` of the first entry that has it. */
+function indexExactKeys(entries: readonly { keys: InvoiceKeys }[]): Map<string, string> {
+	const exactKeys = new Map<string, string>();
+	for (const { keys } of entries) {
+		if (!exactKeys.has(keys.unpaddedKey)) exactKeys.set(keys.unpaddedKey, keys.exactKey);
+	}
+	return exactKeys;
+}
+
+/** Pairs each file invoice with its stored invoice, if any. Duplicates have the same `key`. */
+function matchInvoices(
+	records: RecordCollections,
+	fileInvoices: readonly FileInvoice[],
+): { key: string; fileInvoice: FileInvoice; storedInvoice?: Invoice }[] {
+	const storedEntries = records.invoices.map((invoice) => ({
+		invoice,
+		keys: getInvoiceKeys(getClient(records, invoice.clientId).name, invoice),
+	}));
+	const fileEntries = fileInvoices.map((fileInvoice) => ({
+		fileInvoice,
+		keys: getInvoiceKeys(fileInvoice.clientName, fileInvoice.fields),
+	}));
+	const storedInvoicesByKey = new Map(
+		storedEntries.map(({ invoice, keys }) => [keys.exactKey, invoice]),
+	);
+	const unmatchedEntries = fileEntries.filter(
+		({ keys }) => !storedInvoicesByKey.has(keys.exactKey),
+	);
+	const exactKeysByUnpaddedKey = indexExactKeys([...storedEntries, ...unmatchedEntries]);
+
+	return fileEntries.map(({ fileInvoice, keys: { exactKey, unpaddedKey } }) => {
+		const firstEquivalentKey = exactKeysByUnpaddedKey.get(unpaddedKey) ?? exactKey;
+		const key = storedInvoicesByKey.has(exactKey) ? exactKey : firstEquivalentKey;
+		return { key, fileInvoice, storedInvoice: storedInvoicesByKey.get(key) };
+	});
 }
 
 function compareWithRecords(
@@ -87,34 +126,16 @@ function compareWithRecords(
 	fileInvoices: readonly FileInvoice[],
 	formatter: Formatter,
 ): ImportPlan {
-	const resolveNumber = createNumberResolver();
-	const storedInvoicesByKey = new Map<string, Invoice>();
-	for (const invoice of records.invoices) {
-		const clientName = getClient(records, invoice.clientId).name;
-		storedInvoicesByKey.set(getInvoiceKey(clientName, invoice.number), invoice);
-		resolveNumber(clientName, invoice);
-	}
-
-	function resolveKey({ clientName, fields }: FileInvoice): string {
-		const exactKey = getInvoiceKey(clientName, fields.number);
-		if (storedInvoicesByKey.has(exactKey)) return exactKey;
-
-		const number = resolveNumber(clientName, fields);
-		return number === fields.number ? exactKey : getInvoiceKey(clientName, number);
-	}
-
-	const plan: ImportPlan = { newInvoices: [], differences: [], leftOutRows: [] };
+	const plan: ImportPlan = { newInvoices: [], differences: [], skippedRows: [] };
 	const visitedKeys = new Set<string>();
-	for (const fileInvoice of fileInvoices) {
-		const key = resolveKey(fileInvoice);
+	for (const { key, fileInvoice, storedInvoice } of matchInvoices(records, fileInvoices)) {
 		if (visitedKeys.has(key)) {
 			const message = 'The file has another invoice with this number';
-			plan.leftOutRows.push(toLeftOutRow(fileInvoice, 'duplicate', message));
+			plan.skippedRows.push(toSkippedRow(fileInvoice, 'duplicate', message));
 			continue;
 		}
 		visitedKeys.add(key);
 
-		const storedInvoice = storedInvoicesByKey.get(key);
 		if (!storedInvoice) {
 			plan.newInvoices.push(fileInvoice);
 			continue;
@@ -125,7 +146,7 @@ function compareWithRecords(
 			plan.differences.push({ fileInvoice, storedInvoice, amountMinor });
 		} else {
 			const message = describeDuplicate(fileInvoice, storedInvoice, formatter);
-			plan.leftOutRows.push(toLeftOutRow(fileInvoice, 'duplicate', message));
+			plan.skippedRows.push(toSkippedRow(fileInvoice, 'duplicate', message));
 		}
 	}
 	return plan;
@@ -143,13 +164,13 @@ function excludeSettledInvoices(
 	return invoices.filter((invoice) => !settledInvoices.has(invoice));
 }
 
-/** Decides what importing does to `records`. On Free, the first active invoices in the file fit. */
+/** Plans the changes to `records`. On Free, active invoices past the limit are skipped. */
 export function planImport(
 	records: RecordCollections,
 	{ invoices, shouldLogDifferences }: ImportInput,
 	{ isPro, formatter }: QueryContext,
 ): ImportPlan {
-	const { newInvoices, differences, leftOutRows } = compareWithRecords(
+	const { newInvoices, differences, skippedRows } = compareWithRecords(
 		records,
 		invoices,
 		formatter,
@@ -165,11 +186,11 @@ export function planImport(
 
 	const limitMessage = `Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices`;
 	const excessRows = [...excessInvoices].map((invoice) =>
-		toLeftOutRow(invoice, 'free_limit', limitMessage),
+		toSkippedRow(invoice, 'free_limit', limitMessage),
 	);
 	return {
 		newInvoices: newInvoices.filter((invoice) => !excessInvoices.has(invoice)),
 		differences,
-		leftOutRows: [...leftOutRows, ...excessRows],
+		skippedRows: [...skippedRows, ...excessRows],
 	};
 }

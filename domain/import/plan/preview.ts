@@ -2,7 +2,7 @@ import type { QueryContext } from '@/domain/context';
 import { type ImportPlan, planImport } from '@/domain/import/plan/plan';
 import type { FileContents, ImportWarning } from '@/domain/import/rows/fileContents';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import type { LeftOutRow } from '@/domain/import/rows/skippedRows';
+import type { SkippedRow } from '@/domain/import/rows/skippedRows';
 import type { RecordCollections } from '@/types/records';
 
 export interface ImportTotal {
@@ -39,11 +39,11 @@ function getImportTotals(invoices: readonly FileInvoice[]): ImportTotal[] {
 	);
 }
 
-function compareByLineNumber(first: LeftOutRow, second: LeftOutRow): number {
+function compareByLineNumber(first: SkippedRow, second: SkippedRow): number {
 	return (first.lineNumbers[0] ?? 0) - (second.lineNumbers[0] ?? 0);
 }
 
-/** Returns the plan with its totals, and with every left-out row of the file in line order. */
+/** Returns the plan with its totals, and with every skipped row of the file in line order. */
 export function buildImportPreview(
 	records: RecordCollections,
 	contents: FileContents,
@@ -54,7 +54,7 @@ export function buildImportPreview(
 	const newInvoices = new Set(plan.newInvoices);
 	return {
 		...plan,
-		leftOutRows: [...contents.leftOutRows, ...plan.leftOutRows].sort(compareByLineNumber),
+		skippedRows: [...contents.skippedRows, ...plan.skippedRows].sort(compareByLineNumber),
 		totals: getImportTotals(plan.newInvoices),
 		warnings: contents.warnings.filter(({ invoice }) => newInvoices.has(invoice)),
 	};

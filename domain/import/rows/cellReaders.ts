@@ -1,10 +1,10 @@
 import type { QueryContext } from '@/domain/context';
 import { ValidationError } from '@/domain/errors';
 import { describeAmountError } from '@/domain/forms/formSchema';
-import { canDenoteCurrency, parseCurrencyMark } from '@/domain/import/cells/currencyTokens';
+import { canDenoteCurrency, parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import type { FileFormat } from '@/domain/import/rows/fileFormat';
 import type { ImportOptions } from '@/domain/import/rows/options';
-import { findCurrencyMarks, findPrimaryMark, NO_SYMBOL } from '@/domain/import/rows/rowCurrency';
+import { findCurrencyTokens, findPrimaryToken, NO_SYMBOL } from '@/domain/import/rows/rowCurrency';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import {
 	FIELD_LABELS,
@@ -15,14 +15,14 @@ import type { IsoDate } from '@/types/records';
 import { parseAmount } from '@/utils/parseAmount';
 import { truncateText } from '@/utils/text';
 
-// A reader throws a `ValidationError` whose message says why the invoice is left out.
+// A reader throws a `ValidationError` whose `userMessage` is the reason for skipping the invoice.
 
 export interface ReadContext extends QueryContext {
 	format: FileFormat;
 	options: ImportOptions;
 }
 
-export const SKIPPABLE_FIELDS = ['paid', 'balance', 'paidDate', 'promisedDate'] as const;
+export const IGNORABLE_FIELDS = ['paid', 'balance', 'paidDate', 'promisedDate'] as const;
 
 const MAX_QUOTED_CELL_LENGTH = 30;
 
@@ -58,7 +58,7 @@ export function readDate(
 /** Returns true for a cell that holds no date or no number. The invoice is read without it. */
 export function isUnreadableCell(
 	values: FieldValues,
-	field: (typeof SKIPPABLE_FIELDS)[number],
+	field: (typeof IGNORABLE_FIELDS)[number],
 	{ format }: ReadContext,
 ): boolean {
 	const cell = values[field];
@@ -76,21 +76,23 @@ export function readOptionalDate(
 }
 
 export function readCurrency(values: FieldValues, { format }: ReadContext): string {
-	if (values.currency && !parseCurrencyMark(values.currency)) {
+	if (values.currency && !parseCurrencyToken(values.currency)) {
 		rejectCell('currency', values.currency, 'Use a three-letter code, like USD');
 	}
 
-	const marks = findCurrencyMarks(values, format.amountsByCell, format.headerMark);
-	const primaryMark = findPrimaryMark(marks);
-	if (!primaryMark) return format.currenciesBySymbol[NO_SYMBOL] ?? rejectMissingCell('currency');
+	const tokens = findCurrencyTokens(values, format.amountsByCell, format.headerToken);
+	const primaryToken = findPrimaryToken(tokens);
+	if (!primaryToken) return format.currenciesBySymbol[NO_SYMBOL] ?? rejectMissingCell('currency');
 
-	const { currency, sharedSymbol } = primaryMark;
-	const otherMark = marks.find((mark) => !canDenoteCurrency(mark, currency));
-	if (otherMark) {
-		const names = [primaryMark, otherMark].map((mark) => mark.sharedSymbol ?? mark.currency);
+	const { currency, ambiguousSymbol } = primaryToken;
+	const otherToken = tokens.find((token) => !canDenoteCurrency(token, currency));
+	if (otherToken) {
+		const names = [primaryToken, otherToken].map(
+			(token) => token.ambiguousSymbol ?? token.currency,
+		);
 		throw new ValidationError('currency', `It has two currencies, ${names.join(' and ')}`);
 	}
-	return sharedSymbol ? (format.currenciesBySymbol[sharedSymbol] ?? currency) : currency;
+	return ambiguousSymbol ? (format.currenciesBySymbol[ambiguousSymbol] ?? currency) : currency;
 }
 
 function readAmountCell(
@@ -100,10 +102,14 @@ function readAmountCell(
 	context: ReadContext,
 ): number {
 	const { amountsByCell, decimalSeparator } = context.format;
-	const { numberText, isNegative, mark } =
+	const { numberText, isNegative, currencyToken } =
 		amountsByCell.get(cell) ??
 		rejectCell(field, cell, describeAmountError('malformed', currency, context));
-	if (mark && !mark.sharedSymbol && mark.currency !== currency) {
+	if (
+		currencyToken &&
+		!currencyToken.ambiguousSymbol &&
+		!canDenoteCurrency(currencyToken, currency)
+	) {
 		rejectCell(field, cell, `The invoice is in ${currency}`);
 	}
 

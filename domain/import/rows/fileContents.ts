@@ -9,8 +9,8 @@ import { groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
 import {
 	EXCLUDED_STATUS_MESSAGES,
 	isExcludedStatus,
-	type LeftOutReason,
-	type LeftOutRow,
+	type SkippedReason,
+	type SkippedRow,
 } from '@/domain/import/rows/skippedRows';
 import { findWarnings } from '@/domain/import/rows/warnings';
 import { findMissingFields } from '@/domain/import/vocabulary/fields';
@@ -28,24 +28,24 @@ export interface ImportWarning {
 	message: string;
 }
 
-/** What a file holds, before it is compared with the stored records. */
+/** The parsed file, before it is compared with the stored records. */
 export interface FileContents {
 	/** False while a required column or answer is missing. The lists are then empty. */
 	isComplete: boolean;
 	questions: ImportQuestions;
 	invoices: FileInvoice[];
-	leftOutRows: LeftOutRow[];
+	skippedRows: SkippedRow[];
 	warnings: ImportWarning[];
 }
 
 /** The part of the total time that grouping takes, for the progress bar. */
 const GROUPING_FRACTION = 0.3;
 
-function buildLeftOutRow(
+function buildSkippedRow(
 	{ rows, values }: RowGroup,
-	reason: LeftOutReason,
+	reason: SkippedReason,
 	message: string,
-): LeftOutRow {
+): SkippedRow {
 	const lineNumbers = rows.map((row) => row.lineNumber);
 	return { lineNumbers, clientName: values.client, number: values.number, reason, message };
 }
@@ -57,7 +57,7 @@ function hasRepeatedRows({ rows }: RowGroup, { columns }: ImportOptions): boolea
 function addInvoice(contents: FileContents, group: RowGroup, context: ReadContext): void {
 	const invoice = readInvoice(group, context);
 	if (!invoice) {
-		contents.leftOutRows.push(buildLeftOutRow(group, 'credit_note', 'Its amount is negative'));
+		contents.skippedRows.push(buildSkippedRow(group, 'credit_note', 'Its amount is negative'));
 		return;
 	}
 
@@ -68,7 +68,7 @@ function addInvoice(contents: FileContents, group: RowGroup, context: ReadContex
 	if (hasRepeatedRows(group, context.options) && !context.options.shouldSumRows) {
 		const repeatedRows = { ...group, rows: group.rows.slice(1) };
 		const message = `Same invoice as line ${invoice.lineNumbers[0]}, so it counts once`;
-		contents.leftOutRows.push(buildLeftOutRow(repeatedRows, 'duplicate', message));
+		contents.skippedRows.push(buildSkippedRow(repeatedRows, 'duplicate', message));
 	}
 }
 
@@ -76,7 +76,7 @@ function addGroup(contents: FileContents, group: RowGroup, context: ReadContext)
 	const { status } = group;
 	const isIncludedDraft = status === 'draft' && context.options.shouldIncludeDrafts;
 	if (isExcludedStatus(status) && !isIncludedDraft) {
-		contents.leftOutRows.push(buildLeftOutRow(group, status, EXCLUDED_STATUS_MESSAGES[status]));
+		contents.skippedRows.push(buildSkippedRow(group, status, EXCLUDED_STATUS_MESSAGES[status]));
 		return;
 	}
 
@@ -84,17 +84,17 @@ function addGroup(contents: FileContents, group: RowGroup, context: ReadContext)
 		addInvoice(contents, group, context);
 	} catch (error) {
 		if (!(error instanceof ValidationError)) throw error;
-		contents.leftOutRows.push(buildLeftOutRow(group, 'invalid', error.userMessage));
+		contents.skippedRows.push(buildSkippedRow(group, 'invalid', error.userMessage));
 	}
 }
 
 function createEmptyContents(questions: ImportQuestions): FileContents {
-	return { isComplete: false, questions, invoices: [], leftOutRows: [], warnings: [] };
+	return { isComplete: false, questions, invoices: [], skippedRows: [], warnings: [] };
 }
 
 export const EMPTY_CONTENTS = createEmptyContents({ currenciesBySymbol: {}, draftCount: 0 });
 
-/** Groups the rows, decides the file's format and reads each invoice. Rejects past the size limit. */
+/** Groups the rows, detects the file's format and reads each invoice. Rejects past the size limit. */
 export async function readFileContents(
 	table: ImportTable,
 	options: ImportOptions,

@@ -1,6 +1,6 @@
 import { INVOICE_EXPORT_COLUMNS } from '@/domain/export/exports';
 import { type AmountCell, splitAmountCell } from '@/domain/import/cells/amountCells';
-import type { CurrencyMark } from '@/domain/import/cells/currencyTokens';
+import type { CurrencyToken } from '@/domain/import/cells/currencyTokens';
 import {
 	type DateCandidates,
 	type DateOrder,
@@ -15,8 +15,8 @@ import { splitColumnName } from '@/domain/import/columns/headerMatching';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import {
 	type CurrenciesBySymbol,
-	findCurrencyMarks,
-	findPrimaryMark,
+	findCurrencyTokens,
+	findPrimaryToken,
 	suggestCurrencies,
 } from '@/domain/import/rows/rowCurrency';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
@@ -29,12 +29,12 @@ export interface FileFormat {
 	dateOrder: DateOrder;
 	decimalSeparator: DecimalSeparator;
 	currenciesBySymbol: CurrenciesBySymbol;
-	headerMark?: CurrencyMark;
+	headerToken?: CurrencyToken;
 	datesByCell: ReadonlyMap<string, DateCandidates>;
 	amountsByCell: ReadonlyMap<string, AmountCell | undefined>;
 }
 
-/** What the file leaves open. A question stays here after it is answered. */
+/** The ambiguities of the file's format, including those that the user has answered. */
 export interface FormatQuestions {
 	dateOrder?: DateOrderQuestion;
 	decimalSeparator?: DecimalSeparatorQuestion;
@@ -61,17 +61,17 @@ function parseDistinctCells<Value>(
 	return valuesByCell;
 }
 
-function findHeaderMark(
+function findHeaderToken(
 	columnNames: readonly string[],
 	columns: ColumnMapping,
-): CurrencyMark | undefined {
+): CurrencyToken | undefined {
 	const amountIndex = columns.amount ?? columns.lineAmount;
 	return amountIndex === undefined
 		? undefined
-		: splitColumnName(columnNames[amountIndex] ?? '').mark;
+		: splitColumnName(columnNames[amountIndex] ?? '').currencyToken;
 }
 
-/** Decides from the cells, never from the device. `format` is absent until it is fully known. */
+/** Uses the cells, never the device's locale. `format` is undefined while a question is unanswered. */
 export function detectFileFormat(
 	groups: readonly RowGroup[],
 	columnNames: readonly string[],
@@ -88,11 +88,11 @@ export function detectFileFormat(
 	const detectedSeparator = detectDecimalSeparator(numberTexts, isOwnExport);
 	const decimalSeparator = detectedSeparator.value ?? options.decimalSeparator;
 
-	const headerMark = findHeaderMark(columnNames, options.columns);
-	const primaryMarks = groups.map(({ values }) =>
-		findPrimaryMark(findCurrencyMarks(values, amountsByCell, headerMark)),
+	const headerToken = findHeaderToken(columnNames, options.columns);
+	const primaryTokens = groups.map(({ values }) =>
+		findPrimaryToken(findCurrencyTokens(values, amountsByCell, headerToken)),
 	);
-	const currenciesBySymbol = suggestCurrencies(primaryMarks, options.lastCurrency);
+	const currenciesBySymbol = suggestCurrencies(primaryTokens, options.lastCurrency);
 	for (const [symbol, currency] of Object.entries(options.currenciesBySymbol)) {
 		if (symbol in currenciesBySymbol) currenciesBySymbol[symbol] = currency;
 	}
@@ -109,7 +109,7 @@ export function detectFileFormat(
 			dateOrder,
 			decimalSeparator,
 			currenciesBySymbol,
-			headerMark,
+			headerToken,
 			datesByCell,
 			amountsByCell,
 		},

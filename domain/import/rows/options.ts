@@ -5,7 +5,7 @@ import type { CurrenciesBySymbol } from '@/domain/import/rows/rowCurrency';
 import type { ColumnMapping } from '@/domain/import/vocabulary/fields';
 import type { DecimalSeparator } from '@/types/locale';
 
-/** The user's answers and corrections. An answer applies only where the file leaves it open. */
+/** The user's answers and corrections. An answer applies only where the file is ambiguous. */
 export interface ImportOptions {
 	columns: ColumnMapping;
 	dateOrder?: DateOrder;

@@ -45,7 +45,7 @@ function readStatedPaidMinor(
 	const paidMinor = readPartialAmount(group, 'paid', fields, context);
 	const balanceMinor = readPartialAmount(group, 'balance', fields, context);
 	const isPaidInFull = paidMinor === fields.amountMinor;
-	// A status such as "Sent" often stays as it is when the payment is entered.
+	// A status such as "Sent" is often not updated when the payment is entered.
 	if (isPaidInFull && group.status === 'sent') return paidMinor;
 	if ((isPaidInFull || balanceMinor === 0) && !canInferFullPayment(group)) {
 		throw new ValidationError('status', "It isn't marked as paid, but nothing is outstanding");

@@ -1,49 +1,58 @@
 import type { AmountCell } from '@/domain/import/cells/amountCells';
 import {
 	canDenoteCurrency,
-	type CurrencyMark,
-	parseCurrencyMark,
+	type CurrencyToken,
+	parseCurrencyToken,
 } from '@/domain/import/cells/currencyTokens';
 import type { FieldValues } from '@/domain/import/vocabulary/fields';
 
-/** The currency of amounts with a shared symbol such as `$`, and under `NO_SYMBOL` of bare ones. */
+/** The currency of each ambiguous symbol, such as `$`. `NO_SYMBOL` is for amounts without a token. */
 export type CurrenciesBySymbol = Record<string, string>;
 
 export const NO_SYMBOL = '';
 
-/** Returns the marks in a row's currency and amount cells. `headerMark` applies to a bare amount. */
-export function findCurrencyMarks(
+/** Returns a row's currency tokens. `headerToken` applies when the amount cell has none. */
+export function findCurrencyTokens(
 	{ currency = '', amount, lineAmount = '', paid = '', balance = '' }: FieldValues,
 	amountsByCell: ReadonlyMap<string, AmountCell | undefined>,
-	headerMark: CurrencyMark | undefined,
-): CurrencyMark[] {
+	headerToken: CurrencyToken | undefined,
+): CurrencyToken[] {
 	return [
-		parseCurrencyMark(currency),
-		amountsByCell.get(amount ?? lineAmount)?.mark ?? headerMark,
-		amountsByCell.get(paid)?.mark,
-		amountsByCell.get(balance)?.mark,
-	].filter((mark) => mark !== undefined);
+		parseCurrencyToken(currency),
+		amountsByCell.get(amount ?? lineAmount)?.currencyToken ?? headerToken,
+		amountsByCell.get(paid)?.currencyToken,
+		amountsByCell.get(balance)?.currencyToken,
+	].filter((token) => token !== undefined);
 }
 
-/** Returns the first mark that names one currency, or else the first shared symbol. */
-export function findPrimaryMark(marks: readonly CurrencyMark[]): CurrencyMark | undefined {
-	return marks.find((mark) => mark.sharedSymbol === undefined) ?? marks[0];
+/** Prefers a token of exactly one currency, then a symbol that needs no confirmation, such as `£`. */
+export function findPrimaryToken(tokens: readonly CurrencyToken[]): CurrencyToken | undefined {
+	return (
+		tokens.find((token) => token.sharedBy === undefined) ??
+		tokens.find((token) => token.ambiguousSymbol === undefined) ??
+		tokens[0]
+	);
 }
 
-/** Returns a default for each symbol that leaves the currency open. A bare amount has no mark. */
+function suggestCurrency(token: CurrencyToken | undefined, lastCurrency: string): string {
+	if (!token) return lastCurrency;
+	return token.ambiguousSymbol && canDenoteCurrency(token, lastCurrency)
+		? lastCurrency
+		: token.currency;
+}
+
+/** Returns a default for each ambiguous symbol, and for `NO_SYMBOL` if a token is undefined. */
 export function suggestCurrencies(
-	primaryMarks: readonly (CurrencyMark | undefined)[],
+	primaryTokens: readonly (CurrencyToken | undefined)[],
 	lastCurrency: string,
 ): CurrenciesBySymbol {
-	const distinctMarks = [...new Set(primaryMarks)];
+	const distinctTokens = [...new Set(primaryTokens)];
 	const suggestions: CurrenciesBySymbol = {};
-	for (const mark of distinctMarks) {
-		const symbol = mark ? mark.sharedSymbol : NO_SYMBOL;
+	for (const token of distinctTokens) {
+		const symbol = token ? token.ambiguousSymbol : NO_SYMBOL;
 		if (symbol === undefined) continue;
 
-		const nearestMark = mark ?? distinctMarks.find(Boolean);
-		const canUseLastCurrency = !nearestMark || canDenoteCurrency(nearestMark, lastCurrency);
-		suggestions[symbol] = canUseLastCurrency ? lastCurrency : nearestMark.currency;
+		suggestions[symbol] = suggestCurrency(token ?? distinctTokens.find(Boolean), lastCurrency);
 	}
 	return suggestions;
 }

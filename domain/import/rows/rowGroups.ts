@@ -55,7 +55,7 @@ export async function groupRows(
 
 	function addRow(csvRow: CsvRow): void {
 		const row = mapRow(csvRow);
-		if (isLayoutRow(csvRow, row.values, table)) {
+		if (isLayoutRow(csvRow, row.values, table.columnNames)) {
 			if (isGroupedByClient) headingClient = findHeadingClient(csvRow, row.values);
 			previousRowKey = undefined;
 			return;

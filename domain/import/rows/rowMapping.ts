@@ -20,6 +20,8 @@ export interface MappedRow {
 	hasExtraCells: boolean;
 }
 
+type BinaryField = 'paid' | 'balance';
+
 const DOCUMENT_TYPES: RowStatus[] = ['credit_note', 'not_invoice', 'draft', 'void'];
 /** When a row's columns give several statuses, the earliest one is used. */
 const STATUS_PRECEDENCE: RowStatus[] = [
@@ -52,24 +54,49 @@ function parsePaidFlag(cell: string | undefined, isBinaryColumn: boolean): RowSt
 	return cell === '1' ? 'paid' : 'unpaid';
 }
 
-/** Removes the status words from `values.paid` and `values.paidDate`, and returns their statuses. */
-function extractPaidFlags(values: FieldValues, isPaidBinary: boolean): RowStatus[] {
-	const paidDateFlag = parsePaidFlag(values.paidDate, false);
-	if (paidDateFlag) delete values.paidDate;
+/** Returns the field whose column holds 1 for yes and 0 for no, instead of amounts. */
+function findBinaryField(
+	rows: readonly CsvRow[],
+	{ paid, balance }: ColumnMapping,
+): BinaryField | undefined {
+	// With both columns, reading 1 as an amount is correct whether it means yes or one unit.
+	if (paid !== undefined && balance !== undefined) return undefined;
+	if (paid !== undefined && hasOnlyBinaryDigits(rows, paid)) return 'paid';
+	if (balance !== undefined && hasOnlyBinaryDigits(rows, balance)) return 'balance';
+	return undefined;
+}
 
-	let paidFlag = parsePaidFlag(values.paid, isPaidBinary);
-	if (values.paid && isDateCell(values.paid)) {
-		values.paidDate ??= values.paid;
-		paidFlag = values.balance ? undefined : 'paid';
-		delete values.paid;
+/** Separates the flags in the payment columns, such as `yes`, from the amounts and dates. */
+function splitPaymentFlags(
+	{ paid, paidDate, balance, ...otherValues }: FieldValues,
+	binaryField: BinaryField | undefined,
+): { values: FieldValues; flags: RowStatus[] } {
+	const values: FieldValues = otherValues;
+	const flags: RowStatus[] = [];
+
+	const paidDateFlag = parsePaidFlag(paidDate, false);
+	if (paidDateFlag) flags.push(paidDateFlag);
+	else if (paidDate) values.paidDate = paidDate;
+
+	const paidFlag = parsePaidFlag(paid, binaryField === 'paid');
+	if (paidFlag) {
+		flags.push(paidFlag);
+	} else if (paid && isDateCell(paid)) {
+		values.paidDate ??= paid;
+		if (!balance) flags.push('paid');
+	} else if (paid) {
+		values.paid = paid;
 	}
-	if (paidFlag) delete values.paid;
-	return [paidFlag, paidDateFlag].filter((flag) => flag !== undefined);
+
+	if (binaryField === 'balance' && balance === '1') flags.push('unpaid');
+	else if (balance) values.balance = balance;
+
+	return { values, flags };
 }
 
 function parseStatusColumn(cell: string | undefined): RowStatus | undefined {
 	if (cell === undefined) return undefined;
-	// Beside "Amount paid", a column named "Paid" is the status column, and it can hold dates.
+	// In a file with "Amount paid", a column named "Paid" is the status column and can hold dates.
 	return parseStatusCell(cell) ?? (isDateCell(cell) ? undefined : 'unknown');
 }
 
@@ -87,7 +114,7 @@ function getRowStatus(
 	return STATUS_PRECEDENCE.find((status) => statuses.includes(status));
 }
 
-/** Returns a function that names the cells of a row of `table` by field. */
+/** Returns a function that maps a row's cells to the fields in `columns`. */
 export function createRowMapper(
 	{ rows, columnNames }: ImportTable,
 	columns: ColumnMapping,
@@ -96,28 +123,17 @@ export function createRowMapper(
 		const index = columns[field];
 		return index === undefined ? [] : [{ field, index }];
 	});
-	// Beside a balance, reading 1 as an amount is right whether it means yes or one unit.
-	const isPaidBinary =
-		columns.paid !== undefined &&
-		columns.balance === undefined &&
-		hasOnlyBinaryDigits(rows, columns.paid);
-	const isBalanceBinary =
-		columns.balance !== undefined &&
-		columns.paid === undefined &&
-		hasOnlyBinaryDigits(rows, columns.balance);
+	const binaryField = findBinaryField(rows, columns);
 
 	return ({ lineNumber, cells }) => {
-		const values: FieldValues = {};
+		const rawValues: FieldValues = {};
 		for (const { field, index } of mappedColumns) {
 			const cell = cells[index];
-			if (cell && !isPlaceholder(field, cell)) values[field] = cell;
+			if (cell && !isPlaceholder(field, cell)) rawValues[field] = cell;
 		}
 
-		const statuses = [parseStatusColumn(values.status), ...extractPaidFlags(values, isPaidBinary)];
-		if (isBalanceBinary && values.balance === '1') {
-			statuses.push('unpaid');
-			delete values.balance;
-		}
+		const { values, flags } = splitPaymentFlags(rawValues, binaryField);
+		const statuses = [parseStatusColumn(values.status), ...flags];
 		return {
 			lineNumber,
 			values,

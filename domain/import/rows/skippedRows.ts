@@ -9,14 +9,14 @@ export const EXCLUDED_STATUS_MESSAGES = {
 
 type ExcludedStatus = keyof typeof EXCLUDED_STATUS_MESSAGES;
 
-export type LeftOutReason = ExcludedStatus | 'invalid' | 'duplicate' | 'free_limit';
+export type SkippedReason = ExcludedStatus | 'invalid' | 'duplicate' | 'free_limit';
 
 /** A row that is not imported, or all rows of such an invoice. */
-export interface LeftOutRow {
+export interface SkippedRow {
 	lineNumbers: number[];
 	clientName?: string;
 	number?: string;
-	reason: LeftOutReason;
+	reason: SkippedReason;
 	/** The cause, in the user's words. */
 	message: string;
 }

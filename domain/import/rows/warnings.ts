@@ -3,7 +3,7 @@ import {
 	isUnreadableCell,
 	quoteCell,
 	type ReadContext,
-	SKIPPABLE_FIELDS,
+	IGNORABLE_FIELDS,
 } from '@/domain/import/rows/cellReaders';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
@@ -55,7 +55,7 @@ export function findWarnings(
 		const dueDate = context.formatter.formatMediumDate(invoice.fields.dueDate);
 		warnings.push(`Its due date is a number, which is read as ${dueDate}`);
 	}
-	for (const field of SKIPPABLE_FIELDS) {
+	for (const field of IGNORABLE_FIELDS) {
 		const cell = values[field];
 		if (cell && isUnreadableCell(values, field, context)) {
 			warnings.push(`${FIELD_LABELS[field]} ${quoteCell(cell)} can't be read and won't be saved`);

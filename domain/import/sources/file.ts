@@ -7,7 +7,7 @@ const MAX_INVOICE_COUNT = 20_000;
 export const NOT_CSV_MESSAGE =
 	"This file isn't CSV UTF-8 text. Open it in your spreadsheet app, choose Save As or Export, and pick CSV UTF-8.";
 
-/** Refuses the whole file, as opposed to leaving out one row. */
+/** Rejects the whole file, as opposed to skipping one row. */
 export function rejectFile(userMessage: string): never {
 	throw new ValidationError('file', userMessage);
 }

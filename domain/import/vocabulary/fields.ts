@@ -1,4 +1,4 @@
-/** In the order in which fields claim columns, and in which the preview lists them. */
+/** Ordered by priority in `matchColumns`. The preview uses the same order. */
 export const IMPORT_FIELDS = [
 	'client',
 	'number',
@@ -54,7 +54,7 @@ export function findMissingFields(columns: ColumnMapping): ImportField[] {
 	return missingFields;
 }
 
-/** Gives `field` the column at `columnIndex`, and takes that column from any other field. */
+/** Maps `field` to `columnIndex`, and unmaps any other field that has that index. */
 export function assignColumn(
 	columns: ColumnMapping,
 	field: ImportField,

@@ -23,9 +23,9 @@ describe('import amounts', () => {
 	});
 
 	it.each(['-50.00', '($50.00)', '$-50', '50,00-', '−50', '50.00 CR'])(
-		'should list %s as a credit note',
+		'should skip %s as a credit note',
 		async (cell) => {
-			expect((await importCsv(buildCsv({ Amount: cell }))).leftOutRows).toMatchObject([
+			expect((await importCsv(buildCsv({ Amount: cell }))).skippedRows).toMatchObject([
 				{ reason: 'credit_note' },
 			]);
 		},
@@ -36,8 +36,8 @@ describe('import amounts', () => {
 		['10-20', 'Amount is “10-20”. Enter a number, like 1250.50'],
 		['8.5 JPY', 'Amount is “8.5 JPY”. JPY amounts have no decimals'],
 		['0', 'Amount must be greater than 0'],
-	])('should list %s as invalid', async (cell, message) => {
-		expect((await importCsv(buildCsv({ Amount: cell }))).leftOutRows).toMatchObject([{ message }]);
+	])('should skip %s as invalid', async (cell, message) => {
+		expect((await importCsv(buildCsv({ Amount: cell }))).skippedRows).toMatchObject([{ message }]);
 	});
 
 	describe('decimal separator', () => {
@@ -45,13 +45,13 @@ describe('import amounts', () => {
 			['80,50', 125_000],
 			['1.000.000', 125_000],
 			['80.50', 125],
-		])('should follow %s in the same file', async (otherCell, expectedMinor) => {
+		])('should be inferred from %s in the same file', async (otherCell, expectedMinor) => {
 			const { invoices } = await importCsv(buildCsv({ Amount: '1.250' }, { Amount: otherCell }));
 
 			expect(invoices[0]?.amountMinor).toBe(expectedMinor);
 		});
 
-		it('should ask when no amount decides it', async () => {
+		it('should ask when no amount determines it', async () => {
 			expect(await importCsv(buildCsv({ Amount: '1.250' }, { Amount: '80' }))).toMatchObject({
 				isComplete: false,
 				questions: { decimalSeparator: { exampleNumber: '1.250' } },
@@ -87,7 +87,9 @@ describe('import amounts', () => {
 			['100', 'CAD', { '': 'CAD' }],
 			['$100', 'CAD', { $: 'CAD' }],
 			['$100', 'EUR', { $: 'USD' }],
+			['Rs 100', 'PKR', { Rs: 'PKR' }],
 			['€100', 'CAD', {}],
+			['£100', 'EGP', {}],
 		])(
 			'should ask about %s after %s with the defaults %j',
 			async (cell, lastCurrency, expected) => {
@@ -97,7 +99,7 @@ describe('import amounts', () => {
 			},
 		);
 
-		it('should apply the answer for a shared symbol', async () => {
+		it('should apply the answer for an ambiguous symbol', async () => {
 			const { invoices } = await importCsv(buildCsv({ Amount: '$5' }), {
 				currenciesBySymbol: { $: 'AUD' },
 			});
@@ -105,10 +107,31 @@ describe('import amounts', () => {
 			expect(invoices).toMatchObject([{ currency: 'AUD' }]);
 		});
 
-		it('should list a row whose symbol contradicts its code', async () => {
-			const { leftOutRows } = await importCsv(buildCsv({ Amount: '$5', Currency: 'EUR' }));
+		it.each([
+			['Rs 500', 'PKR'],
+			['£500', 'EGP'],
+		])('should accept %s in a row with the currency %s', async (cell, currency) => {
+			const { invoices } = await importCsv(buildCsv({ Amount: cell, Currency: currency }));
 
-			expect(leftOutRows).toMatchObject([{ message: 'It has two currencies, EUR and $' }]);
+			expect(invoices).toMatchObject([{ amountMinor: 50_000, currency }]);
+		});
+
+		it('should prefer a currency code to a symbol in an earlier column', async () => {
+			const { invoices } = await importCsv(buildCsv({ Amount: '£500', Paid: 'EGP 100' }));
+
+			expect(invoices).toMatchObject([{ currency: 'EGP' }]);
+		});
+
+		it('should read £ without a code as GBP when lastCurrency is EGP', async () => {
+			const { invoices } = await importCsv(buildCsv({ Amount: '£500' }), { lastCurrency: 'EGP' });
+
+			expect(invoices).toMatchObject([{ currency: 'GBP' }]);
+		});
+
+		it('should skip a row whose symbol contradicts its code', async () => {
+			const { skippedRows } = await importCsv(buildCsv({ Amount: '$5', Currency: 'EUR' }));
+
+			expect(skippedRows).toMatchObject([{ message: 'It has two currencies, EUR and $' }]);
 		});
 
 		it('should total each currency separately', async () => {
@@ -163,7 +186,7 @@ describe('import amounts', () => {
 			{ Status: 'Chased', Paid: '1000' },
 			{ Paid: 'No', Balance: '-' },
 		])('should not read %j as paid', async (cells) => {
-			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([
+			expect((await importCsv(buildCsv(cells))).skippedRows).toMatchObject([
 				{ message: "It isn't marked as paid, but nothing is outstanding" },
 			]);
 		});
@@ -173,8 +196,8 @@ describe('import amounts', () => {
 			{ Status: 'Deposit received', Paid: '2027-02-24' },
 			{ Status: 'Closed', Paid: 'No' },
 			{ Status: 'Paid', 'Date paid': 'not yet' },
-		])('should list %j as a conflict', async (cells) => {
-			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([
+		])('should skip %j as a conflict', async (cells) => {
+			expect((await importCsv(buildCsv(cells))).skippedRows).toMatchObject([
 				{ message: "Its columns disagree on whether it's paid" },
 			]);
 		});
@@ -185,8 +208,8 @@ describe('import amounts', () => {
 			[{ Status: 'Partial' }, "It's marked as partly paid, but not by how much"],
 			[{ Status: 'Paid', Paid: '400' }, "It's marked as paid, but €600.00 is outstanding"],
 			[{ 'Paid date': '2027-03-03' }, "Payment date can't be in the future"],
-		])('should list %j as invalid', async (cells, message) => {
-			expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([{ message }]);
+		])('should skip %j as invalid', async (cells, message) => {
+			expect((await importCsv(buildCsv(cells))).skippedRows).toMatchObject([{ message }]);
 		});
 	});
 });

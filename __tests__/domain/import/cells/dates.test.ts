@@ -33,9 +33,9 @@ describe('import dates', () => {
 	});
 
 	it.each(['31/02/2026', '24 March', 'March 2026', '24/03/206', 'Net 30', '30'])(
-		'should list %s as invalid',
+		'should skip %s as invalid',
 		async (cell) => {
-			expect((await importCsv(buildDatesCsv(cell))).leftOutRows).toMatchObject([
+			expect((await importCsv(buildDatesCsv(cell))).skippedRows).toMatchObject([
 				{
 					reason: 'invalid',
 					message: `Due date is “${cell}”. Use a real date with a day, month and year`,
@@ -55,7 +55,7 @@ describe('import dates', () => {
 		expect((await importCsv(text)).invoices).toMatchObject([{ dueDate }]);
 	});
 
-	it('should give only valid dates for arbitrary text', () => {
+	it('should return only valid dates for arbitrary text', () => {
 		const textArbitrary = fc.oneof(
 			fc.string({ unit: 'binary' }),
 			fc.stringMatching(/^\d{1,4}[/. -]\d{1,2}[/. -]\d{1,4}$/),
@@ -71,7 +71,7 @@ describe('import dates', () => {
 		it.each([
 			['24/01/2026', '2026-01-09'],
 			['01/24/2026', '2026-09-01'],
-		])('should follow %s in the same file', async (otherCell, expectedDate) => {
+		])('should be inferred from %s in the same file', async (otherCell, expectedDate) => {
 			const { invoices } = await importCsv(buildDatesCsv('09/01/2026', otherCell));
 
 			expect(invoices[0]?.dueDate).toBe(expectedDate);
@@ -93,7 +93,7 @@ describe('import dates', () => {
 			['is ambiguous', ['09/01/2026']],
 			['has both orders', ['24/01/2026', '01/25/2026']],
 			['may start with a two-digit year', ['27-01-15', '26-12-20']],
-		])('should import nothing unanswered from a file that %s', async (_name, cells) => {
+		])('should require an answer for a file that %s', async (_name, cells) => {
 			expect(await importCsv(buildDatesCsv(...cells))).toMatchObject({
 				isComplete: false,
 				invoices: [],
@@ -112,12 +112,12 @@ describe('import dates', () => {
 			expect(invoices).toMatchObject([{ dueDate: '2026-09-01' }]);
 		});
 
-		it('should list a date that contradicts the answer', async () => {
-			const { leftOutRows } = await importCsv(buildDatesCsv('24/01/2026', '01/25/2026'), {
+		it('should skip a date that contradicts the answer', async () => {
+			const { skippedRows } = await importCsv(buildDatesCsv('24/01/2026', '01/25/2026'), {
 				dateOrder: 'dayFirst',
 			});
 
-			expect(leftOutRows[0]?.message).toContain('in the other order');
+			expect(skippedRows[0]?.message).toContain('in the other order');
 		});
 	});
 

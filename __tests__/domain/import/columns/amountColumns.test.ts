@@ -26,13 +26,13 @@ describe('import amount columns', () => {
 		});
 
 		it.each(['Total (ex GST),GST,Charged', 'Amount,VAT,Charged', 'Amount,VAT,Balance'])(
-			'should leave the amount of %s to the user',
+			'should map no amount column in %s',
 			async (columnNames) => {
 				expect((await importColumns(columnNames, '1000,200,1200')).isComplete).toBe(false);
 			},
 		);
 
-		it('should not take a VAT number for a tax column', async () => {
+		it('should not classify a VAT number as a tax column', async () => {
 			const { invoices } = await importColumns('Amount,VAT number', '1000,GB123');
 
 			expect(invoices).toMatchObject([{ amountMinor: 100_000 }]);
@@ -56,13 +56,13 @@ describe('import amount columns', () => {
 			['Total,Paid,Due', '60000,10000,50000'],
 			['Total,Payment due', '€1000,€600'],
 			['Total,Due (EUR)', '60000,50000'],
-		])('should take no due date from %s = %s', async (columnNames, cells) => {
+		])('should read no due date from %s = %s', async (columnNames, cells) => {
 			const { invoices } = await importColumns(columnNames, cells);
 
 			expect(invoices).toMatchObject([{ dueDate: '2027-01-31' }]);
 		});
 
-		it('should still read a serial date under Due', async () => {
+		it('should read a serial date under Due', async () => {
 			const { invoices } = await importColumns('Total,Due', '500000,46419');
 
 			expect(invoices).toMatchObject([{ dueDate: '2027-02-01', paidMinor: 0 }]);

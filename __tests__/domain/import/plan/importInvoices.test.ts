@@ -63,9 +63,9 @@ describe('importInvoices', () => {
 		])('should treat a stored %s and an equal %s as one invoice', async (storedNumber, number) => {
 			const { records } = await importCsv(buildCsv({ Number: storedNumber }));
 
-			const { leftOutRows } = await importCsv(buildCsv({ Number: number }), { records });
+			const { skippedRows } = await importCsv(buildCsv({ Number: number }), { records });
 
-			expect(leftOutRows).toMatchObject([{ reason: 'duplicate' }]);
+			expect(skippedRows).toMatchObject([{ reason: 'duplicate' }]);
 		});
 
 		it.each<Record<string, string>>([
@@ -147,10 +147,10 @@ describe('importInvoices', () => {
 	});
 
 	describe('on Free', () => {
-		it('should leave out the active invoices past the limit', async () => {
-			const { leftOutRows } = await importCsv(buildLongCsv(4), { context: FREE_CONTEXT });
+		it('should skip the active invoices past the limit', async () => {
+			const { skippedRows } = await importCsv(buildLongCsv(4), { context: FREE_CONTEXT });
 
-			expect(leftOutRows).toMatchObject([{ number: 'INV-4', reason: 'free_limit' }]);
+			expect(skippedRows).toMatchObject([{ number: 'INV-4', reason: 'free_limit' }]);
 		});
 
 		it.each(['Paid', 'Archived'])('should not count an invoice that is %s', async (status) => {
@@ -204,8 +204,8 @@ describe('importInvoices', () => {
 			expect(exportOnFree((await importCsv(text)).records)).toBe(text);
 		});
 
-		it('should not list the watermark', async () => {
-			expect((await importCsv(exportOnFree(FORMAT_1_RECORDS))).leftOutRows).toEqual([]);
+		it('should not report the watermark as a skipped row', async () => {
+			expect((await importCsv(exportOnFree(FORMAT_1_RECORDS))).skippedRows).toEqual([]);
 		});
 	});
 });

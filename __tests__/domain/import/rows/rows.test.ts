@@ -12,13 +12,13 @@ describe('import rows', () => {
 		[{ Client: 'x'.repeat(81) }, 'invalid'],
 		[{ Number: '1'.repeat(41) }, 'invalid'],
 		[{ Number: '2.02701E+11' }, 'invalid'],
-	])('should leave out %j as %s', async (cells, reason) => {
-		expect((await importCsv(buildCsv(cells))).leftOutRows).toMatchObject([
+	])('should skip %j as %s', async (cells, reason) => {
+		expect((await importCsv(buildCsv(cells))).skippedRows).toMatchObject([
 			{ lineNumbers: [2], reason },
 		]);
 	});
 
-	it('should include drafts by choice', async () => {
+	it('should include drafts when shouldIncludeDrafts is set', async () => {
 		const { invoices } = await importCsv(buildCsv({ Status: 'Draft' }), {
 			shouldIncludeDrafts: true,
 		});
@@ -42,36 +42,36 @@ describe('import rows', () => {
 	});
 
 	describe('with one number', () => {
-		it('should keep the invoices of two clients apart', async () => {
+		it('should not merge the invoices of two clients', async () => {
 			expect(
 				(await importCsv(buildCsv({}, { Number: 'INV-1', Client: 'Birch' }))).invoices,
 			).toHaveLength(2);
 		});
 
-		it('should keep an invoice apart from its voided version', async () => {
+		it('should not merge an invoice with its voided version', async () => {
 			const text = buildCsv({ Status: 'Void' }, { Number: 'INV-1', Amount: '900' });
 
 			expect((await importCsv(text)).invoices).toMatchObject([{ amountMinor: 90_000 }]);
 		});
 
-		it('should leave out an included draft of a sent invoice', async () => {
+		it('should skip an included draft of a sent invoice', async () => {
 			const text = buildCsv({ Status: 'Draft' }, { Number: 'INV-1', Status: 'Sent' });
 
-			const { leftOutRows } = await importCsv(text, { shouldIncludeDrafts: true });
+			const { skippedRows } = await importCsv(text, { shouldIncludeDrafts: true });
 
-			expect(leftOutRows).toMatchObject([{ lineNumbers: [2], reason: 'duplicate' }]);
+			expect(skippedRows).toMatchObject([{ lineNumbers: [2], reason: 'duplicate' }]);
 		});
 
-		it('should take a total once when line items repeat it', async () => {
+		it('should count a total once when line items repeat it', async () => {
 			const text = buildCsv({ 'Item total': '400' }, { Number: 'INV-1', 'Item total': '600' });
 
 			expect(await importCsv(text)).toMatchObject({
 				invoices: [{ amountMinor: 100_000 }],
-				leftOutRows: [],
+				skippedRows: [],
 			});
 		});
 
-		it('should add up line items without a total', async () => {
+		it('should sum line items without a total', async () => {
 			const { invoices } = await importCsv([
 				'Client Name,Invoice #,Date Issued,Line Total',
 				'Birch,001,2027-01-24,650.00',
@@ -82,10 +82,10 @@ describe('import rows', () => {
 			expect(invoices).toMatchObject([{ number: '001', amountMinor: 120_000 }]);
 		});
 
-		it('should list a repeated row as a duplicate', async () => {
-			const { leftOutRows } = await importCsv(buildCsv({}, { Number: 'inv-1' }));
+		it('should skip a repeated row as a duplicate', async () => {
+			const { skippedRows } = await importCsv(buildCsv({}, { Number: 'inv-1' }));
 
-			expect(leftOutRows).toMatchObject([{ lineNumbers: [3], reason: 'duplicate' }]);
+			expect(skippedRows).toMatchObject([{ lineNumbers: [3], reason: 'duplicate' }]);
 		});
 
 		it.each<[string, Record<string, string>]>([
@@ -93,15 +93,15 @@ describe('import rows', () => {
 			['dates', { 'Due date': '2026-03-01' }],
 			['currencies', { Currency: 'USD' }],
 			['statuses', { Status: 'Paid' }],
-		])('should leave out rows with different %s', async (name, cells) => {
+		])('should skip rows with different %s', async (name, cells) => {
 			const text = buildCsv({ Currency: 'EUR', Status: 'Open' }, { Number: 'INV-1', ...cells });
 
-			expect((await importCsv(text)).leftOutRows).toMatchObject([
+			expect((await importCsv(text)).skippedRows).toMatchObject([
 				{ lineNumbers: [2, 3], message: `These rows have the same number but different ${name}` },
 			]);
 		});
 
-		it('should add up different amounts by choice', async () => {
+		it('should sum different amounts when shouldSumRows is set', async () => {
 			const text = buildCsv({}, { Number: 'INV-1', Amount: '900' });
 
 			expect((await importCsv(text, { shouldSumRows: true })).invoices).toMatchObject([
@@ -137,17 +137,17 @@ describe('import rows', () => {
 			['a bare amount', ',,,,200'],
 			['an amount with only a currency', ',,,EUR,200'],
 			['a row below a total', ',,,Total,500\n,,,Outstanding,500'],
-		])('should list %s without adding it', async (_name, text) => {
+		])('should skip %s without adding it', async (_name, text) => {
 			expect(await importCsv([...firstLines, text])).toMatchObject({
 				invoices: [{ amountMinor: 50_000 }],
-				leftOutRows: [{ message: 'Client is missing' }],
+				skippedRows: [{ message: 'Client is missing' }],
 			});
 		});
 
-		it('should list a last row with a description under Amount', async () => {
+		it('should skip a last row with a description under Amount', async () => {
 			const text = buildCsv({}, { Client: '', Number: '', 'Due date': '', Description: 'Hosting' });
 
-			expect((await importCsv(text)).leftOutRows).toMatchObject([{ lineNumbers: [3] }]);
+			expect((await importCsv(text)).skippedRows).toMatchObject([{ lineNumbers: [3] }]);
 		});
 	});
 
@@ -160,7 +160,7 @@ describe('import rows', () => {
 		];
 		const secondInvoiceLine = ',01/16/2027,Invoice,1002,02/15/2027,80.00';
 
-		it('should take each client from its heading', async () => {
+		it('should read each client from its heading', async () => {
 			const { invoices } = await importCsv([
 				...firstLines,
 				'Total Fitness,,,,,',
@@ -171,7 +171,7 @@ describe('import rows', () => {
 		});
 
 		it('should not apply a heading below its total', async () => {
-			expect((await importCsv([...firstLines, secondInvoiceLine])).leftOutRows).toMatchObject([
+			expect((await importCsv([...firstLines, secondInvoiceLine])).skippedRows).toMatchObject([
 				{ number: '1002', message: 'Client is missing' },
 			]);
 		});
