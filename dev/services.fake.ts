@@ -7,11 +7,11 @@ import { createFakeLogger, type FakeLogger } from '@/dev/logger.fake';
 import { createFakeNotifier, type FakeNotifier } from '@/dev/notifier.fake';
 import { createFakeSharing, type FakeSharing } from '@/dev/sharing.fake';
 import { createFakeStorage, type FakeStorage } from '@/dev/storage.fake';
+import { DEFAULT_IS_PRO, DEFAULT_TODAY } from '@/dev/testDefaults';
 import type { Services } from '@/services/services';
 import type { DeviceLocale } from '@/types/locale';
 import { isIsoDate, toLocalInstant } from '@/utils/calendar';
 
-const DEFAULT_NOW = '2027-03-21T12:00';
 const DEFAULT_LOCALE: DeviceLocale = {
 	languageTag: 'en-US',
 	decimalSeparator: '.',
@@ -45,18 +45,19 @@ function parseInstant(now: Date | string): Date {
 
 /** In-memory services. Imports nothing from React Native, so it also runs in plain Node. */
 export function createFakeServices(options: FakeServicesOptions = {}): FakeServices {
-	let now = parseInstant(options.now ?? DEFAULT_NOW);
+	let now = parseInstant(options.now ?? DEFAULT_TODAY);
+	const isPro = options.isPro ?? DEFAULT_IS_PRO;
 	const locale = { ...DEFAULT_LOCALE, ...options.locale };
 	let idCount = 0;
 
 	const getNow = (): Date => new Date(now);
 	const billing = createFakeBilling({ getNow });
-	if (options.isPro) billing.setProEntitlement(true);
+	if (isPro) billing.setProEntitlement(true);
 
 	return {
 		storage: createFakeStorage(),
 		entitlementStorage: createFakeEntitlementStorage(
-			options.isPro ? { isPro: true, checkedAt: now.toISOString() } : undefined,
+			isPro ? { isPro: true, checkedAt: now.toISOString() } : undefined,
 		),
 		billing,
 		notifier: createFakeNotifier(),

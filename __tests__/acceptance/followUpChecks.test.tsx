@@ -2,17 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { buildClient, buildInvoice, buildPromise } from '@/__tests__/support/builders';
 import { navigateBack, pressButton, selectDate } from '@/__tests__/support/interactions';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getButton, getHeading, getQueueRows } from '@/__tests__/support/screenQueries';
 
-// The date is 2027-03-21 unless a test sets it.
 const DETAIL_ROUTE = '/invoices/invoice-1';
 const settings = { notificationsOn: true };
 
+function renderCheck(options: RenderAppOptions = {}) {
+	return renderApp({ isPro: false, now: '2027-03-21', ...options });
+}
+
 describe('Check 1: empty start', () => {
 	it('should show the empty Queue with its Add button on a fresh install', async () => {
-		await renderApp();
+		await renderCheck();
 
 		expect(getHeading('No invoices yet')).toBeOnTheScreen();
 		expect(getButton('Add invoice')).toBeOnTheScreen();
@@ -20,7 +23,7 @@ describe('Check 1: empty start', () => {
 	});
 
 	it('should not request a sign-in', async () => {
-		await renderApp();
+		await renderCheck();
 
 		expect(screen.queryByText(/sign (in|up)|log in|password/i)).toBeNull();
 	});
@@ -28,7 +31,7 @@ describe('Check 1: empty start', () => {
 
 describe('Check 2: Free limit', () => {
 	it('should open the Paywall instead of the form with 3 active invoices', async () => {
-		const { getPathname } = await renderApp({ invoices: buildInvoices({}, {}, {}) });
+		const { getPathname } = await renderCheck({ invoices: buildInvoices({}, {}, {}) });
 
 		await pressButton('Add invoice');
 
@@ -44,7 +47,7 @@ describe('Check 3: queue order', () => {
 	])('should list the 20-day invoice first with the firm chip on $tier', async ({ isPro }) => {
 		const invoices = buildInvoices({ dueDate: '2027-03-18' }, { dueDate: '2027-03-01' });
 
-		await renderApp({ invoices, isPro });
+		await renderCheck({ invoices, isPro });
 
 		expect(getQueueRows()).toEqual(['Needs action today', 'INV-2', 'INV-1']);
 		expect(screen.getByHintText('For invoice INV-2')).toHaveAccessibleName('Send firm reminder');
@@ -54,7 +57,7 @@ describe('Check 3: queue order', () => {
 describe('Check 4: copy and mark sent', () => {
 	async function sendCopiedReminder({ isPro = false } = {}) {
 		const invoices = buildInvoices({ dueDate: '2027-03-19' });
-		const { services } = await renderApp({ invoices, settings, isPro, route: DETAIL_ROUTE });
+		const { services } = await renderCheck({ invoices, settings, isPro, route: DETAIL_ROUTE });
 		await pressButton('Prepare follow-up');
 		await pressButton('Copy');
 		expect(getHeading('Mark as sent?')).toBeOnTheScreen();
@@ -92,7 +95,7 @@ describe('Check 4: copy and mark sent', () => {
 describe('Check 5: nothing sent automatically', () => {
 	async function cancelPreparedMessage() {
 		const clients = [buildClient({ email: 'billing@example.com', phone: '+12025550143' })];
-		const app = await renderApp({ clients, invoices: [buildInvoice()], route: DETAIL_ROUTE });
+		const app = await renderCheck({ clients, invoices: [buildInvoice()], route: DETAIL_ROUTE });
 		await pressButton('Prepare follow-up');
 		await navigateBack();
 		expect(app.getPathname()).toBe(DETAIL_ROUTE);
@@ -117,7 +120,7 @@ describe('Check 5: nothing sent automatically', () => {
 describe('Check 6: promise pause', () => {
 	async function recordPromiseInFourDays() {
 		const invoices = [buildInvoice()];
-		const { services } = await renderApp({ invoices, settings, route: DETAIL_ROUTE });
+		const { services } = await renderCheck({ invoices, settings, route: DETAIL_ROUTE });
 		await pressButton('Record promise');
 		await selectDate('Promised date', '2027-03-25');
 		await pressButton('Save promise');
@@ -145,7 +148,7 @@ describe('Check 6: promise pause', () => {
 describe('Check 7: broken promise', () => {
 	async function launchOnDayAfterPromise() {
 		const promises = [buildPromise({ promisedDate: '2027-03-21' })];
-		const { services, relaunchApp } = await renderApp({
+		const { services, relaunchApp } = await renderCheck({
 			invoices: [buildInvoice()],
 			promises,
 			settings,

@@ -9,7 +9,7 @@ import {
 	setSwitch,
 	submitPayment,
 } from '@/__tests__/support/interactions';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getButton, getHeading, queryButton } from '@/__tests__/support/screenQueries';
 import { createFakeServices } from '@/dev/services.fake';
@@ -17,11 +17,15 @@ import { createFakeServices } from '@/dev/services.fake';
 const DETAIL_ROUTE = '/invoices/invoice-1';
 const settings = { notificationsOn: true };
 
+function renderCheck(options: RenderAppOptions = {}) {
+	return renderApp({ isPro: false, now: '2027-03-21', ...options });
+}
+
 describe('Check 8: payments', () => {
 	const invoices = buildInvoices({ amountMinor: 100_000 });
 
 	it('should show 600 outstanding after a payment of 400', async () => {
-		await renderApp({ invoices, route: DETAIL_ROUTE });
+		await renderCheck({ invoices, route: DETAIL_ROUTE });
 
 		await submitPayment('400');
 
@@ -29,7 +33,7 @@ describe('Check 8: payments', () => {
 	});
 
 	it('should become Paid after the remaining 600', async () => {
-		await renderApp({ invoices, route: DETAIL_ROUTE });
+		await renderCheck({ invoices, route: DETAIL_ROUTE });
 		await submitPayment('400');
 
 		await submitPayment('600');
@@ -38,7 +42,7 @@ describe('Check 8: payments', () => {
 	});
 
 	it('should cancel the pending notices once paid', async () => {
-		const { services } = await renderApp({ invoices, settings, route: DETAIL_ROUTE });
+		const { services } = await renderCheck({ invoices, settings, route: DETAIL_ROUTE });
 		await submitPayment('400');
 		expect(services.notifier.getScheduledNotices()).toHaveLength(1);
 
@@ -52,7 +56,7 @@ describe('Check 9: overpayment', () => {
 	it('should block a payment of 700 with 600 outstanding', async () => {
 		const invoices = buildInvoices({ amountMinor: 100_000 });
 		const payments = [buildPayment({ amountMinor: 40_000 })];
-		const { store } = await renderApp({ invoices, payments, route: DETAIL_ROUTE });
+		const { store } = await renderCheck({ invoices, payments, route: DETAIL_ROUTE });
 
 		await submitPayment('700');
 
@@ -64,7 +68,7 @@ describe('Check 9: overpayment', () => {
 describe('Check 10: notification tap', () => {
 	it('should open Invoice Detail for the invoice of the notice', async () => {
 		const invoices = buildInvoices({ dueDate: '2027-04-30' }, { dueDate: '2027-03-21' });
-		const { services, getPathname } = await renderApp({ invoices });
+		const { services, getPathname } = await renderCheck({ invoices });
 		await pressButton('Settings');
 		await setSwitch('Allow notifications', true);
 		const [firstNotice] = services.notifier.getScheduledNotices();
@@ -85,7 +89,7 @@ describe('Check 11: watermark', () => {
 
 	async function exportActiveInvoices({ isPro }: { isPro: boolean }) {
 		const invoices = buildInvoices({}, { dueDate: '2027-04-01' }, { status: 'archived' });
-		const { services } = await renderApp({ invoices, payments: [buildPayment()], isPro });
+		const { services } = await renderCheck({ invoices, payments: [buildPayment()], isPro });
 		await pressButton('Settings');
 		await pressButton('Export');
 		await pressRadio('Active invoices');
@@ -106,7 +110,7 @@ describe('Check 11: watermark', () => {
 
 describe('Check 12: restore', () => {
 	async function restoreAfterReinstall() {
-		const services = createFakeServices();
+		const services = createFakeServices({ isPro: false });
 		services.billing.setRestorablePurchase();
 		expect(await services.entitlementStorage.readEntitlement()).toBeUndefined();
 		await renderApp({ services });

@@ -61,10 +61,10 @@ describe('App', () => {
 		});
 
 		it('should break an expired promise on return to the foreground', async () => {
-			const promises = [buildPromise({ promisedDate: '2027-03-21' })];
-			const { services } = await renderApp({ invoices, promises });
+			const promises = [buildPromise({ promisedDate: '2027-03-02' })];
+			const { services } = await renderApp({ invoices, promises, now: '2027-03-02' });
 
-			services.setNow('2027-03-22');
+			services.setNow('2027-03-03');
 			await returnToForeground();
 
 			expect(getButton('Follow up on promise')).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('App', () => {
 			['/clients/unknown', 'Client no longer exists'],
 			['/clients/unknown/payment', 'Client no longer exists'],
 		])('should answer %s with "%s"', async (route, expectedTitle) => {
-			await renderApp({ route, isPro: true });
+			await renderApp({ route });
 
 			expect(getHeading(expectedTitle)).toBeOnTheScreen();
 		});
@@ -138,7 +138,9 @@ describe('App', () => {
 			['/settings/templates/friendly', '/paywall'],
 			['/reports/aging?currency=EUR&bucket=8-30', '/reports'],
 		])('should redirect %s to %s at the Free limit', async (route, expectedPathname) => {
-			const { getPathname } = await renderApp({ invoices: buildInvoices({}, {}, {}), route });
+			const activeInvoices = buildInvoices({}, {}, {});
+
+			const { getPathname } = await renderApp({ invoices: activeInvoices, isPro: false, route });
 
 			expect(getPathname()).toBe(expectedPathname);
 		});

@@ -116,7 +116,7 @@ describe('Client Detail', () => {
 		});
 
 		it('should be locked on Free', async () => {
-			await renderClient(buildPaidInvoices([3, 12, 40]));
+			await renderClient({ ...buildPaidInvoices([3, 12, 40]), isPro: false });
 
 			expect(getButton('Payment history')).toHaveTextContent(/Pro/);
 			expect(screen.queryByText(/12 days/)).toBeNull();
@@ -132,7 +132,7 @@ describe('Client Detail', () => {
 			await pressButton('Share statement');
 
 			expect(services.sharing.getSharedItems()).toMatchObject([
-				{ fileName: 'Statement Acme Studio 2027-03-21.pdf' },
+				{ fileName: 'Statement Acme Studio 2027-03-02.pdf' },
 			]);
 		});
 
@@ -146,7 +146,7 @@ describe('Client Detail', () => {
 		});
 
 		it('should open the Paywall on Free', async () => {
-			const { getPathname } = await renderClient({ invoices });
+			const { getPathname } = await renderClient({ invoices, isPro: false });
 
 			await pressButton('Share statement');
 
@@ -159,7 +159,7 @@ describe('Client Detail', () => {
 		async function enterReceivedAmount(amount: string) {
 			const yenInvoice = { currency: 'JPY', amountMinor: 5000 };
 			const invoices = buildInvoices({}, { dueDate: '2027-02-15' }, yenInvoice);
-			const app = await renderClient({ invoices });
+			const app = await renderClient({ invoices, isPro: false });
 			await pressButton('Log payment');
 			await enterText('Amount received', amount);
 			return app;

@@ -41,7 +41,7 @@ describe('Export', () => {
 		await pressButton('Export CSV');
 
 		expect(services.sharing.getSharedItems()).toMatchObject([
-			{ fileName: 'dueward-payments-2027-03-21.csv' },
+			{ fileName: 'dueward-payments-2027-03-02.csv' },
 		]);
 	});
 
@@ -63,7 +63,7 @@ describe('Export', () => {
 	});
 
 	it('should lead from the watermark note to the Paywall', async () => {
-		const { getPathname } = await renderApp({ route, invoices });
+		const { getPathname } = await renderApp({ route, invoices, isPro: false });
 
 		await pressButton('Remove it with Pro');
 
@@ -84,7 +84,7 @@ describe('Backup', () => {
 		});
 
 		it('should show the time of the backup', async () => {
-			await renderApp({ route, invoices });
+			await renderApp({ route, invoices, isPro: false, now: '2027-03-21T12:00' });
 
 			await pressButton('Back up now');
 			await pressButton("Yes, it's saved");
@@ -116,10 +116,10 @@ describe('Backup', () => {
 			invoices: buildInvoices({}, {}, {}, {}),
 			settings: { notificationsOn: true },
 		});
-		const backupText = createBackup(backupRecords, buildTimestamp('2027-03-10')).text;
+		const backupText = createBackup(backupRecords, buildTimestamp('2027-02-20')).text;
 
 		async function pickBackup(text = backupText) {
-			const app = await renderApp({ route, invoices });
+			const app = await renderApp({ route, invoices, isPro: false });
 			app.services.filePicker.setPickedFile('backup.json', Buffer.from(text));
 			await pressButton('Restore a backup');
 			return { ...app, getRecords: () => app.store.state.getState().records };
@@ -129,7 +129,7 @@ describe('Backup', () => {
 			await pickBackup();
 
 			expect(
-				screen.getByText(/Mar 10, 2027.*4 invoices.*On this device now: 1 invoice,/),
+				screen.getByText(/Feb 20, 2027.*4 invoices.*On this device now: 1 invoice,/),
 			).toBeOnTheScreen();
 		});
 
@@ -157,7 +157,7 @@ describe('Backup', () => {
 
 			expect(getRecords().settings).toMatchObject({
 				notificationsOn: false,
-				lastBackupAt: buildTimestamp('2027-03-10'),
+				lastBackupAt: buildTimestamp('2027-02-20'),
 			});
 		});
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent, buildInvoice, buildPayment } from '@/__tests__/support/builders';
+import { buildEvent, buildPayment } from '@/__tests__/support/builders';
 import {
 	doublePressButton,
 	navigateBack,
 	pressButton,
 	pressMenuItem,
 } from '@/__tests__/support/interactions';
-import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+import { renderInvoiceDetail } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import {
 	getButton,
@@ -16,14 +16,10 @@ import {
 	queryButton,
 } from '@/__tests__/support/screenQueries';
 
-function renderDetail(options: RenderAppOptions = {}) {
-	return renderApp({ invoices: [buildInvoice()], route: '/invoices/invoice-1', ...options });
-}
-
 describe('Invoice Detail', () => {
 	describe('content', () => {
 		it('should show the total, paid and outstanding amounts', async () => {
-			await renderDetail({ payments: [buildPayment({ amountMinor: 40_000 })] });
+			await renderInvoiceDetail({ payments: [buildPayment({ amountMinor: 40_000 })] });
 
 			expect(screen.getByText('€1,000.00 total')).toBeOnTheScreen();
 			expect(screen.getByText('€400.00 paid')).toBeOnTheScreen();
@@ -31,7 +27,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should show earlier steps as skipped at 20 days overdue', async () => {
-			await renderDetail({ isPro: true });
+			await renderInvoiceDetail({ now: '2027-03-21' });
 
 			expect(screen.getByLabelText('Step 2, Firm, Skipped')).toBeOnTheScreen();
 			expect(screen.getByLabelText('Step 3, Firm, Today')).toBeOnTheScreen();
@@ -40,7 +36,12 @@ describe('Invoice Detail', () => {
 		it('should show step 2 locked with its date on Free', async () => {
 			const invoices = buildInvoices({ sequenceStep: 1 });
 
-			await renderDetail({ invoices, events: [buildEvent({ step: 1 })], now: '2027-03-03' });
+			await renderInvoiceDetail({
+				invoices,
+				events: [buildEvent({ step: 1 })],
+				now: '2027-03-03',
+				isPro: false,
+			});
 
 			expect(screen.getByLabelText('Step 2, Firm, Mar 9, part of Pro')).toBeOnTheScreen();
 		});
@@ -49,7 +50,7 @@ describe('Invoice Detail', () => {
 	describe('history', () => {
 		it('should restore the step when the latest reminder is removed', async () => {
 			const invoices = buildInvoices({ sequenceStep: 1 });
-			await renderDetail({ invoices, events: [buildEvent({ step: 1 })], now: '2027-03-03' });
+			await renderInvoiceDetail({ invoices, events: [buildEvent({ step: 1 })], now: '2027-03-03' });
 
 			await pressButton('Remove reminder');
 			await pressButton('Remove');
@@ -59,8 +60,8 @@ describe('Invoice Detail', () => {
 	});
 
 	describe('archive', () => {
-		it('should take the invoice out of the Queue', async () => {
-			await renderDetail({ invoices: buildInvoices({}, {}) });
+		it('should remove the invoice from the Queue', async () => {
+			await renderInvoiceDetail({ invoices: buildInvoices({}, {}) });
 
 			await pressMenuItem('Archive');
 			await navigateBack();
@@ -69,7 +70,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should make the invoice active again on Unarchive', async () => {
-			await renderDetail({ invoices: buildInvoices({ status: 'archived' }) });
+			await renderInvoiceDetail({ invoices: buildInvoices({ status: 'archived' }) });
 
 			await pressButton('Unarchive');
 
@@ -78,7 +79,7 @@ describe('Invoice Detail', () => {
 
 		it('should open the Paywall on Unarchive at the Free limit', async () => {
 			const invoices = buildInvoices({ status: 'archived' }, {}, {}, {});
-			const { getPathname } = await renderDetail({ invoices });
+			const { getPathname } = await renderInvoiceDetail({ invoices, isPro: false });
 
 			await pressButton('Unarchive');
 
@@ -88,7 +89,7 @@ describe('Invoice Detail', () => {
 
 	describe('deleting the invoice', () => {
 		it('should return to the Queue without it', async () => {
-			await renderDetail({ invoices: buildInvoices({}, {}) });
+			await renderInvoiceDetail({ invoices: buildInvoices({}, {}) });
 
 			await pressMenuItem('Delete');
 			await pressButton('Delete');
@@ -97,7 +98,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should keep it on Cancel', async () => {
-			const { store } = await renderDetail();
+			const { store } = await renderInvoiceDetail();
 
 			await pressMenuItem('Delete');
 			await pressButton('Cancel');
@@ -110,7 +111,7 @@ describe('Invoice Detail', () => {
 		const payments = [buildPayment({ amountMinor: 100_000 })];
 
 		it('should warn that the invoice reopens', async () => {
-			await renderDetail({ payments });
+			await renderInvoiceDetail({ payments });
 
 			await pressButton('Delete payment of €1,000.00');
 
@@ -118,7 +119,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should reopen the invoice', async () => {
-			await renderDetail({ payments });
+			await renderInvoiceDetail({ payments });
 			await pressButton('Delete payment of €1,000.00');
 
 			await pressButton('Delete');
@@ -127,7 +128,11 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should offer to archive the invoice at the Free limit', async () => {
-			await renderDetail({ invoices: buildInvoices({}, {}, {}, {}), payments });
+			await renderInvoiceDetail({
+				invoices: buildInvoices({}, {}, {}, {}),
+				payments,
+				isPro: false,
+			});
 			await pressButton('Delete payment of €1,000.00');
 
 			await pressButton('Delete and archive');
@@ -149,7 +154,9 @@ describe('Invoice Detail', () => {
 			['a pause', ['More actions', 'Pause', 'Save pause']],
 			['Archive', ['More actions', 'Archive']],
 		])('should restore the exact state before %s', async (_action, buttonNames) => {
-			const { services, store } = await renderDetail({ settings: { notificationsOn: true } });
+			const { services, store } = await renderInvoiceDetail({
+				settings: { notificationsOn: true },
+			});
 			const expectedRecords = store.state.getState().records;
 			const expectedNotices = services.notifier.getScheduledNotices();
 			await pressButtons(buttonNames);
@@ -162,7 +169,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should stay available after a failed write', async () => {
-			const { services } = await renderDetail();
+			const { services } = await renderInvoiceDetail();
 			await pressMenuItem('Archive');
 			services.storage.failNextWrite();
 
@@ -173,7 +180,7 @@ describe('Invoice Detail', () => {
 		});
 
 		it('should act once on a double tap', async () => {
-			await renderDetail();
+			await renderInvoiceDetail();
 			await pressMenuItem('Archive');
 
 			await doublePressButton('Undo');

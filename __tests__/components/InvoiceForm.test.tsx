@@ -63,7 +63,7 @@ describe('Invoice Form', () => {
 		});
 
 		it('should save the values from the native pickers', async () => {
-			const { store } = await renderApp({ invoices, route: NEW_ROUTE });
+			const { store } = await renderApp({ invoices, route: NEW_ROUTE, now: '2027-03-21' });
 
 			await selectOption('Client', 'client-1');
 			await selectOption('Currency', 'BHD');

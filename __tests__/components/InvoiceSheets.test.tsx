@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoice, buildPromise } from '@/__tests__/support/builders';
+import { buildPromise } from '@/__tests__/support/builders';
 import { swipeSheetDown } from '@/__tests__/support/deviceEvents';
 import {
 	dismissOverlay,
@@ -13,7 +13,7 @@ import {
 	selectDate,
 	submitPayment,
 } from '@/__tests__/support/interactions';
-import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+import { renderInvoiceDetail } from '@/__tests__/support/renderApp';
 import {
 	getButton,
 	getFieldMessage,
@@ -23,27 +23,22 @@ import {
 	queryButton,
 } from '@/__tests__/support/screenQueries';
 
-// The date is 2027-03-21.
 const openPromise = buildPromise({ promisedDate: '2027-03-25' });
-
-function renderDetail(options: RenderAppOptions = {}) {
-	return renderApp({ invoices: [buildInvoice()], route: '/invoices/invoice-1', ...options });
-}
 
 describe('Payment Sheet', () => {
 	it('should list a backdated payment with its method', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Log payment');
 
-		await selectDate('Date', '2027-03-18');
+		await selectDate('Date', '2027-02-27');
 		await enterText('Method (optional)', 'Bank transfer');
 		await pressButton('Save payment');
 
-		expect(screen.getByText('Mar 18 · Bank transfer')).toBeOnTheScreen();
+		expect(screen.getByText('Feb 27 · Bank transfer')).toBeOnTheScreen();
 	});
 
 	it('should keep the amount after a failed write', async () => {
-		const { services } = await renderDetail();
+		const { services } = await renderInvoiceDetail();
 		services.storage.failNextWrite();
 
 		await submitPayment('400');
@@ -53,7 +48,7 @@ describe('Payment Sheet', () => {
 	});
 
 	it('should log one payment on a double tap', async () => {
-		const { store } = await renderDetail();
+		const { store } = await renderInvoiceDetail();
 		await pressButton('Log payment');
 		await pressRadio(/^Half/);
 
@@ -63,7 +58,9 @@ describe('Payment Sheet', () => {
 	});
 
 	it('should offer to mark a covered partial promise as kept', async () => {
-		const { store } = await renderDetail({ promises: [{ ...openPromise, amountMinor: 50_000 }] });
+		const { store } = await renderInvoiceDetail({
+			promises: [{ ...openPromise, amountMinor: 50_000 }],
+		});
 		await submitPayment('500');
 
 		await pressButton('Mark promise kept');
@@ -74,7 +71,7 @@ describe('Payment Sheet', () => {
 
 describe('Promise Sheet', () => {
 	it('should edit the open promise instead of adding one', async () => {
-		const { store } = await renderDetail({ promises: [openPromise] });
+		const { store } = await renderInvoiceDetail({ promises: [openPromise] });
 		await pressButton('Edit promise');
 
 		await pressRadio('End of month');
@@ -84,7 +81,7 @@ describe('Promise Sheet', () => {
 	});
 
 	it('should reject an amount above the outstanding amount', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Record promise');
 
 		await enterText('Amount (optional)', '1000.01');
@@ -94,7 +91,7 @@ describe('Promise Sheet', () => {
 	});
 
 	it('should keep the note after a failed write', async () => {
-		const { services } = await renderDetail();
+		const { services } = await renderInvoiceDetail();
 		await pressButton('Record promise');
 		await enterText('Note (optional)', 'By phone');
 		services.storage.failNextWrite();
@@ -106,7 +103,7 @@ describe('Promise Sheet', () => {
 	});
 
 	it('should resume the sequence when the promise is cleared', async () => {
-		await renderDetail({ promises: [openPromise] });
+		await renderInvoiceDetail({ promises: [openPromise] });
 		await pressButton('Edit promise');
 
 		await pressButton('Clear promise');
@@ -118,7 +115,8 @@ describe('Promise Sheet', () => {
 
 describe('Pause Sheet', () => {
 	async function saveDispute() {
-		const { services } = await renderDetail({ settings: { notificationsOn: true } });
+		const settings = { notificationsOn: true };
+		const { services } = await renderInvoiceDetail({ settings, isPro: false, now: '2027-03-21' });
 		await pressMenuItem('Pause');
 		await pressRadio('Disputed');
 		await selectDate('Until', '2027-04-05');
@@ -159,7 +157,7 @@ describe('Pause Sheet', () => {
 
 describe('Note Sheet', () => {
 	it('should add the note to the history', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Add note');
 
 		await enterText('Note', 'Left a voicemail');
@@ -169,7 +167,7 @@ describe('Note Sheet', () => {
 	});
 
 	it('should reject an empty note', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Add note');
 
 		await pressButton('Save note');
@@ -180,7 +178,7 @@ describe('Note Sheet', () => {
 
 describe('closing a sheet', () => {
 	it('should close only the dialog above it on the first Back', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressMenuItem('Delete');
 
 		await dismissOverlay('Delete INV-1?');
@@ -189,7 +187,7 @@ describe('closing a sheet', () => {
 	});
 
 	it('should close only the sheet on the second Back', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressMenuItem('Delete');
 
 		await dismissOverlay('Delete INV-1?');
@@ -199,7 +197,7 @@ describe('closing a sheet', () => {
 	});
 
 	it('should close on a swipe without edits', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Log payment');
 
 		await swipeSheetDown();
@@ -208,7 +206,7 @@ describe('closing a sheet', () => {
 	});
 
 	it('should keep edits on a swipe', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Log payment');
 		await enterText('Amount', '400');
 
@@ -218,7 +216,7 @@ describe('closing a sheet', () => {
 	});
 
 	it('should ask before Back discards edits', async () => {
-		await renderDetail();
+		await renderInvoiceDetail();
 		await pressButton('Add note');
 		await enterText('Note', 'Left a voicemail');
 

@@ -22,10 +22,10 @@ import {
 	queryButton,
 } from '@/__tests__/support/screenQueries';
 
-// The default invoice is EUR 1,000.00 and 20 days overdue.
+/** The invoice is EUR 1,000.00 and 20 days overdue. */
 function renderPreview(options: RenderAppOptions = {}) {
 	const route = '/invoices/invoice-1/message';
-	return renderApp({ invoices: [buildInvoice()], isPro: true, route, ...options });
+	return renderApp({ invoices: [buildInvoice()], now: '2027-03-21', route, ...options });
 }
 
 describe('Message Preview', () => {

@@ -11,7 +11,7 @@ const recentInvoice = { dueDate: '2027-03-18', amountMinor: 25_000 };
 /** Opens INV-1, the first of three overdue invoices of one client. */
 async function openFirstMessage(options: RenderAppOptions = {}) {
 	const invoices = buildInvoices({ amountMinor: 10_000 }, recentInvoice, recentInvoice);
-	const app = await renderApp({ invoices, isPro: true, ...options });
+	const app = await renderApp({ invoices, now: '2027-03-21', ...options });
 	await pressButton('Send firm reminder');
 	return app;
 }

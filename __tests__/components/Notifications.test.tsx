@@ -83,7 +83,7 @@ describe('Notifications', () => {
 			const { services } = await renderApp({ invoices, settings, route: '/settings' });
 
 			await pressButton('Reminder time');
-			await confirmDateTime('2027-03-21T17:30');
+			await confirmDateTime('2027-03-02T17:30');
 
 			expect(services.notifier.getScheduledNotices()).toMatchObject([
 				{ fireAt: '2027-03-26T17:30:00.000Z' },

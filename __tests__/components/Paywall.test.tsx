@@ -15,7 +15,7 @@ import { createFakeServices } from '@/dev/services.fake';
 
 const SLOW_REPLY_MS = 3000;
 
-async function renderPaywall(services = createFakeServices()) {
+async function renderPaywall(services = createFakeServices({ isPro: false })) {
 	const { store, getPathname } = await renderApp({ services, route: '/paywall' });
 	const hasPro = () => store.state.getState().context.isPro;
 	return { billing: services.billing, getPathname, hasPro };
@@ -30,7 +30,7 @@ describe('Paywall', () => {
 		});
 
 		it('should mention no trial to an ineligible account', async () => {
-			const services = createFakeServices();
+			const services = createFakeServices({ isPro: false });
 			services.billing.setTrialEligibility(false);
 
 			await renderPaywall(services);
@@ -40,7 +40,7 @@ describe('Paywall', () => {
 		});
 
 		it('should show a loading state until a slow store replies', async () => {
-			const services = createFakeServices();
+			const services = createFakeServices({ isPro: false });
 			services.billing.setConnection('slow');
 			await renderPaywall(services);
 			expect(getButton('Loading prices…')).toBeBusy();
@@ -51,7 +51,7 @@ describe('Paywall', () => {
 		});
 
 		it('should say that the store is unavailable', async () => {
-			const services = createFakeServices();
+			const services = createFakeServices({ isPro: false });
 			services.billing.setConnection('unreachable');
 
 			await renderPaywall(services);
@@ -60,7 +60,7 @@ describe('Paywall', () => {
 		});
 
 		it('should load the offer on Retry once the store is back', async () => {
-			const services = createFakeServices();
+			const services = createFakeServices({ isPro: false });
 			services.billing.setConnection('unreachable');
 			await renderPaywall(services);
 
@@ -78,7 +78,7 @@ describe('Paywall', () => {
 		});
 
 		it('should fit its headline to the feature that led there', async () => {
-			await renderApp({ route: '/settings' });
+			await renderApp({ isPro: false, route: '/settings' });
 
 			await pressButton('Message templates');
 
@@ -105,12 +105,12 @@ describe('Paywall', () => {
 		});
 
 		it('should return to the previous screen with Pro', async () => {
-			await renderApp({ route: '/settings' });
+			await renderApp({ isPro: false, route: '/settings' });
 			await pressButton('Free plan');
 
 			await pressButton('Start free trial');
 
-			expect(getButton('Dueward Pro')).toHaveTextContent(/Mar 28, 2027/);
+			expect(getButton('Dueward Pro')).toHaveTextContent(/Mar 9, 2027/);
 		});
 
 		it('should mark Buy as busy until the store replies', async () => {

@@ -9,7 +9,7 @@ import {
 } from '@/__tests__/support/builders';
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import { enterText, pressButton, pressRadio, setSwitch } from '@/__tests__/support/interactions';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import {
 	getButton,
@@ -20,14 +20,18 @@ import {
 	queryButton,
 } from '@/__tests__/support/screenQueries';
 
-// The date is 2027-03-21. An invoice is EUR 1,000.00 and due on 2027-03-01 unless a test sets it.
+function renderQueue(options: RenderAppOptions) {
+	return renderApp({ now: '2027-03-21', ...options });
+}
+
+// An invoice is EUR 1,000.00 and due on 2027-03-01 unless a test sets it.
 describe('Queue', () => {
 	describe('list', () => {
 		it('should group the invoices into three sections', async () => {
 			const invoices = buildInvoices({}, { dueDate: '2027-04-15' }, {});
 			const promises = [buildPromise({ promisedDate: '2027-03-25' })];
 
-			await renderApp({ invoices, promises });
+			await renderQueue({ invoices, promises });
 
 			expect(getQueueRows()).toEqual([
 				'Needs action today',
@@ -42,7 +46,7 @@ describe('Queue', () => {
 		it('should list each invoice once on a tablet', async () => {
 			const invoices = buildInvoices({}, { dueDate: '2027-04-15' });
 
-			await renderApp({ invoices, window: { width: 1024, height: 768 } });
+			await renderQueue({ invoices, window: { width: 1024, height: 768 } });
 
 			expect(getListedNumbers()).toEqual(['INV-1', 'INV-2']);
 		});
@@ -50,7 +54,7 @@ describe('Queue', () => {
 		it('should show the balance of a partly paid invoice', async () => {
 			const invoices = buildInvoices({ amountMinor: 200_000, dueDate: '2027-03-16' });
 
-			await renderApp({ invoices, payments: [buildPayment({ amountMinor: 100_000 })] });
+			await renderQueue({ invoices, payments: [buildPayment({ amountMinor: 100_000 })] });
 
 			expect(getButton('INV-1')).toHaveTextContent(/Acme Studio.*€1,000\.00.*5 days overdue/);
 		});
@@ -58,14 +62,14 @@ describe('Queue', () => {
 		it('should total each currency separately', async () => {
 			const dollarInvoice = { currency: 'USD', amountMinor: 1_226_518 };
 
-			await renderApp({ invoices: buildInvoices({}, {}, dollarInvoice, dollarInvoice) });
+			await renderQueue({ invoices: buildInvoices({}, {}, dollarInvoice, dollarInvoice) });
 
 			expect(screen.getByText('€2,000.00')).toBeOnTheScreen();
 			expect(screen.getByText('$24,530.36')).toBeOnTheScreen();
 		});
 
 		it('should name the next date when nothing is due today', async () => {
-			await renderApp({ invoices: buildInvoices({ dueDate: '2027-04-15' }) });
+			await renderQueue({ invoices: buildInvoices({ dueDate: '2027-04-15' }) });
 
 			expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
 			expect(screen.getByText('Next follow-up: Fri, Apr 16')).toBeOnTheScreen();
@@ -74,7 +78,7 @@ describe('Queue', () => {
 		it('should say so when every invoice is paid', async () => {
 			const payments = [buildPayment({ amountMinor: 100_000 })];
 
-			await renderApp({ invoices: [buildInvoice()], payments });
+			await renderQueue({ invoices: [buildInvoice()], payments });
 
 			expect(getHeading('All paid')).toBeOnTheScreen();
 		});
@@ -84,16 +88,22 @@ describe('Queue', () => {
 		it.each([
 			['Send heads-up', { dueDate: '2027-03-24' }, '/invoices/invoice-1/message'],
 			['Log payment or upgrade', { sequenceStep: 1 }, '/invoices/invoice-1'],
-		] as const)('should open the screen for "%s"', async (chipLabel, fields, expectedPathname) => {
-			const { getPathname } = await renderApp({ invoices: buildInvoices(fields) });
+		] as const)(
+			'should open the screen for "%s" on Free',
+			async (chipLabel, fields, expectedPathname) => {
+				const { getPathname } = await renderQueue({
+					invoices: buildInvoices(fields),
+					isPro: false,
+				});
 
-			await pressButton(chipLabel);
+				await pressButton(chipLabel);
 
-			expect(getPathname()).toBe(expectedPathname);
-		});
+				expect(getPathname()).toBe(expectedPathname);
+			},
+		);
 
 		it('should open the Payment Sheet after the final reminder', async () => {
-			await renderApp({ invoices: buildInvoices({ sequenceStep: 4 }), isPro: true });
+			await renderQueue({ invoices: buildInvoices({ sequenceStep: 4 }), isPro: true });
 
 			await pressButton('Log payment');
 
@@ -103,7 +113,7 @@ describe('Queue', () => {
 
 	describe('tap count', () => {
 		it('should reach the share sheet in 2 taps', async () => {
-			const { services } = await renderApp({ invoices: [buildInvoice()] });
+			const { services } = await renderQueue({ invoices: [buildInvoice()], isPro: false });
 
 			await pressButton('Send firm reminder');
 			await pressButton('Share');
@@ -112,7 +122,7 @@ describe('Queue', () => {
 		});
 
 		it('should log a full payment in 3 taps', async () => {
-			await renderApp({ invoices: [buildInvoice()] });
+			await renderQueue({ invoices: [buildInvoice()] });
 
 			await pressButton('INV-1');
 			await pressButton('Log payment');
@@ -124,7 +134,7 @@ describe('Queue', () => {
 		it('should share four invoices of one client as one message in 3 taps', async () => {
 			const recentInvoice = { dueDate: '2027-03-18' };
 			const invoices = buildInvoices({}, recentInvoice, recentInvoice, recentInvoice);
-			const { services } = await renderApp({ invoices, isPro: true });
+			const { services } = await renderQueue({ invoices, isPro: true });
 
 			await pressButton('Send firm reminder');
 			await setSwitch('Include 3 other overdue invoices', true);
@@ -140,7 +150,7 @@ describe('Queue', () => {
 		const invoices = buildInvoices({ createdAt: buildTimestamp('2027-02-20') });
 
 		it('should appear 30 days after the first invoice', async () => {
-			const { services } = await renderApp({ invoices, now: '2027-03-21' });
+			const { services } = await renderQueue({ invoices, now: '2027-03-21' });
 			expect(queryButton('Back up now')).toBeNull();
 
 			services.setNow('2027-03-22');
@@ -150,7 +160,7 @@ describe('Queue', () => {
 		});
 
 		it('should stay dismissed after a relaunch', async () => {
-			const { relaunchApp } = await renderApp({ invoices, now: '2027-03-22' });
+			const { relaunchApp } = await renderQueue({ invoices, now: '2027-03-22' });
 
 			await pressButton('Dismiss');
 			await relaunchApp();
@@ -170,6 +180,7 @@ describe('Search', () => {
 				{ clientId: 'client-2', status: 'archived' },
 			),
 			payments: [buildPayment({ amountMinor: 100_000 })],
+			isPro: false,
 		});
 		await pressButton('Search');
 	}

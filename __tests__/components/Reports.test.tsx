@@ -6,7 +6,7 @@ import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp'
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getHeading, getListedNumbers } from '@/__tests__/support/screenQueries';
 
-// On 2027-03-21: EUR 300.00 due in 10 days, EUR 200.00 open and 10 days overdue, JPY 8,765.
+/** Outstanding: EUR 200.00 that is 10 days overdue, EUR 300.00 due in 10 days, and JPY 8,765. */
 function renderReports(options: RenderAppOptions = {}) {
 	return renderApp({
 		invoices: buildInvoices(
@@ -18,7 +18,7 @@ function renderReports(options: RenderAppOptions = {}) {
 			buildPayment({ id: 'payment-1', date: '2027-02-28', amountMinor: 3500 }),
 			buildPayment({ id: 'payment-2', date: '2027-03-01', amountMinor: 5500 }),
 		],
-		isPro: true,
+		now: '2027-03-21',
 		route: '/reports',
 		...options,
 	});

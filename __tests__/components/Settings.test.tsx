@@ -20,7 +20,7 @@ import {
 } from '@/__tests__/support/screenQueries';
 
 const TEMPLATE_ROUTE = '/settings/templates/friendly';
-const invoices = [buildInvoice({ dueDate: '2027-03-19' })];
+const invoices = [buildInvoice()];
 
 describe('Settings', () => {
 	it('should keep the appearance after a relaunch', async () => {
@@ -94,7 +94,7 @@ describe('Settings', () => {
 
 describe('Your details', () => {
 	it('should appear at the end of a message', async () => {
-		await renderApp({ invoices, route: '/settings/details' });
+		await renderApp({ invoices, isPro: false, route: '/settings/details' });
 		await enterText('Name to sign with (optional)', 'Northwind Design');
 		await enterText('Payment instructions (optional)', 'Account 12345678');
 
@@ -118,7 +118,7 @@ describe('Message templates', () => {
 	const templates = [{ stage: 'friendly' as const, body: 'Hello , please pay.' }];
 
 	it('should be used by the next message of their stage', async () => {
-		await renderApp({ invoices, isPro: true, route: '/settings/templates' });
+		await renderApp({ invoices, route: '/settings/templates' });
 		await pressButton('Friendly reminder');
 		await enterText('Template', '{client}, {number} is open.');
 		await pressButton('Save template');
@@ -130,7 +130,7 @@ describe('Message templates', () => {
 	});
 
 	it('should insert a placeholder at the cursor', async () => {
-		await renderApp({ templates, isPro: true, route: TEMPLATE_ROUTE });
+		await renderApp({ templates, route: TEMPLATE_ROUTE });
 		const selectionEvent = { nativeEvent: { selection: { start: 6, end: 6 } } };
 		await fireEventAsync(screen.getByLabelText('Template'), 'selectionChange', selectionEvent);
 
@@ -140,7 +140,7 @@ describe('Message templates', () => {
 	});
 
 	it('should preview the text while it is edited', async () => {
-		await renderApp({ isPro: true, route: TEMPLATE_ROUTE });
+		await renderApp({ route: TEMPLATE_ROUTE });
 
 		await enterText('Template', 'Dear {client}');
 
@@ -148,7 +148,7 @@ describe('Message templates', () => {
 	});
 
 	it('should reject an unknown placeholder', async () => {
-		await renderApp({ isPro: true, route: TEMPLATE_ROUTE });
+		await renderApp({ route: TEMPLATE_ROUTE });
 
 		await enterText('Template', '{client} {client_note}');
 		await pressButton('Save template');
@@ -157,7 +157,7 @@ describe('Message templates', () => {
 	});
 
 	it('should reset to the default text', async () => {
-		const { store } = await renderApp({ templates, isPro: true, route: TEMPLATE_ROUTE });
+		const { store } = await renderApp({ templates, route: TEMPLATE_ROUTE });
 
 		await pressButton('Reset to default');
 		await pressButton('Save template');

@@ -21,7 +21,7 @@ describe('entitlement actions', () => {
 		});
 
 		it('should cache a lapse', async () => {
-			const { services, actions } = await createTestStore();
+			const { services, actions } = await createTestStore({ now: '2027-03-02T08:00' });
 			services.billing.setProEntitlement(false);
 			await actions.refreshEntitlement();
 			expect(await services.entitlementStorage.readEntitlement()).toEqual({

@@ -14,8 +14,13 @@ type ActionCase = [description: string, runAction: (actions: AppActions) => Prom
 const invoiceId = 'invoice-1';
 const FULL_PAYMENT = { invoiceId, date: '2027-03-02', amountMinor: 100_000 };
 
+/** Starts one hour before the default reminder time. */
 async function createNotifyingStore(options: Parameters<typeof createTestStore>[0] = {}) {
-	const store = await createTestStore({ settings: { notificationsOn: true }, ...options });
+	const store = await createTestStore({
+		now: '2027-03-02T08:00',
+		settings: { notificationsOn: true },
+		...options,
+	});
 	await flushPromises();
 	return store;
 }

@@ -1,12 +1,10 @@
+import { buildInvoice, type RecordOverrides } from '@/__tests__/support/builders';
+import { seedStorage } from '@/__tests__/support/seedStorage';
 import {
-	buildContext,
-	buildInvoice,
-	buildRecords,
-	type RecordOverrides,
-} from '@/__tests__/support/builders';
-import { createChunkedRepository } from '@/db/chunkedRepository';
-import { createFakeServices, type FakeServices } from '@/dev/services.fake';
-import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+	createFakeServices,
+	type FakeServices,
+	type FakeServicesOptions,
+} from '@/dev/services.fake';
 import { createAppStore } from '@/store/appStore';
 
 export type TestStore = Awaited<ReturnType<typeof launchStore>>;
@@ -23,18 +21,11 @@ export async function launchStore(services: FakeServices) {
 	};
 }
 
-/** By default it holds `buildInvoice()`, on Pro, on 2027-03-02 at 08:00. */
-export async function createTestStore({
-	isPro = true,
-	...overrides
-}: RecordOverrides & { isPro?: boolean } = {}) {
-	const services = createFakeServices({ now: '2027-03-02T08:00', isPro });
-	const records = reconcileAllInvoices(
-		buildRecords({ invoices: [buildInvoice()], ...overrides }),
-		buildContext(),
-	);
-	if (records.settings.notificationsOn) services.notifier.setPermission('granted');
-	await createChunkedRepository(services.storage, services.logger).commitRecords(records);
+/** By default it holds `buildInvoice()`, with the date and tier of `dev/testDefaults.ts`. */
+export async function createTestStore(options: RecordOverrides & FakeServicesOptions = {}) {
+	const { now, locale, isPro, ...records } = options;
+	const services = createFakeServices({ now, locale, isPro });
+	await seedStorage(services, { invoices: [buildInvoice()], ...records });
 	return launchStore(services);
 }
 
