@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-	buildClient,
 	buildInvoice,
 	buildPayment,
 	buildPromise,
 	buildTimestamp,
 } from '@/__tests__/support/builders';
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
-import { enterText, pressButton, pressRadio, setSwitch } from '@/__tests__/support/interactions';
+import { pressButton, setSwitch } from '@/__tests__/support/interactions';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import {
@@ -167,53 +166,5 @@ describe('Queue', () => {
 
 			expect(queryButton('Back up now')).toBeNull();
 		});
-	});
-});
-
-describe('Search', () => {
-	async function renderSearch() {
-		await renderApp({
-			clients: [buildClient(), buildClient({ id: 'client-2', name: 'Café Müller' })],
-			invoices: buildInvoices(
-				{},
-				{ clientId: 'client-2' },
-				{ clientId: 'client-2', status: 'archived' },
-			),
-			payments: [buildPayment({ amountMinor: 100_000 })],
-			isPro: false,
-		});
-		await pressButton('Search');
-	}
-
-	it('should match a client without case or accents', async () => {
-		await renderSearch();
-
-		await enterText('Search invoices', 'CAFE muller');
-
-		expect(getListedNumbers()).toEqual(['INV-2', 'INV-3']);
-	});
-
-	it('should filter by status', async () => {
-		await renderSearch();
-
-		await pressRadio('Paid');
-
-		expect(getListedNumbers()).toEqual(['INV-1']);
-	});
-
-	it('should say when nothing matches', async () => {
-		await renderSearch();
-
-		await enterText('Search invoices', 'bakery');
-
-		expect(getHeading('No matches')).toBeOnTheScreen();
-	});
-
-	it('should open an archived invoice', async () => {
-		await renderSearch();
-
-		await pressButton('INV-3');
-
-		expect(getButton('Unarchive')).toBeOnTheScreen();
 	});
 });

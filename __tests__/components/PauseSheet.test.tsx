@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+	enterText,
+	navigateBack,
+	pressButton,
+	pressMenuItem,
+	pressRadio,
+	selectDate,
+} from '@/__tests__/support/interactions';
+import { renderInvoiceDetail } from '@/__tests__/support/renderApp';
+import { getButton, getQueueRows } from '@/__tests__/support/screenQueries';
+
+describe('Pause Sheet', () => {
+	async function saveDispute() {
+		const settings = { notificationsOn: true };
+		const { services } = await renderInvoiceDetail({ settings, isPro: false, now: '2027-03-21' });
+		await pressMenuItem('Pause');
+		await pressRadio('Disputed');
+		await selectDate('Until', '2027-04-05');
+		await enterText('Note (optional)', 'Hours queried');
+		await pressButton('Save pause');
+		return services;
+	}
+
+	it('should move the invoice to Upcoming with its reason', async () => {
+		await saveDispute();
+
+		await navigateBack();
+
+		expect(getQueueRows()).toEqual(['Upcoming', 'INV-1']);
+		expect(getButton('Disputed until Apr 5')).toBeOnTheScreen();
+	});
+
+	it('should schedule no notice before the date', async () => {
+		const { notifier } = await saveDispute();
+
+		expect(notifier.getScheduledNotices()).toMatchObject([{ fireAt: '2027-04-05T09:00:00.000Z' }]);
+	});
+
+	it('should add the pause to the history', async () => {
+		await saveDispute();
+
+		expect(screen.getByText('Disputed until Apr 5 · Hours queried')).toBeOnTheScreen();
+	});
+
+	it('should make the step due again on Resume', async () => {
+		await saveDispute();
+
+		await pressButton('Resume');
+
+		expect(screen.getByLabelText('Step 1, Friendly, Today')).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,53 @@
+import { buildClient, buildPayment } from '@/__tests__/support/builders';
+import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
+import { getButton, getHeading, getListedNumbers } from '@/__tests__/support/screenQueries';
+
+describe('Search', () => {
+	async function renderSearch() {
+		await renderApp({
+			clients: [buildClient(), buildClient({ id: 'client-2', name: 'Café Müller' })],
+			invoices: buildInvoices(
+				{},
+				{ clientId: 'client-2' },
+				{ clientId: 'client-2', status: 'archived' },
+			),
+			payments: [buildPayment({ amountMinor: 100_000 })],
+			isPro: false,
+		});
+		await pressButton('Search');
+	}
+
+	it('should match a client without case or accents', async () => {
+		await renderSearch();
+
+		await enterText('Search invoices', 'CAFE muller');
+
+		expect(getListedNumbers()).toEqual(['INV-2', 'INV-3']);
+	});
+
+	it('should filter by status', async () => {
+		await renderSearch();
+
+		await pressRadio('Paid');
+
+		expect(getListedNumbers()).toEqual(['INV-1']);
+	});
+
+	it('should say when nothing matches', async () => {
+		await renderSearch();
+
+		await enterText('Search invoices', 'bakery');
+
+		expect(getHeading('No matches')).toBeOnTheScreen();
+	});
+
+	it('should open an archived invoice', async () => {
+		await renderSearch();
+
+		await pressButton('INV-3');
+
+		expect(getButton('Unarchive')).toBeOnTheScreen();
+	});
+});
