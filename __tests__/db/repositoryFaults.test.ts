@@ -1,6 +1,7 @@
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { COMMIT_FAULTS } from '@/__tests__/support/storageFaults';
 import { createChunkedRepository } from '@/db/chunkedRepository';
+import { LoadError, SaveError } from '@/db/repository';
 import { createFakeLogger } from '@/dev/logger.fake';
 import { createFakeStorage } from '@/dev/storage.fake';
 import type { RecordCollections } from '@/types/records';
@@ -9,7 +10,7 @@ const FIRST_RECORDS = buildRecordHistory(1);
 const SECOND_RECORDS = buildRecordHistory(2);
 const THIRD_RECORDS = buildRecordHistory(3);
 
-/** The storage calls of a commit that finds no leftover keys. */
+/** The storage calls of a commit that finds no obsolete keys. */
 const CALL_INDEX = { writeChunks: 1, switchRevision: 2, cleanUp: 3, rollBack: 3 };
 
 async function createDevice(records?: RecordCollections) {
@@ -17,48 +18,69 @@ async function createDevice(records?: RecordCollections) {
 	if (records) await createChunkedRepository(storage, createFakeLogger()).commitRecords(records);
 	let repository = createChunkedRepository(storage, createFakeLogger());
 	await repository.loadRecords();
+
+	/** Resolves to false when the commit rejects with a `SaveError`. */
+	async function tryCommit(nextRecords: RecordCollections): Promise<boolean> {
+		try {
+			await repository.commitRecords(nextRecords);
+			return true;
+		} catch (error) {
+			if (error instanceof SaveError) return false;
+			throw error;
+		}
+	}
+
+	function relaunchApp() {
+		storage.restartProcess();
+		repository = createChunkedRepository(storage, createFakeLogger());
+		return repository.loadRecords();
+	}
+
 	return {
 		storage,
-		/** Resolves to false when the commit rejects. */
-		tryCommit: (nextRecords: RecordCollections) =>
-			repository.commitRecords(nextRecords).then(
-				() => true,
-				() => false,
-			),
+		tryCommit,
+		relaunchApp,
 		async failLoad() {
 			storage.failNextRead();
-			await Promise.allSettled([repository.loadRecords()]);
+			await expect(repository.loadRecords()).rejects.toThrow(LoadError);
 		},
-		relaunchApp() {
-			storage.restartProcess();
-			repository = createChunkedRepository(storage, createFakeLogger());
-			return repository.loadRecords();
+		/** Returns what the commit reported and what the next launch loads. */
+		async commitAndReloadRecords(nextRecords: RecordCollections) {
+			const isCommitted = await tryCommit(nextRecords);
+			return { isCommitted, loadedRecords: await relaunchApp() };
 		},
 	};
 }
 
 describe('createChunkedRepository under faults', () => {
+	// A rejected commit can take effect: the process may be killed right after the revision switch.
 	describe.each(COMMIT_FAULTS)('$description', (fault) => {
-		it('should open after the very first commit', async () => {
+		it('should load after the first commit', async () => {
 			const device = await createDevice();
 			device.storage.scheduleFault(fault);
-			await device.tryCommit(FIRST_RECORDS);
-			expect([undefined, FIRST_RECORDS]).toContainEqual(await device.relaunchApp());
+			expect([
+				{ isCommitted: true, loadedRecords: FIRST_RECORDS },
+				{ isCommitted: false, loadedRecords: FIRST_RECORDS },
+				{ isCommitted: false, loadedRecords: undefined },
+			]).toContainEqual(await device.commitAndReloadRecords(FIRST_RECORDS));
 		});
 
 		it('should keep unread data until its replacement is complete', async () => {
 			const device = await createDevice(FIRST_RECORDS);
 			await device.failLoad();
 			device.storage.scheduleFault(fault);
-			await device.tryCommit(SECOND_RECORDS);
-			expect([FIRST_RECORDS, SECOND_RECORDS]).toContainEqual(await device.relaunchApp());
+			expect([
+				{ isCommitted: true, loadedRecords: SECOND_RECORDS },
+				{ isCommitted: false, loadedRecords: SECOND_RECORDS },
+				{ isCommitted: false, loadedRecords: FIRST_RECORDS },
+			]).toContainEqual(await device.commitAndReloadRecords(SECOND_RECORDS));
 		});
 
 		it.each([
 			['the disk', false],
 			['the memory cache', true],
 		])(
-			'should open after a retry when a rejected revision switch reached %s',
+			'should load after a retry when a rejected revision switch reached %s',
 			async (_target, isCacheOnly) => {
 				const device = await createDevice(FIRST_RECORDS);
 				device.storage.scheduleFault({
@@ -67,12 +89,14 @@ describe('createChunkedRepository under faults', () => {
 					isCacheOnly,
 				});
 				device.storage.scheduleFault({ callIndex: CALL_INDEX.rollBack });
-				await device.tryCommit(SECOND_RECORDS);
+				expect(await device.tryCommit(SECOND_RECORDS)).toBe(false);
 				device.storage.scheduleFault(fault);
-				await device.tryCommit(THIRD_RECORDS);
-				expect([FIRST_RECORDS, SECOND_RECORDS, THIRD_RECORDS]).toContainEqual(
-					await device.relaunchApp(),
-				);
+				expect([
+					{ isCommitted: true, loadedRecords: THIRD_RECORDS },
+					{ isCommitted: false, loadedRecords: THIRD_RECORDS },
+					{ isCommitted: false, loadedRecords: SECOND_RECORDS },
+					{ isCommitted: false, loadedRecords: FIRST_RECORDS },
+				]).toContainEqual(await device.commitAndReloadRecords(THIRD_RECORDS));
 			},
 		);
 	});
@@ -87,8 +111,10 @@ describe('createChunkedRepository under faults', () => {
 					isEntryApplied: (entryIndex) => (bitMask & (1 << entryIndex)) !== 0,
 					isFatal: true,
 				});
-				await device.tryCommit(SECOND_RECORDS);
-				expect(await device.relaunchApp()).toEqual(FIRST_RECORDS);
+				expect(await device.commitAndReloadRecords(SECOND_RECORDS)).toEqual({
+					isCommitted: false,
+					loadedRecords: FIRST_RECORDS,
+				});
 			},
 		);
 	});
@@ -100,8 +126,10 @@ describe('createChunkedRepository under faults', () => {
 				callIndex: CALL_INDEX.switchRevision,
 				isEntryApplied: () => true,
 			});
-			await device.tryCommit(SECOND_RECORDS);
-			expect(await device.relaunchApp()).toEqual(FIRST_RECORDS);
+			expect(await device.commitAndReloadRecords(SECOND_RECORDS)).toEqual({
+				isCommitted: false,
+				loadedRecords: FIRST_RECORDS,
+			});
 		});
 	});
 
@@ -115,25 +143,28 @@ describe('createChunkedRepository under faults', () => {
 		it('should be completed by the next commit', async () => {
 			const device = await createDevice(FIRST_RECORDS);
 			device.storage.scheduleFault({ callIndex: CALL_INDEX.cleanUp });
-			await device.tryCommit(SECOND_RECORDS);
-			await device.tryCommit(THIRD_RECORDS);
+			expect(await device.tryCommit(SECOND_RECORDS)).toBe(true);
+			expect(await device.storage.getAllKeys()).toContain('dueward:1:invoices:0');
+
+			expect(await device.tryCommit(THIRD_RECORDS)).toBe(true);
+
 			expect(await device.storage.getAllKeys()).not.toContain('dueward:1:invoices:0');
 		});
 	});
 
 	describe('a full disk', () => {
-		it('should get back the space of a commit that did not fit', async () => {
+		it('should reclaim the space of a commit that exceeded the capacity', async () => {
 			const device = await createDevice(FIRST_RECORDS);
 			const initialEntries = device.storage.getEntries();
 			device.storage.setCapacityBytes(50_000);
-			await device.tryCommit(buildRecordHistory(200));
+			expect(await device.tryCommit(buildRecordHistory(200))).toBe(false);
 			expect(device.storage.getEntries()).toEqual(initialEntries);
 		});
 
 		it('should accept a commit when an interrupted one filled it', async () => {
 			const device = await createDevice(FIRST_RECORDS);
 			device.storage.scheduleFault({ callIndex: CALL_INDEX.switchRevision, isFatal: true });
-			await device.tryCommit(buildRecordHistory(200));
+			expect(await device.tryCommit(buildRecordHistory(200))).toBe(false);
 			device.storage.setCapacityBytes(device.storage.getStoredByteCount());
 			await device.relaunchApp();
 			expect(await device.tryCommit(SECOND_RECORDS)).toBe(true);

@@ -78,7 +78,7 @@ describe('native configuration', () => {
 			expect(ios.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
 		});
 
-		it('should keep an iPhone in portrait, where a form fits above the keyboard', () => {
+		it('should lock an iPhone to portrait, where a form fits above the keyboard', () => {
 			expect(ios.infoPlist.UISupportedInterfaceOrientations).toEqual([
 				'UIInterfaceOrientationPortrait',
 			]);

@@ -27,7 +27,17 @@ describe('createAppStore', () => {
 			expect((await launchStore(services)).getState().loadStatus).toBe('read_failed');
 		});
 
-		it('should show the data when a retry succeeds', async () => {
+		it('should log the cause of a failed read', async () => {
+			const services = createFakeServices();
+			const cause = new Error('database is locked');
+			jest.spyOn(services.storage, 'getItem').mockRejectedValue(cause);
+			await launchStore(services);
+			expect(services.logger.getEntries()).toMatchObject([
+				{ operation: 'loadRecords', error: { failure: 'read_failed', cause } },
+			]);
+		});
+
+		it('should publish the records when a retry succeeds', async () => {
 			const { services, getRecords } = await createTestStore();
 			services.storage.failNextRead();
 			const store = await launchStore(services);
@@ -35,7 +45,7 @@ describe('createAppStore', () => {
 			expect(store.getRecords()).toEqual(getRecords());
 		});
 
-		it('should stay on a missing chunk error at the next foreground', async () => {
+		it('should keep loadStatus corrupt on foreground while a chunk is missing', async () => {
 			const { services } = await createTestStore();
 			await services.storage.multiRemove(['dueward:1:invoices:0']);
 			const store = await launchStore(services);
@@ -44,7 +54,33 @@ describe('createAppStore', () => {
 		});
 	});
 
-	describe('a new day', () => {
+	describe('a load exception that is not a LoadError', () => {
+		const error = new TypeError('simulated createId failure');
+
+		/** The load breaks the expired promise, and calls `createId` for its event. */
+		async function launchWithFailingCreateId() {
+			const { services } = await createTestStore({
+				promises: [buildPromise({ promisedDate: '2027-03-10' })],
+			});
+			services.setNow('2027-03-11');
+			jest.spyOn(services, 'createId').mockImplementation(() => {
+				throw error;
+			});
+			return launchStore(services);
+		}
+
+		it('should set loadStatus to unexpected', async () => {
+			const store = await launchWithFailingCreateId();
+			expect(store.getState().loadStatus).toBe('unexpected');
+		});
+
+		it('should be logged', async () => {
+			const { services } = await launchWithFailingCreateId();
+			expect(services.logger.getEntries()).toEqual([{ operation: 'loadRecords', error }]);
+		});
+	});
+
+	describe('date change', () => {
 		async function createStoreAfterPromisedDate() {
 			const store = await createTestStore({
 				promises: [buildPromise({ promisedDate: '2027-03-10' })],
@@ -64,7 +100,7 @@ describe('createAppStore', () => {
 			},
 		);
 
-		it('should keep that outcome when the clock moves back', async () => {
+		it('should keep the promise broken when the clock moves back', async () => {
 			const { services, actions } = await createStoreAfterPromisedDate();
 			await actions.refreshApp();
 			services.setNow('2027-03-05');
@@ -73,7 +109,7 @@ describe('createAppStore', () => {
 			]);
 		});
 
-		it('should open with that outcome when the disk is full', async () => {
+		it('should break the promise at launch when the disk is full', async () => {
 			const { services } = await createStoreAfterPromisedDate();
 			services.storage.setCapacityBytes(0);
 			expect((await launchStore(services)).getRecords().promises).toMatchObject([
@@ -81,7 +117,7 @@ describe('createAppStore', () => {
 			]);
 		});
 
-		it('should store that outcome with the next save after a failed write', async () => {
+		it('should store the broken promise with the next save after a failed write', async () => {
 			const { services, actions, getRecords } = await createStoreAfterPromisedDate();
 			services.storage.failNextWrite();
 			await actions.refreshApp();
@@ -89,7 +125,7 @@ describe('createAppStore', () => {
 			expect((await launchStore(services)).getRecords()).toEqual(getRecords());
 		});
 
-		it('should not keep a promise by a late payment logged before a refresh', async () => {
+		it('should break the promise despite a late payment logged before a refresh', async () => {
 			const store = await createStoreAfterPromisedDate();
 			await store.actions.logPayment({ ...PAYMENT, date: '2027-03-11', amountMinor: 100_000 });
 			expect(store.getRecords().promises).toMatchObject([{ state: 'broken' }]);
@@ -105,7 +141,7 @@ describe('createAppStore', () => {
 	});
 
 	describe('overlapping actions', () => {
-		it('should validate each against the result of the one before', async () => {
+		it('should validate each against the result of the previous action', async () => {
 			const { actions } = await createTestStore();
 			const results = await Promise.allSettled([
 				actions.logPayment(PAYMENT),
@@ -117,7 +153,7 @@ describe('createAppStore', () => {
 			]);
 		});
 
-		it('should not pass the Free limit together', async () => {
+		it('should not exceed the Free limit together', async () => {
 			const { actions } = await createTestStore({
 				isPro: false,
 				invoices: buildInvoices({}, {}, { status: 'archived' }),
@@ -146,7 +182,7 @@ describe('createAppStore', () => {
 	});
 
 	describe('restoreRecords', () => {
-		it('should replace damaged data', async () => {
+		it('should replace corrupt data', async () => {
 			const { services } = await createTestStore();
 			await services.storage.multiRemove(['dueward:1:invoices:0']);
 			const store = await launchStore(services);

@@ -67,7 +67,7 @@ describe('entitlement actions', () => {
 			expect(store.getState().context.isPro).toBe(false);
 		});
 
-		it('should apply when a later request got no answer', async () => {
+		it('should apply when a later request has failed', async () => {
 			const store = await startSlowRefresh({ isPro: true });
 			store.services.billing.setConnection('unreachable');
 			await store.actions.refreshEntitlement();
@@ -82,11 +82,11 @@ describe('entitlement actions', () => {
 			[false, 'cancelled'],
 			[false, 'failed'],
 			[false, 'pending'],
-		] as const)('should set isPro to %s after a %s result', async (expected, result) => {
+		] as const)('should set isPro to %s after a %s result', async (expectedIsPro, result) => {
 			const store = await createTestStore({ isPro: false });
 			store.services.billing.setNextPurchaseResult(result);
 			await store.actions.purchasePro(PRODUCT_IDS.monthly);
-			expect(store.getState().context.isPro).toBe(expected);
+			expect(store.getState().context.isPro).toBe(expectedIsPro);
 		});
 
 		it('should reject while the store is unreachable', async () => {
@@ -114,6 +114,14 @@ describe('entitlement actions', () => {
 				.mockRejectedValue(new Error('keychain write failed'));
 			expect(await actions.purchasePro(PRODUCT_IDS.annual)).toBe('purchased');
 		});
+
+		it('should log the cause of a failed cache write', async () => {
+			const { services, actions } = await createTestStore({ isPro: false });
+			const error = new Error('keychain write failed');
+			jest.spyOn(services.entitlementStorage, 'writeEntitlement').mockRejectedValue(error);
+			await actions.purchasePro(PRODUCT_IDS.annual);
+			expect(services.logger.getEntries()).toEqual([{ operation: 'writeEntitlement', error }]);
+		});
 	});
 
 	describe('restorePurchases', () => {
@@ -132,7 +140,7 @@ describe('entitlement actions', () => {
 		it('should keep cached Pro while the store is unreachable', async () => {
 			const store = await createTestStore();
 			store.services.billing.setConnection('unreachable');
-			await Promise.allSettled([store.actions.restorePurchases()]);
+			await expect(store.actions.restorePurchases()).rejects.toThrow(StoreUnavailable);
 			expect(store.getState().context.isPro).toBe(true);
 		});
 	});

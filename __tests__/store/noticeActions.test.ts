@@ -38,19 +38,19 @@ describe('notice actions', () => {
 			]);
 		});
 
-		it('should move the notice after a reminder', async () => {
+		it('should reschedule after a reminder', async () => {
 			const store = await createNotifyingStore();
 			await store.actions.markMessageSent({ invoiceId, stage: 'friendly' });
 			expect(await getNotices(store)).toMatchObject([{ fireAt: '2027-03-09T09:00:00.000Z' }]);
 		});
 
-		it('should follow a new reminder time', async () => {
+		it('should reschedule at a new reminder time', async () => {
 			const store = await createNotifyingStore();
 			await store.actions.updateSettings({ reminderTime: '18:30' });
 			expect(await getNotices(store)).toMatchObject([{ fireAt: '2027-03-02T18:30:00.000Z' }]);
 		});
 
-		it('should follow a new invoice number', async () => {
+		it('should update the text for a new invoice number', async () => {
 			const store = await createNotifyingStore();
 			await store.actions.restoreRecords({
 				...store.getRecords(),
@@ -59,7 +59,7 @@ describe('notice actions', () => {
 			expect(await getNotices(store)).toMatchObject([{ text: 'B-2: Follow-up due' }]);
 		});
 
-		it('should reschedule a passed notice on foreground', async () => {
+		it('should reschedule an elapsed notice on foreground', async () => {
 			const store = await createNotifyingStore();
 			store.services.setNow('2027-03-02T10:00');
 			await store.actions.refreshApp();
@@ -128,6 +128,14 @@ describe('notice actions', () => {
 			]);
 		});
 
+		it('should be logged with its cause', async () => {
+			const { services } = await savePromiseWithFailingNotice();
+			await flushPromises();
+			expect(services.logger.getEntries()).toEqual([
+				{ operation: 'scheduleNotice', error: new Error('scheduling failed') },
+			]);
+		});
+
 		it('should be retried on foreground', async () => {
 			const store = await savePromiseWithFailingNotice();
 			await store.actions.refreshApp();
@@ -143,13 +151,13 @@ describe('notice actions', () => {
 			expect(services.notifier.getPermissionRequestCount()).toBe(0);
 		});
 
-		it('should start the notices when granted', async () => {
+		it('should schedule the notices when granted', async () => {
 			const store = await createTestStore();
 			await store.actions.setNotificationsOn(true);
 			expect(await getNotices(store)).toHaveLength(1);
 		});
 
-		it('should leave the switch off when denied', async () => {
+		it('should leave notifications off when denied', async () => {
 			const store = await createTestStore();
 			store.services.notifier.setPermission('denied');
 			await store.actions.setNotificationsOn(true);
@@ -159,7 +167,7 @@ describe('notice actions', () => {
 			});
 		});
 
-		it('should turn the switch off on foreground when revoked', async () => {
+		it('should turn notifications off on foreground when revoked', async () => {
 			const store = await createNotifyingStore();
 			store.services.notifier.setPermission('denied');
 			await store.actions.refreshApp();
@@ -200,11 +208,13 @@ describe('notice actions', () => {
 					invoices: buildInvoices({}, {}),
 					promises: [buildPromise()],
 				});
-				const expected = [store.getRecords(), await getNotices(store)];
+				const expectedRecords = store.getRecords();
+				const expectedNotices = await getNotices(store);
 				const change = await runAction(store.actions);
-				await flushPromises();
+				expect(await getNotices(store)).not.toEqual(expectedNotices);
 				await store.actions.undoChange(change);
-				expect([store.getRecords(), await getNotices(store)]).toEqual(expected);
+				expect(store.getRecords()).toEqual(expectedRecords);
+				expect(await getNotices(store)).toEqual(expectedNotices);
 			},
 		);
 	});

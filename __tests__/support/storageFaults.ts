@@ -1,6 +1,9 @@
 import type { StorageFault } from '@/dev/storage.fake';
 
-/** A commit lists the keys, removes leftovers, marks a first commit, writes, switches and cleans up. */
+/**
+ * A commit lists the keys, removes obsolete keys, initializes the revision key, writes the chunks,
+ * switches the revision key and removes the keys of the previous revision.
+ */
 export const MAX_COMMIT_CALL_COUNT = 6;
 
 const FAULT_MODES: Record<string, Omit<StorageFault, 'callIndex'>> = {
