@@ -99,5 +99,9 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		}
 	}
 
-	return { loadRecords, commitRecords };
+	return {
+		loadRecords,
+		hasPendingMigration: () => currentSnapshot?.isMigrated === true,
+		commitRecords,
+	};
 }

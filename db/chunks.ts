@@ -1,7 +1,7 @@
 import { chunk as splitIntoArrays } from 'es-toolkit/array';
 
-import type { CollectionName } from '@/db/manifest';
 import { getChunkKey } from '@/db/storageKeys';
+import type { CollectionName } from '@/types/records';
 
 /** Consecutive records of one collection, stored as one JSON array. */
 export interface Chunk {

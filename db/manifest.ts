@@ -1,31 +1,20 @@
 import * as z from 'zod';
 
 import { LoadError } from '@/db/repository';
-import type { Settings } from '@/types/records';
-
-export const FORMAT_VERSION = 1;
-
-export const COLLECTION_NAMES = [
-	'clients',
-	'invoices',
-	'payments',
-	'promises',
-	'events',
-	'templates',
-] as const;
+import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
+import { COLLECTION_NAMES } from '@/types/records';
 
 const versionSchema = z.object({ formatVersion: z.int() });
 
 const manifestSchema = z.object({
-	formatVersion: z.literal(FORMAT_VERSION),
-	settings: z.custom<Settings>((value) => typeof value === 'object' && value !== null),
+	formatVersion: z.int().positive(),
+	settings: z.looseObject({}),
 	/** The chunks of each collection are listed in record order. */
 	chunks: z.array(
 		z.object({ key: z.string(), collectionName: z.enum(COLLECTION_NAMES), recordCount: z.int() }),
 	),
 });
 
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
 export type Manifest = z.infer<typeof manifestSchema>;
 
 function parseOrThrow<Value>(schema: z.ZodType<Value>, value: unknown): Value {

@@ -1,9 +1,12 @@
+import * as z from 'zod';
+
 import type { Chunk } from '@/db/chunks';
-import { type CollectionName, type Manifest, parseManifest } from '@/db/manifest';
+import { type Manifest, parseManifest } from '@/db/manifest';
 import { LoadError } from '@/db/repository';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/db/snapshot';
 import { EMPTY_REVISION, getManifestKey, isRepositoryKey, REVISION_KEY } from '@/db/storageKeys';
-import type { RecordCollections } from '@/types/records';
+import { FORMAT_VERSION, migrateRecords } from '@/domain/records/migrations/migrations';
+import { COLLECTION_NAMES, type RecordCollections } from '@/types/records';
 import type { KeyValueStorage } from '@/types/storage';
 
 function throwReadError(cause: unknown): never {
@@ -19,43 +22,39 @@ function parseStoredJson(key: string, json: string | null | undefined): unknown 
 	}
 }
 
-/** Checks the count only: the records were valid when written, and a schema is too slow at launch. */
-function hasRecordCount<Item>(value: unknown, recordCount: number): value is Item[] {
-	return Array.isArray(value) && value.length === recordCount;
+/** Accepts any value: the records were valid when written, and their schema is too slow at launch. */
+const trustedRecordsSchema = z.custom<RecordCollections>();
+
+function parseChunk(
+	{ key, collectionName, recordCount }: Manifest['chunks'][number],
+	json: string | null | undefined,
+): Chunk {
+	const records = parseStoredJson(key, json);
+	if (!Array.isArray(records) || records.length !== recordCount) {
+		throw new LoadError('corrupt', `chunk ${key} does not hold ${recordCount} records`);
+	}
+	return { key, collectionName, records };
 }
 
-function parseSnapshot(
-	revision: number,
-	manifest: Manifest,
-	valuesByKey: ReadonlyMap<string, string | null>,
-): Snapshot {
-	const chunks: Chunk[] = [];
-
-	function parseCollection<Item>(name: CollectionName): Item[] {
-		const items: Item[] = [];
-		for (const { key, collectionName, recordCount } of manifest.chunks) {
-			if (collectionName !== name) continue;
-
-			const chunkRecords = parseStoredJson(key, valuesByKey.get(key));
-			if (!hasRecordCount<Item>(chunkRecords, recordCount)) {
-				throw new LoadError('corrupt', `chunk ${key} does not hold ${recordCount} records`);
-			}
-			chunks.push({ key, collectionName, records: chunkRecords });
-			items.push(...chunkRecords);
-		}
-		return items;
+function joinChunks(
+	chunks: readonly Chunk[],
+	{ formatVersion, settings }: Manifest,
+): RecordCollections {
+	const storedRecords: Record<string, unknown> = {};
+	for (const name of COLLECTION_NAMES) {
+		const items: unknown[] = [];
+		for (const chunk of chunks) if (chunk.collectionName === name) items.push(...chunk.records);
+		storedRecords[name] = items;
 	}
 
-	const records: RecordCollections = {
-		clients: parseCollection('clients'),
-		invoices: parseCollection('invoices'),
-		payments: parseCollection('payments'),
-		promises: parseCollection('promises'),
-		events: parseCollection('events'),
-		templates: parseCollection('templates'),
-		settings: manifest.settings,
-	};
-	return { revision, chunks, records };
+	try {
+		return trustedRecordsSchema.parse(
+			migrateRecords({ ...storedRecords, settings }, formatVersion),
+		);
+	} catch (cause) {
+		if (!(cause instanceof z.ZodError)) throw cause;
+		throw new LoadError('corrupt', `records are not in format ${formatVersion}`, { cause });
+	}
 }
 
 async function readRevision(storage: KeyValueStorage): Promise<number> {
@@ -81,5 +80,8 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot> 
 	const chunkKeys = manifest.chunks.map(({ key }) => key);
 	const entries =
 		chunkKeys.length > 0 ? await storage.multiGet(chunkKeys).catch(throwReadError) : [];
-	return parseSnapshot(revision, manifest, new Map(entries));
+	const valuesByKey = new Map(entries);
+	const chunks = manifest.chunks.map((chunk) => parseChunk(chunk, valuesByKey.get(chunk.key)));
+	const isMigrated = manifest.formatVersion < FORMAT_VERSION;
+	return { revision, chunks, records: joinChunks(chunks, manifest), isMigrated };
 }

@@ -25,8 +25,10 @@ export class SaveError extends Error {
 
 /** The caller runs one operation at a time. */
 export interface Repository {
-	/** Resolves to undefined only on a fresh install. Rejects with a `LoadError`. */
+	/** Migrates in memory. Resolves to undefined only on a fresh install. Rejects with a `LoadError`. */
 	loadRecords(): Promise<RecordCollections | undefined>;
+	/** True from a load of an older format until the next commit, which stores the migration. */
+	hasPendingMigration(): boolean;
 	/**
 	 * Makes `records` the stored data, atomically: after a rejection or an interruption, storage holds
 	 * either the previous records or these. Only what differs by reference from the last loaded or

@@ -1,7 +1,8 @@
 import { type Chunk, planChunks } from '@/db/chunks';
-import { COLLECTION_NAMES, FORMAT_VERSION, type Manifest } from '@/db/manifest';
+import type { Manifest } from '@/db/manifest';
 import { EMPTY_REVISION, getManifestKey } from '@/db/storageKeys';
-import type { RecordCollections } from '@/types/records';
+import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
+import { COLLECTION_NAMES, type RecordCollections } from '@/types/records';
 
 /** The contents of one revision. */
 export interface Snapshot {
@@ -9,6 +10,8 @@ export interface Snapshot {
 	chunks: readonly Chunk[];
 	/** Absent only in `EMPTY_SNAPSHOT`. */
 	records?: RecordCollections;
+	/** True when `chunks` are in an older format than `records`. */
+	isMigrated?: boolean;
 }
 
 interface CommitPlan {

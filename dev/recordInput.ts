@@ -1,7 +1,13 @@
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import { type RecordCollections, recordCollectionsSchema, type Settings } from '@/types/records';
+import { migrateRecords } from '@/domain/records/migrations/migrations';
+import {
+	type CollectionName,
+	type RecordCollections,
+	recordCollectionsSchema,
+	type Settings,
+} from '@/types/records';
 
-export type RecordInput = Partial<Omit<RecordCollections, 'settings'>> & {
+export type RecordInput = Partial<Record<CollectionName, object[]>> & {
 	settings?: Partial<Settings>;
 };
 
@@ -20,5 +26,10 @@ export function parseRecordInput(input: RecordInput, currentSettings: Settings):
 		...input,
 		settings: { ...currentSettings, ...input.settings },
 	};
-	return recordCollectionsSchema.parse(JSON.parse(JSON.stringify(records, normalizeField)));
+	const normalizedRecords: unknown = JSON.parse(JSON.stringify(records, normalizeField));
+	// Records with only the specification's fields are a subset of format 1.
+	return (
+		recordCollectionsSchema.safeParse(normalizedRecords).data ??
+		recordCollectionsSchema.parse(migrateRecords(normalizedRecords, 1))
+	);
 }

@@ -1,3 +1,4 @@
+import type { Schedule } from '@/domain/followUp/schedule';
 import type { DeviceLocale } from '@/types/locale';
 import type { IsoDate, IsoDateTime } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
@@ -6,6 +7,7 @@ import type { Formatter } from '@/utils/formatter';
 export interface QueryContext {
 	today: IsoDate;
 	isPro: boolean;
+	schedule: Schedule;
 	locale: DeviceLocale;
 	formatter: Formatter;
 }

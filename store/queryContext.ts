@@ -1,4 +1,5 @@
 import type { QueryContext } from '@/domain/context';
+import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { getUsedCurrencies } from '@/domain/records/recordIndex';
 import type { Services } from '@/services/services';
 import type { EntitlementCache } from '@/types/entitlement';
@@ -24,7 +25,7 @@ export function createQueryContextReader({ getNow, getLocale }: Services): ReadQ
 		const key = JSON.stringify([today, isPro, locale, currencies]);
 		if (cache?.key !== key) {
 			const formatter = createFormatter({ languageTag: locale.languageTag, today, currencies });
-			cache = { key, context: { today, isPro, locale, formatter } };
+			cache = { key, context: { today, isPro, schedule: DEFAULT_SCHEDULE, locale, formatter } };
 		}
 		return cache.context;
 	};

@@ -4,6 +4,7 @@ import { LoadError, type Repository } from '@/db/repository';
 import type { CommandContext } from '@/domain/context';
 import { resolveExpiredPromises } from '@/domain/promises/promises';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
+import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
@@ -53,9 +54,13 @@ export function createRecordWriter({
 	}
 
 	async function publishResolvedRecords(records: RecordCollections): Promise<void> {
-		const resolvedRecords = resolveExpiredPromises(records, createCommandContext(records));
-		if (resolvedRecords !== records) {
-			// Expiry follows from the date, so after a failed write it is shown and stored next time.
+		const context = createCommandContext(records);
+		const isMigrated = repository.hasPendingMigration();
+		const resolvedRecords = isMigrated
+			? reconcileAllInvoices(records, context)
+			: resolveExpiredPromises(records, context);
+		if (isMigrated || resolvedRecords !== records) {
+			// Both follow from what is stored, so after a failed write they are shown and stored next time.
 			await repository
 				.commitRecords(resolvedRecords)
 				.catch((error: unknown) => services.logger.logError('commitDerivedFields', error));

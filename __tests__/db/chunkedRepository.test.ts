@@ -38,6 +38,7 @@ function buildLargestRecords(): RecordCollections {
 	const pause = {
 		reason: 'disputed',
 		startDate: '2027-03-02',
+		earlierDayCount: 0,
 		resumeDate: '2027-03-09',
 		note,
 	} as const;
@@ -90,7 +91,7 @@ describe('createChunkedRepository', () => {
 			['dueward:1:manifest', 'null', 'corrupt'],
 			['dueward:1:invoices:0', '[{"id":', 'corrupt'],
 			['dueward:1:invoices:0', '[]', 'corrupt'],
-			['dueward:1:manifest', '{"formatVersion":2}', 'newer_format'],
+			['dueward:1:manifest', '{"formatVersion":3}', 'newer_format'],
 		])('should report %s with value %j as %s', async (key, value, failure) => {
 			const { storage, repository } = await createLoadedRepository(buildRecordHistory(1));
 			await storage.setItem(key, value);

@@ -1,16 +1,17 @@
 import type { CommandContext } from '@/domain/context';
+import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import type {
-	Client,
-	FollowUpEvent,
-	Invoice,
-	IsoDate,
-	IsoDateTime,
-	Pause,
-	Payment,
-	PaymentPromise,
-	RecordCollections,
-	Settings,
+import {
+	type Pause,
+	type ReminderEvent,
+	type Client,
+	type Invoice,
+	type IsoDate,
+	type IsoDateTime,
+	type Payment,
+	type PaymentPromise,
+	type RecordCollections,
+	type Settings,
 } from '@/types/records';
 import { createFormatter } from '@/utils/formatter';
 
@@ -75,21 +76,36 @@ export function buildPromise(overrides: Partial<PaymentPromise> = {}): PaymentPr
 	};
 }
 
-/** A reminder marked as sent on 2027-03-02 at 07:00. */
-export function buildEvent(overrides: Partial<FollowUpEvent> = {}): FollowUpEvent {
+/** The fields that every kind of event has: on `invoice-1`, on 2027-03-02 at 07:00. */
+export function buildEventBase() {
 	return {
 		id: 'event-1',
 		invoiceId: 'invoice-1',
 		at: buildTimestamp('2027-03-02', '07:00'),
+		summary: '',
+	};
+}
+
+/** A friendly reminder that used no step. */
+export function buildEvent(overrides: Partial<ReminderEvent> = {}): ReminderEvent {
+	return {
+		...buildEventBase(),
 		kind: 'reminder_sent',
-		summary: 'Friendly reminder sent',
+		stage: 'friendly',
+		previousStep: 0,
 		...overrides,
 	};
 }
 
 /** Snoozed from 2027-03-02 until 2027-03-10. */
 export function buildPause(overrides: Partial<Pause> = {}): Pause {
-	return { reason: 'snoozed', startDate: '2027-03-02', resumeDate: '2027-03-10', ...overrides };
+	return {
+		reason: 'snoozed',
+		startDate: '2027-03-02',
+		resumeDate: '2027-03-10',
+		earlierDayCount: 0,
+		...overrides,
+	};
 }
 
 /** Collections are empty by default, except that the default client accompanies any invoices. */
@@ -118,6 +134,7 @@ export function buildContext(overrides: Partial<CommandContext> = {}): CommandCo
 		today,
 		now: buildTimestamp(today),
 		isPro: true,
+		schedule: DEFAULT_SCHEDULE,
 		locale,
 		formatter: createFormatter({ languageTag: locale.languageTag, today, currencies: ['EUR'] }),
 		createId: () => {

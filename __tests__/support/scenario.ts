@@ -9,6 +9,7 @@ import { getNextAction } from '@/domain/followUp/nextAction';
 import { type PauseInput, pauseInvoice } from '@/domain/followUp/pauses';
 import { buildQueue } from '@/domain/followUp/queue';
 import { markMessageSent, type MessageInput } from '@/domain/followUp/reminders';
+import { describeEvent } from '@/domain/history/eventDescriptions';
 import { saveInvoice } from '@/domain/invoices/invoices';
 import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
 import {
@@ -123,6 +124,12 @@ export function createScenario({
 		getPromiseStates: () => readInvoiceRecords().promises.map(({ state }) => state),
 		getEventKinds: (invoiceId?: string) =>
 			readInvoiceRecords(invoiceId).events.map(({ kind }) => kind),
+		getEventDescriptions(invoiceId?: string) {
+			const invoiceRecords = readInvoiceRecords(invoiceId);
+			return invoiceRecords.events.map((event) =>
+				describeEvent(event, invoiceRecords, context.formatter),
+			);
+		},
 		getNextAction: () => getNextAction(readInvoiceRecords(), context),
 		getQueue: () => buildQueue(records, context),
 		getSection() {

@@ -26,7 +26,7 @@ export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 	const { invoice } = invoiceRecords;
 	const client = getClient(useRecords(), invoice.clientId);
 	const balance = getInvoiceBalance(invoiceRecords, context.today);
-	const paidMinor = invoice.amountMinor - balance.outstandingMinor;
+	const { receivedMinor } = balance;
 
 	return (
 		<Card className='p-4'>
@@ -53,11 +53,11 @@ export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 			</AppText>
 			<LargeAmount text={formatMoney(balance.outstandingMinor, invoice.currency)} />
 			<View className='mb-1.5 mt-2'>
-				<ProgressBar value={paidMinor} total={invoice.amountMinor} color='success' />
+				<ProgressBar value={receivedMinor} total={invoice.amountMinor} color='success' />
 			</View>
 			<SpreadRow>
-				<AppText variant='caption' color={paidMinor > 0 ? 'success' : 'textMuted'}>
-					{formatMoney(paidMinor, invoice.currency)} paid
+				<AppText variant='caption' color={receivedMinor > 0 ? 'success' : 'textMuted'}>
+					{formatMoney(receivedMinor, invoice.currency)} paid
 				</AppText>
 				<AppText variant='caption' color='textMuted'>
 					{formatMoney(invoice.amountMinor, invoice.currency)} total

@@ -9,12 +9,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
+import { describeEvent } from '@/domain/history/eventDescriptions';
 import { findLastSentReminder, getEventDate, sortEventsNewestFirst } from '@/domain/history/events';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { FollowUpEvent } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 interface HistorySectionProps {
 	invoiceRecords: InvoiceRecords;
@@ -25,15 +27,20 @@ const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 	reminder_sent: { icon: 'email-check-outline', tone: 'neutral' },
 	promise_recorded: { icon: 'handshake-outline', tone: 'neutral' },
 	promise_broken: STAGE_APPEARANCES.promise_follow_up,
+	promise_kept: { icon: 'handshake-outline', tone: 'success' },
+	promise_cleared: { icon: 'calendar-remove-outline', tone: 'neutral' },
 	payment_logged: { icon: 'cash-check', tone: 'neutral' },
 	paused: { icon: 'pause-circle-outline', tone: 'neutral' },
+	resumed: { icon: 'play-circle-outline', tone: 'neutral' },
+	untyped: { icon: 'history', tone: 'neutral' },
 	note: { icon: 'note-text-outline', tone: 'neutral' },
 };
 
 export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProps): ReactNode {
 	const { invoice, events } = invoiceRecords;
 	const { removeLastReminder } = useActions();
-	const { formatDateTime, formatShortDate } = useFormatter();
+	const formatter = useFormatter();
+	const { formatDateTime, formatShortDate } = formatter;
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
@@ -59,11 +66,12 @@ export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProp
 	function renderEvent(event: FollowUpEvent): ReactNode {
 		// A promise breaks on a date, at no particular time.
 		const hasTime = event.kind !== 'promise_broken';
+		const note = event.kind === 'note' ? undefined : event.summary;
 		return (
 			<ListRow
 				key={event.id}
 				{...EVENT_APPEARANCES[event.kind]}
-				title={event.summary}
+				title={joinDetails(describeEvent(event, invoiceRecords, formatter), note)}
 				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(getEventDate(event))}
 				trailing={
 					event === removableEvent && (

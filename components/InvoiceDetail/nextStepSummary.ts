@@ -6,7 +6,7 @@ import {
 import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/followUp/nextAction';
 import { describePause } from '@/domain/followUp/pauseState';
-import { FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
+import { getEffectiveStep, FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { describePromise } from '@/domain/promises/promiseState';
 import type { ReminderStep } from '@/types/records';
@@ -29,11 +29,11 @@ function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
 export function getNextStepSummary(
 	action: NextAction,
 	currency: string,
-	{ today, formatter }: QueryContext,
+	{ today, isPro, formatter }: QueryContext,
 ): NextStepSummary {
 	switch (action.kind) {
 		case 'send_reminder':
-			return getStepSummary(action.isLocked ? 1 : action.step, 'today');
+			return getStepSummary(getEffectiveStep(action.step, isPro), 'today');
 		case 'wait_for_step':
 			return getStepSummary(action.step, formatter.formatShortDate(action.date));
 		case 'send_pre_due_note':

@@ -8,8 +8,8 @@ import { getStepDate } from '@/domain/followUp/sequence';
 import { useQueryContext } from '@/hooks/useAppState';
 
 export function FirstReminderHint({ form }: InvoiceFormProps): ReactNode {
-	const { today, formatter } = useQueryContext();
-	const date = getStepDate(useWatch({ control: form.control, name: 'dueDate' }), 1);
+	const { today, schedule, formatter } = useQueryContext();
+	const date = getStepDate(useWatch({ control: form.control, name: 'dueDate' }), 1, schedule);
 	const message =
 		date <= today
 			? "It's already overdue, so the first reminder is due today"

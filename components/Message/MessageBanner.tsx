@@ -44,7 +44,7 @@ export function MessageBanner({ invoiceRecords }: MessageBannerProps): ReactNode
 	const context = useQueryContext();
 	const action = getNextAction(invoiceRecords, context);
 	const earlyReason = describeEarlySend(action, invoiceRecords.invoice, context);
-	const isToneLimited = isStepLocked(getCurrentStep(invoiceRecords, context.today), context.isPro);
+	const isToneLimited = isStepLocked(getCurrentStep(invoiceRecords, context), context.isPro);
 
 	if (earlyReason) {
 		return (

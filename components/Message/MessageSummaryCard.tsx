@@ -23,15 +23,15 @@ export function MessageSummaryCard({
 	draft,
 	onIncludeOthers,
 }: MessageSummaryCardProps): ReactNode {
-	const { today, formatter } = useQueryContext();
-	const { formatMoney, formatCount } = formatter;
+	const context = useQueryContext();
+	const { formatMoney, formatCount } = context.formatter;
 	const { invoice } = invoiceRecords;
 	const { stage } = draft.input;
 	const client = getClient(useRecords(), invoice.clientId);
-	const step = findStageStep(invoiceRecords, stage, today) ?? 0;
+	const step = findStageStep(invoiceRecords, stage, context) ?? 0;
 	const stepText = step > invoice.sequenceStep ? `step ${step} of ${FINAL_STEP}` : undefined;
 	const amount = formatMoney(getOutstandingMinor(invoiceRecords), invoice.currency);
-	const otherTotalText = describeOutstanding(draft.includableInvoices, formatter);
+	const otherTotalText = describeOutstanding(draft.includableInvoices, context.formatter);
 
 	return (
 		<RowGroup>

@@ -22,7 +22,12 @@ export function getActionChip(action: NextAction, { formatter }: QueryContext): 
 			const stage = STEP_STAGES[action.step];
 			const { icon, tone } = STAGE_APPEARANCES[stage];
 			const label = `Send ${STAGE_LABELS[stage].toLowerCase()}`;
-			return { label, icon: action.isLocked ? 'lock-outline' : icon, tone, destination: 'message' };
+			return {
+				label,
+				icon: action.stage === stage ? icon : 'lock-outline',
+				tone,
+				destination: 'message',
+			};
 		}
 		case 'send_pre_due_note':
 			return { label: 'Send heads-up', ...STAGE_APPEARANCES.pre_due, destination: 'message' };

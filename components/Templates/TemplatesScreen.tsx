@@ -9,21 +9,22 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { STAGE_LABELS } from '@/domain/followUp/stages';
+import type { Schedule } from '@/domain/followUp/schedule';
+import { getStageSteps, STAGE_LABELS } from '@/domain/followUp/stages';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { MESSAGE_STAGES, type MessageStage } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
-const STAGE_TIMINGS: Record<MessageStage, string> = {
-	pre_due: 'Before the due date',
-	friendly: 'From 1 day overdue',
-	firm: 'From 8 and 15 days overdue',
-	final: 'From 31 days overdue',
-	promise_follow_up: 'After a broken promise',
-};
+function describeTiming(stage: MessageStage, { stepDays }: Schedule): string {
+	if (stage === 'pre_due') return 'Before the due date';
+	if (stage === 'promise_follow_up') return 'After a broken promise';
+
+	const dayCounts = getStageSteps(stage).map((step) => stepDays[step]);
+	return `From ${dayCounts.join(' and ')} ${dayCounts.at(-1) === 1 ? 'day' : 'days'} overdue`;
+}
 
 export function TemplatesScreen(): ReactNode {
-	const { isPro } = useQueryContext();
+	const { isPro, schedule } = useQueryContext();
 	const editedStages = useRecords().templates.map(({ stage }) => stage);
 	if (!isPro) return <Redirect href='/paywall?reason=templates' />;
 
@@ -37,7 +38,7 @@ export function TemplatesScreen(): ReactNode {
 							{...STAGE_APPEARANCES[stage]}
 							title={STAGE_LABELS[stage]}
 							subtitle={joinDetails(
-								STAGE_TIMINGS[stage],
+								describeTiming(stage, schedule),
 								editedStages.includes(stage) ? 'Edited' : undefined,
 							)}
 							onPress={() =>

@@ -9,6 +9,7 @@ import { saveClient } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
 import { pauseInvoice } from '@/domain/followUp/pauses';
 import { markMessageSent } from '@/domain/followUp/reminders';
+import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { addNote } from '@/domain/history/notes';
 import { archiveInvoice, saveInvoice } from '@/domain/invoices/invoices';
 import { logPayment } from '@/domain/payments/payments';
@@ -95,7 +96,15 @@ export function buildSampleRecords(today: IsoDate, locale: DeviceLocale): Record
 	function getContext(day: number): CommandContext {
 		const date = addCalendarDays(today, day);
 		const now = toLocalInstant(date, ACTIVITY_TIME).toISOString();
-		return { today: date, now, isPro: true, locale, formatter, createId };
+		return {
+			today: date,
+			now,
+			isPro: true,
+			schedule: DEFAULT_SCHEDULE,
+			locale,
+			formatter,
+			createId,
+		};
 	}
 
 	let records = createEmptyRecords(MAIN_CURRENCY);

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { ValidationError } from '@/domain/errors';
 import { describeCollection, findIntegrityError } from '@/domain/records/integrity';
+import { FORMAT_VERSION, migrateRecords } from '@/domain/records/migrations/migrations';
 import type { TextFile } from '@/types/files';
 import { type IsoDateTime, type RecordCollections, recordCollectionsSchema } from '@/types/records';
 import { toIsoDate } from '@/utils/calendar';
@@ -14,7 +15,6 @@ export interface Backup {
 }
 
 const BACKUP_FORMAT = 'dueward-backup';
-const BACKUP_FORMAT_VERSION = 1;
 const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 const MAX_BACKUP_MEGABYTES = 100;
 
@@ -49,7 +49,7 @@ export function createBackup(records: RecordCollections, now: IsoDateTime): Text
 		mimeType: 'application/json',
 		text: JSON.stringify({
 			format: BACKUP_FORMAT,
-			formatVersion: BACKUP_FORMAT_VERSION,
+			formatVersion: FORMAT_VERSION,
 			createdAt: now,
 			checksum: computeBackupChecksum(now, records),
 			records,
@@ -74,28 +74,30 @@ function parseJson(text: string): unknown {
 	}
 }
 
-function parseRecords(value: unknown): RecordCollections {
-	const result = recordCollectionsSchema.safeParse(value);
-	if (!result.success) {
-		const collectionName = describeCollection(String(result.error.issues[0]?.path[0] ?? 'records'));
-		rejectBackup(`This backup is damaged: some of its ${collectionName} can't be read.`);
+function parseRecords(value: unknown, formatVersion: number): RecordCollections {
+	try {
+		return recordCollectionsSchema.parse(migrateRecords(value, formatVersion));
+	} catch (error) {
+		if (!(error instanceof z.ZodError)) throw error;
+		const collectionName = describeCollection(String(error.issues[0]?.path[0] ?? 'records'));
+		return rejectBackup(`This backup is damaged: some of its ${collectionName} can't be read.`);
 	}
-
-	const integrityError = findIntegrityError(result.data);
-	if (integrityError) rejectBackup(`This backup is damaged: ${integrityError}.`);
-	return result.data;
 }
 
 /** Returns the validated contents of a backup. Throws a `ValidationError` that gives the cause. */
 export function parseBackup({ text }: Pick<TextFile, 'text'>): Backup {
 	const json = parseJson(text);
 	const { formatVersion } = versionSchema.safeParse(json).data ?? rejectBackup(MESSAGES.foreign);
-	if (formatVersion > BACKUP_FORMAT_VERSION) rejectBackup(MESSAGES.newer);
+	if (formatVersion > FORMAT_VERSION) rejectBackup(MESSAGES.newer);
 
 	const { createdAt, checksum, records } =
 		envelopeSchema.safeParse(json).data ?? rejectBackup(MESSAGES.edited);
 	if (checksum !== computeBackupChecksum(createdAt, records)) rejectBackup(MESSAGES.edited);
-	return { createdAt, records: parseRecords(records) };
+
+	const parsedRecords = parseRecords(records, formatVersion);
+	const integrityError = findIntegrityError(parsedRecords);
+	if (integrityError) rejectBackup(`This backup is damaged: ${integrityError}.`);
+	return { createdAt, records: parsedRecords };
 }
 
 export function assertBackupSize(byteCount: number): void {

@@ -36,7 +36,7 @@ export const PAYMENT_EXPORT_COLUMNS = ['number', 'client', 'date', 'currency', '
 function buildInvoiceRow(records: RecordCollections, invoice: Invoice, today: IsoDate): string[] {
 	const { amountMinor, currency } = invoice;
 	const invoiceRecords = joinInvoiceRecords(records, invoice);
-	const { outstandingMinor, daysOverdue } = getInvoiceBalance(invoiceRecords, today);
+	const { receivedMinor, outstandingMinor, daysOverdue } = getInvoiceBalance(invoiceRecords, today);
 	return [
 		addFormulaGuard(invoice.number),
 		addFormulaGuard(getClient(records, invoice.clientId).name),
@@ -44,7 +44,7 @@ function buildInvoiceRow(records: RecordCollections, invoice: Invoice, today: Is
 		invoice.dueDate,
 		currency,
 		toDecimalText(amountMinor, currency),
-		toDecimalText(amountMinor - outstandingMinor, currency),
+		toDecimalText(receivedMinor, currency),
 		toDecimalText(outstandingMinor, currency),
 		invoice.status,
 		String(daysOverdue),

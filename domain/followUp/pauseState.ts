@@ -1,5 +1,5 @@
 import type { Invoice, IsoDate, Pause } from '@/types/records';
-import { addCalendarDays, countDaysBetween, getEarlierDate, getLaterDate } from '@/utils/calendar';
+import { countDaysBetween, getEarlierDate, getLaterDate } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
 
 export const PAUSE_REASON_LABELS: Record<Pause['reason'], string> = {
@@ -7,7 +7,10 @@ export const PAUSE_REASON_LABELS: Record<Pause['reason'], string> = {
 	disputed: 'Disputed',
 };
 
-export function describePause({ reason, resumeDate }: Pause, formatter: Formatter): string {
+export function describePause(
+	{ reason, resumeDate }: Pick<Pause, 'reason' | 'resumeDate'>,
+	formatter: Formatter,
+): string {
 	return `${PAUSE_REASON_LABELS[reason]} until ${formatter.formatShortDate(resumeDate)}`;
 }
 
@@ -15,11 +18,11 @@ export function findActivePause(invoice: Invoice, today: IsoDate): Pause | undef
 	return invoice.pause && today < invoice.pause.resumeDate ? invoice.pause : undefined;
 }
 
-/** Returns `date` minus the overdue days spent paused, which do not escalate a first reminder. */
-export function getAgeDate({ dueDate, pause }: Invoice, date: IsoDate): IsoDate {
-	if (!pause) return date;
+/** Counts the overdue days before `date` that the invoice spent paused. */
+export function countPausedDays({ dueDate, pause }: Invoice, date: IsoDate): number {
+	if (!pause) return 0;
 
 	const startDate = getLaterDate(pause.startDate, dueDate);
-	const pausedDayCount = countDaysBetween(startDate, getEarlierDate(pause.resumeDate, date));
-	return pausedDayCount > 0 ? addCalendarDays(date, -pausedDayCount) : date;
+	const endDate = getEarlierDate(pause.resumeDate, date);
+	return pause.earlierDayCount + Math.max(0, countDaysBetween(startDate, endDate));
 }

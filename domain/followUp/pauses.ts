@@ -1,14 +1,14 @@
 import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
-import { describePause, findActivePause, getAgeDate } from '@/domain/followUp/pauseState';
+import { countPausedDays, findActivePause } from '@/domain/followUp/pauseState';
 import { appendEvent } from '@/domain/history/events';
 import { type InvoiceRecords, getActiveInvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import { assertValid, validateDate, validateLength } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH, type Pause, type RecordCollections } from '@/types/records';
-import { joinDetails, trimToUndefined } from '@/utils/text';
+import { trimToUndefined } from '@/utils/text';
 
-export interface PauseInput extends Omit<Pause, 'startDate'> {
+export interface PauseInput extends Pick<Pause, 'reason' | 'resumeDate' | 'note'> {
 	invoiceId: string;
 }
 
@@ -29,14 +29,14 @@ export function pauseInvoice(
 
 	const pause: Pause = {
 		reason: input.reason,
-		// Backdated by the length of the pause that this one replaces.
-		startDate: getAgeDate(invoiceRecords.invoice, context.today),
+		startDate: context.today,
 		resumeDate: input.resumeDate,
+		earlierDayCount: countPausedDays(invoiceRecords.invoice, context.today),
 		note: trimToUndefined(input.note),
 	};
 	const updatedInvoice = appendEvent(
 		setInvoiceFields(invoiceRecords, { pause }),
-		{ kind: 'paused', summary: joinDetails(describePause(pause, context.formatter), pause.note) },
+		{ kind: 'paused', reason: pause.reason, resumeDate: pause.resumeDate, summary: pause.note },
 		context,
 	);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
@@ -61,7 +61,7 @@ export function resumeInvoice(
 
 	const updatedInvoice = appendEvent(
 		endPause(invoiceRecords, context.today),
-		{ kind: 'note', summary: 'Follow-ups resumed' },
+		{ kind: 'resumed' },
 		context,
 	);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);

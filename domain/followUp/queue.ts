@@ -30,10 +30,10 @@ function buildQueueItem(
 	context: QueryContext,
 ): QueueItem {
 	const invoiceRecords = joinInvoiceRecords(records, invoice);
-	const { outstandingMinor, daysOverdue } = getInvoiceBalance(invoiceRecords, context.today);
+	const balance = getInvoiceBalance(invoiceRecords, context.today);
 	const client = getClient(records, invoice.clientId);
 	const action = getNextAction(invoiceRecords, context);
-	return { invoice, outstandingMinor, daysOverdue, client, action };
+	return Object.assign(balance, { client, action });
 }
 
 function getQueueSection(action: NextAction, today: IsoDate): QueueSection {

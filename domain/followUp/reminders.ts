@@ -1,13 +1,12 @@
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { ConflictError, ProRequiredError } from '@/domain/errors';
 import { findActivePause } from '@/domain/followUp/pauseState';
-import { findNextStep, REMINDER_STEPS } from '@/domain/followUp/sequence';
+import { findNextStep } from '@/domain/followUp/sequence';
 import {
 	findStageStep,
 	getAvailableStages,
 	getStageSteps,
 	isStageLocked,
-	STAGE_LABELS,
 } from '@/domain/followUp/stages';
 import { appendEvent, findLastSentReminder } from '@/domain/history/events';
 import {
@@ -24,14 +23,13 @@ import {
 	getActiveInvoiceRecords,
 } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
-import type {
-	FollowUpEvent,
-	Invoice,
-	IsoDate,
-	MessageStage,
-	RecordCollections,
-	ReminderStep,
-	SequenceStep,
+import {
+	type ReminderEvent,
+	type Invoice,
+	type IsoDate,
+	type MessageStage,
+	type RecordCollections,
+	type ReminderStep,
 } from '@/types/records';
 
 export interface MessageInput {
@@ -75,7 +73,7 @@ export function getIncludedInvoices(
 
 function appendReminder(
 	invoiceRecords: InvoiceRecords,
-	fields: Pick<FollowUpEvent, 'stage' | 'step' | 'summary'>,
+	fields: Pick<ReminderEvent, 'stage' | 'step' | 'mainInvoiceNumber'>,
 	context: CommandContext,
 ): InvoiceRecords {
 	const previousStep = invoiceRecords.invoice.sequenceStep;
@@ -92,11 +90,11 @@ function appendReminder(
 function findIncludedStep(
 	invoiceRecords: InvoiceRecords,
 	stage: MessageStage,
-	today: IsoDate,
+	context: QueryContext,
 ): ReminderStep | undefined {
-	const nextStep = findNextStep(invoiceRecords, today);
+	const nextStep = findNextStep(invoiceRecords, context);
 	const lastStageStep = getStageSteps(stage).at(-1);
-	if (!nextStep || nextStep.date > today || !lastStageStep) return undefined;
+	if (!nextStep || nextStep.date > context.today || !lastStageStep) return undefined;
 
 	const step = nextStep.step < lastStageStep ? nextStep.step : lastStageStep;
 	return step > invoiceRecords.invoice.sequenceStep ? step : undefined;
@@ -124,24 +122,19 @@ export function markMessageSent(
 	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
 	assertStageUsable(invoiceRecords, stage, context);
 
-	const summary = `${STAGE_LABELS[stage]} sent`;
-	const step = findStageStep(invoiceRecords, stage, today);
-	const mainInvoice = appendReminder(invoiceRecords, { stage, step, summary }, context);
+	const step = findStageStep(invoiceRecords, stage, context);
+	const mainInvoice = appendReminder(invoiceRecords, { stage, step }, context);
 
 	const includedInvoices = getIncludedInvoices(records, input, today).map(({ invoice }) => {
 		const includedRecords = joinInvoiceRecords(records, invoice);
 		const fields = {
 			stage,
-			step: findIncludedStep(includedRecords, stage, today),
-			summary: `Included in the message for ${invoiceRecords.invoice.number}`,
+			step: findIncludedStep(includedRecords, stage, context),
+			mainInvoiceNumber: invoiceRecords.invoice.number,
 		};
 		return appendReminder(includedRecords, fields, context);
 	});
 	return applyInvoiceUpdates(records, [mainInvoice, ...includedInvoices], context);
-}
-
-function getHighestSentStep(events: readonly FollowUpEvent[]): SequenceStep {
-	return REMINDER_STEPS.findLast((step) => events.some((event) => event.step === step)) ?? 0;
 }
 
 /** Removes the latest sent reminder from the history and restores the step before it. */
@@ -157,7 +150,7 @@ export function removeLastReminder(
 	}
 
 	const events = invoiceRecords.events.filter(({ id }) => id !== eventId);
-	const previousStep = reminder.previousStep ?? getHighestSentStep(events);
+	const { previousStep } = reminder;
 	// A new due date can have restarted the sequence since the reminder.
 	const currentStep = invoiceRecords.invoice.sequenceStep;
 	const sequenceStep = previousStep < currentStep ? previousStep : currentStep;

@@ -2,6 +2,7 @@ import type { QueryContext } from '@/domain/context';
 import {
 	FINAL_STEP,
 	findNextStep,
+	getEffectiveStep,
 	isStepLocked,
 	REMINDER_STEPS,
 	STEP_STAGES,
@@ -28,17 +29,20 @@ export function isStageLocked(stage: MessageStage, isPro: boolean): boolean {
 }
 
 /** After the sequence ends, the final step can be sent again. */
-export function getCurrentStep(invoiceRecords: InvoiceRecords, today: IsoDate): ReminderStep {
-	return findNextStep(invoiceRecords, today)?.step ?? FINAL_STEP;
+export function getCurrentStep(
+	invoiceRecords: InvoiceRecords,
+	context: QueryContext,
+): ReminderStep {
+	return findNextStep(invoiceRecords, context)?.step ?? FINAL_STEP;
 }
 
 /** Returns the step of `stage` that is nearest to the invoice's current step. */
 export function findStageStep(
 	invoiceRecords: InvoiceRecords,
 	stage: MessageStage,
-	today: IsoDate,
+	context: QueryContext,
 ): ReminderStep | undefined {
-	const currentStep = getCurrentStep(invoiceRecords, today);
+	const currentStep = getCurrentStep(invoiceRecords, context);
 	const stageSteps = getStageSteps(stage);
 	return stageSteps.findLast((step) => step <= currentStep) ?? stageSteps[0];
 }
@@ -53,13 +57,13 @@ export function getAvailableStages(invoiceRecords: InvoiceRecords, today: IsoDat
 /** Returns the stage that Message Preview opens on. It is never locked. */
 export function getDefaultStage(
 	invoiceRecords: InvoiceRecords,
-	{ today, isPro }: QueryContext,
+	context: QueryContext,
 ): MessageStage {
 	if (findPendingBrokenPromise(invoiceRecords) && !findKeepablePromise(invoiceRecords)) {
 		return 'promise_follow_up';
 	}
-	if (today <= invoiceRecords.invoice.dueDate) return 'pre_due';
+	if (context.today <= invoiceRecords.invoice.dueDate) return 'pre_due';
 
-	const step = getCurrentStep(invoiceRecords, today);
-	return isStepLocked(step, isPro) ? 'friendly' : STEP_STAGES[step];
+	const step = getCurrentStep(invoiceRecords, context);
+	return STEP_STAGES[getEffectiveStep(step, context.isPro)];
 }

@@ -1,12 +1,13 @@
 import type { QueryContext } from '@/domain/context';
 import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
 import {
+	getEffectiveStep,
 	findNextStep,
 	getStepDate,
 	isStepLocked,
 	REMINDER_STEPS,
 } from '@/domain/followUp/sequence';
-import { findLastSentDate } from '@/domain/history/events';
+import { getSentReminders, findLastSentDate } from '@/domain/history/events';
 import { findOpenPromise, findPendingBrokenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, ReminderStep } from '@/types/records';
@@ -19,7 +20,7 @@ export type TimelineStep = { step: ReminderStep } & (
 );
 
 function buildPastStep({ invoice, events }: InvoiceRecords, step: ReminderStep): TimelineStep {
-	const date = findLastSentDate(events.filter((event) => event.step === step));
+	const date = findLastSentDate(getSentReminders(events).filter((event) => event.step === step));
 	const isSent = step === invoice.sequenceStep || (step < invoice.sequenceStep && !!date);
 	return isSent ? { step, state: 'sent', date } : { step, state: 'skipped' };
 }
@@ -27,21 +28,25 @@ function buildPastStep({ invoice, events }: InvoiceRecords, step: ReminderStep):
 /** Projects the remaining steps, assuming that each message is sent on its first possible date. */
 function buildRemainingSteps(
 	invoiceRecords: InvoiceRecords,
-	{ today, isPro }: QueryContext,
+	context: QueryContext,
 ): TimelineStep[] {
+	const { today, isPro, schedule } = context;
 	const { invoice, promises } = invoiceRecords;
-	const nextStep = findNextStep(invoiceRecords, today);
+	const nextStep = findNextStep(invoiceRecords, context);
 	if (!nextStep) return [];
 
-	// On Free, the first reminder is step 1 whatever the invoice's age.
-	const firstStep = invoice.sequenceStep === 0 && !isPro ? 1 : nextStep.step;
-	const nextMessageDate = getLaterDate(findNextFollowUpDate(invoiceRecords, today) ?? today, today);
+	const firstStep =
+		invoice.sequenceStep === 0 ? getEffectiveStep(nextStep.step, isPro) : nextStep.step;
+	const nextMessageDate = getLaterDate(
+		findNextFollowUpDate(invoiceRecords, context) ?? today,
+		today,
+	);
 	const promise = findOpenPromise(promises) ?? findPendingBrokenPromise(invoiceRecords);
 
 	const steps: TimelineStep[] = [];
 	let previousMessageDate = promise && nextMessageDate;
 	for (const step of REMINDER_STEPS.filter((candidate) => candidate >= firstStep)) {
-		const stepDate = getStepDate(invoice.dueDate, step, previousMessageDate);
+		const stepDate = getStepDate(invoice.dueDate, step, schedule, previousMessageDate);
 		const date = getLaterDate(stepDate, nextMessageDate);
 		const unlockedState = date === today ? 'due' : 'scheduled';
 		steps.push({ step, date, state: isStepLocked(step, isPro) ? 'locked' : unlockedState });

@@ -1,34 +1,41 @@
 import type { CommandContext } from '@/domain/context';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { type FollowUpEvent, type IsoDate, MAX_LENGTH } from '@/types/records';
+import {
+	type IsoDateTime,
+	type ReminderEvent,
+	type FollowUpEvent,
+	type IsoDate,
+} from '@/types/records';
 import { compareDates, toIsoDate } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
-import { truncateText } from '@/utils/text';
 
-type EventFields = Omit<FollowUpEvent, 'id' | 'invoiceId' | 'at'>;
+/** Distributes over the kinds of `Event`, which a plain `Omit` would merge. */
+type EventFields<Event = FollowUpEvent> = Event extends FollowUpEvent
+	? Omit<Event, 'id' | 'invoiceId' | 'at' | 'summary'> & { at?: IsoDateTime; summary?: string }
+	: never;
 
-/** Adds a history event dated `context.now`. */
+/** Adds a history event. `fields.at` defaults to `context.now`. */
 export function appendEvent(
 	invoiceRecords: InvoiceRecords,
 	fields: EventFields,
-	context: Pick<CommandContext, 'now' | 'createId'>,
+	context: CommandContext,
 ): InvoiceRecords {
 	const event: FollowUpEvent = {
 		id: context.createId(),
 		invoiceId: invoiceRecords.invoice.id,
-		at: context.now,
 		...fields,
-		summary: truncateText(fields.summary, MAX_LENGTH.shortNote),
+		at: fields.at ?? context.now,
+		summary: fields.summary ?? '',
 	};
 	return { ...invoiceRecords, events: [...invoiceRecords.events, event] };
 }
 
-export function getSentReminders(events: readonly FollowUpEvent[]): FollowUpEvent[] {
+export function getSentReminders(events: readonly FollowUpEvent[]): ReminderEvent[] {
 	return events.filter((event) => event.kind === 'reminder_sent');
 }
 
-export function findLastSentReminder(events: readonly FollowUpEvent[]): FollowUpEvent | undefined {
+export function findLastSentReminder(events: readonly FollowUpEvent[]): ReminderEvent | undefined {
 	return findLatest(getSentReminders(events), (event) => event.at);
 }
 

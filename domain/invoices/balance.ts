@@ -8,11 +8,19 @@ import type { Formatter } from '@/utils/formatter';
 import { sumAmounts } from '@/utils/money';
 import { compareNatural } from '@/utils/text';
 
-export interface InvoiceBalance {
-	invoice: Invoice;
+/** `amountMinor` is the sum of the other amounts. */
+interface Balance {
+	amountMinor: number;
+	receivedMinor: number;
 	outstandingMinor: number;
+}
+
+export interface InvoiceBalance extends Balance {
+	invoice: Invoice;
 	daysOverdue: number;
 }
+
+type BalanceRecords = Pick<InvoiceRecords, 'invoice' | 'payments'>;
 
 export interface CurrencyTotal {
 	currency: string;
@@ -21,11 +29,14 @@ export interface CurrencyTotal {
 	overdueMinor: number;
 }
 
-export function getOutstandingMinor({
-	invoice,
-	payments,
-}: Pick<InvoiceRecords, 'invoice' | 'payments'>): number {
-	return invoice.amountMinor - sumAmounts(payments);
+export function getBalance({ invoice, payments }: BalanceRecords): Balance {
+	const { amountMinor } = invoice;
+	const receivedMinor = sumAmounts(payments);
+	return { amountMinor, receivedMinor, outstandingMinor: amountMinor - receivedMinor };
+}
+
+export function getOutstandingMinor(records: BalanceRecords): number {
+	return getBalance(records).outstandingMinor;
 }
 
 export function getBalanceStatus(invoiceRecords: InvoiceRecords): 'active' | 'paid' {
@@ -35,10 +46,10 @@ export function getBalanceStatus(invoiceRecords: InvoiceRecords): 'active' | 'pa
 /** `daysOverdue` is 0 for an invoice that is paid in full. */
 export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceBalance {
 	const { invoice } = invoiceRecords;
-	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	const isOverdue = outstandingMinor > 0 && today > invoice.dueDate;
+	const balance = getBalance(invoiceRecords);
+	const isOverdue = balance.outstandingMinor > 0 && today > invoice.dueDate;
 	const daysOverdue = isOverdue ? countDaysBetween(invoice.dueDate, today) : 0;
-	return { invoice, outstandingMinor, daysOverdue };
+	return Object.assign(balance, { invoice, daysOverdue });
 }
 
 /** All `balances` must be in one currency. */

@@ -1,6 +1,7 @@
 import { findClientByName, validateClientName } from '@/domain/clients/clients';
 import type { QueryContext } from '@/domain/context';
 import type { FieldErrors } from '@/domain/errors';
+import { getBalance } from '@/domain/invoices/balance';
 import {
 	findClient,
 	findInvoice,
@@ -17,7 +18,6 @@ import {
 import { type Client, type Invoice, MAX_LENGTH, type RecordCollections } from '@/types/records';
 import { isCurrencyCode } from '@/utils/currencies';
 import type { Formatter } from '@/utils/formatter';
-import { sumAmounts } from '@/utils/money';
 import { getComparisonKey } from '@/utils/text';
 
 export type InvoiceFields = Pick<
@@ -97,9 +97,9 @@ function validateBalanceChange(
 		return { currency: "Currency can't change after a payment or a promised amount" };
 	}
 
-	const paidMinor = sumAmounts(invoiceRecords.payments);
-	if (input.amountMinor >= paidMinor) return {};
-	const paidAmount = formatter.formatMoney(paidMinor, invoice.currency);
+	const { receivedMinor } = getBalance(invoiceRecords);
+	if (input.amountMinor >= receivedMinor) return {};
+	const paidAmount = formatter.formatMoney(receivedMinor, invoice.currency);
 	return { amount: `Amount can't be less than the ${paidAmount} already paid` };
 }
 

@@ -35,9 +35,7 @@ function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): str
 		invoice.notes,
 		invoice.pause?.note,
 		...[...payments, ...promises].map(({ note }) => note),
-		...events
-			.filter(({ kind }) => kind === 'note' || kind === 'paused')
-			.map(({ summary }) => summary),
+		...events.map(({ summary }) => summary),
 	];
 	return toSearchText(texts.join('\n'));
 }

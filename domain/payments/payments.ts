@@ -1,5 +1,5 @@
 import type { CommandContext, QueryContext } from '@/domain/context';
-import { type FieldErrors, RecordNotFoundError } from '@/domain/errors';
+import { type FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
@@ -10,6 +10,7 @@ import {
 } from '@/domain/promises/promiseState';
 import { setPromiseState } from '@/domain/records/reconcile';
 import {
+	getChildRecord,
 	getInvoiceRecords,
 	type InvoiceRecords,
 	getActiveInvoiceRecords,
@@ -76,10 +77,9 @@ export function appendPayment(
 		isDateEstimated: fields.isDateEstimated,
 		createdAt: context.now,
 	};
-	const amount = context.formatter.formatMoney(payment.amountMinor, invoice.currency);
 	return appendEvent(
 		{ ...invoiceRecords, payments: [...payments, payment] },
-		{ kind: 'payment_logged', paymentId: payment.id, summary: `Payment of ${amount} logged` },
+		{ kind: 'payment_logged', paymentId: payment.id },
 		context,
 	);
 }
@@ -125,13 +125,13 @@ export function deletePayment(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const payment = invoiceRecords.payments.find(({ id }) => id === paymentId);
-	if (!payment) throw new RecordNotFoundError('payments', paymentId);
-
+	const payment = getChildRecord(invoiceRecords.payments, paymentId);
 	const remainingRecords: InvoiceRecords = {
 		...invoiceRecords,
 		payments: invoiceRecords.payments.filter(({ id }) => id !== paymentId),
-		events: invoiceRecords.events.filter((event) => event.paymentId !== paymentId),
+		events: invoiceRecords.events.filter(
+			(event) => event.kind !== 'payment_logged' || event.paymentId !== paymentId,
+		),
 	};
 	const reopenedRecords = reopenKeptPromises(remainingRecords, payment, context);
 	const status = shouldArchive ? 'archived' : invoiceRecords.invoice.status;

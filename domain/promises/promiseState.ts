@@ -2,7 +2,7 @@ import { getEventDate, getSentReminders } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, Payment, PaymentPromise } from '@/types/records';
-import { addCalendarDays, toIsoDate } from '@/utils/calendar';
+import { addCalendarDays } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
 import { sumAmounts } from '@/utils/money';
@@ -28,11 +28,6 @@ export function isPaidByPromisedDate(payment: Payment, promise: PaymentPromise):
 	return payment.date <= promise.promisedDate;
 }
 
-function isLoggedSincePromise(payment: Payment, promise: PaymentPromise): boolean {
-	if (payment.createdAt) return payment.createdAt >= promise.createdAt;
-	return payment.date >= toIsoDate(promise.createdAt);
-}
-
 /** Sums the payments that were logged since the promise and are dated by its date. */
 export function getPaidTowardPromiseMinor(
 	promise: PaymentPromise,
@@ -40,7 +35,7 @@ export function getPaidTowardPromiseMinor(
 ): number {
 	return sumAmounts(
 		payments.filter(
-			(payment) => isLoggedSincePromise(payment, promise) && isPaidByPromisedDate(payment, promise),
+			(payment) => payment.createdAt >= promise.createdAt && isPaidByPromisedDate(payment, promise),
 		),
 	);
 }
@@ -94,7 +89,7 @@ export function evaluatePromiseState(
 }
 
 export function describePromise(
-	{ promisedDate, amountMinor }: PaymentPromise,
+	{ promisedDate, amountMinor }: Pick<PaymentPromise, 'promisedDate' | 'amountMinor'>,
 	currency: string,
 	formatter: Formatter,
 ): string {

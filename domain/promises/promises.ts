@@ -4,7 +4,6 @@ import { endPause } from '@/domain/followUp/pauses';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
-	describePromise,
 	findKeepablePromise,
 	findOpenPromise,
 	isPromiseExpired,
@@ -23,7 +22,7 @@ import {
 	validateLength,
 } from '@/domain/validation';
 import { MAX_LENGTH, type PaymentPromise, type RecordCollections } from '@/types/records';
-import { joinDetails, trimToUndefined } from '@/utils/text';
+import { trimToUndefined } from '@/utils/text';
 
 export type PromiseInput = Pick<
 	PaymentPromise,
@@ -75,10 +74,10 @@ export function savePromise(
 
 	const promise = buildPromiseRecord(input, findOpenPromise(invoiceRecords.promises), context);
 	const promises = [...invoiceRecords.promises.filter(({ id }) => id !== promise.id), promise];
-	const description = describePromise(promise, invoiceRecords.invoice.currency, context.formatter);
+	const { promisedDate, amountMinor, note } = promise;
 	const updatedInvoice = appendEvent(
 		endPause({ ...invoiceRecords, promises }, context.today),
-		{ kind: 'promise_recorded', summary: joinDetails(description, promise.note) },
+		{ kind: 'promise_recorded', promisedDate, amountMinor, summary: note },
 		context,
 	);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
@@ -95,11 +94,7 @@ function closePromise(
 		throw new ConflictError(`invoice ${id} has no promise that can change to state ${state}`);
 	}
 	const updatedRecords = setPromiseState(invoiceRecords, promise, state, context);
-	return appendEvent(
-		updatedRecords,
-		{ kind: 'note', promiseId: promise.id, summary: `Promise ${state}` },
-		context,
-	);
+	return appendEvent(updatedRecords, { kind: `promise_${state}`, promiseId: promise.id }, context);
 }
 
 export function clearPromise(

@@ -5,7 +5,7 @@ import {
 	type InvoiceRecords,
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
-import type { RecordCollections } from '@/types/records';
+import { CHILD_COLLECTION_NAMES, type RecordCollections } from '@/types/records';
 import { isCurrencyCode } from '@/utils/currencies';
 import { getMaxAmountMinor } from '@/utils/money';
 import { getComparisonKey } from '@/utils/text';
@@ -22,9 +22,9 @@ function hasDuplicates(keys: readonly string[]): boolean {
 }
 
 function findDuplicateError(records: RecordCollections): string | undefined {
-	const { clients, invoices, payments, promises, events, templates } = records;
-	for (const [name, items] of Object.entries({ clients, invoices, payments, promises, events })) {
-		if (hasDuplicates(items.map(({ id }) => id))) {
+	const { invoices, templates } = records;
+	for (const name of ['clients', 'invoices', ...CHILD_COLLECTION_NAMES] as const) {
+		if (hasDuplicates(records[name].map(({ id }) => id))) {
 			return `one of its ${describeCollection(name)} appears twice`;
 		}
 	}
@@ -39,21 +39,24 @@ function findDuplicateError(records: RecordCollections): string | undefined {
 }
 
 function findOrphanError(records: RecordCollections): string | undefined {
-	const { invoices, payments, promises, events } = records;
-	for (const [name, items] of Object.entries({ payments, promises, events })) {
-		const hasOrphan = items.some(({ invoiceId }) => !findInvoice(records, invoiceId));
+	for (const name of CHILD_COLLECTION_NAMES) {
+		const hasOrphan = records[name].some(({ invoiceId }) => !findInvoice(records, invoiceId));
 		if (hasOrphan) return `one of its ${describeCollection(name)} belongs to no invoice`;
 	}
 
-	const orphanInvoice = invoices.find(({ clientId }) => !findClient(records, clientId));
+	const orphanInvoice = records.invoices.find(({ clientId }) => !findClient(records, clientId));
 	return orphanInvoice && `invoice ${orphanInvoice.number} has no client`;
+}
+
+function isMissing(items: readonly { id: string }[], id: string | undefined): boolean {
+	return id !== undefined && !items.some((item) => item.id === id);
 }
 
 function hasDanglingEvent({ payments, promises, events }: InvoiceRecords): boolean {
 	return events.some(
-		({ paymentId, promiseId }) =>
-			(paymentId !== undefined && !payments.some(({ id }) => id === paymentId)) ||
-			(promiseId !== undefined && !promises.some(({ id }) => id === promiseId)),
+		(event) =>
+			(event.kind === 'payment_logged' && isMissing(payments, event.paymentId)) ||
+			('promiseId' in event && isMissing(promises, event.promiseId)),
 	);
 }
 

@@ -4,9 +4,13 @@ import { appendEvent } from '@/domain/history/events';
 import { getBalanceStatus } from '@/domain/invoices/balance';
 import { evaluatePromiseState, getPromiseExpiryDate } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { Invoice, PaymentPromise } from '@/types/records';
+import type { FollowUpEvent, Invoice, PaymentPromise } from '@/types/records';
 import { getStartOfDay } from '@/utils/calendar';
 import { replaceItem } from '@/utils/collections';
+
+function isOutcomeEvent(event: FollowUpEvent, promise: PaymentPromise): boolean {
+	return event.kind !== 'reminder_sent' && 'promiseId' in event && event.promiseId === promise.id;
+}
 
 /** Sets a promise's state, and removes the history event of the outcome that no longer holds. */
 export function setPromiseState(
@@ -20,18 +24,15 @@ export function setPromiseState(
 	const updatedRecords: InvoiceRecords = {
 		...invoiceRecords,
 		promises: replaceItem(invoiceRecords.promises, { ...promise, state }),
-		events: invoiceRecords.events.filter(
-			(event) => event.kind === 'reminder_sent' || event.promiseId !== promise.id,
-		),
+		events: invoiceRecords.events.filter((event) => !isOutcomeEvent(event, promise)),
 	};
 	if (state !== 'broken') return updatedRecords;
 
-	const summary = `Promise for ${context.formatter.formatShortDate(promise.promisedDate)} broken`;
-	const brokenAt = getStartOfDay(getPromiseExpiryDate(promise));
+	const at = getStartOfDay(getPromiseExpiryDate(promise));
 	return appendEvent(
 		updatedRecords,
-		{ kind: 'promise_broken', promiseId: promise.id, summary },
-		{ ...context, now: brokenAt },
+		{ kind: 'promise_broken', promiseId: promise.id, at },
+		context,
 	);
 }
 
@@ -67,7 +68,7 @@ export function reconcileInvoice(
 	const { invoice } = updatedRecords;
 	const { status, archivedFromStatus } = getStatusFields(updatedRecords);
 	const nextFollowUpDate =
-		status === 'active' ? (findNextFollowUpDate(updatedRecords, context.today) ?? null) : null;
+		status === 'active' ? (findNextFollowUpDate(updatedRecords, context) ?? null) : null;
 
 	const isCurrent =
 		invoice.status === status &&

@@ -1,21 +1,20 @@
 import { ConflictError, RecordNotFoundError } from '@/domain/errors';
-import type {
-	Client,
-	FollowUpEvent,
-	Invoice,
-	Payment,
-	PaymentPromise,
-	RecordCollections,
+import {
+	type ChildRecord,
+	type ChildCollections,
+	type Client,
+	type FollowUpEvent,
+	type Invoice,
+	type Payment,
+	type PaymentPromise,
+	type RecordCollections,
 } from '@/types/records';
 import { groupByKey, indexById } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
 
 /** An invoice with every record that belongs to it. */
-export interface InvoiceRecords {
+export interface InvoiceRecords extends ChildCollections {
 	invoice: Invoice;
-	payments: readonly Payment[];
-	promises: readonly PaymentPromise[];
-	events: readonly FollowUpEvent[];
 }
 
 function groupByInvoiceId<Item extends { invoiceId: string }>(items: Item[]): Map<string, Item[]> {
@@ -87,4 +86,11 @@ export function getActiveInvoiceRecords(
 		throw new ConflictError(`invoice ${invoiceId} has status ${status}, expected active`);
 	}
 	return invoiceRecords;
+}
+
+/** Returns the record with `id` from one collection of an `InvoiceRecords`. */
+export function getChildRecord<Item extends ChildRecord>(items: readonly Item[], id: string): Item {
+	const item = items.find((candidate) => candidate.id === id);
+	if (!item) throw new RecordNotFoundError('invoice', id);
+	return item;
 }

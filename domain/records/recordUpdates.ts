@@ -2,7 +2,12 @@ import type { CommandContext } from '@/domain/context';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
 import { reconcileInvoice } from '@/domain/records/reconcile';
 import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
-import type { Invoice, RecordCollections } from '@/types/records';
+import {
+	type ChildCollections,
+	type ChildRecord,
+	type Invoice,
+	type RecordCollections,
+} from '@/types/records';
 import { replaceItems } from '@/utils/collections';
 
 export function setInvoiceFields(
@@ -18,18 +23,24 @@ export function replaceInvoiceRecords(
 	invoiceIds: ReadonlySet<string>,
 	replacements: readonly InvoiceRecords[],
 ): RecordCollections {
-	const isReplaced = (record: { invoiceId: string }): boolean => invoiceIds.has(record.invoiceId);
-	const invoices = replacements.map((replacement) => replacement.invoice);
-	const payments = replacements.flatMap((replacement) => replacement.payments);
-	const promises = replacements.flatMap((replacement) => replacement.promises);
-	const events = replacements.flatMap((replacement) => replacement.events);
-	return {
-		...records,
-		invoices: replaceItems(records.invoices, ({ id }) => invoiceIds.has(id), invoices),
-		payments: replaceItems(records.payments, isReplaced, payments),
-		promises: replaceItems(records.promises, isReplaced, promises),
-		events: replaceItems(records.events, isReplaced, events),
+	function replaceChildren<Item extends ChildRecord>(
+		selectItems: (source: ChildCollections) => Item[],
+	): Item[] {
+		const isReplaced = ({ invoiceId }: Item): boolean => invoiceIds.has(invoiceId);
+		return replaceItems(selectItems(records), isReplaced, replacements.flatMap(selectItems));
+	}
+
+	const children: ChildCollections = {
+		payments: replaceChildren(({ payments }) => payments),
+		promises: replaceChildren(({ promises }) => promises),
+		events: replaceChildren(({ events }) => events),
 	};
+	const invoices = replaceItems(
+		records.invoices,
+		({ id }) => invoiceIds.has(id),
+		replacements.map(({ invoice }) => invoice),
+	);
+	return { ...records, invoices, ...children };
 }
 
 /** Reconciles each of `updatedInvoices` and writes it into `records`. */

@@ -11,7 +11,13 @@ import {
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
 import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
-import type { Client, Invoice, RecordCollections } from '@/types/records';
+import {
+	CHILD_COLLECTION_NAMES,
+	type ChildRecord,
+	type Client,
+	type Invoice,
+	type RecordCollections,
+} from '@/types/records';
 
 /** The records on both sides of one commit. */
 export interface RecordChange {
@@ -20,11 +26,9 @@ export interface RecordChange {
 }
 
 function getChangedInvoiceIds({ before, after }: RecordChange): Set<string> {
-	const childRecords = [
-		...xor(before.payments, after.payments),
-		...xor(before.promises, after.promises),
-		...xor(before.events, after.events),
-	];
+	const childRecords = CHILD_COLLECTION_NAMES.flatMap((name) =>
+		xor<ChildRecord>(before[name], after[name]),
+	);
 	return new Set([
 		...xor(before.invoices, after.invoices).map(({ id }) => id),
 		...childRecords.map(({ invoiceId }) => invoiceId),

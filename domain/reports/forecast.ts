@@ -31,16 +31,16 @@ function getExpectedPayments(
 ): ExpectedPayment[] {
 	const { invoice, payments, promises } = invoiceRecords;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	const usualDate = addCalendarDays(invoice.dueDate, medianDaysLate);
+	const medianPaymentDate = addCalendarDays(invoice.dueDate, medianDaysLate);
 	const promise = findOpenPromise(promises);
-	if (!promise) return [{ date: usualDate, amountMinor: outstandingMinor }];
+	if (!promise) return [{ date: medianPaymentDate, amountMinor: outstandingMinor }];
 
 	const unpaidPromisedMinor =
 		(promise.amountMinor ?? Infinity) - getPaidTowardPromiseMinor(promise, payments);
 	const promisedMinor = Math.min(outstandingMinor, Math.max(0, unpaidPromisedMinor));
 	return [
 		{ date: promise.promisedDate, amountMinor: promisedMinor },
-		{ date: usualDate, amountMinor: outstandingMinor - promisedMinor },
+		{ date: medianPaymentDate, amountMinor: outstandingMinor - promisedMinor },
 	];
 }
 

@@ -43,13 +43,13 @@ function buildAccount(
 		currency,
 		balance: formatAmount(total.outstandingMinor),
 		overdueBalance: total.overdueMinor > 0 ? formatAmount(total.overdueMinor) : undefined,
-		invoiceRows: balances.map(({ invoice, outstandingMinor, daysOverdue }) => [
+		invoiceRows: balances.map(({ invoice, receivedMinor, outstandingMinor, daysOverdue }) => [
 			invoice.number,
 			formatMediumDate(invoice.issueDate),
 			formatMediumDate(invoice.dueDate),
 			daysOverdue > 0 ? formatCount(daysOverdue, 'day') : EMPTY_CELL,
 			formatAmount(invoice.amountMinor),
-			formatAmount(invoice.amountMinor - outstandingMinor),
+			formatAmount(receivedMinor),
 			formatAmount(outstandingMinor),
 		]),
 		paymentRows: payments.map(({ invoice, payment }) => [

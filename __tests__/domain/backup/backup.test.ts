@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import backupFormat1 from '@/__tests__/fixtures/format1/minimalBackup.json';
 import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
 import {
+	buildEventBase,
 	buildClient,
 	buildContext,
 	buildEvent,
@@ -84,7 +85,7 @@ describe('parseBackup', () => {
 		['a changed amount', BACKUP_TEXT.replace('100000', '100001'), 'changed after it was made'],
 		['a changed date', BACKUP_TEXT.replace('"2027-', '"2028-'), 'changed after it was made'],
 		['a removed checksum', BACKUP_TEXT.replace('checksum', 'x'), 'changed after it was made'],
-		['a newer version', '{"format":"dueward-backup","formatVersion":2}', 'newer version'],
+		['a newer version', '{"format":"dueward-backup","formatVersion":3}', 'newer version'],
 		['other JSON', '{"invoices":[]}', "isn't a Dueward backup"],
 		['a CSV file', 'number,client', "isn't a Dueward backup"],
 		['an empty file', '', "isn't a Dueward backup"],
@@ -109,7 +110,10 @@ describe('parseBackup', () => {
 		['payments belongs to no invoice', { payments: [buildPayment({ invoiceId: 'x' })] }],
 		['promises belongs to no invoice', { promises: [buildPromise({ invoiceId: 'x' })] }],
 		['history entries belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
-		['is missing a payment', { events: [buildEvent({ paymentId: 'x' })] }],
+		[
+			'is missing a payment',
+			{ events: [{ ...buildEventBase(), kind: 'payment_logged', paymentId: 'x' }] },
+		],
 		['is missing a payment or a promise', { events: [buildEvent({ promiseId: 'x' })] }],
 		['INV-1 has an unknown currency', { invoices: [buildInvoice({ currency: 'ZZZ' })] }],
 		['default currency is unknown', { settings: { lastCurrency: 'ZZZ' } }],

@@ -29,11 +29,11 @@ describe('a pause', () => {
 				note: ' Hours ',
 			});
 			expect(after.events).toMatchObject([
-				{ kind: 'paused', summary: 'Disputed until Mar 20 · Hours' },
+				{ kind: 'paused', reason: 'disputed', resumeDate: '2027-03-20', summary: 'Hours' },
 			]);
 		});
 
-		it('should shorten a history summary to 200 characters', () => {
+		it('should store a note of 200 characters whole', () => {
 			const { after } = createScenario().pauseInvoice('2027-03-20', { note: 'N'.repeat(200) });
 			expect(after.events[0]?.summary).toHaveLength(200);
 		});

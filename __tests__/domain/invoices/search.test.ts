@@ -1,14 +1,15 @@
 import {
+	buildEventBase,
 	buildClient,
-	buildEvent,
 	buildInvoice,
 	buildPayment,
 	buildPromise,
 	buildRecords,
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
-import { buildInvoices } from '@/__tests__/support/scenario';
+import { createScenario, buildInvoices } from '@/__tests__/support/scenario';
 import { searchInvoices } from '@/domain/invoices/search';
+import { clearPromise } from '@/domain/promises/promises';
 
 function searchNumbers(overrides: RecordOverrides, query: string) {
 	const records = buildRecords({ invoices: [buildInvoice()], ...overrides });
@@ -17,7 +18,7 @@ function searchNumbers(overrides: RecordOverrides, query: string) {
 
 describe('searchInvoices', () => {
 	it('should find the note of an earlier pause', () => {
-		const events = [buildEvent({ kind: 'paused', summary: 'Disputed until Mar 9 · Overtime' })];
+		const { events } = createScenario().pauseInvoice('2027-03-09', { note: 'Overtime' }).after;
 		expect(searchNumbers({ events }, 'overtime')).toEqual(['INV-1']);
 	});
 
@@ -51,16 +52,22 @@ describe('searchInvoices', () => {
 		['invoice', { invoices: buildInvoices({ notes: 'Logo redesign' }) }],
 		['payment', { payments: [buildPayment({ note: 'Logo redesign' })] }],
 		['promise', { promises: [buildPromise({ note: 'Logo redesign' })] }],
-		['history', { events: [buildEvent({ kind: 'note', summary: 'Logo redesign' })] }],
+		['history', { events: [{ ...buildEventBase(), kind: 'note', summary: 'Logo redesign' }] }],
 	])('should match the %s note', (_source, overrides) => {
 		expect(searchNumbers(overrides, 'logo')).toEqual(['INV-1']);
 	});
 
-	it('should not match a generated history entry', () => {
-		const events = [buildEvent({ summary: 'Friendly reminder sent' })];
+	it.each(['reminder', 'promised', 'cleared'])(
+		'should not match a system event with %j',
+		(query) => {
+			const scenario = createScenario();
+			scenario.markSent('friendly');
+			scenario.savePromise('2027-03-10');
+			scenario.runCommand(clearPromise, 'invoice-1');
 
-		expect(searchNumbers({ events }, 'reminder')).toEqual([]);
-	});
+			expect(searchNumbers(scenario.getRecords(), query)).toEqual([]);
+		},
+	);
 
 	it.each([
 		['active', 'INV-1'],

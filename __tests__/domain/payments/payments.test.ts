@@ -47,7 +47,7 @@ describe('payments', () => {
 			const scenario = createScenario();
 			scenario.logPayment(40_000);
 			expect(scenario.getRecords().events).toMatchObject([
-				{ kind: 'payment_logged', summary: 'Payment of €400.00 logged' },
+				{ kind: 'payment_logged', paymentId: scenario.getRecords().payments[0]?.id },
 			]);
 		});
 
@@ -85,10 +85,8 @@ describe('payments', () => {
 			scenario.logPayment(10_000);
 			scenario.logPayment(20_000);
 			scenario.deleteLastPayment();
-			expect(scenario.getRecords()).toMatchObject({
-				payments: [{ amountMinor: 10_000 }],
-				events: [{ summary: 'Payment of €100.00 logged' }],
-			});
+			expect(scenario.getRecords().payments).toMatchObject([{ amountMinor: 10_000 }]);
+			expect(scenario.getEventDescriptions()).toEqual(['Payment of €100.00 logged']);
 		});
 
 		it('should leave an archived invoice archived', () => {

@@ -111,7 +111,7 @@ describe('a broken promise', () => {
 			const scenario = createBrokenScenario();
 			scenario.markSent('promise_follow_up');
 			scenario.logPayment(100_000, { date: '2027-03-13' });
-			expect(scenario.getRecords().events.map(({ stage }) => stage)).toContain('promise_follow_up');
+			expect(scenario.getEventKinds()).toContain('reminder_sent');
 		});
 
 		it('should lose that event when a backdated payment keeps it', () => {

@@ -2,7 +2,13 @@ import { buildInvoice } from '@/__tests__/support/builders';
 import { buildAgingBuckets } from '@/domain/reports/aging';
 
 function buildBalance(daysOverdue: number) {
-	return { invoice: buildInvoice(), outstandingMinor: 100, daysOverdue };
+	return {
+		invoice: buildInvoice(),
+		amountMinor: 100,
+		receivedMinor: 0,
+		outstandingMinor: 100,
+		daysOverdue,
+	};
 }
 
 describe('buildAgingBuckets', () => {

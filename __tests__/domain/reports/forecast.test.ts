@@ -103,7 +103,9 @@ describe('buildForecast', () => {
 			['disputed', '2027-03-21', 'past'],
 			['snoozed', '2027-03-22', 'past'],
 		] as const)('should count "%s until %s" as %s', (reason, resumeDate, expectedPeriod) => {
-			const invoices = buildInvoices({ pause: { reason, startDate: '2027-03-10', resumeDate } });
+			const invoices = buildInvoices({
+				pause: { reason, startDate: '2027-03-10', earlierDayCount: 0, resumeDate },
+			});
 
 			expect(getAmountsByPeriod({ invoices })).toEqual({ [expectedPeriod]: 100_000 });
 		});

@@ -1,7 +1,7 @@
 import {
+	buildEventBase,
 	buildClient,
 	buildContext,
-	buildEvent,
 	buildPayment,
 	buildPromise,
 	type RecordOverrides,
@@ -131,6 +131,7 @@ describe('buildStatementFile', () => {
 			const pause: Pause = {
 				reason: 'disputed',
 				startDate: '2027-03-10',
+				earlierDayCount: 0,
 				resumeDate: '2027-04-01',
 				note,
 			};
@@ -140,7 +141,7 @@ describe('buildStatementFile', () => {
 				invoices: buildInvoices({ notes: note, pause }),
 				payments: [buildPayment({ note })],
 				promises: [buildPromise({ note })],
-				events: [buildEvent({ kind: 'note', summary: note })],
+				events: [{ ...buildEventBase(), kind: 'note', summary: note }],
 			});
 
 			expect(html).not.toContain(note);

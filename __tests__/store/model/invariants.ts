@@ -36,7 +36,7 @@ function expectValidPromises(records: RecordCollections): void {
 	expect(getActiveIds(records)).toEqual(expect.arrayContaining(promisedIds));
 
 	const brokenIds = records.promises.filter(({ state }) => state === 'broken').map(({ id }) => id);
-	const brokenEvents = records.events.filter(({ kind }) => kind === 'promise_broken');
+	const brokenEvents = records.events.filter((event) => event.kind === 'promise_broken');
 	expect(brokenEvents.map(({ promiseId }) => promiseId).sort()).toEqual(brokenIds.sort());
 }
 
@@ -54,10 +54,8 @@ function expectNoOrphans({
 		...[...payments, ...promises, ...events].filter(({ invoiceId }) =>
 			isMissing(invoices, invoiceId),
 		),
-		...events.filter(
-			({ paymentId, promiseId }) =>
-				isMissing(payments, paymentId) || isMissing(promises, promiseId),
-		),
+		...events.filter((event) => 'paymentId' in event && isMissing(payments, event.paymentId)),
+		...events.filter((event) => 'promiseId' in event && isMissing(promises, event.promiseId)),
 	]).toEqual([]);
 }
 

@@ -10,7 +10,6 @@ import {
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { buildNewInvoice } from '@/domain/invoices/invoices';
 import { appendPayment } from '@/domain/payments/payments';
-import { describePromise } from '@/domain/promises/promiseState';
 import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import type { Client, IsoDate, PaymentPromise, RecordCollections } from '@/types/records';
@@ -40,7 +39,7 @@ function appendImportedPromise(
 	promisedDate: IsoDate,
 	context: CommandContext,
 ): InvoiceRecords {
-	const { id: invoiceId, currency } = invoiceRecords.invoice;
+	const invoiceId = invoiceRecords.invoice.id;
 	const promise: PaymentPromise = {
 		id: context.createId(),
 		invoiceId,
@@ -48,10 +47,9 @@ function appendImportedPromise(
 		state: 'open',
 		createdAt: context.now,
 	};
-	const summary = describePromise(promise, currency, context.formatter);
 	return appendEvent(
 		{ ...invoiceRecords, promises: [promise] },
-		{ kind: 'promise_recorded', summary },
+		{ kind: 'promise_recorded', promisedDate },
 		context,
 	);
 }

@@ -1,0 +1,45 @@
+import {
+	type Format1Event,
+	type Format1Invoice,
+	type Format1Payment,
+	format1Schema,
+} from '@/domain/records/migrations/format1';
+import { migrateEvent } from '@/domain/records/migrations/toFormat2Events';
+import { countDaysBetween, getLaterDate, toIsoDate, toLocalInstant } from '@/utils/calendar';
+import { groupByKey } from '@/utils/collections';
+
+/** Format 1 moved `startDate` back by the days of earlier pauses. Its event has the true date. */
+function migrateInvoice(invoice: Format1Invoice, events: readonly Format1Event[]): unknown {
+	const { pause } = invoice;
+	if (!pause) return invoice;
+
+	const pausedAt = events.findLast(({ kind }) => kind === 'paused')?.at;
+	const startDate = pausedAt ? getLaterDate(toIsoDate(pausedAt), pause.startDate) : pause.startDate;
+	const earlierDayCount = countDaysBetween(pause.startDate, startDate);
+	return { ...invoice, pause: { ...pause, startDate, earlierDayCount } };
+}
+
+/** In format 1, a payment without `createdAt` counted as logged at the end of its date. */
+function migratePayment(payment: Format1Payment): unknown {
+	if (payment.createdAt) return payment;
+	return { ...payment, createdAt: toLocalInstant(payment.date, '23:59').toISOString() };
+}
+
+export function migrateToFormat2(format1Records: unknown): unknown {
+	const records = format1Schema.parse(format1Records);
+	const eventsByInvoiceId = groupByKey(records.events, ({ invoiceId }) => invoiceId);
+	const promisesByInvoiceId = groupByKey(records.promises, ({ invoiceId }) => invoiceId);
+	const getEvents = (invoiceId: string): Format1Event[] => eventsByInvoiceId.get(invoiceId) ?? [];
+
+	return {
+		...records,
+		invoices: records.invoices.map((invoice) => migrateInvoice(invoice, getEvents(invoice.id))),
+		payments: records.payments.map(migratePayment),
+		events: records.events.map((event) =>
+			migrateEvent(event, {
+				events: getEvents(event.invoiceId),
+				promises: promisesByInvoiceId.get(event.invoiceId) ?? [],
+			}),
+		),
+	};
+}

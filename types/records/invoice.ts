@@ -1,0 +1,53 @@
+import * as z from 'zod';
+
+import {
+	amountMinorSchema,
+	currencySchema,
+	dateSchema,
+	dateTimeSchema,
+	idSchema,
+	invoiceNumberSchema,
+	longNoteSchema,
+	shortNoteSchema,
+} from '@/types/records/fields';
+
+export const sequenceStepSchema = z.literal([0, 1, 2, 3, 4]);
+export const pauseReasonSchema = z.enum(['snoozed', 'disputed']);
+
+/** The latest pause. It stays after it ends, because paused days do not escalate a first reminder. */
+const pauseRecordSchema = z.object({
+	reason: pauseReasonSchema,
+	startDate: dateSchema,
+	/** The first date on which the invoice is no longer paused. */
+	resumeDate: dateSchema,
+	/** The overdue days that earlier pauses covered. */
+	earlierDayCount: z.int().nonnegative(),
+	note: shortNoteSchema.optional(),
+});
+
+export const invoiceRecordSchema = z.object({
+	id: idSchema,
+	clientId: idSchema,
+	number: invoiceNumberSchema,
+	issueDate: dateSchema,
+	dueDate: dateSchema,
+	amountMinor: amountMinorSchema,
+	currency: currencySchema,
+	notes: longNoteSchema.optional(),
+	status: z.enum(['active', 'paid', 'archived']),
+	archivedFromStatus: z.enum(['active', 'paid']).optional(),
+	/** The highest step marked as sent; 0 before the first reminder. */
+	sequenceStep: sequenceStepSchema,
+	nextFollowUpDate: dateSchema.nullish(),
+	pause: pauseRecordSchema.optional(),
+	createdAt: dateTimeSchema,
+	updatedAt: dateTimeSchema,
+});
+
+export const PAUSE_REASONS = pauseReasonSchema.options;
+
+export type Invoice = z.infer<typeof invoiceRecordSchema>;
+export type InvoiceStatus = Invoice['status'];
+export type Pause = z.infer<typeof pauseRecordSchema>;
+export type SequenceStep = z.infer<typeof sequenceStepSchema>;
+export type ReminderStep = Exclude<SequenceStep, 0>;
