@@ -85,7 +85,7 @@ describe('Check 4: copy and mark sent', () => {
 		expect(screen.getByLabelText(/^Step 2, Firm, Mar 27/)).toBeOnTheScreen();
 	});
 
-	it('should move the notice to the date of the next step on Pro', async () => {
+	it('should reschedule the notice to the date of the next step on Pro', async () => {
 		const { notifier } = await sendCopiedReminder({ isPro: true });
 
 		expect(notifier.getScheduledNotices()).toMatchObject([{ fireAt: '2027-03-27T09:00:00.000Z' }]);
@@ -167,10 +167,15 @@ describe('Check 7: broken promise', () => {
 	});
 
 	it('should make a follow-up due today', async () => {
-		const { notifier } = await launchOnDayAfterPromise();
+		await launchOnDayAfterPromise();
 
 		expect(getQueueRows()).toEqual(['Needs action today', 'INV-1']);
 		expect(getButton('Follow up on promise')).toBeOnTheScreen();
+	});
+
+	it('should schedule a notice for today', async () => {
+		const { notifier } = await launchOnDayAfterPromise();
+
 		expect(notifier.getScheduledNotices()).toMatchObject([{ fireAt: '2027-03-22T09:00:00.000Z' }]);
 	});
 });

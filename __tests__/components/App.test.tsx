@@ -19,7 +19,7 @@ describe('App', () => {
 	});
 
 	describe('date change', () => {
-		it('should recount the days at midnight', async () => {
+		it('should recompute the days overdue at midnight', async () => {
 			const { services } = await renderApp({ invoices, now: '2027-03-01T23:59' });
 			expect(screen.getByText('Due today')).toBeOnTheScreen();
 
@@ -51,13 +51,13 @@ describe('App', () => {
 			['/invoices/unknown/message', 'Invoice no longer exists'],
 			['/clients/unknown', 'Client no longer exists'],
 			['/clients/unknown/payment', 'Client no longer exists'],
-		])('should answer %s with "%s"', async (route, expectedTitle) => {
+		])('should render %s with the title "%s"', async (route, expectedTitle) => {
 			await renderApp({ route });
 
 			expect(getHeading(expectedTitle)).toBeOnTheScreen();
 		});
 
-		it('should lead from a not-found state to the Queue', async () => {
+		it('should navigate from a not-found state to the Queue', async () => {
 			await renderApp({ invoices, route: '/no/such/page' });
 
 			await pressButton('Go to queue');

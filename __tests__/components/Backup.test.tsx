@@ -4,7 +4,7 @@ import { buildInvoice, buildRecords, buildTimestamp } from '@/__tests__/support/
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { getHeading, getListedNumbers } from '@/__tests__/support/screenQueries';
+import { getHeading, getListedNumbers, queryButton } from '@/__tests__/support/screenQueries';
 import { createBackup } from '@/domain/backup/backup';
 
 const invoices = [buildInvoice({ number: 'INV-99' })];
@@ -18,7 +18,9 @@ describe('Backup', () => {
 
 			await pressButton('Back up now');
 
-			expect(services.sharing.getSharedItems()[0]?.text).not.toContain('isPro');
+			const [backupFile] = services.sharing.getSharedItems();
+			expect(backupFile?.text).toContain('INV-99');
+			expect(backupFile?.text).not.toContain('isPro');
 		});
 
 		it('should show the time of the backup', async () => {
@@ -45,6 +47,7 @@ describe('Backup', () => {
 
 			await pressButton('Back up now');
 
+			expect(queryButton("Yes, it's saved")).toBeNull();
 			expect(getHeading('No backup yet')).toBeOnTheScreen();
 		});
 	});
@@ -71,7 +74,7 @@ describe('Backup', () => {
 			).toBeOnTheScreen();
 		});
 
-		it('should replace the invoices whatever the Free limit', async () => {
+		it('should replace the invoices regardless of the Free limit', async () => {
 			await pickBackup();
 
 			await pressButton('Replace and restore');
@@ -93,10 +96,16 @@ describe('Backup', () => {
 
 			await pressButton('Replace and restore');
 
-			expect(getRecords().settings).toMatchObject({
-				notificationsOn: false,
-				lastBackupAt: buildTimestamp('2027-02-20'),
-			});
+			expect(getRecords().invoices).toHaveLength(4);
+			expect(getRecords().settings.notificationsOn).toBe(false);
+		});
+
+		it('should set lastBackupAt to the time of the backup', async () => {
+			const { getRecords } = await pickBackup();
+
+			await pressButton('Replace and restore');
+
+			expect(getRecords().settings.lastBackupAt).toBe('2027-02-20T12:00:00.000Z');
 		});
 
 		it('should change nothing after Cancel', async () => {
@@ -138,7 +147,7 @@ describe('Backup', () => {
 			expect(getListedNumbers()).toHaveLength(4);
 		});
 
-		it('should say why it refuses a file', async () => {
+		it('should show an error for a truncated file', async () => {
 			await pickBackup(backupText.slice(0, 200));
 
 			expect(screen.getByText(/This backup is incomplete or damaged/)).toBeOnTheScreen();

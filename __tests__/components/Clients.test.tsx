@@ -87,7 +87,7 @@ describe('Client Detail', () => {
 			expect(getHeading('No clients yet')).toBeOnTheScreen();
 		});
 
-		it('should explain why a client with an invoice stays', async () => {
+		it('should explain why a client with an invoice cannot be deleted', async () => {
 			await renderClient({ invoices: buildInvoices({ status: 'archived' }) });
 
 			await pressMenuItem('Delete client');

@@ -13,7 +13,7 @@ import { createFakeServices } from '@/dev/services.fake';
 
 const invoices = [buildInvoice()];
 
-describe('loading', () => {
+describe('loading the records', () => {
 	async function relaunchWithFailedRead() {
 		const { services, relaunchApp } = await renderApp({ invoices });
 		services.storage.failNextRead();

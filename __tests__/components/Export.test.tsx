@@ -11,7 +11,7 @@ const invoices = [buildInvoice()];
 describe('Export', () => {
 	const route = '/settings/export';
 
-	it('should have an empty state', async () => {
+	it('should show an empty state without invoices', async () => {
 		await renderApp({ route });
 
 		expect(getHeading('Nothing to export yet')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe('Export', () => {
 		expect(screen.getByText("Couldn't export, try again")).toBeOnTheScreen();
 	});
 
-	it('should lead from the watermark note to the Paywall', async () => {
+	it('should navigate from the watermark note to the Paywall', async () => {
 		const { getPathname } = await renderApp({ route, invoices, isPro: false });
 
 		await pressButton('Remove it with Pro');

@@ -20,7 +20,7 @@ import {
 } from '@/__tests__/support/screenQueries';
 
 async function renderImport(contents: string | Uint8Array, options: RenderAppOptions = {}) {
-	const app = await renderApp({ route: '/import', isPro: true, ...options });
+	const app = await renderApp({ route: '/import', ...options });
 	app.services.filePicker.setPickedFile('invoices.csv', Buffer.from(contents));
 	return { ...app, getRecords: () => app.store.state.getState().records };
 }
@@ -32,7 +32,7 @@ async function renderPreview(contents: string | Uint8Array, options?: RenderAppO
 }
 
 async function pasteRows(text: string) {
-	await renderApp({ route: '/import' });
+	await renderApp({ route: '/import', isPro: false });
 	await pressButton('Paste rows');
 	await enterText('Spreadsheet rows', text);
 	await pressButton('Preview rows');
@@ -40,17 +40,18 @@ async function pasteRows(text: string) {
 
 describe('Import', () => {
 	describe('saving', () => {
-		it('should fill the Queue of a fresh install from a file', async () => {
+		it('should populate the Queue of a fresh install from a file', async () => {
 			const { getPathname, getRecords } = await renderImport(buildLongCsv(25), { route: '/' });
 
 			await pressButton('Import invoices');
 			await pressButton('Choose file');
 			await pressButton('Import 25 invoices');
 
-			expect([getPathname(), getRecords().invoices.length]).toEqual(['/', 25]);
+			expect(getPathname()).toBe('/');
+			expect(getRecords().invoices).toHaveLength(25);
 		});
 
-		it('should offer Undo', async () => {
+		it('should remove the imported invoice on Undo', async () => {
 			await renderPreview(buildCsv({}));
 			await pressButton('Import 1 invoice');
 
@@ -74,7 +75,7 @@ describe('Import', () => {
 		it.each([
 			['a workbook', Uint8Array.of(0x50, 0x4b, 0xff), /pick CSV UTF-8/],
 			['a file above the size limit', new Uint8Array(21 * 1024 * 1024), /larger than 20 MB/],
-		])('should say why it refuses %s', async (_name, bytes, expectedMessage) => {
+		])('should show an error for %s', async (_name, bytes, expectedMessage) => {
 			await renderPreview(bytes);
 
 			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -92,7 +93,7 @@ describe('Import', () => {
 			expect(getFieldValue('Spreadsheet rows')).toBe('Birch owes 80');
 		});
 
-		it('should ask before discarding pasted text', async () => {
+		it('should request confirmation before discarding pasted text', async () => {
 			await pasteRows('Birch owes 80');
 
 			await navigateBack();
@@ -102,7 +103,7 @@ describe('Import', () => {
 	});
 
 	describe('preview', () => {
-		it('should list a left-out row with its line and cause', async () => {
+		it('should list a skipped row with its line and cause', async () => {
 			await renderPreview(buildCsv({}, { Amount: '' }));
 
 			expect(screen.getByText('Line 3')).toBeOnTheScreen();
@@ -112,6 +113,7 @@ describe('Import', () => {
 		it('should mount only a part of a long list', async () => {
 			await renderPreview(buildLongCsv(200));
 
+			expect(getListedNumbers()).toContain('INV-1');
 			expect(getListedNumbers().length).toBeLessThan(40);
 		});
 
@@ -123,7 +125,7 @@ describe('Import', () => {
 			expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 		});
 
-		it('should lead to the Paywall past the Free limit', async () => {
+		it('should open the Paywall above the Free limit', async () => {
 			const { getPathname } = await renderPreview(buildLongCsv(4), { isPro: false });
 
 			await pressButton('Import all with Pro');

@@ -89,7 +89,7 @@ describe('Invoice Form', () => {
 			expect(getButton('Due date, Apr 4, 2027')).toBeOnTheScreen();
 		});
 
-		it('should read a decimal comma in a German locale', async () => {
+		it('should parse a decimal comma in a German locale', async () => {
 			const locale = { languageTag: 'de-DE', decimalSeparator: ',', currency: 'EUR' } as const;
 			await fillFirstInvoice({ locale });
 
@@ -175,7 +175,7 @@ describe('Invoice Form', () => {
 	describe('editing', () => {
 		const payments = [buildPayment({ amountMinor: 95_000 })];
 
-		it('should return to a paid invoice when the amount drops to the paid sum', async () => {
+		it('should return to a paid invoice when the amount is reduced to the paid sum', async () => {
 			await renderApp({ invoices, payments, route: '/invoices/invoice-1' });
 			await pressButton('Edit');
 
@@ -203,7 +203,7 @@ describe('Invoice Form', () => {
 	});
 
 	describe('leaving', () => {
-		it('should not ask without edits', async () => {
+		it('should close without a confirmation when nothing is edited', async () => {
 			const { getPathname } = await renderApp({ route: NEW_ROUTE });
 
 			await navigateBack();

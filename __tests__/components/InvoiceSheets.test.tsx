@@ -44,6 +44,7 @@ describe('closing a sheet', () => {
 
 		await dismissOverlay('Delete INV-1?');
 
+		expect(screen.queryByText('Delete INV-1?')).toBeNull();
 		expect(getButton('Archive')).toBeOnTheScreen();
 	});
 
@@ -54,6 +55,7 @@ describe('closing a sheet', () => {
 		await dismissOverlay('Delete INV-1?');
 		await dismissOverlay('INV-1');
 
+		expect(queryButton('Archive')).toBeNull();
 		expect(getButton('Prepare follow-up')).toBeOnTheScreen();
 	});
 
@@ -76,7 +78,7 @@ describe('closing a sheet', () => {
 		expect(getFieldValue('Amount')).toBe('400');
 	});
 
-	it('should ask before Back discards edits', async () => {
+	it('should request confirmation before Back discards edits', async () => {
 		await renderInvoiceDetail();
 		await pressButton('Add note');
 		await enterText('Note', 'Left a voicemail');

@@ -30,7 +30,7 @@ function renderPreview(options: RenderAppOptions = {}) {
 
 describe('Message Preview', () => {
 	describe('text', () => {
-		it('should ask for the balance after a partial payment', async () => {
+		it('should state the outstanding amount after a partial payment', async () => {
 			await renderPreview({ payments: [buildPayment({ amountMinor: 40_000 })] });
 
 			expect(getFieldValue('Message')).toContain('€600.00');
@@ -42,7 +42,7 @@ describe('Message Preview', () => {
 			expect(getFieldValue('Message')).toContain('March 10, 2027');
 		});
 
-		it('should say that a message during a promise is early', async () => {
+		it('should warn that a message during a promise is early', async () => {
 			await renderPreview({ promises: [buildPromise({ promisedDate: '2027-03-25' })] });
 
 			expect(screen.getByText(/promised for Mar 25.*early/)).toBeOnTheScreen();
@@ -60,7 +60,7 @@ describe('Message Preview', () => {
 			expect(services.sharing.getSharedItems()).toEqual([{ text: 'Any news on INV-1?' }]);
 		});
 
-		it('should disable Copy and Amount for an empty text', async () => {
+		it('should disable Copy and Share for an empty text', async () => {
 			await renderPreview();
 
 			await enterText('Message', ' ');
@@ -69,7 +69,7 @@ describe('Message Preview', () => {
 			expect(getButton('Share')).toBeDisabled();
 		});
 
-		it('should ask before leaving with edits', async () => {
+		it('should request confirmation before discarding edits', async () => {
 			await renderPreview();
 			await enterText('Message', 'Any news?');
 
@@ -131,7 +131,7 @@ describe('Message Preview', () => {
 			expect(store.state.getState().records.events).toEqual([]);
 		});
 
-		it('should not ask after a dismissed share sheet', async () => {
+		it('should not prompt after a dismissed share sheet', async () => {
 			const { services } = await renderPreview();
 			services.sharing.setNextShareResult('dismissed');
 
@@ -163,12 +163,19 @@ describe('Message Preview', () => {
 			['Email', /^mailto:billing@example\.com\?subject=[^&]*INV-1&body=Hello%20Acme/],
 			['Text', /^sms:\+12025550143[?&]body=Hello%20Acme/],
 			['WhatsApp', /^whatsapp:\/\/send\?phone=12025550143&text=Hello%20Acme/],
-		])('should ask "Mark as sent?" after opening the %s draft', async (channel, expectedUrl) => {
+		])('should open the %s draft', async (channel, expectedUrl) => {
 			const { services } = await renderPreview({ clients });
 
 			await pressButton(channel);
 
 			expect(services.appLauncher.getOpenedUrls()).toEqual([expect.stringMatching(expectedUrl)]);
+		});
+
+		it.each(['Email', 'Text', 'WhatsApp'])('should prompt after the %s draft', async (channel) => {
+			await renderPreview({ clients });
+
+			await pressButton(channel);
+
 			expect(getHeading('Mark as sent?')).toBeOnTheScreen();
 		});
 
@@ -204,7 +211,7 @@ describe('Message Preview', () => {
 			expect(getFieldValue('Message')).toBe('Any news?');
 		});
 
-		it('should close an edited message without a question', async () => {
+		it('should close an edited message without a confirmation', async () => {
 			const { getPathname } = await renderPreview();
 			await enterText('Message', 'Any news?');
 

@@ -38,7 +38,7 @@ describe('one message per client', () => {
 	});
 });
 
-describe('working through today', () => {
+describe('consecutive messages', () => {
 	it('should offer the next invoice with the progress', async () => {
 		await openFirstMessage();
 

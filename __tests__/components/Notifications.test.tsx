@@ -79,7 +79,7 @@ describe('Notifications', () => {
 	});
 
 	describe('schedule', () => {
-		it('should follow the time from the native picker', async () => {
+		it('should use the time from the native picker', async () => {
 			const { services } = await renderApp({ invoices, settings, route: '/settings' });
 
 			await pressButton('Reminder time');
@@ -108,7 +108,7 @@ describe('Notifications', () => {
 			},
 		);
 
-		it('should drop the notices of a deleted invoice', async () => {
+		it('should cancel the notices of a deleted invoice', async () => {
 			const { services } = await renderApp({ invoices, settings, route: '/invoices/invoice-1' });
 			expect(services.notifier.getScheduledNotices()).toHaveLength(1);
 
@@ -132,7 +132,7 @@ describe('Notifications', () => {
 			expect(getHeading('INV-1')).toBeOnTheScreen();
 		});
 
-		it('should lead to the Queue on the first Back', async () => {
+		it('should return to the Queue on the first Back', async () => {
 			const { getPathname } = await launchFromNotice('invoice-1');
 			expect(getPathname()).toBe('/invoices/invoice-1');
 

@@ -29,7 +29,7 @@ describe('Paywall', () => {
 			expect(screen.getByText(/7 days, then \$4\.99 a month\. Renews/)).toBeOnTheScreen();
 		});
 
-		it('should mention no trial to an ineligible account', async () => {
+		it('should offer no trial to an ineligible account', async () => {
 			const services = createFakeServices({ isPro: false });
 			services.billing.setTrialEligibility(false);
 
@@ -50,7 +50,7 @@ describe('Paywall', () => {
 			expect(getRadio('Annual')).toHaveTextContent(/\$39\.99/);
 		});
 
-		it('should say that the store is unavailable', async () => {
+		it('should report an unreachable store', async () => {
 			const services = createFakeServices({ isPro: false });
 			services.billing.setConnection('unreachable');
 
@@ -59,7 +59,7 @@ describe('Paywall', () => {
 			expect(screen.getByText('Store unavailable, try later')).toBeOnTheScreen();
 		});
 
-		it('should load the offer on Retry once the store is back', async () => {
+		it('should load the offer on Retry once the store is reachable', async () => {
 			const services = createFakeServices({ isPro: false });
 			services.billing.setConnection('unreachable');
 			await renderPaywall(services);
@@ -77,7 +77,7 @@ describe('Paywall', () => {
 			expect(queryButton(/Buy|trial/)).toBeNull();
 		});
 
-		it('should fit its headline to the feature that led there', async () => {
+		it('should show the headline of the feature that opened it', async () => {
 			await renderApp({ isPro: false, route: '/settings' });
 
 			await pressButton('Message templates');
@@ -148,6 +148,7 @@ describe('Paywall', () => {
 			const { billing, getPathname } = await renderPaywall();
 			billing.setNextPurchaseResult('pending');
 			await pressButton('Start free trial');
+			expect(getPathname()).toBe('/paywall');
 
 			await runAction(billing.approvePendingPurchase);
 

@@ -67,14 +67,14 @@ describe('Queue', () => {
 			expect(screen.getByText('$24,530.36')).toBeOnTheScreen();
 		});
 
-		it('should name the next date when nothing is due today', async () => {
+		it('should show the next date when nothing is due today', async () => {
 			await renderQueue({ invoices: buildInvoices({ dueDate: '2027-04-15' }) });
 
 			expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
 			expect(screen.getByText('Next follow-up: Fri, Apr 16')).toBeOnTheScreen();
 		});
 
-		it('should say so when every invoice is paid', async () => {
+		it('should show the all-paid state when every invoice is paid', async () => {
 			const payments = [buildPayment({ amountMinor: 100_000 })];
 
 			await renderQueue({ invoices: [buildInvoice()], payments });
@@ -111,7 +111,7 @@ describe('Queue', () => {
 	});
 
 	describe('tap count', () => {
-		it('should reach the share sheet in 2 taps', async () => {
+		it('should open the share sheet in 2 taps', async () => {
 			const { services } = await renderQueue({ invoices: [buildInvoice()], isPro: false });
 
 			await pressButton('Send firm reminder');
@@ -164,6 +164,7 @@ describe('Queue', () => {
 			await pressButton('Dismiss');
 			await relaunchApp();
 
+			expect(getListedNumbers()).toEqual(['INV-1']);
 			expect(queryButton('Back up now')).toBeNull();
 		});
 	});

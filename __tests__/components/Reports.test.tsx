@@ -98,7 +98,7 @@ describe('Reports', () => {
 			expect(screen.queryByLabelText(/[€¥]/)).toBeNull();
 		});
 
-		it("should not draw the user's amounts in a view that screen readers skip", async () => {
+		it("should not render the user's amounts in a view that screen readers skip", async () => {
 			await renderReports({ isPro: false });
 
 			// The hidden Queue below shows the other amounts, but not the collected ones.

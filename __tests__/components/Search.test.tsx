@@ -35,7 +35,7 @@ describe('Search', () => {
 		expect(getListedNumbers()).toEqual(['INV-1']);
 	});
 
-	it('should say when nothing matches', async () => {
+	it('should show an empty state when nothing matches', async () => {
 		await renderSearch();
 
 		await enterText('Search invoices', 'bakery');

@@ -46,7 +46,7 @@ describe('Split Payment', () => {
 		expect(getFieldValue('Amount for INV-1')).toBe('200.00');
 	});
 
-	it('should save edited shares', async () => {
+	it('should save edited allocations', async () => {
 		await enterReceivedAmount('1200');
 
 		await enterText('Amount for INV-2', '700');
@@ -57,7 +57,7 @@ describe('Split Payment', () => {
 		expect(getButton('INV-1')).toHaveTextContent(/€500\.00/);
 	});
 
-	it('should reject shares that differ from the amount', async () => {
+	it('should reject allocations that differ from the amount', async () => {
 		await enterReceivedAmount('1200');
 
 		await enterText('Amount for INV-1', '100');
@@ -66,7 +66,7 @@ describe('Split Payment', () => {
 		expect(getFieldMessage('Amount received')).toBe('The amounts below add up to €1,100.00');
 	});
 
-	it('should clear that error once the shares match the amount', async () => {
+	it('should clear the sum error once the allocations match the amount', async () => {
 		await enterReceivedAmount('1200');
 		await enterText('Amount for INV-1', '100');
 		await pressButton('Save payment');
@@ -87,7 +87,7 @@ describe('Split Payment', () => {
 		]);
 	});
 
-	it('should keep the shares after a failed write', async () => {
+	it('should keep the allocations after a failed write', async () => {
 		const { services } = await enterReceivedAmount('1200');
 		services.storage.failNextWrite();
 

@@ -8,7 +8,7 @@ const route = '/clients/client-1';
 const invoices = [buildInvoice()];
 
 describe('Statement', () => {
-	it('should reach the share sheet as a PDF on Pro', async () => {
+	it('should be shared as a PDF on Pro', async () => {
 		const { services } = await renderApp({ route, invoices, isPro: true });
 
 		await pressButton('Share statement');
