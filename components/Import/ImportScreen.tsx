@@ -5,11 +5,12 @@ import { describeSourceError, type ImportSource } from '@/components/Import/impo
 import { PasteStep } from '@/components/Import/PasteStep';
 import { PreviewStep } from '@/components/Import/PreviewStep';
 import { useServices } from '@/context/AppContext';
+import { ValidationError } from '@/domain/errors';
 import { returnToQueue } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 export function ImportScreen(): ReactNode {
-	const { haptics } = useServices();
+	const { haptics, logger } = useServices();
 	const [source, setSource] = useState<ImportSource>();
 	const [isPasting, setIsPasting] = useState(false);
 	const [pastedText, setPastedText] = useState('');
@@ -22,6 +23,7 @@ export function ImportScreen(): ReactNode {
 	}
 
 	function handleError(error: unknown): void {
+		if (!(error instanceof ValidationError)) logger.logError('readImportSource', error);
 		haptics.notifyError();
 		setErrorMessage(describeSourceError(error));
 		setSource(undefined);
