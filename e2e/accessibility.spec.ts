@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import axeCore from 'axe-core';
 
-import { ALL_SCENES } from '@/e2e/scenes/allScenes';
-import { openScene } from '@/e2e/scenes/scene';
+import { ALL_SCENES } from '@/e2e/screenStates/allStates';
+import { openScene } from '@/e2e/screenStates/screenState';
 import { test } from '@/e2e/support/fixtures';
 
 declare const axe: typeof axeCore;

@@ -1,5 +1,5 @@
 import { buildClient, buildInvoice } from '@/__tests__/support/builders';
-import type { Scene } from '@/e2e/scenes/scene';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 
 const RECORDS_AT_LIMIT = {

@@ -1,7 +1,7 @@
 import type { PlaywrightTestOptions } from '@playwright/test';
 
-import { ALL_SCENES } from '@/e2e/scenes/allScenes';
-import { openScene, type Scene } from '@/e2e/scenes/scene';
+import { ALL_SCENES } from '@/e2e/screenStates/allStates';
+import { openScene, type Scene } from '@/e2e/screenStates/screenState';
 import { test } from '@/e2e/support/fixtures';
 
 interface Variant {

@@ -1,5 +1,5 @@
-import { EXTREME_RECORDS } from '@/e2e/scenes/extremeRecords';
-import type { Scene } from '@/e2e/scenes/scene';
+import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { fillField } from '@/e2e/support/interactions';
 
 const route = '/clients/northfield';

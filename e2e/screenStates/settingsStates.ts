@@ -1,4 +1,4 @@
-import type { Scene } from '@/e2e/scenes/scene';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField, getVisibleText } from '@/e2e/support/interactions';
 

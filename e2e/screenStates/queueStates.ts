@@ -1,6 +1,6 @@
 import { buildClient, buildInvoice, buildPayment } from '@/__tests__/support/builders';
-import { EXTREME_RECORDS } from '@/e2e/scenes/extremeRecords';
-import type { Scene } from '@/e2e/scenes/scene';
+import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField } from '@/e2e/support/interactions';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Scene } from '@/e2e/scenes/scene';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField, getVisibleText, pressButton } from '@/e2e/support/interactions';
 

@@ -1,4 +1,4 @@
-import type { Scene } from '@/e2e/scenes/scene';
+import type { Scene } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 
 const route = '/invoices/inv-0142/message';
