@@ -8,6 +8,7 @@ import { createFakeBilling, storeAccountSchema } from '@/dev/billing.fake';
 import { createBrowserAppLauncher } from '@/dev/browser/browserAppLauncher';
 import { BrowserDateTimeDialog } from '@/dev/browser/BrowserDateTimeDialog';
 import { browserFilePicker } from '@/dev/browser/browserFilePicker';
+import { getBrowserLocale } from '@/dev/browser/browserLocale';
 import { createBrowserSharing } from '@/dev/browser/browserSharing';
 import { createPersistedValue } from '@/dev/browser/persistedValue';
 import { createDevClock } from '@/dev/devClock';
@@ -21,7 +22,6 @@ import {
 } from '@/dev/notifier.fake';
 import type { FakeSharing } from '@/dev/sharing.fake';
 import { addStorageFaults } from '@/dev/storageFaults';
-import { getDeviceLocale } from '@/services/device/locale';
 import { deviceLogger } from '@/services/device/logger';
 import { entitlementCacheSchema } from '@/types/entitlement';
 
@@ -32,7 +32,7 @@ export interface BrowserServices extends DevServices {
 	appLauncher: FakeAppLauncher;
 }
 
-/** Keeps the device's storage, locale and ids, which work in a browser, and replaces the rest. */
+/** Keeps the device's storage and ids, which work in a browser, and replaces the rest. */
 export function createBrowserServices(): BrowserServices {
 	const offsetDays = createPersistedValue('offsetDays', z.int());
 	const clock = createDevClock(offsetDays.readValue(), offsetDays.writeValue);
@@ -63,7 +63,7 @@ export function createBrowserServices(): BrowserServices {
 		logger: deviceLogger,
 		DateTimeDialog: BrowserDateTimeDialog,
 		appVersion: appConfig.expo.version,
-		getLocale: getDeviceLocale,
+		getLocale: getBrowserLocale,
 		createId: () => uuid.v4(),
 	};
 }

@@ -13,25 +13,15 @@ import {
 } from '@/services/billing';
 import { selectOffer, toProduct } from '@/services/device/storeOffers';
 import type { Entitlement } from '@/types/entitlement';
+import type { Logger } from '@/types/logger';
 
 const PRO_PRODUCT_IDS: string[] = [PRODUCT_IDS.monthly, PRODUCT_IDS.annual];
+const EXPECTED_ERROR_CODES: StoreErrorCode[] = ['ERR_CANCELLED', 'ERR_STORE_UNAVAILABLE'];
 
 function getStore(): StoreBillingModule {
 	const store = findStoreBillingModule();
 	if (!store) throw new StoreUnavailable('native module StoreBilling is not linked');
 	return store;
-}
-
-/** Runs a request for which any error means that the store gave no definite answer. */
-async function queryStore<Result>(
-	request: (store: StoreBillingModule) => Promise<Result>,
-): Promise<Result> {
-	const store = getStore();
-	try {
-		return await request(store);
-	} catch (error) {
-		throw new StoreUnavailable('store request failed', { cause: error });
-	}
 }
 
 function hasErrorCode(error: unknown, code: StoreErrorCode): boolean {
@@ -40,19 +30,6 @@ function hasErrorCode(error: unknown, code: StoreErrorCode): boolean {
 
 function isProPurchase({ productId, state }: StorePurchase): boolean {
 	return state === 'purchased' && PRO_PRODUCT_IDS.includes(productId);
-}
-
-/**
- * Google Play refunds a purchase that is not acknowledged within 3 days. A failure does not
- * withhold Pro, and the next query retries it.
- */
-function acknowledgePurchases(purchases: StorePurchase[]): void {
-	for (const { acknowledgement } of purchases.filter(isProPurchase)) {
-		if (!acknowledgement || acknowledgement.isAcknowledged) continue;
-		getStore()
-			.acknowledgePurchase(acknowledgement.token)
-			.catch(() => undefined);
-	}
 }
 
 function toEntitlement(purchases: StorePurchase[]): Entitlement {
@@ -71,61 +48,95 @@ function toPurchaseResult(purchases: StorePurchase[]): PurchaseResult {
 	return purchases.some(({ state }) => state === 'pending') ? 'pending' : 'failed';
 }
 
-async function getProducts(): Promise<Product[]> {
-	const storeProducts = await queryStore((store) => store.getProducts(PRO_PRODUCT_IDS));
-	return PRO_PRODUCT_IDS.map((productId) => {
-		const storeProduct = storeProducts.find(({ id }) => id === productId);
-		const product = storeProduct && toProduct(storeProduct);
-		if (!product) throw new StoreUnavailable(`productId ${productId} has no offer in the store`);
-		return product;
-	});
-}
-
-async function requestPurchase(productId: string): Promise<StorePurchase[]> {
-	const [storeProduct] = await queryStore((store) => store.getProducts([productId]));
-	const offer = storeProduct && selectOffer(storeProduct);
-	if (!offer) throw new StoreUnavailable(`productId ${productId} has no offer in the store`);
-
-	try {
-		return await getStore().purchaseProduct(productId, offer.token ?? null);
-	} catch (error) {
-		if (!hasErrorCode(error, 'ERR_ALREADY_OWNED')) throw error;
-		return queryStore((store) => store.getPurchases());
-	}
-}
-
-async function purchaseProduct(productId: string): Promise<PurchaseResult> {
-	try {
-		const purchases = await requestPurchase(productId);
-		acknowledgePurchases(purchases);
-		return toPurchaseResult(purchases);
-	} catch (error) {
-		if (error instanceof StoreUnavailable) throw error;
-		if (hasErrorCode(error, 'ERR_STORE_UNAVAILABLE')) {
-			throw new StoreUnavailable(`purchase of productId ${productId} failed`, { cause: error });
-		}
-		return hasErrorCode(error, 'ERR_CANCELLED') ? 'cancelled' : 'failed';
-	}
-}
-
-async function queryEntitlement(
-	request: (store: StoreBillingModule) => Promise<StorePurchase[]>,
-): Promise<Entitlement> {
-	const purchases = await queryStore(request);
-	acknowledgePurchases(purchases);
-	return toEntitlement(purchases);
-}
-
 function onChange(listener: () => void): () => void {
 	const subscription = findStoreBillingModule()?.addListener('onPurchasesChanged', listener);
 	return () => subscription?.remove();
 }
 
-export const deviceBilling: Billing = {
-	getProducts,
-	purchase: purchaseProduct,
-	restore: () => queryEntitlement((store) => store.restorePurchases()),
-	getEntitlement: () => queryEntitlement((store) => store.getPurchases()),
-	onChange,
-	openSubscriptionManagement: () => queryStore((store) => store.openSubscriptionManagement()),
-};
+export function createDeviceBilling(logger: Logger): Billing {
+	function logUnexpectedError(operation: string, error: unknown): void {
+		const isExpected = EXPECTED_ERROR_CODES.some((code) => hasErrorCode(error, code));
+		if (!isExpected) logger.logError(operation, error);
+	}
+
+	/** Runs a request for which any error means that the store gave no definite answer. */
+	async function queryStore<Result>(
+		request: (store: StoreBillingModule) => Promise<Result>,
+	): Promise<Result> {
+		const store = getStore();
+		try {
+			return await request(store);
+		} catch (error) {
+			logUnexpectedError('queryStore', error);
+			throw new StoreUnavailable('store request failed', { cause: error });
+		}
+	}
+
+	/**
+	 * Google Play refunds a purchase that is not acknowledged within 3 days. A failure does not
+	 * withhold Pro, and the next query retries it.
+	 */
+	function acknowledgePurchases(purchases: StorePurchase[]): void {
+		for (const { acknowledgement } of purchases.filter(isProPurchase)) {
+			if (!acknowledgement || acknowledgement.isAcknowledged) continue;
+			getStore()
+				.acknowledgePurchase(acknowledgement.token)
+				.catch((error: unknown) => logUnexpectedError('acknowledgePurchase', error));
+		}
+	}
+
+	async function getProducts(): Promise<Product[]> {
+		const storeProducts = await queryStore((store) => store.getProducts(PRO_PRODUCT_IDS));
+		return PRO_PRODUCT_IDS.map((productId) => {
+			const storeProduct = storeProducts.find(({ id }) => id === productId);
+			const product = storeProduct && toProduct(storeProduct);
+			if (!product) throw new StoreUnavailable(`productId ${productId} has no offer in the store`);
+			return product;
+		});
+	}
+
+	async function requestPurchase(productId: string): Promise<StorePurchase[]> {
+		const [storeProduct] = await queryStore((store) => store.getProducts([productId]));
+		const offer = storeProduct && selectOffer(storeProduct);
+		if (!offer) throw new StoreUnavailable(`productId ${productId} has no offer in the store`);
+
+		try {
+			return await getStore().purchaseProduct(productId, offer.token ?? null);
+		} catch (error) {
+			if (!hasErrorCode(error, 'ERR_ALREADY_OWNED')) throw error;
+			return queryStore((store) => store.getPurchases());
+		}
+	}
+
+	async function purchaseProduct(productId: string): Promise<PurchaseResult> {
+		try {
+			const purchases = await requestPurchase(productId);
+			acknowledgePurchases(purchases);
+			return toPurchaseResult(purchases);
+		} catch (error) {
+			if (error instanceof StoreUnavailable) throw error;
+			if (hasErrorCode(error, 'ERR_STORE_UNAVAILABLE')) {
+				throw new StoreUnavailable(`purchase of productId ${productId} failed`, { cause: error });
+			}
+			logUnexpectedError('purchaseProduct', error);
+			return hasErrorCode(error, 'ERR_CANCELLED') ? 'cancelled' : 'failed';
+		}
+	}
+
+	async function queryEntitlement(
+		request: (store: StoreBillingModule) => Promise<StorePurchase[]>,
+	): Promise<Entitlement> {
+		const purchases = await queryStore(request);
+		acknowledgePurchases(purchases);
+		return toEntitlement(purchases);
+	}
+
+	return {
+		getProducts,
+		purchase: purchaseProduct,
+		restore: () => queryEntitlement((store) => store.restorePurchases()),
+		getEntitlement: () => queryEntitlement((store) => store.getPurchases()),
+		onChange,
+		openSubscriptionManagement: () => queryStore((store) => store.openSubscriptionManagement()),
+	};
+}

@@ -2,28 +2,31 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import uuid from 'react-native-uuid';
 
-import { deviceAppLauncher } from '@/services/device/appLauncher';
-import { deviceBilling } from '@/services/device/billing';
-import { deviceEntitlementStorage } from '@/services/device/entitlementStorage';
+import { createDeviceAppLauncher } from '@/services/device/appLauncher';
+import { createDeviceBilling } from '@/services/device/billing';
+import { createDeviceEntitlementStorage } from '@/services/device/entitlementStorage';
 import { deviceFilePicker } from '@/services/device/filePicker';
-import { deviceHaptics } from '@/services/device/haptics';
+import { createDeviceHaptics } from '@/services/device/haptics';
 import { getDeviceLocale } from '@/services/device/locale';
 import { deviceLogger } from '@/services/device/logger';
 import { createDeviceNotifier } from '@/services/device/notifier';
-import { deviceSharing } from '@/services/device/sharing';
+import { createDeviceSharing } from '@/services/device/sharing';
 import type { Services } from '@/services/services';
+import type { Logger } from '@/types/logger';
 
-export function createDeviceServices(): Omit<Services, 'DateTimeDialog'> {
+export function createDeviceServices(
+	logger: Logger = deviceLogger,
+): Omit<Services, 'DateTimeDialog'> {
 	return {
 		storage: AsyncStorage,
-		entitlementStorage: deviceEntitlementStorage,
-		billing: deviceBilling,
+		entitlementStorage: createDeviceEntitlementStorage(logger),
+		billing: createDeviceBilling(logger),
 		notifier: createDeviceNotifier(),
-		sharing: deviceSharing,
+		sharing: createDeviceSharing(logger),
 		filePicker: deviceFilePicker,
-		appLauncher: deviceAppLauncher,
-		haptics: deviceHaptics,
-		logger: deviceLogger,
+		appLauncher: createDeviceAppLauncher(logger),
+		haptics: createDeviceHaptics(logger),
+		logger,
 		appVersion: Constants.expoConfig?.version ?? '',
 		getLocale: getDeviceLocale,
 		getNow: () => new Date(),

@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { EntitlementStorage } from '@/services/services';
 import { entitlementCacheSchema, type EntitlementCache } from '@/types/entitlement';
+import type { Logger } from '@/types/logger';
 
 const CACHE_KEY = 'dueward.entitlement';
 
@@ -10,11 +11,12 @@ const KEYCHAIN_OPTIONS: SecureStore.SecureStoreOptions = {
 	keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-async function readEntitlement(): Promise<EntitlementCache | undefined> {
+async function readEntitlement(logger: Logger): Promise<EntitlementCache | undefined> {
 	try {
 		const json = await SecureStore.getItemAsync(CACHE_KEY, KEYCHAIN_OPTIONS);
 		return json === null ? undefined : entitlementCacheSchema.parse(JSON.parse(json));
-	} catch {
+	} catch (error) {
+		logger.logError('readEntitlement', error);
 		return undefined;
 	}
 }
@@ -23,4 +25,6 @@ async function writeEntitlement(cache: EntitlementCache): Promise<void> {
 	await SecureStore.setItemAsync(CACHE_KEY, JSON.stringify(cache), KEYCHAIN_OPTIONS);
 }
 
-export const deviceEntitlementStorage: EntitlementStorage = { readEntitlement, writeEntitlement };
+export function createDeviceEntitlementStorage(logger: Logger): EntitlementStorage {
+	return { readEntitlement: () => readEntitlement(logger), writeEntitlement };
+}

@@ -1,13 +1,15 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 import type { Haptics } from '@/services/services';
+import type { Logger } from '@/types/logger';
 
-/** Feedback is optional, so a device without a vibration motor is not an error. */
-function playFeedback(type: NotificationFeedbackType): void {
-	notificationAsync(type).catch(() => undefined);
+export function createDeviceHaptics(logger: Logger): Haptics {
+	function playFeedback(type: NotificationFeedbackType): void {
+		notificationAsync(type).catch((error: unknown) => logger.logError('playFeedback', error));
+	}
+
+	return {
+		notifySuccess: () => playFeedback(NotificationFeedbackType.Success),
+		notifyError: () => playFeedback(NotificationFeedbackType.Error),
+	};
 }
-
-export const deviceHaptics: Haptics = {
-	notifySuccess: () => playFeedback(NotificationFeedbackType.Success),
-	notifyError: () => playFeedback(NotificationFeedbackType.Error),
-};

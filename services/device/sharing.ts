@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { renderPdf } from '@/services/device/pdf';
 import type { Sharing } from '@/services/services';
+import type { Logger } from '@/types/logger';
 
 const SHARED_DIRECTORY_NAME = 'shared';
 
@@ -25,47 +26,50 @@ function sanitizeFileName(fileName: string): string {
 	return `${shortBaseName || 'Dueward'}${extension}`;
 }
 
-function removeSharedFiles(): void {
+function removeSharedFiles(logger: Logger): void {
 	try {
 		const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
 		if (directory.exists) directory.delete();
-	} catch {
-		// The next launch or share tries again.
+	} catch (error) {
+		// The next launch or share retries it.
+		logger.logError('removeSharedFiles', error);
 	}
 }
 
 /** The file outlives the share sheet, because the receiving app can read it later. */
-function prepareSharedFile(fileName: string): File {
-	removeSharedFiles();
+function prepareSharedFile(fileName: string, logger: Logger): File {
+	removeSharedFiles(logger);
 	const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
 	directory.create({ idempotent: true });
 	return new File(directory, sanitizeFileName(fileName));
 }
 
-export const deviceSharing: Sharing = {
-	async copyText(text) {
-		await Clipboard.setStringAsync(text);
-	},
+export function createDeviceSharing(logger: Logger): Sharing {
+	return {
+		async copyText(text) {
+			await Clipboard.setStringAsync(text);
+		},
 
-	async shareText({ text, subject }) {
-		// Android reads the mail subject from `title`, and iOS from `subject`.
-		const { action } = await Share.share({ message: text, title: subject }, { subject });
-		return action === Share.dismissedAction ? 'dismissed' : 'shared';
-	},
+		async shareText({ text, subject }) {
+			// Android reads the mail subject from `title`, and iOS from `subject`.
+			const { action } = await Share.share({ message: text, title: subject }, { subject });
+			return action === Share.dismissedAction ? 'dismissed' : 'shared';
+		},
 
-	async shareFile({ fileName, mimeType, text }) {
-		const file = prepareSharedFile(fileName);
-		file.create({ overwrite: true });
-		file.write(text);
-		await shareAsync(file.uri, { mimeType });
-	},
+		async shareFile({ fileName, mimeType, text }) {
+			const file = prepareSharedFile(fileName, logger);
+			file.create({ overwrite: true });
+			file.write(text);
+			await shareAsync(file.uri, { mimeType });
+		},
 
-	async sharePdf({ fileName, html }) {
-		const file = prepareSharedFile(fileName);
-		const renderedFile = new File(await renderPdf(html));
-		await renderedFile.move(file, { overwrite: true });
-		await shareAsync(file.uri, { mimeType: 'application/pdf' });
-	},
+		async sharePdf({ fileName, html }) {
+			const file = prepareSharedFile(fileName, logger);
+			const renderedFile = new File(await renderPdf(html));
+			await renderedFile.move(file, { overwrite: true });
+			await shareAsync(file.uri, { mimeType: 'application/pdf' });
+		},
 
-	removeSharedFiles,
-};
+		removeSharedFiles: () => removeSharedFiles(logger),
+	};
+}

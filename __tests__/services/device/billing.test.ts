@@ -6,16 +6,18 @@ import {
 	buildStoreError,
 	createStoreMock,
 } from '@/__tests__/services/device/storeBillingMock';
+import { createFakeLogger } from '@/dev/logger.fake';
 import type {
 	StoreBillingModule,
 	StoreOffer,
 } from '@/modules/store-billing/src/storeBillingModule';
 import { PRODUCT_IDS, StoreUnavailable } from '@/services/billing';
-import { deviceBilling as billing } from '@/services/device/billing';
+import { createDeviceBilling } from '@/services/device/billing';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 
 const { monthly: MONTHLY_ID, annual: ANNUAL_ID } = PRODUCT_IDS;
+const billing = createDeviceBilling(createFakeLogger());
 
 function linkStore(...introductoryOffers: StoreOffer[]): jest.Mocked<StoreBillingModule> {
 	const store = createStoreMock(introductoryOffers);
@@ -23,7 +25,7 @@ function linkStore(...introductoryOffers: StoreOffer[]): jest.Mocked<StoreBillin
 	return store;
 }
 
-describe('deviceBilling', () => {
+describe('createDeviceBilling', () => {
 	describe('getProducts', () => {
 		it('should return the store prices with the monthly product first', async () => {
 			linkStore();

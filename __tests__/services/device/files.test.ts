@@ -5,8 +5,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { createFakeLogger } from '@/dev/logger.fake';
 import { deviceFilePicker } from '@/services/device/filePicker';
-import { deviceSharing } from '@/services/device/sharing';
+import { createDeviceSharing } from '@/services/device/sharing';
 
 // jest-expo backs expo-file-system with the package's own in-memory file system.
 let mockRegionCode: string | null = null;
@@ -34,7 +35,9 @@ afterEach(() => {
 	Paths.cache.list().forEach((entry) => entry.delete());
 });
 
-describe('deviceSharing', () => {
+describe('createDeviceSharing', () => {
+	const deviceSharing = createDeviceSharing(createFakeLogger());
+
 	describe('text', () => {
 		const message = { text: 'Hello', subject: 'Invoice 7' };
 
@@ -112,13 +115,17 @@ describe('deviceSharing', () => {
 			expect(listFileNames(Paths.cache)).toEqual(['font.ttf']);
 		});
 
-		it('should not throw when the removal fails', async () => {
+		it('should log a failed removal', async () => {
+			const logger = createFakeLogger();
+			const error = new Error('directory is locked');
 			await shareCsv('invoices.csv');
 			jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
-				throw new Error('directory is locked');
+				throw error;
 			});
 
-			expect(() => deviceSharing.removeSharedFiles()).not.toThrow();
+			createDeviceSharing(logger).removeSharedFiles();
+
+			expect(logger.getEntries()).toEqual([{ operation: 'removeSharedFiles', error }]);
 		});
 	});
 
@@ -214,7 +221,7 @@ describe('deviceFilePicker', () => {
 		expect(await deviceFilePicker.pickFile()).toMatchObject({ fileName });
 	});
 
-	it('should refuse to read a file of 2 GB', async () => {
+	it('should reject a file of 2 GB', async () => {
 		const file = createCacheFile('video.mov', 'video');
 		setPickerResult(Object.defineProperty(file, 'size', { value: 2_000_000_000 }));
 

@@ -1,0 +1,9 @@
+import type { DeviceLocale } from '@/types/locale';
+
+/** A browser has no region settings, so the separator comes from the language. */
+export function getBrowserLocale(): DeviceLocale {
+	// Chromium on Linux can report `en-US@posix`, which `Intl` rejects.
+	const languageTag = navigator.language.replace('@posix', '');
+	const hasDecimalComma = new Intl.NumberFormat(languageTag).format(1.5).includes(',');
+	return { languageTag, decimalSeparator: hasDecimalComma ? ',' : '.', currency: 'USD' };
+}
