@@ -1,6 +1,6 @@
 import { useActions } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
-import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/useTask';
 
 /** `restorePurchases` reports every outcome in a toast. */
 export function useRestorePurchases(): { isRestoring: boolean; restorePurchases: () => void } {
@@ -8,7 +8,7 @@ export function useRestorePurchases(): { isRestoring: boolean; restorePurchases:
 	const { showToast } = useToast();
 	const { isBusy, runTask } = useTask();
 
-	async function restoreAndReport(): Promise<void> {
+	async function requestRestore(): Promise<void> {
 		const { isPro } = await actions.restorePurchases();
 		if (isPro) showToast({ kind: 'success', message: 'Pro restored' });
 		else showToast({ kind: 'info', message: 'Nothing to restore on this store account' });
@@ -16,6 +16,6 @@ export function useRestorePurchases(): { isRestoring: boolean; restorePurchases:
 
 	return {
 		isRestoring: isBusy,
-		restorePurchases: () => runTask(restoreAndReport, STORE_UNAVAILABLE_MESSAGE),
+		restorePurchases: () => runTask(requestRestore),
 	};
 }

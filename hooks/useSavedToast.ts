@@ -1,13 +1,14 @@
-import { useActions } from '@/context/AppContext';
+import { useActions, useServices } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import { findChangedInvoice, type RecordChange } from '@/domain/records/undo';
-import { SAVE_FAILED_MESSAGE } from '@/hooks/useTask';
+import { describeUnexpectedError } from '@/hooks/useTask';
 
 /** Returns a function that confirms a save. With `undoableChange`, its toast offers Undo. */
 export function useSavedToast(): (message: string, undoableChange?: RecordChange) => void {
 	const actions = useActions();
+	const { logger } = useServices();
 	const { showToast } = useToast();
 
 	async function undoChange(change: RecordChange): Promise<void> {
@@ -21,8 +22,9 @@ export function useSavedToast(): (message: string, undoableChange?: RecordChange
 				const message = `Can't undo: Free allows ${FREE_ACTIVE_INVOICE_LIMIT} active invoices`;
 				showToast({ kind: 'error', message });
 			} else {
+				logger.logError('undoChange', error);
 				const onUndo = (): void => void undoChange(change);
-				showToast({ kind: 'error', message: SAVE_FAILED_MESSAGE, onUndo });
+				showToast({ kind: 'error', message: describeUnexpectedError(error), onUndo });
 			}
 		}
 	}

@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useServices } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
+import { SaveError } from '@/db/repository';
 import {
 	ConflictError,
 	FreeLimitError,
@@ -11,16 +13,15 @@ import {
 import { openPaywall } from '@/hooks/navigation';
 import { StoreUnavailable } from '@/services/billing';
 
-export const SAVE_FAILED_MESSAGE = "Couldn't save, try again";
 export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
 
 interface TaskRunner {
 	isBusy: boolean;
-	/** Ignored while a task is running. `failureMessage` is for errors that have no text of their own. */
+	/** Ignored while a task is running. `failureMessage` replaces the text for an unexpected error. */
 	runTask: (task: () => Promise<unknown>, failureMessage?: string) => void;
 }
 
-function describeError(error: unknown): string | undefined {
+function describeExpectedError(error: unknown): string | undefined {
 	if (error instanceof ValidationError) return error.userMessage;
 	if (error instanceof StoreUnavailable) return STORE_UNAVAILABLE_MESSAGE;
 	if (error instanceof ConflictError || error instanceof RecordNotFoundError) {
@@ -29,31 +30,49 @@ function describeError(error: unknown): string | undefined {
 	return undefined;
 }
 
-/** Runs what a tap starts: once per double tap, with a failure shown as a toast or the Paywall. */
+export function describeUnexpectedError(
+	error: unknown,
+	failureMessage = 'Something went wrong',
+): string {
+	return error instanceof SaveError ? "Couldn't save, try again" : failureMessage;
+}
+
+/** Runs one task per double tap, and shows its failure as a toast or the Paywall. */
 export function useTask(): TaskRunner {
+	const { logger } = useServices();
 	const { showToast } = useToast();
-	const [status, setStatus] = useState({ isBusy: false });
+	const [pendingTask, setPendingTask] = useState<Promise<void>>();
+	// Both taps of a double tap can arrive before `pendingTask` is rendered.
 	const isLockedRef = useRef(false);
 
 	// Unlocks only after the render, so a second tap cannot reach a form that is about to close.
 	useEffect(() => {
-		if (!status.isBusy) isLockedRef.current = false;
-	}, [status]);
+		if (pendingTask) void pendingTask.finally(() => setPendingTask(undefined));
+		else isLockedRef.current = false;
+	}, [pendingTask]);
 
-	function reportError(error: unknown, failureMessage: string): void {
-		if (error instanceof FreeLimitError) openPaywall('limit');
-		else if (error instanceof ProRequiredError) openPaywall();
-		else showToast({ kind: 'error', message: describeError(error) ?? failureMessage });
+	function showError(error: unknown, failureMessage?: string): void {
+		const expectedMessage = describeExpectedError(error);
+		if (!expectedMessage) logger.logError('runTask', error);
+		const message = expectedMessage ?? describeUnexpectedError(error, failureMessage);
+		showToast({ kind: 'error', message });
 	}
 
-	function runTask(task: () => Promise<unknown>, failureMessage = SAVE_FAILED_MESSAGE): void {
+	async function executeTask(task: () => Promise<unknown>, failureMessage?: string): Promise<void> {
+		try {
+			await task();
+		} catch (error) {
+			if (error instanceof FreeLimitError) openPaywall('limit');
+			else if (error instanceof ProRequiredError) openPaywall();
+			else showError(error, failureMessage);
+		}
+	}
+
+	function runTask(task: () => Promise<unknown>, failureMessage?: string): void {
 		if (isLockedRef.current) return;
 		isLockedRef.current = true;
-		setStatus({ isBusy: true });
-		task()
-			.catch((error: unknown) => reportError(error, failureMessage))
-			.finally(() => setStatus({ isBusy: false }));
+		setPendingTask(executeTask(task, failureMessage));
 	}
 
-	return { isBusy: status.isBusy, runTask };
+	return { isBusy: pendingTask !== undefined, runTask };
 }

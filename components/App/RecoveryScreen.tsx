@@ -7,9 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useServices } from '@/context/AppContext';
 
 /** Replaces the stack after an error during rendering. */
-export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+	const { logger } = useServices();
+	useEffect(() => logger.logError('renderScreen', error), [logger, error]);
 	useEffect(() => hideSplashScreen(), []);
 	return (
 		<Screen>

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useActions } from '@/context/AppContext';
 import { type Toast, useToast } from '@/context/ToastContext';
 import { useFormatter } from '@/hooks/useAppState';
-import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/useTask';
 import type { Product, PurchaseResult } from '@/services/billing';
 
 interface PurchaseButtonProps {
@@ -51,7 +51,7 @@ export function PurchaseButton({ product }: PurchaseButtonProps): ReactNode {
 						: `Buy ${PLAN_NAMES[product.period].toLowerCase()} plan`
 				}
 				isBusy={isBusy}
-				onPress={() => runTask(handlePurchase, STORE_UNAVAILABLE_MESSAGE)}
+				onPress={() => runTask(handlePurchase)}
 			/>
 			<AppText
 				variant='footnote'

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/context/AppContext';
-import type { Product } from '@/services/billing';
+import { type Product, StoreUnavailable } from '@/services/billing';
 
 interface ProductsState {
 	status: 'loading' | 'ready' | 'unavailable';
@@ -11,15 +11,18 @@ interface ProductsState {
 const LOADING_STATE: ProductsState = { status: 'loading', products: [] };
 
 export function useProducts(): ProductsState & { reloadProducts: () => void } {
-	const { billing } = useServices();
+	const { billing, logger } = useServices();
 	const [state, setState] = useState(LOADING_STATE);
 
 	const requestProducts = useCallback(() => {
 		billing.getProducts().then(
 			(products) => setState({ status: 'ready', products }),
-			() => setState({ status: 'unavailable', products: [] }),
+			(error: unknown) => {
+				if (!(error instanceof StoreUnavailable)) logger.logError('getProducts', error);
+				setState({ status: 'unavailable', products: [] });
+			},
 		);
-	}, [billing]);
+	}, [billing, logger]);
 	useEffect(requestProducts, [requestProducts]);
 
 	function reloadProducts(): void {

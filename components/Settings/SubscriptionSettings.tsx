@@ -10,7 +10,7 @@ import { getActiveInvoices } from '@/domain/records/recordIndex';
 import { openPaywall } from '@/hooks/navigation';
 import { useAppState, useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
-import { STORE_UNAVAILABLE_MESSAGE, useTask } from '@/hooks/useTask';
+import { useTask } from '@/hooks/useTask';
 import { toIsoDate } from '@/utils/calendar';
 
 export function SubscriptionSettings(): ReactNode {
@@ -22,7 +22,7 @@ export function SubscriptionSettings(): ReactNode {
 	const { runTask } = useTask();
 
 	function handleManage(): void {
-		runTask(() => billing.openSubscriptionManagement(), STORE_UNAVAILABLE_MESSAGE);
+		runTask(() => billing.openSubscriptionManagement());
 	}
 
 	return (
