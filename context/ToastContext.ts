@@ -4,7 +4,7 @@ import { useRequiredContext } from '@/context/useRequiredContext';
 
 export interface Toast {
 	message: string;
-	/** Says what Undo applies to, because the toast can outlast that invoice's screen. */
+	/** Identifies what Undo applies to, because the toast can outlast that invoice's screen. */
 	invoiceNumber?: string;
 	kind: 'success' | 'info' | 'error';
 	onUndo?: () => void;

@@ -94,11 +94,13 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 	function readValue(key: string): string | null {
 		if (memoryCache.has(key)) return memoryCache.get(key) ?? null;
 
-		const stored = disk.get(key);
-		if (stored && stored.byteCount > MAX_READABLE_BYTES) {
-			throw new Error(`key ${key} holds ${stored.byteCount} bytes, above ${MAX_READABLE_BYTES}`);
+		const storedEntry = disk.get(key);
+		if (storedEntry && storedEntry.byteCount > MAX_READABLE_BYTES) {
+			throw new Error(
+				`key ${key} holds ${storedEntry.byteCount} bytes, above ${MAX_READABLE_BYTES}`,
+			);
 		}
-		return stored?.value ?? null;
+		return storedEntry?.value ?? null;
 	}
 
 	async function writeEntries(

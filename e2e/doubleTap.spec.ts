@@ -12,13 +12,14 @@ async function doubleTapButton(page: Page, name: string, nextText: string) {
 	await button.hover();
 	const box = await button.boundingBox();
 	if (!box) throw new Error(`button ${name} has no bounding box`);
-	const tapCenter = () => page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+	// The center of a full-width button is the gap between two half-width ones.
+	const tapButton = () => page.mouse.click(box.x + box.width / 4, box.y + box.height / 2);
 
 	await page.clock.pauseAt('2027-03-21T13:00:00Z');
-	await tapCenter();
+	await tapButton();
 	await getVisibleText(page, nextText).waitFor();
 	await page.clock.runFor(TAP_INTERVAL_MS);
-	await tapCenter();
+	await tapButton();
 	await page.clock.runFor(1000);
 	await page.clock.resume();
 }
@@ -40,6 +41,15 @@ test.describe('a double tap', () => {
 		await expect(getVisibleText(page, 'Up next')).toBeVisible();
 	});
 
+	test('should not reopen the sheet that it saves', async ({ page }) => {
+		await openApp(page, { records: 'sample', route: '/invoices/inv-0142' });
+		await pressButton(page, 'Record promise');
+
+		await doubleTapButton(page, 'Save promise', 'Promise saved');
+
+		await expect(page.getByRole('dialog')).toHaveCount(0);
+	});
+
 	test('should log one payment', async ({ page }) => {
 		await openApp(page, { records: 'sample', route: '/invoices/inv-0139' });
 		await pressButton(page, 'Log payment');
@@ -50,3 +60,33 @@ test.describe('a double tap', () => {
 		await expect(getVisibleText(page, '$100.00 paid')).toBeVisible();
 	});
 });
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+	test.describe(`a double tap with reducedMotion ${reducedMotion}`, () => {
+		test.use({ contextOptions: { reducedMotion } });
+
+		test('should not save the sheet that it opens', async ({ page }) => {
+			await openApp(page, { records: 'sample', route: '/invoices/inv-0142' });
+
+			await doubleTapButton(page, 'Log payment', 'Save payment');
+
+			await expect(getVisibleText(page, 'Save payment')).toBeVisible();
+		});
+
+		test('should not dismiss the sheet that it opens', async ({ page }) => {
+			await openApp(page, { records: 'sample', route: '/invoices/inv-0142' });
+
+			await doubleTapButton(page, 'More actions', 'View client');
+
+			await expect(getVisibleText(page, 'View client')).toBeVisible();
+		});
+
+		test('should not dismiss the dialog that it opens', async ({ page }) => {
+			await openApp(page, { records: 'sample', route: '/invoices/inv-0142/message' });
+
+			await doubleTapButton(page, 'Copy', 'Mark as sent?');
+
+			await expect(getVisibleText(page, 'Mark as sent?')).toBeVisible();
+		});
+	});
+}

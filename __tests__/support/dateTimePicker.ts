@@ -4,7 +4,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@/__tests__/support/deviceEvents';
-import { buildPressEvent } from '@/__tests__/support/pressEvent';
+import { waitUntilTouchable } from '@/__tests__/support/touchGuard';
 
 /** Selects and confirms a local date and time, such as `2027-03-25T12:00`, in the open picker. */
 export async function confirmDateTime(localDateTime: string) {
@@ -13,7 +13,9 @@ export async function confirmDateTime(localDateTime: string) {
 
 	if (Platform.OS === 'ios') {
 		await fireEventAsync(screen.getByTestId('date-time-picker'), 'valueChange', event, value);
-		await fireEventAsync.press(screen.getByRole('button', { name: 'Done' }), buildPressEvent());
+		const doneButton = screen.getByRole('button', { name: 'Done' });
+		await waitUntilTouchable(doneButton);
+		await fireEventAsync.press(doneButton);
 	} else {
 		const dialogOptions = jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
 		if (!dialogOptions) throw new Error('DateTimePickerAndroid.open was not called');

@@ -4,8 +4,8 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 
 import { confirmDateTime } from '@/__tests__/support/dateTimePicker';
 import { advanceTime, pressAndroidBack } from '@/__tests__/support/deviceEvents';
-import { buildPressEvent } from '@/__tests__/support/pressEvent';
 import { type ElementName, getButton, getRadio } from '@/__tests__/support/screenQueries';
+import { waitUntilTouchable } from '@/__tests__/support/touchGuard';
 import type { IsoDate } from '@/types/records';
 
 /** Runs `action`, then renders the results of all the work that it starts without a delay. */
@@ -18,21 +18,24 @@ export async function runAction(action: () => unknown) {
 
 export async function pressButton(name: ElementName) {
 	const button = getButton(name);
-	await runAction(() => fireEvent.press(button, buildPressEvent()));
+	await waitUntilTouchable(button);
+	await runAction(() => fireEvent.press(button));
 }
 
 /** Both presses arrive before React renders the result of the first. */
 export async function doublePressButton(name: ElementName) {
 	const button = getButton(name);
+	await waitUntilTouchable(button);
 	await runAction(() => {
-		fireEvent.press(button, buildPressEvent());
-		fireEvent.press(button, buildPressEvent());
+		fireEvent.press(button);
+		fireEvent.press(button);
 	});
 }
 
 export async function pressRadio(name: ElementName) {
 	const radio = getRadio(name);
-	await runAction(() => fireEvent.press(radio, buildPressEvent()));
+	await waitUntilTouchable(radio);
+	await runAction(() => fireEvent.press(radio));
 }
 
 export async function setSwitch(label: string, isOn: boolean) {

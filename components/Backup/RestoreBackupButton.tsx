@@ -45,7 +45,7 @@ export function RestoreBackupButton({ onRestored }: RestoreBackupButtonProps): R
 		});
 	}
 
-	function showRefusal({ userMessage }: ValidationError): void {
+	function showValidationError({ userMessage }: ValidationError): void {
 		haptics.notifyError();
 		showDialog({
 			title: "Can't restore this file",
@@ -64,7 +64,7 @@ export function RestoreBackupButton({ onRestored }: RestoreBackupButtonProps): R
 			confirmRestore(parseBackup({ text: decodeBackupFile(await file.readBytes()) }));
 		} catch (error) {
 			if (!(error instanceof ValidationError)) throw error;
-			showRefusal(error);
+			showValidationError(error);
 		}
 	}
 

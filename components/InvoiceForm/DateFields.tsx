@@ -25,7 +25,7 @@ export function DateFields({ form, isNewInvoice }: DateFieldsProps): ReactNode {
 	const { isCompact } = useLayout();
 	const issueDate = useController({ control, name: 'issueDate' });
 	const dueDate = useController({ control, name: 'dueDate' });
-	// A due date that was picked or saved stays put. One that comes from a term follows the issue date.
+	// A picked or saved dueDate does not change with issueDate. One derived from a term does.
 	const [isDueDateFromTerm, setIsDueDateFromTerm] = useState(isNewInvoice);
 	const termDays = countDaysBetween(issueDate.field.value, dueDate.field.value);
 

@@ -12,7 +12,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useActions } from '@/context/AppContext';
 import { describePosition, findDailyProgress } from '@/domain/followUp/dailyProgress';
 import { getSentReminders } from '@/domain/history/events';
-import { getClient, type InvoiceRecords } from '@/domain/records/recordIndex';
+import { getClient, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { closeScreen, returnToQueue } from '@/hooks/navigation';
 import { useQueryContext, useQueue, useRecords } from '@/hooks/useAppState';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -36,10 +36,9 @@ export function MessagePreview({ invoiceRecords, isInSeries }: MessagePreviewPro
 	const { isBusy, runTask } = useTask();
 	const draft = useMessageDraft(invoiceRecords);
 
-	// Derived from the history, so that Undo brings the editor back with its text.
-	const reminderCount = getSentReminders(invoiceRecords.events).length;
-	const [initialReminderCount] = useState(reminderCount);
-	const isSent = reminderCount > initialReminderCount;
+	// Undo removes the event, which brings the editor back with its text.
+	const [sentEventId, setSentEventId] = useState<string>();
+	const isSent = invoiceRecords.events.some(({ id }) => id === sentEventId);
 	const { confirmDiscard } = useDiscardGuard(draft.isEdited && !isSent);
 
 	const progress = useMemo(() => findDailyProgress(records, queue, today), [records, queue, today]);
@@ -53,7 +52,10 @@ export function MessagePreview({ invoiceRecords, isInSeries }: MessagePreviewPro
 	);
 
 	async function handleMarkSent(): Promise<void> {
-		showSavedToast('Marked as sent', await markMessageSent(draft.input));
+		const change = await markMessageSent(draft.input);
+		const { events } = getInvoiceRecords(change.after, draft.input.invoiceId);
+		setSentEventId(getSentReminders(events).at(-1)?.id);
+		showSavedToast('Marked as sent', change);
 	}
 
 	if (isSent && progress) return <NextMessageScreen progress={progress} />;
@@ -62,6 +64,7 @@ export function MessagePreview({ invoiceRecords, isInSeries }: MessagePreviewPro
 	return (
 		<Screen
 			header={<ScreenHeader title={joinDetails('Follow-up', position)} />}
+			isFooterGuardedOnMount
 			footer={
 				<MessageActions
 					client={getClient(records, invoiceRecords.invoice.clientId)}

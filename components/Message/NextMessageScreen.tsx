@@ -36,6 +36,7 @@ export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNo
 	return (
 		<Screen
 			header={<ScreenHeader title='Follow-up' />}
+			isFooterGuardedOnMount
 			footer={
 				<>
 					<Button label='Next message' icon='arrow-right' onPress={handleNext} />

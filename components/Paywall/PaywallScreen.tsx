@@ -66,6 +66,7 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 					/>
 				</View>
 			}
+			isFooterGuardedOnMount
 			footer={
 				<>
 					{renderMainAction()}

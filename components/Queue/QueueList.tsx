@@ -15,7 +15,7 @@ interface QueueListProps {
 	onLogPayment: (invoiceId: string) => void;
 }
 
-/** A section name stands for that section's header. */
+/** A section name represents that section's header. */
 type QueueListRow = QueueSection | QueueItem;
 
 const SECTION_TITLES: Record<QueueSection, string> = {

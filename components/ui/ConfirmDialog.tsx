@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { Button } from '@/components/ui/Button';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { useBackButton } from '@/components/ui/useBackButton';
 import type { Dialog } from '@/context/DialogContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -21,7 +22,8 @@ export function ConfirmDialog({ dialog, onClose }: ConfirmDialogProps): ReactNod
 	useEffect(() => Keyboard.dismiss(), []);
 
 	return (
-		<View
+		<TouchGuard
+			contentKey={title}
 			className='absolute inset-0 items-center justify-center px-6 py-14'
 			accessibilityViewIsModal
 			onAccessibilityEscape={onClose}>
@@ -51,6 +53,6 @@ export function ConfirmDialog({ dialog, onClose }: ConfirmDialogProps): ReactNod
 					<Button label={cancelLabel} variant='secondary' onPress={onClose} />
 				</ScrollView>
 			</View>
-		</View>
+		</TouchGuard>
 	);
 }

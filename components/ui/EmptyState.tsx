@@ -12,7 +12,7 @@ interface EmptyStateProps {
 	icon?: IconName;
 	tone?: Tone;
 	illustration?: ReactNode;
-	/** The buttons that say what to do next. */
+	/** Buttons for the next action. */
 	children?: ReactNode;
 }
 

@@ -38,6 +38,7 @@ export function FormScreen<Values extends FieldValues, Input>({
 	return (
 		<Screen
 			header={<ScreenHeader title={title} />}
+			isFooterGuardedOnMount
 			footer={<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />}>
 			<ScrollContent>{children}</ScrollContent>
 		</Screen>

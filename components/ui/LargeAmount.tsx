@@ -9,7 +9,7 @@ interface LargeAmountProps {
 }
 
 /** Returns the largest style in which `text` fits a card on a 320-point screen. */
-function getFittingVariant(text: string): TextVariant {
+function selectTextVariant(text: string): TextVariant {
 	if (text.length <= 13) return 'display';
 	return text.length <= 17 ? 'title' : 'heading';
 }
@@ -17,7 +17,7 @@ function getFittingVariant(text: string): TextVariant {
 /** Already sized to fill its line, so it does not grow with the system's text size. */
 export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
 	return (
-		<AppText variant={getFittingVariant(text)} color={color} maxFontSizeMultiplier={1}>
+		<AppText variant={selectTextVariant(text)} color={color} maxFontSizeMultiplier={1}>
 			{text}
 		</AppText>
 	);

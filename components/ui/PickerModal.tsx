@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { TextButton } from '@/components/ui/TextButton';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 
 interface PickerModalProps {
 	title: string;
@@ -23,7 +24,7 @@ export function PickerModal({ title, children, onConfirm, onCancel }: PickerModa
 			animationType='fade'
 			supportedOrientations={['portrait', 'landscape']}
 			onRequestClose={onCancel}>
-			<View className='flex-1 justify-end' style={{ paddingTop: insets.top }}>
+			<TouchGuard className='flex-1 justify-end' style={{ paddingTop: insets.top }}>
 				<Backdrop onPress={onCancel} />
 				<View
 					className='w-full max-w-column shrink self-center rounded-t-sheet bg-background'
@@ -37,7 +38,7 @@ export function PickerModal({ title, children, onConfirm, onCancel }: PickerModa
 					</View>
 					<ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
 				</View>
-			</View>
+			</TouchGuard>
 		</Modal>
 	);
 }

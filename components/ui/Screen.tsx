@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastView } from '@/components/ui/ToastView';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { FooterContext } from '@/context/FooterContext';
 
 interface ScreenProps {
@@ -13,6 +14,10 @@ interface ScreenProps {
 	children: ReactNode;
 	/** Buttons that stay above the safe area and the keyboard. */
 	footer?: ReactNode;
+	/** Identifies the footer's buttons on a screen that replaces them. See `TouchGuard`. */
+	footerKey?: string;
+	/** Set it when a double tap that opens the screen could save, buy or dismiss through the footer. */
+	isFooterGuardedOnMount?: boolean;
 	floatingButton?: ReactNode;
 	/** An open `Sheet`. It covers the screen and hides it from screen readers. */
 	sheet?: ReactNode;
@@ -22,6 +27,8 @@ export function Screen({
 	header,
 	children,
 	footer,
+	footerKey,
+	isFooterGuardedOnMount = false,
 	floatingButton,
 	sheet,
 }: ScreenProps): ReactNode {
@@ -51,11 +58,14 @@ export function Screen({
 						<View
 							className='border-t border-border bg-background'
 							style={{ paddingBottom: insets.bottom }}>
-							<View
+							<TouchGuard
+								// A closing sheet uncovers the footer at the position of its Save button.
+								contentKey={sheet ? 'covered' : footerKey}
+								isBlockingOnMount={isFooterGuardedOnMount}
 								className='w-full max-w-column gap-2 self-center px-4 py-3'
 								onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
 								{footer}
-							</View>
+							</TouchGuard>
 						</View>
 					</KeyboardStickyView>
 				)}

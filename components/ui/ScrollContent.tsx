@@ -16,7 +16,7 @@ interface ScrollContentProps {
 	secondColumn?: ReactNode;
 }
 
-/** Room below a focused field's caret, for its border and its error. */
+/** The space in points below a focused field's caret, for its border and its error. */
 const FIELD_CLEARANCE = 48;
 
 export function ScrollContent({ header, children, secondColumn }: ScrollContentProps): ReactNode {

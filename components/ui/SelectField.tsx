@@ -112,7 +112,7 @@ export function SelectField(props: SelectFieldProps): ReactNode {
 	const { options, value, placeholder = 'Choose', isDisabled } = props;
 	const selectedOption = options.find((option) => option.value === value);
 	const valueText = props.valueText ?? selectedOption?.label ?? placeholder;
-	// A native picker always has a selection, so "nothing yet" needs an option of its own.
+	// A native picker always has a selection, so an empty `value` needs an option of its own.
 	const pickerOptions = selectedOption ? options : [{ value, label: placeholder }, ...options];
 
 	return (

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SheetBackground } from '@/components/ui/SheetBackground';
 import { SheetFooter } from '@/components/ui/SheetFooter';
 import { SheetHandle } from '@/components/ui/SheetHandle';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { SheetContext } from '@/context/SheetContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -26,7 +27,7 @@ interface SheetProps {
 	children: ReactNode;
 	/** Stays above the keyboard. */
 	footer?: ReactNode;
-	/** Set it to false when `onClose` can decline to close: a swipe cannot be taken back. */
+	/** Set it to false when `onClose` can decline to close: a swipe cannot be cancelled. */
 	canSwipeToClose?: boolean;
 	onClose: () => void;
 }
@@ -72,41 +73,43 @@ export function Sheet({
 			aria-label={title}
 			style={StyleSheet.absoluteFill}
 			onAccessibilityEscape={onClose}>
-			<Backdrop onPress={onClose} />
-			<SheetContext value={{ footer, setFooterHeight, revealField }}>
-				<BottomSheet
-					accessible={false}
-					accessibilityRole='none'
-					accessibilityLabel={null}
-					animationConfigs={ANIMATION_CONFIG}
-					topInset={insets.top + 8}
-					enablePanDownToClose={canSwipeToClose}
-					keyboardBlurBehavior='restore'
-					onClose={onClose}
-					handleComponent={SheetHandle}
-					backgroundComponent={SheetBackground}
-					footerComponent={SheetFooter}
-					style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
-					<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
-						<View className='gap-3 px-4' style={{ paddingBottom: footerHeight + 8 }}>
-							<View className='-mr-2 flex-row items-center'>
-								<View className='flex-1'>
-									<AppText role='heading' variant='heading'>
-										{title}
-									</AppText>
-									{!!subtitle && (
-										<AppText variant='footnote' color='textMuted'>
-											{subtitle}
+			<TouchGuard className='flex-1'>
+				<Backdrop onPress={onClose} />
+				<SheetContext value={{ footer, setFooterHeight, revealField }}>
+					<BottomSheet
+						accessible={false}
+						accessibilityRole='none'
+						accessibilityLabel={null}
+						animationConfigs={ANIMATION_CONFIG}
+						topInset={insets.top + 8}
+						enablePanDownToClose={canSwipeToClose}
+						keyboardBlurBehavior='restore'
+						onClose={onClose}
+						handleComponent={SheetHandle}
+						backgroundComponent={SheetBackground}
+						footerComponent={SheetFooter}
+						style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
+						<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
+							<View className='gap-3 px-4' style={{ paddingBottom: footerHeight + 8 }}>
+								<View className='-mr-2 flex-row items-center'>
+									<View className='flex-1'>
+										<AppText role='heading' variant='heading'>
+											{title}
 										</AppText>
-									)}
+										{!!subtitle && (
+											<AppText variant='footnote' color='textMuted'>
+												{subtitle}
+											</AppText>
+										)}
+									</View>
+									<IconButton icon='close' label='Close' onPress={onClose} />
 								</View>
-								<IconButton icon='close' label='Close' onPress={onClose} />
+								{children}
 							</View>
-							{children}
-						</View>
-					</BottomSheetScrollView>
-				</BottomSheet>
-			</SheetContext>
+						</BottomSheetScrollView>
+					</BottomSheet>
+				</SheetContext>
+			</TouchGuard>
 		</Animated.View>
 	);
 }

@@ -60,7 +60,7 @@ export function TextField({
 					onBlur={() => setIsFocused(false)}
 					style={[
 						styles.input,
-						// A placeholder in a value's type would look like a value.
+						// A placeholder in the value's font would look like a value.
 						inputProps.value || variant === 'largeAmount' ? styles[variant] : styles.text,
 						inputProps.multiline && styles.multiline,
 						sheet && styles.inSheet,
@@ -75,14 +75,7 @@ export function TextField({
 
 // `BottomSheetTextInput` does not accept `className`.
 const styles = StyleSheet.create({
-	input: {
-		flex: 1,
-		minWidth: 0,
-		minHeight: 46,
-		padding: 0,
-		outlineStyle: 'solid',
-		outlineWidth: 0,
-	},
+	input: { flex: 1, minHeight: 46, padding: 0 },
 	multiline: { minHeight: 84, paddingVertical: 12, lineHeight: 23, textAlignVertical: 'top' },
 	// A longer text scrolls, so that its caret stays above the sheet's footer.
 	inSheet: { maxHeight: 140 },

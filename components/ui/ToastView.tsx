@@ -1,5 +1,4 @@
 import { type ReactNode, useContext, useRef } from 'react';
-import { View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
 
@@ -7,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { usePalette } from '@/context/ThemeContext';
 import { type Toast, useToast, VisibleToastContext } from '@/context/ToastContext';
 import { SHADOWS } from '@/utils/theme';
@@ -34,7 +34,8 @@ export function ToastView(): ReactNode {
 	}
 
 	return (
-		<View
+		<TouchGuard
+			contentKey={toast.message}
 			role='alert'
 			className='my-3 min-h-12 w-full max-w-[528px] flex-row items-center gap-2.5 self-center rounded-button px-4'
 			style={{
@@ -58,6 +59,6 @@ export function ToastView(): ReactNode {
 			{toast.onUndo && (
 				<TextButton label='Undo' icon='undo-variant' color='background' onPress={handleUndo} />
 			)}
-		</View>
+		</TouchGuard>
 	);
 }

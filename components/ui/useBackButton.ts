@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While enabled, Android's Back calls `onPress`. The handler that was enabled last wins. */
+/** While enabled, Android's Back calls `onPress`. The last enabled handler takes precedence. */
 export function useBackButton(onPress: () => void, isEnabled = true): void {
 	const handleBackPress = useEffectEvent(() => {
 		onPress();

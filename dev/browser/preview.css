@@ -1,3 +1,10 @@
+/* A phone's text input has no intrinsic width and no focus outline. `FieldFrame` shows the focus. */
+#root input:not([role='switch']),
+#root textarea {
+	min-width: 0;
+	outline: none;
+}
+
 /* A multiline input grows with its text on a phone, and not in a browser. */
 textarea {
 	field-sizing: content;
@@ -26,4 +33,9 @@ div[aria-hidden='true'][style*='display: none'] {
 /* A browser scrolls a hidden overflow to reveal a focused field, which shifts the whole screen. */
 .overflow-hidden {
 	overflow: clip !important;
+}
+
+/* On a phone, `box-only` blocks every descendant. react-native-web lets a `box-none` one undo it. */
+#root [data-testid='blocking-touch-guard'] * {
+	pointer-events: none !important;
 }

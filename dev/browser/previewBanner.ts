@@ -1,3 +1,4 @@
+const HOST_ID = 'preview-banner';
 const VISIBLE_DURATION_MS = 5000;
 const MAX_DETAIL_LENGTH = 140;
 
@@ -8,9 +9,7 @@ const BANNER_STYLE = `
 	pointer-events: none;
 `;
 
-let visibleHost: HTMLElement | undefined;
-
-/** Reports what a phone would hand to another app. The banner takes no clicks and no focus. */
+/** Reports what a phone would pass to another app. The banner takes no clicks and no focus. */
 export function showPreviewBanner(title: string, detail = ''): void {
 	const detailLine = detail.replace(/\s+/g, ' ');
 	const ellipsis = detailLine.length > MAX_DETAIL_LENGTH ? '…' : '';
@@ -20,10 +19,10 @@ export function showPreviewBanner(title: string, detail = ''): void {
 
 	// A closed shadow root keeps the text from matching the locators of browser tests.
 	const host = document.createElement('div');
+	host.id = HOST_ID;
 	host.attachShadow({ mode: 'closed' }).append(banner);
 
-	visibleHost?.remove();
-	visibleHost = host;
+	document.getElementById(HOST_ID)?.remove();
 	document.body.append(host);
 	setTimeout(() => host.remove(), VISIBLE_DURATION_MS);
 }

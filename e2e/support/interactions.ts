@@ -5,12 +5,8 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 	return page.getByText(text).filter({ visible: true }).first();
 }
 
-/** Longer than a double tap, which the app ignores when it reaches a second control. */
-const TAP_INTERVAL_MS = 450;
-
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
 	await page.getByRole('button', { name, exact: true }).first().click();
-	await page.waitForTimeout(TAP_INTERVAL_MS);
 }
 
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
