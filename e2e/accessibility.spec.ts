@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import axeCore from 'axe-core';
 
-import { ALL_SCENES } from '@/e2e/screenStates/allStates';
-import { openScene } from '@/e2e/screenStates/screenState';
+import { ALL_STATES } from '@/e2e/screenStates/allStates';
+import { openScreenState } from '@/e2e/screenStates/screenState';
 import { test } from '@/e2e/support/fixtures';
 
 declare const axe: typeof axeCore;
@@ -11,9 +11,9 @@ test.describe('axe', () => {
 	// Without transitions, axe measures the final colors.
 	test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-	for (const scene of ALL_SCENES) {
-		test(`should report no serious or critical violation in ${scene.name}`, async ({ page }) => {
-			await openScene(page, scene);
+	for (const state of ALL_STATES) {
+		test(`should report no serious or critical violation in ${state.name}`, async ({ page }) => {
+			await openScreenState(page, state);
 			await page.evaluate(axeCore.source);
 
 			const { violations } = await page.evaluate(() => axe.run());

@@ -4,7 +4,7 @@ import { test } from '@/e2e/support/fixtures';
 import { getVisibleText, pressButtons } from '@/e2e/support/interactions';
 import { openApp } from '@/e2e/support/openApp';
 
-test.describe('a full tour of the app', () => {
+test.describe('a session that opens every screen', () => {
 	test('should make no request to another origin', async ({ page, context, baseURL }) => {
 		const requestedOrigins = new Set<string>();
 		context.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));

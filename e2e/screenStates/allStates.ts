@@ -1,20 +1,24 @@
-import { CLIENT_SCENES } from '@/e2e/screenStates/clientStates';
-import { DATA_SCENES } from '@/e2e/screenStates/importStates';
-import { INVOICE_SCENES } from '@/e2e/screenStates/invoiceStates';
-import { MESSAGE_SCENES } from '@/e2e/screenStates/messageStates';
-import { PAYWALL_SCENES } from '@/e2e/screenStates/paywallStates';
-import { QUEUE_SCENES } from '@/e2e/screenStates/queueStates';
-import { REPORT_SCENES } from '@/e2e/screenStates/reportStates';
-import type { Scene } from '@/e2e/screenStates/screenState';
-import { SETTINGS_SCENES } from '@/e2e/screenStates/settingsStates';
+import { BACKUP_STATES } from '@/e2e/screenStates/backupStates';
+import { CLIENT_STATES } from '@/e2e/screenStates/clientStates';
+import { EXPORT_STATES } from '@/e2e/screenStates/exportStates';
+import { IMPORT_STATES } from '@/e2e/screenStates/importStates';
+import { INVOICE_STATES } from '@/e2e/screenStates/invoiceStates';
+import { MESSAGE_STATES } from '@/e2e/screenStates/messageStates';
+import { PAYWALL_STATES } from '@/e2e/screenStates/paywallStates';
+import { QUEUE_STATES } from '@/e2e/screenStates/queueStates';
+import { REPORT_STATES } from '@/e2e/screenStates/reportStates';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
+import { SETTINGS_STATES } from '@/e2e/screenStates/settingsStates';
 
-export const ALL_SCENES: Scene[] = [
-	...QUEUE_SCENES,
-	...INVOICE_SCENES,
-	...MESSAGE_SCENES,
-	...CLIENT_SCENES,
-	...REPORT_SCENES,
-	...PAYWALL_SCENES,
-	...SETTINGS_SCENES,
-	...DATA_SCENES,
+export const ALL_STATES: ScreenState[] = [
+	...QUEUE_STATES,
+	...INVOICE_STATES,
+	...MESSAGE_STATES,
+	...CLIENT_STATES,
+	...REPORT_STATES,
+	...PAYWALL_STATES,
+	...SETTINGS_STATES,
+	...IMPORT_STATES,
+	...EXPORT_STATES,
+	...BACKUP_STATES,
 ];

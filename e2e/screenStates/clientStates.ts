@@ -1,10 +1,10 @@
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { fillField } from '@/e2e/support/interactions';
 
 const route = '/clients/northfield';
 
-export const CLIENT_SCENES: Scene[] = [
+export const CLIENT_STATES: ScreenState[] = [
 	{ name: 'clients', isMain: true, route: '/clients', expectedText: 'Atelier Lumen' },
 	{ name: 'clients-empty', records: undefined, route: '/clients', expectedText: 'No clients yet' },
 	{
@@ -18,7 +18,7 @@ export const CLIENT_SCENES: Scene[] = [
 	{ name: 'client-free', route, isPro: false, expectedText: 'Payment history' },
 	{ name: 'client-edit', isMain: true, route, buttons: ['Edit'], expectedText: 'Save client' },
 	{
-		name: 'client-delete-refused',
+		name: 'client-delete-rejected',
 		route,
 		buttons: ['More actions', 'Delete client'],
 		expectedText: "Can't delete this client",

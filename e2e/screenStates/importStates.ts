@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Scene } from '@/e2e/screenStates/screenState';
-import { callDevControl } from '@/e2e/support/devControls';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
+import { setPickedFile } from '@/e2e/support/devControls';
 import { fillField, getVisibleText, pressButton } from '@/e2e/support/interactions';
 
 const CLEAN_LINES = [
@@ -23,10 +23,6 @@ const IRREGULAR_LINES = [
 	'The International Association of Independent Lighthouse Keepers,2045,2026-12-20,$999999999.99,Sent',
 ];
 
-async function setPickedFile(page: Page, fileName: string, bytes: Buffer): Promise<void> {
-	await callDevControl(page, 'setPickedFile', fileName, bytes.toString('base64'));
-}
-
 async function chooseCsv(page: Page, lines: string[]): Promise<void> {
 	await setPickedFile(page, 'invoices-2026.csv', Buffer.from(lines.join('\n')));
 	await pressButton(page, 'Choose file');
@@ -37,36 +33,34 @@ async function pasteRows(page: Page, text: string): Promise<void> {
 	await fillField(page, 'Spreadsheet rows', text);
 }
 
-async function pickOwnBackup(page: Page, length?: number): Promise<void> {
-	await pressButton(page, 'Back up now');
-	await pressButton(page, "Yes, it's saved");
-	await getVisibleText(page, 'Backup saved').waitFor();
-	const [backup] = await callDevControl(page, 'getSharedItems');
-	await setPickedFile(page, 'backup.json', Buffer.from(backup?.text.slice(0, length) ?? ''));
-}
+const route = '/import';
 
-const IMPORT_SCENES: Scene[] = [
-	{ name: 'import', isMain: true, expectedText: 'Bring your invoices over' },
+export const IMPORT_STATES: ScreenState[] = [
+	{ name: 'import', route, isMain: true, expectedText: 'Bring your invoices over' },
 	{
-		name: 'import-refused',
+		name: 'import-rejected',
+		route,
 		setUp: (page) => setPickedFile(page, 'invoices.xlsx', Buffer.from([0x50, 0x4b, 0xff])),
 		buttons: ['Choose file'],
 		expectedText: 'CSV UTF-8',
 	},
-	{ name: 'import-paste', buttons: ['Paste rows'], expectedText: 'Preview rows' },
+	{ name: 'import-paste', route, buttons: ['Paste rows'], expectedText: 'Preview rows' },
 	{
 		name: 'import-paste-invalid',
+		route,
 		setUp: (page) => pasteRows(page, 'Alder & Finch owes 2400'),
 		buttons: ['Preview rows'],
 		expectedText: 'No invoices found',
 	},
 	{
 		name: 'import-preview',
+		route,
 		setUp: (page) => chooseCsv(page, CLEAN_LINES),
 		expectedText: 'Import 5 invoices',
 	},
 	{
 		name: 'import-free-limit',
+		route,
 		records: {},
 		isPro: false,
 		setUp: (page) => chooseCsv(page, CLEAN_LINES),
@@ -74,12 +68,14 @@ const IMPORT_SCENES: Scene[] = [
 	},
 	{
 		name: 'import-questions',
+		route,
 		isMain: true,
 		setUp: (page) => chooseCsv(page, ['Client;Number;Due;Amount', 'Alder;1;02/01/2027;1.250']),
 		expectedText: 'Which date is',
 	},
 	{
 		name: 'import-columns',
+		route,
 		isMain: true,
 		setUp: (page) => pasteRows(page, 'Alder & Finch\t2041\t2026-12-20\t2,400.00'),
 		buttons: ['Preview rows'],
@@ -87,12 +83,14 @@ const IMPORT_SCENES: Scene[] = [
 	},
 	{
 		name: 'import-choices',
+		route,
 		isMain: true,
 		setUp: (page) => chooseCsv(page, IRREGULAR_LINES),
 		expectedText: 'Payment term',
 	},
 	{
-		name: 'import-left-out',
+		name: 'import-skipped-rows',
+		route,
 		isMain: true,
 		setUp: async (page) => {
 			await chooseCsv(page, IRREGULAR_LINES);
@@ -102,6 +100,7 @@ const IMPORT_SCENES: Scene[] = [
 	},
 	{
 		name: 'import-payments',
+		route,
 		setUp: async (page) => {
 			await chooseCsv(page, CLEAN_LINES);
 			await pressButton(page, 'Import 5 invoices');
@@ -114,35 +113,4 @@ const IMPORT_SCENES: Scene[] = [
 		},
 		expectedText: 'Log 2 payments',
 	},
-];
-
-const EXPORT_SCENES: Scene[] = [
-	{ name: 'export', expectedText: 'Export CSV' },
-	{ name: 'export-free', isMain: true, isPro: false, expectedText: 'Remove it with Pro' },
-	{ name: 'export-empty', records: {}, expectedText: 'Nothing to export yet' },
-];
-
-const BACKUP_SCENES: Scene[] = [
-	{ name: 'backup', isMain: true, expectedText: 'Keep it private' },
-	{ name: 'backup-confirm', buttons: ['Back up now'], expectedText: 'Did you save the backup?' },
-	{ name: 'backup-empty', records: {}, expectedText: 'Nothing to back up yet' },
-	{
-		name: 'backup-restore',
-		isMain: true,
-		setUp: pickOwnBackup,
-		buttons: ['Restore a backup'],
-		expectedText: 'Restore this backup?',
-	},
-	{
-		name: 'backup-refused',
-		setUp: (page) => pickOwnBackup(page, 500),
-		buttons: ['Restore a backup'],
-		expectedText: 'incomplete or damaged',
-	},
-];
-
-export const DATA_SCENES: Scene[] = [
-	...IMPORT_SCENES.map((scene) => ({ ...scene, route: '/import' })),
-	...EXPORT_SCENES.map((scene) => ({ ...scene, route: '/settings/export' })),
-	...BACKUP_SCENES.map((scene) => ({ ...scene, route: '/settings/backup' })),
 ];

@@ -1,11 +1,11 @@
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField, pressButton } from '@/e2e/support/interactions';
 
 const route = '/invoices/inv-0142';
 
-const FORM_SCENES: Scene[] = [
+const FORM_STATES: ScreenState[] = [
 	{
 		name: 'form',
 		isMain: true,
@@ -24,6 +24,7 @@ const FORM_SCENES: Scene[] = [
 		setUp: (page) => callDevControl(page, 'failNextWrite'),
 		buttons: ['Save invoice'],
 		expectedText: "Couldn't save, try again",
+		isErrorExpected: true,
 	},
 	{
 		name: 'form-discard',
@@ -34,7 +35,7 @@ const FORM_SCENES: Scene[] = [
 	},
 ];
 
-const DETAIL_SCENES: Scene[] = [
+const DETAIL_STATES: ScreenState[] = [
 	{ name: 'detail', isMain: true, route, expectedText: 'Next: firm reminder' },
 	{ name: 'detail-free', route, isPro: false, expectedText: 'is part of Pro' },
 	{ name: 'detail-promised', route: '/invoices/inv-0144', expectedText: 'Payment promised' },
@@ -57,7 +58,7 @@ const DETAIL_SCENES: Scene[] = [
 	},
 ];
 
-const SHEET_SCENES: Scene[] = [
+const SHEET_STATES: ScreenState[] = [
 	{
 		name: 'sheet-payment',
 		isMain: true,
@@ -81,6 +82,7 @@ const SHEET_SCENES: Scene[] = [
 		setUp: (page) => callDevControl(page, 'failNextWrite'),
 		buttons: ['Log payment', 'Save payment'],
 		expectedText: "Couldn't save, try again",
+		isErrorExpected: true,
 	},
 	{
 		name: 'sheet-promise',
@@ -93,7 +95,7 @@ const SHEET_SCENES: Scene[] = [
 	{ name: 'sheet-note', route, buttons: ['Add note'], expectedText: 'Save note' },
 ];
 
-const DIALOG_SCENES: Scene[] = [
+const DIALOG_STATES: ScreenState[] = [
 	{
 		name: 'dialog-delete',
 		route,
@@ -128,4 +130,4 @@ const DIALOG_SCENES: Scene[] = [
 	},
 ];
 
-export const INVOICE_SCENES = [...FORM_SCENES, ...DETAIL_SCENES, ...SHEET_SCENES, ...DIALOG_SCENES];
+export const INVOICE_STATES = [...FORM_STATES, ...DETAIL_STATES, ...SHEET_STATES, ...DIALOG_STATES];

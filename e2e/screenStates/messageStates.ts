@@ -1,9 +1,9 @@
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 
 const route = '/invoices/inv-0142/message';
 
-export const MESSAGE_SCENES: Scene[] = [
+export const MESSAGE_STATES: ScreenState[] = [
 	{ name: 'message', isMain: true, route, expectedText: 'step 3 of 4' },
 	{ name: 'message-free', route, isPro: false, expectedText: 'part of Pro' },
 	{ name: 'message-heads-up', route: '/invoices/inv-0149/message', expectedText: 'Heads-up' },

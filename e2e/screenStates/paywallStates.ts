@@ -1,5 +1,5 @@
 import { buildClient, buildInvoice } from '@/__tests__/support/builders';
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 
 const RECORDS_AT_LIMIT = {
@@ -7,7 +7,7 @@ const RECORDS_AT_LIMIT = {
 	invoices: ['1', '2', '3'].map((number) => buildInvoice({ id: number, number })),
 };
 
-const FREE_SCENES: Scene[] = [
+const FREE_STATES: ScreenState[] = [
 	{ name: 'paywall', isMain: true, buttons: ['Add invoice'], expectedText: 'Start free trial' },
 	{
 		name: 'paywall-no-trial',
@@ -54,7 +54,7 @@ const FREE_SCENES: Scene[] = [
 	},
 ];
 
-export const PAYWALL_SCENES: Scene[] = [
-	...FREE_SCENES.map((scene) => ({ ...scene, records: RECORDS_AT_LIMIT })),
+export const PAYWALL_STATES: ScreenState[] = [
+	...FREE_STATES.map((state) => ({ ...state, records: RECORDS_AT_LIMIT })),
 	{ name: 'paywall-pro', route: '/paywall', expectedText: 'You have Pro' },
 ];

@@ -1,12 +1,12 @@
 import { buildClient, buildInvoice, buildPayment } from '@/__tests__/support/builders';
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField } from '@/e2e/support/interactions';
 
 const ONE_INVOICE = { clients: [buildClient()], invoices: [buildInvoice()] };
 
-export const QUEUE_SCENES: Scene[] = [
+export const QUEUE_STATES: ScreenState[] = [
 	{ name: 'queue', isMain: true, expectedText: 'Needs action today' },
 	{ name: 'queue-empty', isMain: true, records: undefined, expectedText: 'No invoices yet' },
 	{ name: 'queue-free', isPro: false, expectedText: 'Log payment or upgrade' },
@@ -37,15 +37,14 @@ export const QUEUE_SCENES: Scene[] = [
 		name: 'load-failed',
 		setUp: (page) => callDevControl(page, 'simulateReadFailure'),
 		expectedText: "Couldn't open your invoices",
+		isErrorExpected: true,
 	},
 	{
 		name: 'unexpected-error',
-		setUp: async (page) => {
-			// An invoice without its client makes the Queue throw, and React logs that error.
-			page.removeAllListeners('console');
-			await callDevControl(page, 'loadRecords', { invoices: [buildInvoice()] });
-		},
+		// An invoice without its client makes the Queue throw.
+		setUp: (page) => callDevControl(page, 'loadRecords', { invoices: [buildInvoice()] }),
 		expectedText: 'Something went wrong',
+		isErrorExpected: true,
 	},
 	{ name: 'unknown-route', route: '/no/such/page', expectedText: 'Page not found' },
 ];

@@ -1,10 +1,10 @@
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { getVisibleText } from '@/e2e/support/interactions';
 
 const route = '/reports';
 
-export const REPORT_SCENES: Scene[] = [
+export const REPORT_STATES: ScreenState[] = [
 	{ name: 'reports', isMain: true, route, expectedText: 'How late' },
 	{
 		name: 'reports-forecast',

@@ -1,10 +1,10 @@
-import type { Scene } from '@/e2e/screenStates/screenState';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField, getVisibleText } from '@/e2e/support/interactions';
 
 const route = '/settings';
 
-export const SETTINGS_SCENES: Scene[] = [
+export const SETTINGS_STATES: ScreenState[] = [
 	{ name: 'settings', isMain: true, route, expectedText: 'Reminder time' },
 	{
 		name: 'settings-end',

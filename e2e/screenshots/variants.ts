@@ -1,25 +1,24 @@
-import type { PlaywrightTestOptions } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 
-import { ALL_SCENES } from '@/e2e/screenStates/allStates';
-import { openScene, type Scene } from '@/e2e/screenStates/screenState';
-import { test } from '@/e2e/support/fixtures';
+import { ALL_STATES } from '@/e2e/screenStates/allStates';
+import type { ScreenState } from '@/e2e/screenStates/screenState';
 
-interface Variant {
-	directory: string;
-	scenes: Scene[];
-	options: Partial<PlaywrightTestOptions>;
-	isTextEnlarged?: boolean;
+export interface Variant {
+	name: string;
+	states: ScreenState[];
+	options: BrowserContextOptions;
+	/** Runs once the state is open. */
+	adjustPage?: (page: Page) => Promise<void>;
 }
 
-const ANIMATION_DURATION_MS = 600;
-const MAIN_SCENES = ALL_SCENES.filter(({ isMain }) => isMain);
-const LOCALE_SCENES = ALL_SCENES.filter(({ name }) =>
+const MAIN_STATES = ALL_STATES.filter(({ isMain }) => isMain);
+const LOCALE_STATES = ALL_STATES.filter(({ name }) =>
 	['queue', 'detail', 'form', 'message', 'sheet-payment', 'reports'].includes(name),
 );
 
 function buildSizeVariant(width: number, height: number): Variant {
 	const options = { viewport: { width, height } };
-	return { directory: `${width}x${height}`, scenes: MAIN_SCENES, options };
+	return { name: `${width}x${height}`, states: MAIN_STATES, options };
 }
 
 /** Runs in the page. Approximates a phone at 200%, where `AppText` caps the growth of headings. */
@@ -34,37 +33,22 @@ function enlargeText(): void {
 	}
 }
 
-const VARIANTS: Variant[] = [
-	{ directory: 'light', scenes: ALL_SCENES, options: { colorScheme: 'light' } },
-	{ directory: 'dark', scenes: ALL_SCENES, options: { colorScheme: 'dark' } },
+export const VARIANTS: Variant[] = [
+	{ name: 'light', states: ALL_STATES, options: { colorScheme: 'light' } },
+	{ name: 'dark', states: ALL_STATES, options: { colorScheme: 'dark' } },
 	buildSizeVariant(320, 568),
 	buildSizeVariant(820, 1180),
 	buildSizeVariant(1180, 820),
 	{
-		directory: 'large-text',
-		scenes: MAIN_SCENES,
+		name: 'large-text',
+		states: MAIN_STATES,
 		// Narrow enough for the compact layout, which large text selects on a phone.
 		options: { viewport: { width: 349, height: 844 } },
-		isTextEnlarged: true,
+		adjustPage: (page) => page.evaluate(enlargeText),
 	},
 	...['de-DE', 'ja-JP', 'en-IN'].map((locale) => ({
-		directory: locale,
-		scenes: LOCALE_SCENES,
+		name: locale,
+		states: LOCALE_STATES,
 		options: { locale },
 	})),
 ];
-
-for (const { directory, scenes, options, isTextEnlarged } of VARIANTS) {
-	test.describe(directory, () => {
-		test.use({ deviceScaleFactor: 2, ...options });
-
-		for (const scene of scenes) {
-			test(scene.name, async ({ page }) => {
-				await openScene(page, scene);
-				if (isTextEnlarged) await page.evaluate(enlargeText);
-				await page.waitForTimeout(ANIMATION_DURATION_MS);
-				await page.screenshot({ path: `screenshots/${directory}/${scene.name}.png` });
-			});
-		}
-	});
-}

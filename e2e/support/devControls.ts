@@ -20,3 +20,7 @@ export function callDevControl(
 		{ name, args },
 	);
 }
+
+export async function setPickedFile(page: Page, fileName: string, bytes: Buffer): Promise<void> {
+	await callDevControl(page, 'setPickedFile', fileName, bytes.toString('base64'));
+}

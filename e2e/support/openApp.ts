@@ -5,7 +5,7 @@ import { callDevControl } from '@/e2e/support/devControls';
 
 const DEFAULT_NOW = '2027-03-21T12:00:00Z';
 
-interface OpenAppOptions {
+export interface OpenAppOptions {
 	/** The browser's time at launch. The clock then runs, because animations depend on it. */
 	now?: string;
 	/** `sample` loads the dev menu's sample data, which also grants Pro unless `isPro` is false. */
