@@ -10,7 +10,6 @@ import {
 	selectOption,
 	setSwitch,
 } from '@/__tests__/support/interactions';
-import { buildPressEvent } from '@/__tests__/support/pressEvent';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import {
 	getButton,
@@ -120,7 +119,7 @@ describe('Import', () => {
 		it('should show progress for a long file', async () => {
 			await renderImport(buildLongCsv(600));
 
-			await act(async () => fireEvent.press(getButton('Choose file'), buildPressEvent()));
+			await act(async () => fireEvent.press(getButton('Choose file')));
 
 			expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 		});
