@@ -73,7 +73,7 @@ describe('createChunkedRepository', () => {
 		});
 
 		it.each(['dueward:revision', 'dueward:1:manifest', 'dueward:1:invoices:1'])(
-			'should report damage when %s is missing',
+			'should report corruption when %s is missing',
 			async (key) => {
 				const { storage, repository } = await createLoadedRepository(buildRecordHistory(100));
 				await storage.multiRemove([key]);

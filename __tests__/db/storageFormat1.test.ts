@@ -2,7 +2,7 @@ import backup from '@/__tests__/fixtures/format1/backup.json';
 import minimalEntries from '@/__tests__/fixtures/format1/minimalStorage.json';
 import releasedQueue from '@/__tests__/fixtures/format1/queue.json';
 import storedEntries from '@/__tests__/fixtures/format1/storage.json';
-import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
+import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
 import { COMMIT_FAULTS } from '@/__tests__/support/storageFaults';
 import { launchStore } from '@/__tests__/support/testStore';
 import { createFakeServices } from '@/dev/services.fake';
@@ -43,7 +43,7 @@ function readManifest(storage: FakeStorage): unknown {
 describe('storage in format 1', () => {
 	it('should open with every field', async () => {
 		expect((await launchStore(createServices(minimalEntries))).getRecords()).toEqual(
-			FORMAT_1_RECORDS,
+			MIGRATED_RECORDS,
 		);
 	});
 
@@ -102,7 +102,7 @@ describe('storage in format 1', () => {
 			expect((await launchOnFullStorage()).getRecords().invoices).toHaveLength(16);
 		});
 
-		it('should stay intact', async () => {
+		it('should remain intact', async () => {
 			expect((await launchOnFullStorage()).services.storage.getEntries()).toEqual(storedEntries);
 		});
 	});

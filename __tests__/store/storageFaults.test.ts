@@ -1,21 +1,23 @@
 import { partition } from 'es-toolkit/array';
 
+import { FOLLOW_UP_RUNNERS } from '@/__tests__/store/actionRunners/followUpRunners';
+import { INVOICE_RUNNERS } from '@/__tests__/store/actionRunners/invoiceRunners';
+import { PAYMENT_RUNNERS } from '@/__tests__/store/actionRunners/paymentRunners';
+import type { RunAction } from '@/__tests__/store/actionRunners/runAction';
+import { SETTINGS_RUNNERS } from '@/__tests__/store/actionRunners/settingsRunners';
+import { STORAGE_RUNNERS } from '@/__tests__/store/actionRunners/storageRunners';
 import {
 	buildClient,
 	buildEvent,
 	buildPause,
 	buildPayment,
 	buildPromise,
-	buildRecords,
 } from '@/__tests__/support/builders';
-import { buildInvoiceInput, buildInvoices } from '@/__tests__/support/scenario';
+import { buildInvoices } from '@/__tests__/support/scenario';
 import { COMMIT_FAULTS, MAX_COMMIT_CALL_COUNT } from '@/__tests__/support/storageFaults';
 import { createTestStore, launchStore } from '@/__tests__/support/testStore';
 import type { StorageFault } from '@/dev/storage.fake';
-import type { RecordChange } from '@/domain/records/undo';
 import type { RecordActions } from '@/store/recordActions';
-
-type RunAction = (actions: RecordActions, lastChange: RecordChange) => Promise<unknown>;
 
 /** Whether records equal those before the action or those after it has run without a fault. */
 type RecordVersion = 'before' | 'after' | 'neither';
@@ -34,55 +36,11 @@ const invoiceId = 'invoice-1';
 
 /** A new store action fails the type check until it is listed here. */
 const ACTION_RUNNERS: Record<keyof RecordActions, RunAction> = {
-	saveInvoice: (actions) =>
-		actions.saveInvoice(buildInvoiceInput({ client: { name: 'Cedar' }, currency: 'USD' })),
-	archiveInvoice: (actions) => actions.archiveInvoice(invoiceId),
-	unarchiveInvoice: (actions) => actions.unarchiveInvoice('invoice-3'),
-	deleteInvoice: (actions) => actions.deleteInvoice(invoiceId),
-	logPayment: (actions) =>
-		actions.logPayment({ invoiceId, date: '2027-03-02', amountMinor: 60_000 }),
-	logSplitPayment: (actions) =>
-		actions.logSplitPayment({
-			date: '2027-03-02',
-			allocations: [
-				{ invoiceId, amountMinor: 60_000 },
-				{ invoiceId: 'invoice-2', amountMinor: 500 },
-			],
-		}),
-	importInvoices: (actions) =>
-		actions.importInvoices({
-			invoices: [
-				{
-					lineNumbers: [2],
-					clientName: 'Cedar',
-					fields: buildInvoiceInput(),
-					paidMinor: 500,
-					promisedDate: '2027-04-05',
-					isArchived: false,
-				},
-			],
-			shouldLogDifferences: true,
-		}),
-	deletePayment: (actions) => actions.deletePayment({ invoiceId, paymentId: 'payment-1' }),
-	savePromise: (actions) => actions.savePromise({ invoiceId, promisedDate: '2027-03-20' }),
-	clearPromise: (actions) => actions.clearPromise(invoiceId),
-	markPromiseKept: (actions) => actions.markPromiseKept(invoiceId),
-	markMessageSent: (actions) =>
-		actions.markMessageSent({ invoiceId, stage: 'firm', includedInvoiceIds: ['invoice-2'] }),
-	removeLastReminder: (actions) => actions.removeLastReminder({ invoiceId, eventId: 'event-1' }),
-	pauseInvoice: (actions) =>
-		actions.pauseInvoice({ invoiceId, reason: 'disputed', resumeDate: '2027-03-20' }),
-	resumeInvoice: (actions) => actions.resumeInvoice('invoice-4'),
-	addNote: (actions) => actions.addNote({ invoiceId, text: 'Called' }),
-	saveClient: (actions) => actions.saveClient({ id: 'client-1', name: 'Cedar' }),
-	deleteClient: (actions) => actions.deleteClient('client-2'),
-	saveTemplate: (actions) => actions.saveTemplate({ stage: 'firm', body: 'Pay {amount}' }),
-	saveSenderDetails: (actions) => actions.saveSenderDetails({ senderName: 'Elm Design' }),
-	updateSettings: (actions) => actions.updateSettings({ appearance: 'dark' }),
-	undoChange: (actions, lastChange) => actions.undoChange(lastChange),
-	restoreRecords: (actions) =>
-		actions.restoreRecords(buildRecords({ invoices: buildInvoices({ number: 'R-1' }) })),
-	eraseRecords: (actions) => actions.eraseRecords(),
+	...INVOICE_RUNNERS,
+	...PAYMENT_RUNNERS,
+	...FOLLOW_UP_RUNNERS,
+	...SETTINGS_RUNNERS,
+	...STORAGE_RUNNERS,
 };
 
 /** Returns a store in which every action of `ACTION_RUNNERS` is valid. */

@@ -1,3 +1,4 @@
+import { DEFAULT_IS_PRO, DEFAULT_TODAY } from '@/dev/testDefaults';
 import type { CommandContext } from '@/domain/context';
 import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
@@ -124,7 +125,7 @@ export function buildRecords({
 
 /** Pro, en-US, at noon on 2027-03-02. `now` and `formatter` follow `today` and `locale`. */
 export function buildContext(overrides: Partial<CommandContext> = {}): CommandContext {
-	const today = overrides.today ?? '2027-03-02';
+	const today = overrides.today ?? DEFAULT_TODAY;
 	const locale = overrides.locale ?? {
 		languageTag: 'en-US',
 		decimalSeparator: '.',
@@ -133,7 +134,7 @@ export function buildContext(overrides: Partial<CommandContext> = {}): CommandCo
 	return {
 		today,
 		now: buildTimestamp(today),
-		isPro: true,
+		isPro: DEFAULT_IS_PRO,
 		schedule: DEFAULT_SCHEDULE,
 		locale,
 		formatter: createFormatter({ languageTag: locale.languageTag, today, currencies: ['EUR'] }),

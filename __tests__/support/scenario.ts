@@ -4,6 +4,7 @@ import {
 	buildRecords,
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
+import { DEFAULT_IS_PRO, DEFAULT_TODAY } from '@/dev/testDefaults';
 import type { CommandContext } from '@/domain/context';
 import { getNextAction } from '@/domain/followUp/nextAction';
 import { type PauseInput, pauseInvoice } from '@/domain/followUp/pauses';
@@ -60,8 +61,8 @@ export function buildInvoiceInput(overrides: Partial<InvoiceInput> = {}): Invoic
  * `buildInvoice()` on 2027-03-02, on Pro, and its methods act on `invoice-1`.
  */
 export function createScenario({
-	today = '2027-03-02',
-	isPro = true,
+	today = DEFAULT_TODAY,
+	isPro = DEFAULT_IS_PRO,
 	...overrides
 }: ScenarioOptions = {}) {
 	let context = buildContext({ today, isPro });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import backupFormat1 from '@/__tests__/fixtures/format1/minimalBackup.json';
-import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
+import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
 import {
 	buildEventBase,
 	buildClient,
@@ -24,7 +24,7 @@ import {
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 
 const NOW = buildTimestamp('2027-03-12');
-const BACKUP_TEXT = createBackup(FORMAT_1_RECORDS, NOW).text;
+const BACKUP_TEXT = createBackup(MIGRATED_RECORDS, NOW).text;
 
 const textArbitrary = fc.string({ unit: 'binary', minLength: 1, maxLength: 40 });
 const invoiceArbitrary = fc.record({
@@ -51,7 +51,7 @@ const recordsArbitrary = fc
 
 describe('createBackup', () => {
 	it('should name the file by date', () => {
-		expect(createBackup(FORMAT_1_RECORDS, NOW).fileName).toBe('dueward-backup-2027-03-12.json');
+		expect(createBackup(MIGRATED_RECORDS, NOW).fileName).toBe('dueward-backup-2027-03-12.json');
 	});
 });
 
@@ -59,7 +59,7 @@ describe('parseBackup', () => {
 	it('should open a format 1 backup whole', () => {
 		expect(parseBackup({ text: JSON.stringify(backupFormat1) })).toEqual({
 			createdAt: '2027-03-12T11:00:00.000Z',
-			records: FORMAT_1_RECORDS,
+			records: MIGRATED_RECORDS,
 		});
 	});
 
@@ -77,7 +77,7 @@ describe('parseBackup', () => {
 		['a byte order mark', `\ufeff${BACKUP_TEXT}`],
 		['escaped characters', BACKUP_TEXT.replace('ü', '\\u00fc')],
 	])('should accept a copy saved with %s', (_name, text) => {
-		expect(parseBackup({ text }).records).toEqual(FORMAT_1_RECORDS);
+		expect(parseBackup({ text }).records).toEqual(MIGRATED_RECORDS);
 	});
 
 	it.each([

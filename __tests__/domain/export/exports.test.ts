@@ -1,4 +1,4 @@
-import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
+import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
 import {
 	buildClient,
 	buildContext,
@@ -9,7 +9,7 @@ import { countExportRows, createExport, type ExportScope } from '@/domain/export
 
 function exportLines(
 	scope: ExportScope,
-	records = FORMAT_1_RECORDS,
+	records = MIGRATED_RECORDS,
 	context = buildContext({ today: '2027-03-12' }),
 ) {
 	return createExport(records, scope, context).text.slice(1).split('\r\n');
@@ -26,7 +26,7 @@ describe('createExport', () => {
 		]);
 	});
 
-	it('should leave paid and archived invoices out of the active scope', () => {
+	it('should exclude paid and archived invoices from the active scope', () => {
 		expect(exportLines('active-invoices').map((line) => line.split(',')[0])).toEqual([
 			'number',
 			'A-1',
@@ -45,20 +45,20 @@ describe('createExport', () => {
 	it.each(['active-invoices', 'all-invoices', 'payments'] as const)(
 		'should end %s with the watermark on Free',
 		(scope) => {
-			const lines = exportLines(scope, FORMAT_1_RECORDS, buildContext({ isPro: false }));
+			const lines = exportLines(scope, MIGRATED_RECORDS, buildContext({ isPro: false }));
 
 			expect(lines.at(-1)).toBe('Exported with the free version of the app');
 		},
 	);
 
 	it('should start with a UTF-8 byte order mark', () => {
-		const { text } = createExport(FORMAT_1_RECORDS, 'payments', buildContext());
+		const { text } = createExport(MIGRATED_RECORDS, 'payments', buildContext());
 
 		expect([...Buffer.from(text).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 	});
 
 	it('should name the file by scope and date', () => {
-		const { fileName } = createExport(FORMAT_1_RECORDS, 'active-invoices', buildContext());
+		const { fileName } = createExport(MIGRATED_RECORDS, 'active-invoices', buildContext());
 
 		expect(fileName).toBe('dueward-active-invoices-2027-03-02.csv');
 	});
@@ -89,6 +89,6 @@ describe('countExportRows', () => {
 		['all-invoices', 4],
 		['payments', 2],
 	] as const)('should count %s', (scope, expectedCount) => {
-		expect(countExportRows(FORMAT_1_RECORDS, scope)).toBe(expectedCount);
+		expect(countExportRows(MIGRATED_RECORDS, scope)).toBe(expectedCount);
 	});
 });

@@ -38,7 +38,7 @@ describe('a pause', () => {
 			expect(after.events[0]?.summary).toHaveLength(200);
 		});
 
-		it('should not bring a later step forward', () => {
+		it('should not move a later step earlier', () => {
 			const scenario = createScenario();
 			scenario.markSent('friendly');
 			scenario.pauseInvoice('2027-03-03');

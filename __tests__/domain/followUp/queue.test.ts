@@ -12,14 +12,14 @@ function getNumbers(items: QueueItem[]) {
 
 describe('queue', () => {
 	describe('needsAction', () => {
-		it('should put a broken promise before an older invoice', () => {
+		it('should order a broken promise before an older invoice', () => {
 			const scenario = createScenario({ invoices: buildInvoices({ dueDate: '2027-01-01' }, {}) });
 			scenario.savePromise('2027-03-02', { invoiceId: 'invoice-2' });
 			scenario.setToday('2027-03-03');
 			expect(getNumbers(scenario.getQueue().needsAction)).toEqual(['INV-2', 'INV-1']);
 		});
 
-		it('should put more days overdue before a higher balance', () => {
+		it('should order more days overdue before a higher balance', () => {
 			const scenario = createScenario({
 				invoices: buildInvoices({}, { dueDate: '2027-02-28', amountMinor: 1 }),
 			});
@@ -64,7 +64,7 @@ describe('queue', () => {
 	});
 
 	describe('upcoming', () => {
-		it('should put the higher balance first on one due date', () => {
+		it('should order the higher balance first on one due date', () => {
 			const invoices = buildInvoices({ amountMinor: 1 }, { amountMinor: 2 });
 			expect(
 				getNumbers(createScenario({ today: '2027-02-10', invoices }).getQueue().upcoming),

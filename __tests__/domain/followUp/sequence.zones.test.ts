@@ -77,7 +77,7 @@ describe('sequence', () => {
 			expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 1 });
 		});
 
-		it('should stay due when its exact day was missed', () => {
+		it('should remain due when its exact day was missed', () => {
 			const scenario = createScenario({
 				today: '2026-01-01',
 				invoices: [buildInvoice({ dueDate: '2026-01-04' })],

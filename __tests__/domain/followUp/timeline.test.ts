@@ -56,14 +56,14 @@ describe('buildTimeline', () => {
 		expect(getTimeline(scenario)[0]).toEqual({ step: 1, state: 'due', date: '2027-03-21' });
 	});
 
-	it('should put the next step after the follow-up of an open promise', () => {
+	it('should schedule the next step after the follow-up of an open promise', () => {
 		const scenario = createScenario();
 		scenario.markSent('friendly');
 		scenario.savePromise('2027-03-13');
 		expect(getTimeline(scenario)[1]).toEqual({ step: 2, state: 'scheduled', date: '2027-03-19' });
 	});
 
-	it('should put the next step at the end of a pause', () => {
+	it('should schedule the next step at the end of a pause', () => {
 		const scenario = createScenario();
 		scenario.pauseInvoice('2027-03-20');
 		expect(getTimeline(scenario)[0]).toEqual({ step: 1, state: 'scheduled', date: '2027-03-20' });

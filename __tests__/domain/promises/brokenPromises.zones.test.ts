@@ -26,7 +26,7 @@ describe('a broken promise', () => {
 			]);
 		});
 
-		it('should stay due until it is followed up', () => {
+		it('should remain due until it is followed up', () => {
 			expect(createBrokenScenario('2027-05-01').getNextAction().kind).toBe('follow_up_promise');
 		});
 
@@ -114,7 +114,7 @@ describe('a broken promise', () => {
 			expect(scenario.getEventKinds()).toContain('reminder_sent');
 		});
 
-		it('should lose that event when a backdated payment keeps it', () => {
+		it('should remove that event when a backdated payment keeps it', () => {
 			const scenario = createBrokenScenario();
 			scenario.logPayment(100_000, { date: '2027-03-13' });
 			expect(scenario.getEventKinds()).toEqual([
@@ -138,7 +138,7 @@ describe('a broken promise', () => {
 	});
 
 	describe('when the clock moves back', () => {
-		it('should stay broken', () => {
+		it('should remain broken', () => {
 			const scenario = createBrokenScenario();
 			scenario.setToday('2027-03-12');
 			scenario.runCommand(addNote, { invoiceId: 'invoice-1', text: 'Called' });

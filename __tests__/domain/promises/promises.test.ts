@@ -83,7 +83,7 @@ describe('promises', () => {
 	});
 
 	describe('paid in full while open', () => {
-		it('should stay kept when a payment dated after it is deleted', () => {
+		it('should remain kept when a payment dated after it is deleted', () => {
 			const scenario = createPromisedScenario();
 			scenario.logPayment(100_000);
 			scenario.setToday('2027-03-20');
@@ -174,14 +174,14 @@ describe('promises', () => {
 			expect(scenario.getInvoiceRecords().events).toMatchObject([{ kind: 'promise_recorded' }]);
 		});
 
-		it('should stay keepable after it was left to expire', () => {
+		it('should remain keepable after it was left to expire', () => {
 			const scenario = createPromisedScenario(50_000);
 			scenario.logPayment(50_000);
 			scenario.setToday('2027-03-11');
 			expect(findKeepablePromise(scenario.getInvoiceRecords())).toMatchObject({ state: 'broken' });
 		});
 
-		it('should stay kept when a payment that it did not need is deleted', () => {
+		it('should remain kept when a payment that it did not need is deleted', () => {
 			const scenario = createPromisedScenario(50_000);
 			scenario.logPayment(50_000);
 			scenario.runCommand(markPromiseKept, 'invoice-1');

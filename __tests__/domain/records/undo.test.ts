@@ -123,7 +123,7 @@ describe('undoChange', () => {
 			expect(() => scenario.runCommand(undoChange, change)).toThrow(ConflictError);
 		});
 
-		it('should not take Free past its limit', () => {
+		it('should not exceed the Free limit', () => {
 			const scenario = createScenario({ isPro: false, invoices: buildInvoices({}, {}, {}) });
 			const change = scenario.runCommand(archiveInvoice, 'invoice-1');
 			scenario.runCommand(saveInvoice, buildInvoiceInput());

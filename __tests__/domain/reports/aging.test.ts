@@ -22,7 +22,7 @@ describe('buildAgingBuckets', () => {
 		[60, '31–60 days'],
 		[61, '61+ days'],
 		[4000, '61+ days'],
-	])('should put %i days overdue in "%s" only', (daysOverdue, expectedLabel) => {
+	])('should assign %i days overdue to "%s" only', (daysOverdue, expectedLabel) => {
 		const buckets = buildAgingBuckets([buildBalance(daysOverdue)]);
 
 		expect(buckets.filter(({ balances }) => balances.length > 0)).toMatchObject([

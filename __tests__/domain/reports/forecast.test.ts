@@ -43,7 +43,7 @@ describe('buildForecast', () => {
 			['2027-04-01', -5, '2027-03-21'],
 			['2027-03-25', -5, 'past'],
 		])(
-			'should put due date %s with median %i in period %s',
+			'should assign due date %s with median %i to period %s',
 			(dueDate, medianDaysLate, expectedPeriod) => {
 				const amounts = getAmountsByPeriod(
 					{ invoices: buildInvoices({ dueDate }) },

@@ -3,13 +3,11 @@ import fc from 'fast-check';
 import { expectInvariants, getActiveIds } from '@/__tests__/store/model/invariants';
 import {
 	createStepContext,
-	DEFAULT_STEP_WEIGHT,
 	type RunStep,
-	STEP_WEIGHTS,
-	STEPS,
 	type StepValues,
 	stepValuesArbitrary,
-} from '@/__tests__/store/model/steps';
+} from '@/__tests__/store/model/stepContext';
+import { DEFAULT_STEP_WEIGHT, STEP_WEIGHTS, STEPS } from '@/__tests__/store/model/steps';
 import { createTestStore, flushPromises, type TestStore } from '@/__tests__/support/testStore';
 import type { RecordChange } from '@/domain/records/undo';
 

@@ -4,13 +4,19 @@ import * as z from 'zod';
 
 const stepSchema = z.literal([0, 1, 2, 3, 4]);
 
-const pauseSchema = z.looseObject({ startDate: z.iso.date(), resumeDate: z.iso.date() });
+const format1PauseSchema = z.looseObject({ startDate: z.iso.date(), resumeDate: z.iso.date() });
 
-const invoiceSchema = z.looseObject({ id: z.string(), pause: pauseSchema.optional() });
+const format1InvoiceSchema = z.looseObject({
+	id: z.string(),
+	pause: format1PauseSchema.optional(),
+});
 
-const paymentSchema = z.looseObject({ date: z.iso.date(), createdAt: z.string().optional() });
+const format1PaymentSchema = z.looseObject({
+	date: z.iso.date(),
+	createdAt: z.string().optional(),
+});
 
-const promiseSchema = z.looseObject({
+const format1PromiseSchema = z.looseObject({
 	invoiceId: z.string(),
 	promisedDate: z.string(),
 	amountMinor: z.number().optional(),
@@ -18,7 +24,7 @@ const promiseSchema = z.looseObject({
 	createdAt: z.string(),
 });
 
-const eventSchema = z.object({
+const format1EventSchema = z.object({
 	id: z.string(),
 	invoiceId: z.string(),
 	at: z.iso.datetime(),
@@ -39,13 +45,13 @@ const eventSchema = z.object({
 });
 
 export const format1Schema = z.looseObject({
-	invoices: z.array(invoiceSchema),
-	payments: z.array(paymentSchema),
-	promises: z.array(promiseSchema),
-	events: z.array(eventSchema),
+	invoices: z.array(format1InvoiceSchema),
+	payments: z.array(format1PaymentSchema),
+	promises: z.array(format1PromiseSchema),
+	events: z.array(format1EventSchema),
 });
 
-export type Format1Invoice = z.infer<typeof invoiceSchema>;
-export type Format1Payment = z.infer<typeof paymentSchema>;
-export type Format1Promise = z.infer<typeof promiseSchema>;
-export type Format1Event = z.infer<typeof eventSchema>;
+export type Format1Invoice = z.infer<typeof format1InvoiceSchema>;
+export type Format1Payment = z.infer<typeof format1PaymentSchema>;
+export type Format1Promise = z.infer<typeof format1PromiseSchema>;
+export type Format1Event = z.infer<typeof format1EventSchema>;

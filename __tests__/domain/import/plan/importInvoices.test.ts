@@ -1,4 +1,4 @@
-import { FORMAT_1_RECORDS } from '@/__tests__/fixtures/format1Records';
+import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
 import {
 	buildClient,
 	buildContext,
@@ -175,7 +175,7 @@ describe('importInvoices', () => {
 
 	describe("with Dueward's own export", () => {
 		it.each([
-			['every status', FORMAT_1_RECORDS],
+			['every status', MIGRATED_RECORDS],
 			[
 				'guarded text',
 				buildRecords({
@@ -205,7 +205,7 @@ describe('importInvoices', () => {
 		});
 
 		it('should not report the watermark as a skipped row', async () => {
-			expect((await importCsv(exportOnFree(FORMAT_1_RECORDS))).skippedRows).toEqual([]);
+			expect((await importCsv(exportOnFree(MIGRATED_RECORDS))).skippedRows).toEqual([]);
 		});
 	});
 });

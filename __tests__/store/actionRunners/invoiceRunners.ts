@@ -1,0 +1,28 @@
+import type { RunAction } from '@/__tests__/store/actionRunners/runAction';
+import { buildInvoiceInput } from '@/__tests__/support/scenario';
+import type { InvoiceActions } from '@/store/invoiceActions';
+
+export const INVOICE_RUNNERS: Record<keyof InvoiceActions, RunAction> = {
+	saveInvoice: (actions) =>
+		actions.saveInvoice(buildInvoiceInput({ client: { name: 'Cedar' }, currency: 'USD' })),
+	archiveInvoice: (actions) => actions.archiveInvoice('invoice-1'),
+	unarchiveInvoice: (actions) => actions.unarchiveInvoice('invoice-3'),
+	deleteInvoice: (actions) => actions.deleteInvoice('invoice-1'),
+	importInvoices: (actions) =>
+		actions.importInvoices({
+			invoices: [
+				{
+					lineNumbers: [2],
+					clientName: 'Cedar',
+					fields: buildInvoiceInput(),
+					paidMinor: 500,
+					promisedDate: '2027-04-05',
+					isArchived: false,
+				},
+			],
+			shouldLogDifferences: true,
+		}),
+	saveClient: (actions) => actions.saveClient({ id: 'client-1', name: 'Cedar' }),
+	deleteClient: (actions) => actions.deleteClient('client-2'),
+	undoChange: (actions, lastChange) => actions.undoChange(lastChange),
+};

@@ -1,0 +1,22 @@
+import type { RunAction } from '@/__tests__/store/actionRunners/runAction';
+import type { PaymentActions } from '@/store/paymentActions';
+
+export const PAYMENT_RUNNERS: Record<keyof PaymentActions, RunAction> = {
+	logPayment: (actions) =>
+		actions.logPayment({ invoiceId: 'invoice-1', date: '2027-03-02', amountMinor: 60_000 }),
+	logSplitPayment: (actions) =>
+		actions.logSplitPayment({
+			date: '2027-03-02',
+			allocations: [
+				{ invoiceId: 'invoice-1', amountMinor: 60_000 },
+				{ invoiceId: 'invoice-2', amountMinor: 500 },
+			],
+		}),
+	deletePayment: (actions) =>
+		actions.deletePayment({ invoiceId: 'invoice-1', paymentId: 'payment-1' }),
+	savePromise: (actions) =>
+		actions.savePromise({ invoiceId: 'invoice-1', promisedDate: '2027-03-20' }),
+	clearPromise: (actions) => actions.clearPromise('invoice-1'),
+	markPromiseKept: (actions) => actions.markPromiseKept('invoice-1'),
+	addNote: (actions) => actions.addNote({ invoiceId: 'invoice-1', text: 'Called' }),
+};

@@ -1,0 +1,28 @@
+import type { RunStep } from '@/__tests__/store/model/stepContext';
+import { getAvailableStages } from '@/domain/followUp/stages';
+import { findLastSentReminder } from '@/domain/history/events';
+import type { FollowUpActions } from '@/store/followUpActions';
+
+export const FOLLOW_UP_STEPS: Record<keyof FollowUpActions, RunStep> = {
+	markMessageSent: ({ actions, records, pickInvoice, pickItem, today, isAlternative }) =>
+		actions.markMessageSent({
+			invoiceId: pickInvoice().id,
+			stage: pickItem(getAvailableStages(pickInvoice(), today)),
+			includedInvoiceIds: isAlternative ? records.invoices.map(({ id }) => id) : [],
+		}),
+	removeLastReminder({ actions, pickInvoice }) {
+		const { id, events } = pickInvoice(({ invoice }) => invoice.sequenceStep > 0);
+		return actions.removeLastReminder({
+			invoiceId: id,
+			eventId: findLastSentReminder(events)?.id ?? '',
+		});
+	},
+	pauseInvoice: ({ actions, pickInvoice, date, isAlternative }) =>
+		actions.pauseInvoice({
+			invoiceId: pickInvoice().id,
+			reason: isAlternative ? 'disputed' : 'snoozed',
+			resumeDate: date,
+		}),
+	resumeInvoice: ({ actions, pickInvoice }) =>
+		actions.resumeInvoice(pickInvoice(({ invoice }) => invoice.pause !== undefined).id),
+};
