@@ -30,8 +30,9 @@ div[aria-hidden='true'][style*='display: none'] {
 	overflow-wrap: anywhere !important;
 }
 
-/* A browser scrolls a hidden overflow to reveal a focused field, which shifts the whole screen. */
-.overflow-hidden {
+/* A browser scrolls a hidden overflow to reveal an element, which shifts the whole screen or sheet. */
+.overflow-hidden,
+#root [role='dialog'] > div > div {
 	overflow: clip !important;
 }
 
