@@ -120,6 +120,7 @@ export function PreviewStep({
 	return (
 		<Screen
 			header={<ScreenHeader title='Import preview' />}
+			isFooterGuardedOnMount
 			footer={isProgressShown ? <ReadProgress fraction={progress} /> : importButton}>
 			<PreviewList preview={preview} header={listHeader} />
 		</Screen>
