@@ -71,6 +71,7 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 					/>
 				</ScreenHeader>
 			}
+			footerKey={status}
 			footer={footers[status]}
 			sheet={sheetName && sheets[sheetName]}>
 			<ScrollContent
