@@ -24,6 +24,7 @@ const MAX_RECORD_COUNTS: Record<CollectionName, number> = {
 	clients: 50,
 	invoices: 64,
 	payments: 256,
+	writeOffs: 256,
 	promises: 256,
 	events: 256,
 	templates: 32,

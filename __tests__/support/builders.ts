@@ -3,6 +3,7 @@ import type { CommandContext } from '@/domain/context';
 import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import {
+	type WriteOff,
 	type Pause,
 	type ReminderEvent,
 	type Client,
@@ -60,6 +61,20 @@ export function buildPayment(overrides: Partial<Payment> = {}): Payment {
 		invoiceId: 'invoice-1',
 		date,
 		amountMinor: 40_000,
+		createdAt: buildTimestamp(date),
+		...overrides,
+	};
+}
+
+/** A discount of 15.00 on 2027-03-01. */
+export function buildWriteOff(overrides: Partial<WriteOff> = {}): WriteOff {
+	const date = overrides.date ?? '2027-03-01';
+	return {
+		id: 'write-off-1',
+		invoiceId: 'invoice-1',
+		date,
+		amountMinor: 1500,
+		reason: 'discount',
 		createdAt: buildTimestamp(date),
 		...overrides,
 	};

@@ -30,6 +30,7 @@ const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 	promise_kept: { icon: 'handshake-outline', tone: 'success' },
 	promise_cleared: { icon: 'calendar-remove-outline', tone: 'neutral' },
 	payment_logged: { icon: 'cash-check', tone: 'neutral' },
+	written_off: { icon: 'cash-minus', tone: 'neutral' },
 	paused: { icon: 'pause-circle-outline', tone: 'neutral' },
 	resumed: { icon: 'play-circle-outline', tone: 'neutral' },
 	untyped: { icon: 'history', tone: 'neutral' },

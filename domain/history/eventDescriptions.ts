@@ -11,7 +11,7 @@ export function describeEvent(
 	invoiceRecords: InvoiceRecords,
 	formatter: Formatter,
 ): string {
-	const { invoice, payments, promises } = invoiceRecords;
+	const { invoice, payments, writeOffs, promises } = invoiceRecords;
 	switch (event.kind) {
 		case 'reminder_sent':
 			if (event.mainInvoiceNumber) return `Included in the message for ${event.mainInvoiceNumber}`;
@@ -29,6 +29,11 @@ export function describeEvent(
 		case 'payment_logged': {
 			const { amountMinor } = getChildRecord(payments, event.paymentId);
 			return `Payment of ${formatter.formatMoney(amountMinor, invoice.currency)} logged`;
+		}
+		case 'written_off': {
+			const { amountMinor, reason } = getChildRecord(writeOffs, event.writeOffId);
+			const amount = formatter.formatMoney(amountMinor, invoice.currency);
+			return `${amount} ${reason === 'credit' ? 'credited' : 'written off'}`;
 		}
 		case 'paused':
 			return describePause(event, formatter);

@@ -12,6 +12,7 @@ import { compareNatural } from '@/utils/text';
 interface Balance {
 	amountMinor: number;
 	receivedMinor: number;
+	writtenOffMinor: number;
 	outstandingMinor: number;
 }
 
@@ -20,7 +21,7 @@ export interface InvoiceBalance extends Balance {
 	daysOverdue: number;
 }
 
-type BalanceRecords = Pick<InvoiceRecords, 'invoice' | 'payments'>;
+type BalanceRecords = Pick<InvoiceRecords, 'invoice' | 'payments' | 'writeOffs'>;
 
 export interface CurrencyTotal {
 	currency: string;
@@ -29,10 +30,12 @@ export interface CurrencyTotal {
 	overdueMinor: number;
 }
 
-export function getBalance({ invoice, payments }: BalanceRecords): Balance {
+export function getBalance({ invoice, payments, writeOffs }: BalanceRecords): Balance {
 	const { amountMinor } = invoice;
 	const receivedMinor = sumAmounts(payments);
-	return { amountMinor, receivedMinor, outstandingMinor: amountMinor - receivedMinor };
+	const writtenOffMinor = sumAmounts(writeOffs);
+	const outstandingMinor = amountMinor - receivedMinor - writtenOffMinor;
+	return { amountMinor, receivedMinor, writtenOffMinor, outstandingMinor };
 }
 
 export function getOutstandingMinor(records: BalanceRecords): number {

@@ -41,7 +41,7 @@ export function buildNewInvoice(fields: EditableFields, { now }: CommandContext)
 		createdAt: now,
 		updatedAt: now,
 	};
-	return { invoice, payments: [], promises: [], events: [] };
+	return { invoice, payments: [], writeOffs: [], promises: [], events: [] };
 }
 
 function editInvoice(

@@ -75,15 +75,17 @@ export function findPendingBrokenPromise({
 /** Returns the state that `promise` has on `today`, given the invoice's payments. */
 export function evaluatePromiseState(
 	promise: PaymentPromise,
-	{ invoice, payments }: InvoiceRecords,
+	{ invoice, payments, writeOffs }: InvoiceRecords,
 	today: IsoDate,
 ): PaymentPromise['state'] {
 	if (promise.state === 'broken') {
 		const timelyPayments = payments.filter((payment) => isPaidByPromisedDate(payment, promise));
-		return getOutstandingMinor({ invoice, payments: timelyPayments }) === 0 ? 'kept' : 'broken';
+		return getOutstandingMinor({ invoice, payments: timelyPayments, writeOffs }) === 0
+			? 'kept'
+			: 'broken';
 	}
 	if (promise.state !== 'open') return promise.state;
-	if (getOutstandingMinor({ invoice, payments }) === 0) return 'kept';
+	if (getOutstandingMinor({ invoice, payments, writeOffs }) === 0) return 'kept';
 	if (isPromiseExpired(promise, today)) return 'broken';
 	return invoice.status === 'archived' ? 'cleared' : 'open';
 }

@@ -8,6 +8,7 @@ export function createEmptyRecords(defaultCurrency: string): RecordCollections {
 		clients: [],
 		invoices: [],
 		payments: [],
+		writeOffs: [],
 		promises: [],
 		events: [],
 		templates: [],

@@ -12,6 +12,7 @@ import { getComparisonKey } from '@/utils/text';
 
 /** Returns the user's word for a key of `RecordCollections`. */
 export function describeCollection(collectionName: string): string {
+	if (collectionName === 'writeOffs') return 'write-offs';
 	return collectionName === 'events' ? 'history entries' : collectionName;
 }
 
@@ -52,10 +53,11 @@ function isMissing(items: readonly { id: string }[], id: string | undefined): bo
 	return id !== undefined && !items.some((item) => item.id === id);
 }
 
-function hasDanglingEvent({ payments, promises, events }: InvoiceRecords): boolean {
+function hasDanglingEvent({ payments, writeOffs, promises, events }: InvoiceRecords): boolean {
 	return events.some(
 		(event) =>
 			(event.kind === 'payment_logged' && isMissing(payments, event.paymentId)) ||
+			(event.kind === 'written_off' && isMissing(writeOffs, event.writeOffId)) ||
 			('promiseId' in event && isMissing(promises, event.promiseId)),
 	);
 }

@@ -1,5 +1,6 @@
 import { ConflictError, RecordNotFoundError } from '@/domain/errors';
 import {
+	type WriteOff,
 	type ChildRecord,
 	type ChildCollections,
 	type Client,
@@ -25,6 +26,7 @@ function groupByInvoiceId<Item extends { invoiceId: string }>(items: Item[]): Ma
 const getClientsById = memoizeByReference(indexById<Client>);
 const getInvoicesById = memoizeByReference(indexById<Invoice>);
 const getPaymentsByInvoiceId = memoizeByReference(groupByInvoiceId<Payment>);
+const getWriteOffsByInvoiceId = memoizeByReference(groupByInvoiceId<WriteOff>);
 const getPromisesByInvoiceId = memoizeByReference(groupByInvoiceId<PaymentPromise>);
 const getEventsByInvoiceId = memoizeByReference(groupByInvoiceId<FollowUpEvent>);
 const getInvoicesByClientId = memoizeByReference((invoices: Invoice[]) =>
@@ -65,6 +67,7 @@ export function joinInvoiceRecords(records: RecordCollections, invoice: Invoice)
 	return {
 		invoice,
 		payments: getPaymentsByInvoiceId(records.payments).get(invoice.id) ?? [],
+		writeOffs: getWriteOffsByInvoiceId(records.writeOffs).get(invoice.id) ?? [],
 		promises: getPromisesByInvoiceId(records.promises).get(invoice.id) ?? [],
 		events: getEventsByInvoiceId(records.events).get(invoice.id) ?? [],
 	};

@@ -32,6 +32,7 @@ export function replaceInvoiceRecords(
 
 	const children: ChildCollections = {
 		payments: replaceChildren(({ payments }) => payments),
+		writeOffs: replaceChildren(({ writeOffs }) => writeOffs),
 		promises: replaceChildren(({ promises }) => promises),
 		events: replaceChildren(({ events }) => events),
 	};

@@ -7,10 +7,12 @@ import { paymentRecordSchema } from '@/types/records/payment';
 import { promiseRecordSchema } from '@/types/records/promise';
 import { settingsRecordSchema } from '@/types/records/settings';
 import { templateRecordSchema } from '@/types/records/template';
+import { writeOffRecordSchema } from '@/types/records/writeOff';
 
 /** The collections whose records belong to an invoice, by `invoiceId`. */
 const childCollectionsSchema = z.object({
 	payments: z.array(paymentRecordSchema),
+	writeOffs: z.array(writeOffRecordSchema),
 	promises: z.array(promiseRecordSchema),
 	events: z.array(eventRecordSchema),
 });

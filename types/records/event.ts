@@ -43,6 +43,7 @@ export const eventRecordSchema = z.discriminatedUnion('kind', [
 	baseEventSchema.extend({ kind: z.literal('promise_kept'), promiseId: idSchema }),
 	baseEventSchema.extend({ kind: z.literal('promise_cleared'), promiseId: idSchema }),
 	baseEventSchema.extend({ kind: z.literal('payment_logged'), paymentId: idSchema }),
+	baseEventSchema.extend({ kind: z.literal('written_off'), writeOffId: idSchema }),
 	baseEventSchema.extend({
 		kind: z.literal('paused'),
 		reason: pauseReasonSchema,

@@ -7,3 +7,4 @@ export * from '@/types/records/payment';
 export * from '@/types/records/promise';
 export * from '@/types/records/settings';
 export * from '@/types/records/template';
+export * from '@/types/records/writeOff';

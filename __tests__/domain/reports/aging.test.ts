@@ -6,6 +6,7 @@ function buildBalance(daysOverdue: number) {
 		invoice: buildInvoice(),
 		amountMinor: 100,
 		receivedMinor: 0,
+		writtenOffMinor: 0,
 		outstandingMinor: 100,
 		daysOverdue,
 	};

@@ -32,6 +32,7 @@ export function migrateToFormat2(format1Records: unknown): unknown {
 	const getEvents = (invoiceId: string): Format1Event[] => eventsByInvoiceId.get(invoiceId) ?? [];
 
 	return {
+		writeOffs: [],
 		...records,
 		invoices: records.invoices.map((invoice) => migrateInvoice(invoice, getEvents(invoice.id))),
 		payments: records.payments.map(migratePayment),
