@@ -7,7 +7,7 @@ import { replaceItems } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
 import { getComparisonKey, trimToUndefined } from '@/utils/text';
 
-export type ClientInput = Omit<Client, 'createdAt' | 'updatedAt'>;
+export type ClientInput = Omit<Client, 'language' | 'createdAt' | 'updatedAt'>;
 
 /** zod's default pattern rejects international addresses, and its Unicode one accepts `a@b,c`. */
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>.]+$/;

@@ -22,7 +22,7 @@ import { getComparisonKey } from '@/utils/text';
 
 export type InvoiceFields = Pick<
 	Invoice,
-	'number' | 'issueDate' | 'dueDate' | 'amountMinor' | 'currency' | 'notes'
+	'number' | 'reference' | 'issueDate' | 'dueDate' | 'amountMinor' | 'currency' | 'notes'
 >;
 
 /** An existing client, or a name: it selects the client with that name, or adds one. */
@@ -60,6 +60,7 @@ export function validateInvoiceFields(fields: InvoiceFields, formatter: Formatte
 			MAX_LENGTH.invoiceNumber,
 			'Enter the invoice number',
 		),
+		reference: validateLength(fields.reference, MAX_LENGTH.reference),
 		amount: isCurrencyValid ? validateAmount(amountMinor, currency, formatter) : undefined,
 		currency: isCurrencyValid ? undefined : 'Choose a currency from the list',
 		issueDate: validateDate(fields.issueDate),

@@ -24,6 +24,7 @@ function normalizeFields(fields: EditableFields): EditableFields {
 		id: fields.id,
 		clientId: fields.clientId,
 		number: fields.number.trim(),
+		reference: trimToUndefined(fields.reference),
 		issueDate: fields.issueDate,
 		dueDate: fields.dueDate,
 		amountMinor: fields.amountMinor,

@@ -32,6 +32,7 @@ function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): str
 	const texts = [
 		getClient(records, invoice.clientId).name,
 		invoice.number,
+		invoice.reference,
 		invoice.notes,
 		invoice.pause?.note,
 		...[...payments, ...promises].map(({ note }) => note),

@@ -4,6 +4,7 @@ import * as z from 'zod';
 export const MAX_LENGTH = {
 	name: 80,
 	invoiceNumber: 40,
+	reference: 80,
 	email: 254,
 	phone: 40,
 	shortNote: 200,
@@ -25,3 +26,4 @@ export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const shortNoteSchema = z.string().max(MAX_LENGTH.shortNote);
 export const longNoteSchema = z.string().max(MAX_LENGTH.longNote);
 export const invoiceNumberSchema = z.string().min(1).max(MAX_LENGTH.invoiceNumber);
+export const referenceSchema = z.string().min(1).max(MAX_LENGTH.reference);

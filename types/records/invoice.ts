@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {
+	referenceSchema,
 	amountMinorSchema,
 	currencySchema,
 	dateSchema,
@@ -29,6 +30,8 @@ export const invoiceRecordSchema = z.object({
 	id: idSchema,
 	clientId: idSchema,
 	number: invoiceNumberSchema,
+	/** A purchase order or the job, which the client sees. */
+	reference: referenceSchema.optional(),
 	issueDate: dateSchema,
 	dueDate: dateSchema,
 	amountMinor: amountMinorSchema,
@@ -49,5 +52,5 @@ export const PAUSE_REASONS = pauseReasonSchema.options;
 export type Invoice = z.infer<typeof invoiceRecordSchema>;
 export type InvoiceStatus = Invoice['status'];
 export type Pause = z.infer<typeof pauseRecordSchema>;
-export type SequenceStep = z.infer<typeof sequenceStepSchema>;
+type SequenceStep = z.infer<typeof sequenceStepSchema>;
 export type ReminderStep = Exclude<SequenceStep, 0>;
