@@ -62,6 +62,14 @@ export function InvoiceEditor({
 			<DateFields form={form} isNewInvoice={isNewInvoice} />
 			<FormTextField
 				control={form.control}
+				name='reference'
+				label='Reference or job (optional)'
+				placeholder='PO 7731, or water heater'
+				hint='Your client sees this in messages and statements.'
+				onNext={() => form.setFocus('notes')}
+			/>
+			<FormTextField
+				control={form.control}
 				name='notes'
 				label='Notes (optional)'
 				placeholder='Only you see these'

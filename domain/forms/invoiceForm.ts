@@ -21,6 +21,7 @@ const valuesSchema = z.object({
 	currency: z.string(),
 	issueDate: z.string(),
 	dueDate: z.string(),
+	reference: z.string(),
 	notes: z.string(),
 });
 
@@ -44,6 +45,7 @@ export function getNewInvoiceValues(
 		currency: records.settings.lastCurrency,
 		issueDate: today,
 		dueDate: addCalendarDays(today, DEFAULT_PAYMENT_TERM_DAYS),
+		reference: '',
 		notes: '',
 	};
 }
@@ -58,6 +60,7 @@ export function getInvoiceValues(invoice: Invoice, { locale }: QueryContext): In
 		currency: invoice.currency,
 		issueDate: invoice.issueDate,
 		dueDate: invoice.dueDate,
+		reference: invoice.reference ?? '',
 		notes: invoice.notes ?? '',
 	};
 }

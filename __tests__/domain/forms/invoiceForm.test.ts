@@ -58,6 +58,12 @@ describe('invoice form', () => {
 			expect(submitForm({}, invoice, GERMAN_CONTEXT).data?.amountMinor).toBe(12_435);
 		});
 
+		it('should keep an unedited reference', () => {
+			expect(submitForm({}, buildInvoice({ reference: 'PO 7731' })).data?.reference).toBe(
+				'PO 7731',
+			);
+		});
+
 		it('should keep the major units when the currency changes', () => {
 			const invoice = buildInvoice({ currency: 'CZK', amountMinor: 25_000 });
 			expect(submitForm({ currency: 'JPY' }, invoice).data?.amountMinor).toBe(250);
