@@ -12,6 +12,10 @@ export type NotificationPermission = z.infer<typeof notificationPermissionSchema
 export interface FakeNotifier extends Notifier {
 	/** The pending notices, soonest first. */
 	getScheduledNotices: () => ScheduledNotice[];
+	/** The notices in the notification center. */
+	getDeliveredNotices: () => ScheduledNotice[];
+	/** Moves a pending notice to the notification center. */
+	deliverNotice: (localId: string) => void;
 	/** Delivers a pending notice and taps it. */
 	fireNotice: (localId: string) => void;
 	/** Taps a delivered notice. Before the app subscribes, this is the tap that launches it. */
@@ -33,6 +37,7 @@ export function createFakeNotifier({
 }: FakeNotifierOptions = {}): FakeNotifier {
 	const noticesByLocalId = new Map<string, ScheduledNotice>();
 	const tapHandlers = new Set<(invoiceId: string) => void>();
+	let deliveredNotices: ScheduledNotice[] = [];
 	let launchInvoiceId: string | undefined;
 	let permission = initialPermission;
 	let permissionRequestCount = 0;
@@ -41,6 +46,13 @@ export function createFakeNotifier({
 		return [...noticesByLocalId.values()].sort((first, second) =>
 			compareDates(first.fireAt, second.fireAt),
 		);
+	}
+
+	function removePendingNotice(localId: string): ScheduledNotice {
+		const notice = noticesByLocalId.get(localId);
+		if (!notice) throw new RangeError(`localId ${localId} is not scheduled`);
+		noticesByLocalId.delete(localId);
+		return notice;
 	}
 
 	function setPermission(nextPermission: NotificationPermission): void {
@@ -71,6 +83,11 @@ export function createFakeNotifier({
 			for (const notice of noticesByLocalId.values()) {
 				if (notice.invoiceId === invoiceId) noticesByLocalId.delete(notice.localId);
 			}
+			deliveredNotices = deliveredNotices.filter((notice) => notice.invoiceId !== invoiceId);
+		},
+		async cancelAll() {
+			noticesByLocalId.clear();
+			deliveredNotices = [];
 		},
 		onTap(handler) {
 			tapHandlers.add(handler);
@@ -79,12 +96,11 @@ export function createFakeNotifier({
 		},
 
 		getScheduledNotices,
-		fireNotice(localId) {
-			const notice = noticesByLocalId.get(localId);
-			if (!notice) throw new RangeError(`localId ${localId} is not scheduled`);
-			noticesByLocalId.delete(localId);
-			tapDeliveredNotice(notice.invoiceId);
+		getDeliveredNotices: () => deliveredNotices,
+		deliverNotice(localId) {
+			deliveredNotices = [...deliveredNotices, removePendingNotice(localId)];
 		},
+		fireNotice: (localId) => tapDeliveredNotice(removePendingNotice(localId).invoiceId),
 		tapDeliveredNotice,
 		getPermission: () => permission,
 		setPermission,

@@ -10,6 +10,8 @@ export interface Notifier {
 	cancel(localId: string): Promise<void>;
 	/** Cancels the pending notices of an invoice and withdraws its delivered ones. */
 	cancelAllFor(invoiceId: string): Promise<void>;
+	/** Cancels every pending notice and withdraws every delivered one. */
+	cancelAll(): Promise<void>;
 	/**
 	 * Calls `handler` once per tap, including the tap that launched the app.
 	 * Returns an unsubscribe function.

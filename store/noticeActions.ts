@@ -16,6 +16,8 @@ export interface NoticeActions {
 	syncNotices: () => Promise<void>;
 	/** Turning on asks for permission; a denial leaves notifications off. */
 	setNotificationsOn: (isOn: boolean) => Promise<void>;
+	/** Asks for permission if restored settings have notifications on. Never rejects. */
+	requestPermissionAfterRestore: () => Promise<void>;
 	/** Turns notifications off if the permission was revoked in system settings. */
 	refreshNotificationPermission: () => Promise<void>;
 	dismissPermissionDenial: () => void;
@@ -87,6 +89,11 @@ export function createNoticeActions(
 		await saveNotificationsOn(isOn && !isDenied);
 	}
 
+	async function requestPermissionAfterRestore(): Promise<void> {
+		if (!state.getState().records.settings.notificationsOn) return;
+		await settleTasks(logger, 'requestPermissionAfterRestore', [setNotificationsOn(true)]);
+	}
+
 	async function refreshNotificationPermission(): Promise<void> {
 		if (await notifier.hasPermission()) {
 			state.setState({ isNotificationPermissionDenied: false });
@@ -100,6 +107,7 @@ export function createNoticeActions(
 		syncNotices: () =>
 			enqueueSync().catch((error: unknown) => logger.logError('syncNotices', error)),
 		setNotificationsOn,
+		requestPermissionAfterRestore,
 		refreshNotificationPermission,
 		dismissPermissionDenial: () => state.setState({ isNotificationPermissionDenied: false }),
 	};

@@ -84,6 +84,11 @@ async function cancelAllFor(invoiceId: string): Promise<void> {
 	);
 }
 
+async function cancelAll(): Promise<void> {
+	await Notifications.cancelAllScheduledNotificationsAsync();
+	await Notifications.dismissAllNotificationsAsync();
+}
+
 export function createDeviceNotifier(): Notifier {
 	const handledTapKeys = new Set<string>();
 
@@ -123,6 +128,7 @@ export function createDeviceNotifier(): Notifier {
 		schedule: scheduleNotice,
 		cancel: cancelNotice,
 		cancelAllFor,
+		cancelAll,
 		onTap,
 	};
 }
