@@ -11,6 +11,7 @@ import {
 import type { Logger } from '@/types/logger';
 import type { RecordCollections } from '@/types/records';
 import type { KeyValueStorage } from '@/types/storage';
+import { createProgressHandler } from '@/utils/batches';
 
 function throwSaveError(cause: unknown): never {
 	throw new SaveError(cause);
@@ -76,12 +77,20 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		return currentSnapshot.records;
 	}
 
-	async function commitRecords(records: RecordCollections): Promise<void> {
+	async function commitRecords(
+		records: RecordCollections,
+		onProgress = createProgressHandler(),
+	): Promise<void> {
 		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
 		// Without a successful load, any stored key may belong to the live revision.
 		protectedKeys ??= storedKeys;
 		const revision = getHighestRevision([...storedKeys, ...protectedKeys]) + 1;
-		const { snapshot, entries } = planCommit(currentSnapshot ?? EMPTY_SNAPSHOT, records, revision);
+		const { snapshot, entries } = await planCommit(
+			currentSnapshot ?? EMPTY_SNAPSHOT,
+			records,
+			revision,
+			onProgress,
+		);
 
 		// The keys of an interrupted commit may occupy the space that this one needs.
 		await removeUnprotectedKeys(storedKeys);

@@ -1,4 +1,5 @@
 import type { RecordCollections } from '@/types/records';
+import type { ProgressHandler } from '@/utils/batches';
 
 export type LoadFailure = 'read_failed' | 'corrupt' | 'newer_format' | 'unexpected';
 
@@ -35,5 +36,5 @@ export interface Repository {
 	 * committed records is written. After a failed load, it replaces whatever is stored.
 	 * Rejects with a `SaveError`.
 	 */
-	commitRecords(records: RecordCollections): Promise<void>;
+	commitRecords(records: RecordCollections, onProgress?: ProgressHandler): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { Manifest } from '@/db/manifest';
 import { EMPTY_REVISION, getManifestKey } from '@/db/storageKeys';
 import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
 import { COLLECTION_NAMES, type RecordCollections } from '@/types/records';
+import { processInBatches, type ProgressHandler } from '@/utils/batches';
 
 /** The contents of one revision. */
 export interface Snapshot {
@@ -20,6 +21,9 @@ interface CommitPlan {
 	entries: [string, string][];
 }
 
+/** Above the chunk count of an edit to one invoice, which is therefore serialized without yielding. */
+const CHUNK_BATCH_SIZE = 16;
+
 export const EMPTY_SNAPSHOT: Snapshot = { revision: EMPTY_REVISION, chunks: [] };
 
 export function getSnapshotKeys({ revision, chunks }: Snapshot): string[] {
@@ -27,11 +31,12 @@ export function getSnapshotKeys({ revision, chunks }: Snapshot): string[] {
 	return [getManifestKey(revision), ...chunks.map(({ key }) => key)];
 }
 
-export function planCommit(
+export async function planCommit(
 	storedSnapshot: Snapshot,
 	records: RecordCollections,
 	revision: number,
-): CommitPlan {
+	onProgress: ProgressHandler,
+): Promise<CommitPlan> {
 	const chunks = COLLECTION_NAMES.flatMap((collectionName) =>
 		planChunks(collectionName, records[collectionName], storedSnapshot.chunks, revision),
 	);
@@ -46,9 +51,13 @@ export function planCommit(
 	};
 
 	const storedKeys = new Set(getSnapshotKeys(storedSnapshot));
-	const entries = chunks
-		.filter(({ key }) => !storedKeys.has(key))
-		.map((chunk): [string, string] => [chunk.key, JSON.stringify(chunk.records)]);
+	const entries: CommitPlan['entries'] = [];
+	await processInBatches(
+		chunks.filter(({ key }) => !storedKeys.has(key)),
+		(chunk) => entries.push([chunk.key, JSON.stringify(chunk.records)]),
+		onProgress,
+		CHUNK_BATCH_SIZE,
+	);
 	entries.push([getManifestKey(revision), JSON.stringify(manifest)]);
 	return { snapshot: { revision, chunks, records }, entries };
 }

@@ -10,15 +10,22 @@ import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';
 import type { RecordCollections } from '@/types/records';
+import type { ProgressHandler } from '@/utils/batches';
 
-type RecordUpdate = (records: RecordCollections, context: CommandContext) => RecordCollections;
+type RecordUpdate = (
+	records: RecordCollections,
+	context: CommandContext,
+) => RecordCollections | Promise<RecordCollections>;
 
 /** The only code that reads, writes and publishes records. Its operations run one at a time. */
 export interface RecordWriter {
 	/** Reads storage and sets `loadStatus`. */
 	loadRecords: () => Promise<void>;
-	/** Rejects, with the state unchanged, if `update` throws, the write fails or nothing is loaded. */
-	commitRecords: (update: RecordUpdate) => Promise<RecordChange>;
+	/**
+	 * Rejects, with the state unchanged, if `update` throws, the write fails or nothing is loaded.
+	 * `onProgress` covers the serialization that follows `update`.
+	 */
+	commitRecords: (update: RecordUpdate, onProgress?: ProgressHandler) => Promise<RecordChange>;
 	/** As `commitRecords`, but also after a failed load. Only for a restore that the user confirmed. */
 	replaceRecords: (update: RecordUpdate) => Promise<RecordChange>;
 	/** Publishes the current date and the promises that have expired by it. */
@@ -80,20 +87,26 @@ export function createRecordWriter({
 		}
 	}
 
-	async function writeRecords(update: RecordUpdate): Promise<RecordChange> {
+	async function writeRecords(
+		update: RecordUpdate,
+		onProgress?: ProgressHandler,
+	): Promise<RecordChange> {
 		const { records } = state.getState();
 		const context = createCommandContext(records);
 		const before = resolveExpiredPromises(records, context);
-		const after = update(before, context);
-		await repository.commitRecords(after);
+		const after = await update(before, context);
+		await repository.commitRecords(after, onProgress);
 		publishRecords(after);
 		return { before, after };
 	}
 
-	function commitRecords(update: RecordUpdate): Promise<RecordChange> {
+	function commitRecords(
+		update: RecordUpdate,
+		onProgress?: ProgressHandler,
+	): Promise<RecordChange> {
 		const { loadStatus } = state.getState();
 		if (loadStatus !== 'ready') throw new Error(`loadStatus is ${loadStatus}, expected ready`);
-		return writeRecords(update);
+		return writeRecords(update, onProgress);
 	}
 
 	async function refreshDate(): Promise<void> {
@@ -103,7 +116,7 @@ export function createRecordWriter({
 
 	return {
 		loadRecords: () => enqueueTask(loadRecords),
-		commitRecords: (update) => enqueueTask(() => commitRecords(update)),
+		commitRecords: (update, onProgress) => enqueueTask(() => commitRecords(update, onProgress)),
 		replaceRecords: (update) => enqueueTask(() => writeRecords(update)),
 		refreshDate: () => enqueueTask(refreshDate),
 	};
