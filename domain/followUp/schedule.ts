@@ -1,8 +1,8 @@
-import type { ReminderStep } from '@/types/records';
+import type { Settings } from '@/types/records';
 
-export interface Schedule {
-	/** Days after the due date. */
-	stepDays: Record<ReminderStep, number>;
-}
+export type Schedule = NonNullable<Settings['schedule']>;
 
-export const DEFAULT_SCHEDULE: Schedule = { stepDays: { 1: 1, 2: 8, 3: 15, 4: 31 } };
+export const DEFAULT_SCHEDULE: Schedule = {
+	stepDays: { 1: 1, 2: 8, 3: 15, 4: 31 },
+	skipWeekends: false,
+};
