@@ -13,7 +13,7 @@ import {
 import { findLatestPromise } from '@/domain/promises/promiseState';
 import { getClient, getInvoiceRecords } from '@/domain/records/recordIndex';
 import { MESSAGE_SUBJECTS } from '@/templates/messageTexts';
-import type { RecordCollections, Settings } from '@/types/records';
+import type { Channel, RecordCollections, Settings } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
 
 export interface Message {
@@ -92,7 +92,7 @@ function buildInvoiceList(
 
 export function buildMessage(
 	records: RecordCollections,
-	input: MessageInput,
+	input: MessageInput & { channel?: Channel },
 	{ today, isPro, formatter }: QueryContext,
 ): Message {
 	const { invoiceId, stage } = input;
