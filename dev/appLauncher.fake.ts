@@ -1,14 +1,16 @@
-import type { AppLauncher } from '@/services/services';
+import type { AppLauncher, SmsDraft } from '@/services/services';
 
 export interface FakeAppLauncher extends AppLauncher {
 	getOpenedUrls: () => string[];
+	getSmsDrafts: () => SmsDraft[];
 	getSystemSettingsOpenCount: () => number;
-	/** False simulates a device on which no app handles the URL. */
+	/** False simulates a device on which no app handles a URL or a text. */
 	setCanOpenUrls: (canOpenUrls: boolean) => void;
 }
 
 export function createFakeAppLauncher(): FakeAppLauncher {
 	const openedUrls: string[] = [];
+	const smsDrafts: SmsDraft[] = [];
 	let systemSettingsOpenCount = 0;
 	let hasUrlHandler = true;
 
@@ -17,11 +19,17 @@ export function createFakeAppLauncher(): FakeAppLauncher {
 			if (hasUrlHandler) openedUrls.push(url);
 			return hasUrlHandler;
 		},
+		async openSmsDraft(draft) {
+			if (!hasUrlHandler) return 'unavailable';
+			smsDrafts.push(draft);
+			return 'opened';
+		},
 		async openSystemSettings() {
 			systemSettingsOpenCount += 1;
 		},
 
 		getOpenedUrls: () => [...openedUrls],
+		getSmsDrafts: () => [...smsDrafts],
 		getSystemSettingsOpenCount: () => systemSettingsOpenCount,
 		setCanOpenUrls(canOpenUrls) {
 			hasUrlHandler = canOpenUrls;

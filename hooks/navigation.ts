@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { Channel } from '@/types/records';
+
 /** What led to the Paywall. It selects the headline. */
 export type PaywallReason = 'limit' | 'sequence' | 'templates' | 'reports' | 'statement' | 'export';
 
@@ -13,8 +15,9 @@ export function openInvoice(invoiceId: string): void {
 	router.navigate({ pathname: '/invoices/[id]', params: { id: invoiceId } });
 }
 
-export function openMessage(invoiceId: string): void {
-	router.navigate({ pathname: '/invoices/[id]/message', params: { id: invoiceId } });
+/** Without `channel`, Message Preview opens on the client's last one. */
+export function openMessage(invoiceId: string, channel?: Channel): void {
+	router.navigate({ pathname: '/invoices/[id]/message', params: { id: invoiceId, channel } });
 }
 
 export function openClient(clientId: string): void {

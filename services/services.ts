@@ -36,9 +36,20 @@ export interface FilePicker {
 	pickFile(): Promise<PickedFile | undefined>;
 }
 
+export interface SmsDraft {
+	/** Without it, the composer asks for the recipient. */
+	phoneNumber?: string;
+	text: string;
+}
+
+/** Only iOS reports `cancelled`. `opened` does not mean that anything was sent. */
+export type DraftResult = 'opened' | 'cancelled' | 'unavailable';
+
 export interface AppLauncher {
 	/** Resolves to false when no installed app handles the URL's scheme. */
 	openUrl(url: string): Promise<boolean>;
+	/** Opens the system's text composer, and resolves when the user has left it. */
+	openSmsDraft(draft: SmsDraft): Promise<DraftResult>;
 	openSystemSettings(): Promise<void>;
 }
 
@@ -71,6 +82,9 @@ export interface Services {
 	logger: Logger;
 	DateTimeDialog: ComponentType<DateTimeDialogProps>;
 	appVersion: string;
+	/** For the Privacy Policy. Each is absent until it is set in `app.json`. */
+	developerName?: string;
+	developerContact?: string;
 	getLocale: () => DeviceLocale;
 	getNow: () => Date;
 	createId: () => string;

@@ -9,7 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
-import { buildDrafts, type Draft, type DraftChannel } from '@/domain/messages/drafts';
+import { getDialNumber } from '@/domain/clients/phoneNumbers';
+import { buildEmailDraftUrl, buildWhatsAppDraftUrl } from '@/domain/messages/drafts';
 import type { Message } from '@/domain/messages/messages';
 import { useLayout } from '@/hooks/useLayout';
 import { useTask } from '@/hooks/useTask';
@@ -21,6 +22,9 @@ interface MessageActionsProps {
 	isSaving: boolean;
 	onMarkSent: () => void;
 }
+
+const DRAFT_CHANNELS = ['email', 'text', 'whatsapp'] as const;
+type DraftChannel = (typeof DRAFT_CHANNELS)[number];
 
 const CHANNELS: Record<DraftChannel, { label: string; icon: IconName; missingAppTitle: string }> = {
 	email: { label: 'Email', icon: 'email-outline', missingAppTitle: 'No email app found' },
@@ -34,13 +38,13 @@ export function MessageActions({
 	isSaving,
 	onMarkSent,
 }: MessageActionsProps): ReactNode {
-	const { sharing, appLauncher } = useServices();
+	const { sharing, appLauncher, getLocale } = useServices();
 	const showDialog = useShowDialog();
 	const { runTask } = useTask();
 	const { isCompact } = useLayout();
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 	const isEmpty = message.text.trim() === '';
-	const drafts = isEmpty ? [] : buildDrafts(client, message, Platform.OS);
+	const drafts = isEmpty ? [] : DRAFT_CHANNELS;
 
 	function confirmMessageSent(introText: string): void {
 		showDialog({
@@ -66,8 +70,17 @@ export function MessageActions({
 		}, "Couldn't share, try again");
 	}
 
-	async function openDraft({ channel, url }: Draft): Promise<void> {
-		if (await appLauncher.openUrl(url)) {
+	async function launchApp(channel: DraftChannel): Promise<boolean> {
+		const { text } = message;
+		if (channel === 'email') return appLauncher.openUrl(buildEmailDraftUrl(client.email, message));
+		if (channel === 'whatsapp')
+			return appLauncher.openUrl(buildWhatsAppDraftUrl(client.phone, text, getLocale().regionCode));
+		const phoneNumber = client.phone && getDialNumber(client.phone);
+		return (await appLauncher.openSmsDraft({ phoneNumber, text })) !== 'unavailable';
+	}
+
+	async function openDraft(channel: DraftChannel): Promise<void> {
+		if (await launchApp(channel)) {
 			confirmMessageSent("Dueward can't see whether you sent the draft.");
 			return;
 		}
@@ -94,9 +107,9 @@ export function MessageActions({
 					)}
 					{drafts.map((draft) => (
 						<Chip
-							key={draft.channel}
-							label={CHANNELS[draft.channel].label}
-							icon={CHANNELS[draft.channel].icon}
+							key={draft}
+							label={CHANNELS[draft].label}
+							icon={CHANNELS[draft].icon}
 
 							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft, try again")}
 						/>

@@ -2,6 +2,7 @@ import type { BrowserServices } from '@/dev/browser/browserServices';
 import { createDevControls, type DevControls } from '@/dev/devControls';
 import type { NotificationPermission } from '@/dev/notifier.fake';
 import type { FakeSharing, SharedItem } from '@/dev/sharing.fake';
+import type { SmsDraft } from '@/services/services';
 import type { AppStore } from '@/store/appStore';
 import type { ScheduledNotice } from '@/types/notices';
 
@@ -18,6 +19,7 @@ export interface BrowserControls extends DevControls {
 	setNextShareResult: FakeSharing['setNextShareResult'];
 	setPickedFile: (fileName: string, base64: string) => void;
 	getOpenedUrls: () => string[];
+	getSmsDrafts: () => SmsDraft[];
 	setCanOpenUrls: (canOpenUrls: boolean) => void;
 }
 
@@ -74,6 +76,7 @@ export function createBrowserControls(services: BrowserServices, store: AppStore
 		setNextShareResult: sharing.setNextShareResult,
 		setPickedFile: (fileName, base64) => filePicker.setPickedFile(fileName, decodeBase64(base64)),
 		getOpenedUrls: appLauncher.getOpenedUrls,
+		getSmsDrafts: appLauncher.getSmsDrafts,
 		setCanOpenUrls: appLauncher.setCanOpenUrls,
 	};
 }

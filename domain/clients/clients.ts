@@ -1,3 +1,4 @@
+import { normalizeEmailList, validateEmailList, validatePhone } from '@/domain/clients/contacts';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { findClient, getClientInvoices } from '@/domain/records/recordIndex';
@@ -7,13 +8,7 @@ import { replaceItems } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
 import { getComparisonKey, trimToUndefined } from '@/utils/text';
 
-export type ClientInput = Omit<Client, 'language' | 'createdAt' | 'updatedAt'>;
-
-/** zod's default pattern rejects international addresses, and its Unicode one accepts `a@b,c`. */
-const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>.]+$/;
-const PHONE_PATTERN = /^\+?\d{5,15}$/;
-/** Includes the dashes and direction marks in a number that is pasted from a contacts app. */
-const PHONE_PUNCTUATION = /[\s()./\u2010-\u2015\u200e\u200f\u202a-\u202e-]/g;
+export type ClientInput = Omit<Client, 'createdAt' | 'updatedAt'>;
 
 const getClientsByName = memoizeByReference(
 	(clients: Client[]) => new Map(clients.map((client) => [getComparisonKey(client.name), client])),
@@ -24,30 +19,12 @@ export function findClientByName(clients: Client[], name: string): Client | unde
 	return getClientsByName(clients).get(getComparisonKey(name));
 }
 
-/** Returns a phone number as it is dialed: `+44 (0)20 7946 0000` gives `+442079460000`. */
-export function normalizePhone(phone: string): string {
-	const isInternational = /^\D*(\+|00)/.test(phone);
-	return (isInternational ? phone.replace('(0)', '') : phone).replace(PHONE_PUNCTUATION, '');
-}
-
 export function validateClientName(name: string): string | undefined {
 	return validateRequiredText(name, MAX_LENGTH.name, "Enter the client's name");
 }
 
 export function validateEmail(email: string | undefined): string | undefined {
-	const trimmedEmail = trimToUndefined(email);
-	if (trimmedEmail && !EMAIL_PATTERN.test(trimmedEmail)) {
-		return 'Enter one address, like name@example.com';
-	}
-	return validateLength(email, MAX_LENGTH.email);
-}
-
-function validatePhone(phone: string | undefined): string | undefined {
-	const trimmedPhone = trimToUndefined(phone);
-	if (trimmedPhone && !PHONE_PATTERN.test(normalizePhone(trimmedPhone))) {
-		return 'Enter one phone number, like +1 202 555 0143';
-	}
-	return validateLength(phone, MAX_LENGTH.phone);
+	return validateEmailList(email) ?? validateLength(email, MAX_LENGTH.email);
 }
 
 /** Checks a new or changed name only, because restored records can already repeat one. */
@@ -67,7 +44,7 @@ export function validateClient(records: RecordCollections, input: ClientInput): 
 	return {
 		name: validateClientName(input.name) ?? validateUniqueName(records, input),
 		greetingName: validateLength(input.greetingName, MAX_LENGTH.name),
-		email: validateEmail(input.email),
+		email: validateEmailList(input.email),
 		phone: validatePhone(input.phone),
 		contactNote: validateLength(input.contactNote, MAX_LENGTH.longNote),
 	};
@@ -78,9 +55,10 @@ export function buildClientRecord(input: ClientInput, { now }: CommandContext): 
 		id: input.id,
 		name: input.name.trim(),
 		greetingName: trimToUndefined(input.greetingName),
-		email: trimToUndefined(input.email),
+		email: normalizeEmailList(input.email),
 		phone: trimToUndefined(input.phone),
 		contactNote: trimToUndefined(input.contactNote),
+		language: input.language,
 		createdAt: now,
 		updatedAt: now,
 	};

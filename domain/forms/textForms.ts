@@ -19,7 +19,7 @@ export const senderFormSchema = z
 
 export function createClientFormSchema(
 	records: RecordCollections,
-): FormSchema<Required<ClientInput>, ClientInput> {
+): FormSchema<Required<Omit<ClientInput, 'language'>>, ClientInput> {
 	return z
 		.object({
 			id: z.string(),

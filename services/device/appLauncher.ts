@@ -1,6 +1,7 @@
 import { openSettings, openURL } from 'expo-linking';
+import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 
-import type { AppLauncher } from '@/services/services';
+import type { AppLauncher, DraftResult, SmsDraft } from '@/services/services';
 import type { Logger } from '@/types/logger';
 
 export function createDeviceAppLauncher(logger: Logger): AppLauncher {
@@ -16,5 +17,18 @@ export function createDeviceAppLauncher(logger: Logger): AppLauncher {
 		}
 	}
 
-	return { openUrl, openSystemSettings: openSettings };
+	/** An `sms:` URL would not do: Android's messaging app cuts its body at the first `&`. */
+	async function openSmsDraft({ phoneNumber, text }: SmsDraft): Promise<DraftResult> {
+		try {
+			if (!(await isAvailableAsync())) return 'unavailable';
+			const { result } = await sendSMSAsync(phoneNumber ? [phoneNumber] : [], text);
+			return result === 'cancelled' ? 'cancelled' : 'opened';
+		} catch (error) {
+			// Android rejects without a default SMS app, and iOS when the text could not be sent.
+			logger.logError('openSmsDraft', error);
+			return 'unavailable';
+		}
+	}
+
+	return { openUrl, openSmsDraft, openSystemSettings: openSettings };
 }

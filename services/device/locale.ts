@@ -7,9 +7,10 @@ import { isCurrencyCode } from '@/utils/currencies';
 const DEFAULT_CURRENCY = 'USD';
 
 export function getDeviceLocale(): DeviceLocale {
-	const [{ languageTag, decimalSeparator, currencyCode }] = getLocales();
+	const [{ languageTag, regionCode, decimalSeparator, currencyCode }] = getLocales();
 	return {
 		languageTag,
+		regionCode: regionCode ?? undefined,
 		decimalSeparator: decimalSeparator === ',' ? ',' : '.',
 		currency: currencyCode && isCurrencyCode(currencyCode) ? currencyCode : DEFAULT_CURRENCY,
 	};

@@ -10,6 +10,7 @@ describe('clients', () => {
 		it.each([
 			['email', ''],
 			['email', ' a.b+c@example.co.uk '],
+			['email', 'a@example.com, b@example.com'],
 			['phone', ''],
 			['phone', '(202) 555-0143'],
 			['phone', '\u202a+1 202\u2011555\u20110143\u202c'],
@@ -22,8 +23,12 @@ describe('clients', () => {
 		it.each([
 			['name', ' ', "Enter the client's name"],
 			['name', ' acme  STUDIO ', 'You already have a client with this name'],
-			['email', 'billing', 'Enter one address, like name@example.com'],
-			['email', 'a@example.com, b@example.com', 'Enter one address, like name@example.com'],
+			['email', 'billing', 'Enter addresses like name@example.com, separated by commas'],
+			[
+				'email',
+				'a@example.com, b@example',
+				'Enter addresses like name@example.com, separated by commas',
+			],
 			['phone', 'call us', 'Enter one phone number, like +1 202 555 0143'],
 			['phone', '123', 'Enter one phone number, like +1 202 555 0143'],
 			['greetingName', 'N'.repeat(81), 'Use at most 80 characters'],
@@ -43,6 +48,28 @@ describe('clients', () => {
 	});
 
 	describe('saveClient', () => {
+		it('should store the language', () => {
+			const input = { id: 'client-1', name: 'Acme', language: 'de' } as const;
+
+			expect(createScenario().runCommand(saveClient, input).after.clients).toMatchObject([
+				{ language: 'de' },
+			]);
+		});
+
+		it.each([
+			'a@example.com,b@example.com',
+			'a@example.com; b@example.com;',
+			'a@example.com b@example.com',
+		])('should store the addresses %j as one list', (email) => {
+			const { after } = createScenario().runCommand(saveClient, {
+				id: 'client-1',
+				name: 'Acme',
+				email,
+			});
+
+			expect(after.clients).toMatchObject([{ email: 'a@example.com, b@example.com' }]);
+		});
+
 		it('should store an edit without blank fields', () => {
 			const { after } = createScenario().runCommand(saveClient, {
 				id: 'client-1',
