@@ -11,6 +11,7 @@ import {
 	longNoteSchema,
 	shortNoteSchema,
 } from '@/types/records/fields';
+import { fileValuesSchema } from '@/types/records/importMemory';
 
 export const sequenceStepSchema = z.literal([0, 1, 2, 3, 4]);
 export const pauseReasonSchema = z.enum(['snoozed', 'disputed']);
@@ -43,6 +44,10 @@ export const invoiceRecordSchema = z.object({
 	sequenceStep: sequenceStepSchema,
 	nextFollowUpDate: dateSchema.nullish(),
 	pause: pauseRecordSchema.optional(),
+	/** What the last imported file said. The next import applies only what differs from it. */
+	importedValues: fileValuesSchema.optional(),
+	/** File values whose change the user unticked. They are offered unticked until they change. */
+	declinedValues: fileValuesSchema.optional(),
 	createdAt: dateTimeSchema,
 	updatedAt: dateTimeSchema,
 });
