@@ -2,6 +2,7 @@ export * from '@/types/records/client';
 export * from '@/types/records/collections';
 export * from '@/types/records/event';
 export * from '@/types/records/fields';
+export * from '@/types/records/importMemory';
 export * from '@/types/records/invoice';
 export * from '@/types/records/payment';
 export * from '@/types/records/promise';
