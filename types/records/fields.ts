@@ -18,9 +18,20 @@ export type IsoDate = string;
 /** An instant in UTC, as returned by `Date.prototype.toISOString`. */
 export type IsoDateTime = string;
 
+/**
+ * Years 1000 to 8999: wider than any typed date or wrong device clock, and narrow enough that a date
+ * computed from a stored one still has a four-digit year.
+ */
+const STORED_YEAR_PATTERN = /^[1-8]/;
+const MAX_DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+const MAX_DAY_COUNT = 300_000;
+
 export const idSchema = z.string().min(1).max(64);
-export const dateSchema = z.iso.date();
-export const dateTimeSchema = z.iso.datetime();
+export const dateSchema = z.iso.date().regex(STORED_YEAR_PATTERN);
+/** For a date that is computed from stored ones, and so can lie outside their range. */
+export const derivedDateSchema = z.iso.date();
+export const dateTimeSchema = z.iso.datetime().max(MAX_DATE_TIME_LENGTH).regex(STORED_YEAR_PATTERN);
+export const dayCountSchema = z.int().min(0).max(MAX_DAY_COUNT);
 export const amountMinorSchema = z.int().positive();
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const shortNoteSchema = z.string().max(MAX_LENGTH.shortNote);
