@@ -1,5 +1,7 @@
 const { availableParallelism } = require('node:os');
 
+const expoPreset = require('jest-expo/jest-preset');
+
 // Worker processes inherit these, so results do not depend on the machine's settings.
 process.env.TZ = 'UTC';
 process.env.LC_ALL = 'en_US.UTF-8';
@@ -21,6 +23,14 @@ const ESBUILD_DIRECTORIES = [
 	'react-native-svg',
 ];
 
+/** Jest runs CommonJS, so it must compile packages that ship only ES modules, and `import()`. */
+const ES_MODULE_PACKAGES = '@exodus/bytes|ensure-string';
+const COMMONJS_TRANSFORMER = [ESBUILD_TRANSFORMER, { supported: { 'dynamic-import': false } }];
+const ES_MODULE_TRANSFORMS = {
+	[`/node_modules/(${ES_MODULE_PACKAGES})/.+\\.js$`]: COMMONJS_TRANSFORMER,
+	'/domain/import/sources/.+\\.ts$': COMMONJS_TRANSFORMER,
+};
+
 const commonOptions = {
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 	modulePathIgnorePatterns: ['<rootDir>/dist/'],
@@ -31,7 +41,8 @@ const unitProject = {
 	displayName: 'unit',
 	testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
 	testPathIgnorePatterns: ['<rootDir>/__tests__/services/'],
-	transform: { '\\.ts$': ESBUILD_TRANSFORMER },
+	transform: { ...ES_MODULE_TRANSFORMS, '\\.ts$': ESBUILD_TRANSFORMER },
+	transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
 function createTimeZoneProject(timeZone) {
@@ -55,13 +66,20 @@ function createPlatformProject(platform) {
 			'^@expo/ui/jetpack-compose': '<rootDir>/__tests__/support/mocks/jetpackCompose.ts',
 		},
 		resolver: 'react-native-worklets/jest/resolver',
+		transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+			pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+		),
 		transform: {
+			...ES_MODULE_TRANSFORMS,
 			[`/node_modules/(${ESBUILD_DIRECTORIES.join('|')})/.+\\.(js|tsx?)$`]: [
 				ESBUILD_TRANSFORMER,
 				{ sourcemap: false, define: { 'process.env.EXPO_OS': JSON.stringify(platform) } },
 			],
 		},
-		setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/nativeSetup.ts'],
+		setupFilesAfterEnv: [
+			'<rootDir>/__tests__/support/jest/nativeSetup.ts',
+			'<rootDir>/__tests__/support/jest/textDecoderSetup.ts',
+		],
 	};
 }
 

@@ -21,9 +21,14 @@ export function addFormulaGuard(text: string): string {
 	return FORMULA_START.test(text) ? `'${text}` : text;
 }
 
+/** A spreadsheet that splits at `;` or a tab would run the end of an unquoted `x;=1+1`. */
+function hasOtherDelimiter(cell: string): boolean {
+	return /[;\t]/.test(cell);
+}
+
 /** Excel needs the byte order mark to read the file as UTF-8. */
 export function formatCsv(rows: string[][]): string {
-	return BYTE_ORDER_MARK + Papa.unparse(rows, { newline: '\r\n' });
+	return BYTE_ORDER_MARK + Papa.unparse(rows, { newline: '\r\n', quotes: hasOtherDelimiter });
 }
 
 function normalizeCell(cell: string): string {

@@ -55,3 +55,12 @@ describe('parseCsv', () => {
 		]);
 	});
 });
+
+describe('formatCsv with another delimiter in a cell', () => {
+	it.each([
+		['x;=1+1', '\ufeff"x;=1+1",y'],
+		['x\t=1+1', '\ufeff"x\t=1+1",y'],
+	])('should quote %j', (cell, expectedText) => {
+		expect(formatCsv([[cell, 'y']])).toBe(expectedText);
+	});
+});
