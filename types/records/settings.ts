@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { currencySchema, dateTimeSchema, longNoteSchema, MAX_LENGTH } from '@/types/records/fields';
+import { importMemorySchema } from '@/types/records/importMemory';
 
 export const MAX_STEP_DAYS = 365;
 
@@ -34,6 +35,7 @@ export const settingsRecordSchema = z.object({
 	schedule: scheduleSchema.optional(),
 	lastBackupAt: dateTimeSchema.optional(),
 	backupHintDismissedAt: dateTimeSchema.optional(),
+	importMemory: importMemorySchema.optional(),
 	importHintDismissedAt: dateTimeSchema.optional(),
 });
 
