@@ -19,9 +19,9 @@ import {
 	type PaymentDeletion,
 	type PaymentInput,
 } from '@/domain/payments/payments';
-import { type PromiseInput, resolveExpiredPromises, savePromise } from '@/domain/promises/promises';
+import { type PromiseInput, savePromise } from '@/domain/promises/promises';
 import { getInvoiceRecords } from '@/domain/records/recordIndex';
-import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import { reconcileAllInvoices, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
 import type { Invoice, IsoDate, MessageStage, RecordCollections } from '@/types/records';
 
@@ -91,7 +91,7 @@ export function createScenario({
 		runCommand,
 		setToday(date: IsoDate) {
 			context = buildContext({ today: date, isPro: context.isPro });
-			records = resolveExpiredPromises(records, context);
+			records = refreshDerivedFields(records, context);
 		},
 		setPro(hasPro: boolean) {
 			context = { ...context, isPro: hasPro };

@@ -23,6 +23,8 @@ interface HistorySectionProps {
 	onAddNote: () => void;
 }
 
+const IMPORT_APPEARANCE: Appearance = { icon: 'file-import-outline', tone: 'neutral' };
+
 const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 	reminder_sent: { icon: 'email-check-outline', tone: 'neutral' },
 	promise_recorded: { icon: 'handshake-outline', tone: 'neutral' },
@@ -33,6 +35,15 @@ const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 	written_off: { icon: 'cash-minus', tone: 'neutral' },
 	paused: { icon: 'pause-circle-outline', tone: 'neutral' },
 	resumed: { icon: 'play-circle-outline', tone: 'neutral' },
+	call_logged: { icon: 'phone-outline', tone: 'neutral' },
+	client_changed: { icon: 'account-switch-outline', tone: 'neutral' },
+	amount_changed: IMPORT_APPEARANCE,
+	due_date_changed: IMPORT_APPEARANCE,
+	issue_date_changed: IMPORT_APPEARANCE,
+	reference_changed: IMPORT_APPEARANCE,
+	voided: IMPORT_APPEARANCE,
+	unvoided: IMPORT_APPEARANCE,
+	payment_reversed: IMPORT_APPEARANCE,
 	untyped: { icon: 'history', tone: 'neutral' },
 	note: { icon: 'note-text-outline', tone: 'neutral' },
 };

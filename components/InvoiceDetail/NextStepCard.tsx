@@ -2,18 +2,15 @@ import type { ReactNode } from 'react';
 
 import { getNextStepSummary } from '@/components/InvoiceDetail/nextStepSummary';
 import { StepTimeline } from '@/components/InvoiceDetail/StepTimeline';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { getNextAction } from '@/domain/followUp/nextAction';
 import { buildTimeline } from '@/domain/followUp/timeline';
-import { findKeepablePromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
-import { useMarkPromisesKept } from '@/hooks/useMarkPromisesKept';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 
@@ -24,7 +21,6 @@ interface NextStepCardProps {
 
 export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
 	const { resumeInvoice } = useActions();
-	const markPromisesKept = useMarkPromisesKept();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
 	const context = useQueryContext();
@@ -37,14 +33,6 @@ export function NextStepCard({ invoiceRecords }: NextStepCardProps): ReactNode {
 
 	return (
 		<>
-			{findKeepablePromise(invoiceRecords) && (
-				<Banner
-					icon='handshake-outline'
-					tone='success'
-					message='The promised amount was paid on time.'>
-					<TextButton label='Mark promise kept' onPress={() => markPromisesKept([invoice.id])} />
-				</Banner>
-			)}
 			<Card className='px-4 pb-3.5'>
 				<ListRow
 					{...getNextStepSummary(action, invoice.currency, context)}

@@ -74,7 +74,7 @@ export function getNextStepSummary(
 				subtitle: `Step ${action.step}, due ${dateText}, is part of Pro`,
 			};
 		}
-		case 'log_payment':
+		default:
 			return {
 				icon: 'flag-checkered',
 				tone: 'neutral',

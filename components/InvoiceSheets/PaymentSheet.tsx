@@ -14,7 +14,6 @@ import { createPaymentFormSchema } from '@/domain/forms/paymentForm';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import type { PaymentInput } from '@/domain/payments/payments';
 import { useQueryContext } from '@/hooks/useAppState';
-import { useKeptPromiseOffer } from '@/hooks/useKeptPromiseOffer';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { toDecimalText } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -22,10 +21,9 @@ import { joinDetails } from '@/utils/text';
 export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): ReactNode {
 	const { logPayment } = useActions();
 	const showSavedToast = useSavedToast();
-	const offerKeptPromise = useKeptPromiseOffer();
 	const context = useQueryContext();
 	const { today, locale, formatter } = context;
-	const { id: invoiceId, currency } = invoiceRecords.invoice;
+	const { currency } = invoiceRecords.invoice;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 
 	function buildAmountChoice(name: string, amountMinor: number): Choice<string> {
@@ -48,7 +46,6 @@ export function PaymentSheet({ invoiceRecords, onClose }: InvoiceSheetProps): Re
 		const change = await logPayment(input);
 		const isPaid = input.amountMinor === outstandingMinor;
 		showSavedToast(isPaid ? 'Invoice paid' : 'Payment logged', change);
-		offerKeptPromise(change.after, [invoiceId]);
 	}
 
 	return (

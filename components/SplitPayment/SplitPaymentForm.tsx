@@ -20,7 +20,6 @@ import {
 } from '@/domain/forms/splitPaymentForm';
 import type { PayableInvoices, SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
-import { useKeptPromiseOffer } from '@/hooks/useKeptPromiseOffer';
 import { useSavedToast } from '@/hooks/useSavedToast';
 
 interface SplitPaymentFormProps {
@@ -37,7 +36,6 @@ export function SplitPaymentForm({
 }: SplitPaymentFormProps): ReactNode {
 	const { logSplitPayment } = useActions();
 	const showSavedToast = useSavedToast();
-	const offerKeptPromise = useKeptPromiseOffer();
 	const context = useQueryContext();
 	const [payable, setPayable] = useState(initialPayable);
 	const form = useForm({
@@ -64,10 +62,6 @@ export function SplitPaymentForm({
 		const change = await logSplitPayment(input);
 		const invoiceCountText = context.formatter.formatCount(input.allocations.length, 'invoice');
 		showSavedToast(`Payment logged on ${invoiceCountText}`, change);
-		offerKeptPromise(
-			change.after,
-			input.allocations.map(({ invoiceId }) => invoiceId),
-		);
 	}
 
 	return (

@@ -14,8 +14,8 @@ export function describePause(
 	return `${PAUSE_REASON_LABELS[reason]} until ${formatter.formatShortDate(resumeDate)}`;
 }
 
-export function findActivePause(invoice: Invoice, today: IsoDate): Pause | undefined {
-	return invoice.pause && today < invoice.pause.resumeDate ? invoice.pause : undefined;
+export function findActivePause({ pause }: Invoice, today: IsoDate): Pause | undefined {
+	return pause && pause.startDate <= today && today < pause.resumeDate ? pause : undefined;
 }
 
 /** Counts the overdue days before `date` that the invoice spent paused. */

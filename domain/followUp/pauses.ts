@@ -2,6 +2,7 @@ import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { countPausedDays, findActivePause } from '@/domain/followUp/pauseState';
 import { appendEvent } from '@/domain/history/events';
+import { clearOpenPromise } from '@/domain/promises/promiseEndings';
 import { type InvoiceRecords, getActiveInvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
 import { assertValid, validateDate, validateLength } from '@/domain/validation';
@@ -19,6 +20,7 @@ export function validatePause({ resumeDate, note }: PauseInput, today: IsoDate):
 	};
 }
 
+/** Also clears an open promise, which would otherwise break during the pause. */
 export function pauseInvoice(
 	records: RecordCollections,
 	input: PauseInput,
@@ -35,7 +37,7 @@ export function pauseInvoice(
 		note: trimToUndefined(input.note),
 	};
 	const updatedInvoice = appendEvent(
-		setInvoiceFields(invoiceRecords, { pause }),
+		setInvoiceFields(clearOpenPromise(invoiceRecords, 'pause', context), { pause }),
 		{ kind: 'paused', reason: pause.reason, resumeDate: pause.resumeDate, summary: pause.note },
 		context,
 	);
@@ -43,10 +45,18 @@ export function pauseInvoice(
 }
 
 /** Ends an active pause on `today`. Its record stays, so that the paused days still do not count. */
-export function endPause(invoiceRecords: InvoiceRecords, today: IsoDate): InvoiceRecords {
-	const pause = findActivePause(invoiceRecords.invoice, today);
+export function endPause(
+	invoiceRecords: InvoiceRecords,
+	cause: 'promise' | 'archive' | undefined,
+	context: CommandContext,
+): InvoiceRecords {
+	const pause = findActivePause(invoiceRecords.invoice, context.today);
 	if (!pause) return invoiceRecords;
-	return setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: today } });
+	return appendEvent(
+		setInvoiceFields(invoiceRecords, { pause: { ...pause, resumeDate: context.today } }),
+		{ kind: 'resumed', cause },
+		context,
+	);
 }
 
 export function resumeInvoice(
@@ -59,10 +69,5 @@ export function resumeInvoice(
 		throw new ConflictError(`invoice ${invoiceId} is not paused on ${context.today}`);
 	}
 
-	const updatedInvoice = appendEvent(
-		endPause(invoiceRecords, context.today),
-		{ kind: 'resumed' },
-		context,
-	);
-	return applyInvoiceUpdates(records, [updatedInvoice], context);
+	return applyInvoiceUpdates(records, [endPause(invoiceRecords, undefined, context)], context);
 }

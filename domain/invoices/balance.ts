@@ -30,6 +30,15 @@ export interface CurrencyTotal {
 	overdueMinor: number;
 }
 
+const SMALL_REMAINDER_PERCENT = 5;
+
+/** A remainder this small is usually a bank fee or rounding, not a debt. */
+export function isSmallRemainder(remainderMinor: number, invoice: Invoice): boolean {
+	return (
+		remainderMinor > 0 && remainderMinor * 100 <= invoice.amountMinor * SMALL_REMAINDER_PERCENT
+	);
+}
+
 export function getBalance({ invoice, payments, writeOffs }: BalanceRecords): Balance {
 	const { amountMinor } = invoice;
 	const receivedMinor = sumAmounts(payments);
@@ -40,6 +49,10 @@ export function getBalance({ invoice, payments, writeOffs }: BalanceRecords): Ba
 
 export function getOutstandingMinor(records: BalanceRecords): number {
 	return getBalance(records).outstandingMinor;
+}
+
+export function isBadDebt({ writeOffs }: BalanceRecords): boolean {
+	return writeOffs.some(({ reason }) => reason === 'bad_debt');
 }
 
 export function getBalanceStatus(invoiceRecords: InvoiceRecords): 'active' | 'paid' {

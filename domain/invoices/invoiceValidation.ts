@@ -38,11 +38,11 @@ function findChosenClient(records: RecordCollections, choice: ClientChoice): Cli
 	return findClientByName(records.clients, choice.name);
 }
 
-export function isCurrencyLocked({ payments, promises }: InvoiceRecords): boolean {
+export function isCurrencyLocked({ payments, writeOffs, promises }: InvoiceRecords): boolean {
 	const hasPromisedAmount = promises.some(
 		(promise) => promise.amountMinor !== undefined && promise.state !== 'cleared',
 	);
-	return payments.length > 0 || hasPromisedAmount;
+	return payments.length > 0 || writeOffs.length > 0 || hasPromisedAmount;
 }
 
 function validateDueDate({ issueDate, dueDate }: InvoiceFields): string | undefined {
@@ -95,13 +95,16 @@ function validateBalanceChange(
 
 	const invoiceRecords = joinInvoiceRecords(records, invoice);
 	if (input.currency !== invoice.currency && isCurrencyLocked(invoiceRecords)) {
-		return { currency: "Currency can't change after a payment or a promised amount" };
+		return { currency: "Currency can't change after a payment, a write-off or a promised amount" };
 	}
 
-	const { receivedMinor } = getBalance(invoiceRecords);
-	if (input.amountMinor >= receivedMinor) return {};
-	const paidAmount = formatter.formatMoney(receivedMinor, invoice.currency);
-	return { amount: `Amount can't be less than the ${paidAmount} already paid` };
+	const { receivedMinor, writtenOffMinor } = getBalance(invoiceRecords);
+	const minimumMinor = receivedMinor + writtenOffMinor;
+	if (input.amountMinor >= minimumMinor) return {};
+
+	const minimumAmount = formatter.formatMoney(minimumMinor, invoice.currency);
+	const reason = writtenOffMinor > 0 ? 'already paid or written off' : 'already paid';
+	return { amount: `Amount can't be less than the ${minimumAmount} ${reason}` };
 }
 
 export function validateInvoice(

@@ -1,5 +1,6 @@
 import { buildClientRecord, findClientByName } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
+import { endPause } from '@/domain/followUp/pauses';
 import { findActivePause } from '@/domain/followUp/pauseState';
 import {
 	type ClientChoice,
@@ -7,6 +8,7 @@ import {
 	type InvoiceInput,
 	validateInvoice,
 } from '@/domain/invoices/invoiceValidation';
+import { clearOpenPromise, limitKeptPromises } from '@/domain/promises/promiseEndings';
 import { findInvoice, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import {
 	applyInvoiceUpdates,
@@ -14,7 +16,7 @@ import {
 	setInvoiceFields,
 } from '@/domain/records/recordUpdates';
 import { assertValid } from '@/domain/validation';
-import type { Client, Invoice, IsoDate, RecordCollections } from '@/types/records';
+import type { Client, Invoice, RecordCollections } from '@/types/records';
 import { trimToUndefined } from '@/utils/text';
 
 type EditableFields = InvoiceFields & Pick<Invoice, 'id' | 'clientId'>;
@@ -45,13 +47,18 @@ export function buildNewInvoice(fields: EditableFields, { now }: CommandContext)
 	return { invoice, payments: [], writeOffs: [], promises: [], events: [] };
 }
 
-function editInvoice(
+/** Returns the edited invoice for `applyInvoiceUpdates`. `fields` must be valid. */
+export function editInvoice(
 	invoiceRecords: InvoiceRecords,
 	fields: EditableFields,
-	today: IsoDate,
+	{ today }: CommandContext,
 ): InvoiceRecords {
 	const { invoice } = invoiceRecords;
-	const editedRecords = setInvoiceFields(invoiceRecords, normalizeFields(fields));
+	const isAmountRaised = fields.amountMinor > invoice.amountMinor;
+	const editedRecords = setInvoiceFields(
+		isAmountRaised ? limitKeptPromises(invoiceRecords) : invoiceRecords,
+		normalizeFields(fields),
+	);
 	if (fields.dueDate === invoice.dueDate) return editedRecords;
 
 	return setInvoiceFields(editedRecords, {
@@ -86,7 +93,7 @@ export function saveInvoice(
 	const fields = { ...input, clientId };
 	const storedInvoice = findInvoice(records, input.id);
 	const updatedInvoice = storedInvoice
-		? editInvoice(getInvoiceRecords(records, input.id), fields, context.today)
+		? editInvoice(getInvoiceRecords(records, input.id), fields, context)
 		: buildNewInvoice(fields, context);
 
 	const isCurrencyChosen = input.currency !== storedInvoice?.currency;
@@ -96,13 +103,22 @@ export function saveInvoice(
 	return applyInvoiceUpdates({ ...records, clients, settings }, [updatedInvoice], context);
 }
 
+/** Returns the archived invoice for `applyInvoiceUpdates`, without an open promise or a pause. */
+export function setArchived(
+	invoiceRecords: InvoiceRecords,
+	context: CommandContext,
+): InvoiceRecords {
+	const unpausedRecords = endPause(invoiceRecords, 'archive', context);
+	const clearedRecords = clearOpenPromise(unpausedRecords, 'archive', context);
+	return setInvoiceFields(clearedRecords, { status: 'archived' });
+}
+
 export function archiveInvoice(
 	records: RecordCollections,
 	invoiceId: string,
 	context: CommandContext,
 ): RecordCollections {
-	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const updatedInvoice = setInvoiceFields(invoiceRecords, { status: 'archived', pause: undefined });
+	const updatedInvoice = setArchived(getInvoiceRecords(records, invoiceId), context);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 

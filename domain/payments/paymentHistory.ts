@@ -1,22 +1,18 @@
 import { median } from 'es-toolkit/math';
 
-import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { getOutstandingMinor, isBadDebt } from '@/domain/invoices/balance';
+import { countPromiseOutcomes, type PromiseCounts } from '@/domain/promises/promiseOutcomes';
 import {
 	getClientInvoices,
 	type InvoiceRecords,
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
-import type { IsoDate, PaymentPromise, RecordCollections } from '@/types/records';
+import type { IsoDate, RecordCollections } from '@/types/records';
 import { countDaysBetween } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
 
 export const MIN_PAID_INVOICE_COUNT = 3;
-
-export interface PromiseCounts {
-	keptCount: number;
-	brokenCount: number;
-}
 
 export interface PaymentHistory extends PromiseCounts {
 	/** Invoices that were paid in full on a known date. */
@@ -28,32 +24,26 @@ export interface PaymentHistory extends PromiseCounts {
 /** Returns the date of the payment that settled the invoice, if it is settled and the date is known. */
 export function findPaidDate(invoiceRecords: InvoiceRecords): IsoDate | undefined {
 	const { payments } = invoiceRecords;
-	if (getOutstandingMinor(invoiceRecords) > 0 || payments.at(-1)?.isDateEstimated) return undefined;
+	if (getOutstandingMinor(invoiceRecords) > 0 || isBadDebt(invoiceRecords)) return undefined;
+	if (payments.at(-1)?.isDateEstimated) return undefined;
 
 	const datedPayments = payments.filter((payment) => !payment.isDateEstimated);
 	return findLatest(datedPayments, (payment) => payment.date)?.date;
 }
 
-export function countPromiseOutcomes(promises: readonly PaymentPromise[]): PromiseCounts {
-	return {
-		keptCount: promises.filter(({ state }) => state === 'kept').length,
-		brokenCount: promises.filter(({ state }) => state === 'broken').length,
-	};
-}
-
 export function getPaymentHistory(records: RecordCollections, clientId: string): PaymentHistory {
+	const invoices = getClientInvoices(records, clientId).map((invoice) =>
+		joinInvoiceRecords(records, invoice),
+	);
 	const daysLate: number[] = [];
-	const promises: PaymentPromise[] = [];
-	for (const invoice of getClientInvoices(records, clientId)) {
-		const invoiceRecords = joinInvoiceRecords(records, invoice);
+	for (const invoiceRecords of invoices) {
 		const paidDate = findPaidDate(invoiceRecords);
-		if (paidDate) daysLate.push(countDaysBetween(invoice.dueDate, paidDate));
-		promises.push(...invoiceRecords.promises);
+		if (paidDate) daysLate.push(countDaysBetween(invoiceRecords.invoice.dueDate, paidDate));
 	}
 
 	const hasEnoughHistory = daysLate.length >= MIN_PAID_INVOICE_COUNT;
 	return {
-		...countPromiseOutcomes(promises),
+		...countPromiseOutcomes(invoices),
 		paidInvoiceCount: daysLate.length,
 		medianDaysLate: hasEnoughHistory ? Math.round(median(daysLate)) : undefined,
 	};

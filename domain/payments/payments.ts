@@ -1,21 +1,21 @@
+import { without } from 'es-toolkit/array';
+
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { type FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/history/events';
-import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import {
-	findLatestPromise,
-	isPaidByPromisedDate,
-	isPromisedAmountPaid,
-	isPromiseExpired,
-} from '@/domain/promises/promiseState';
-import { setPromiseState } from '@/domain/records/reconcile';
+	applyBalanceCorrection,
+	type BalanceCorrection,
+} from '@/domain/payments/balanceCorrection';
+import { appendWriteOff } from '@/domain/payments/writeOffs';
 import {
 	getChildRecord,
 	getInvoiceRecords,
 	type InvoiceRecords,
 	getActiveInvoiceRecords,
 } from '@/domain/records/recordIndex';
-import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
 	validateAmountWithinBalance,
@@ -23,19 +23,22 @@ import {
 	validateLength,
 } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH, type Payment, type RecordCollections } from '@/types/records';
+import { replaceItem } from '@/utils/collections';
 import { trimToUndefined } from '@/utils/text';
 
-type PaymentFields = Pick<Payment, 'date' | 'amountMinor' | 'note' | 'isDateEstimated'>;
+type PaymentFields = Omit<Payment, 'id' | 'invoiceId' | 'createdAt'>;
 
-export interface PaymentInput extends PaymentFields {
-	invoiceId: string;
+export interface PaymentInput extends Pick<Payment, 'invoiceId' | 'date' | 'amountMinor' | 'note'> {
+	/** Applies only when the payment leaves a small remainder. */
+	shouldWriteOffRemainder?: boolean;
 }
 
-export interface PaymentDeletion {
-	invoiceId: string;
+export interface PaymentEdit extends PaymentInput, BalanceCorrection {
 	paymentId: string;
-	/** Archives the invoice in the same change, so that it does not count against the Free limit. */
-	shouldArchive?: boolean;
+}
+
+export interface PaymentDeletion extends BalanceCorrection {
+	paymentId: string;
 }
 
 export function validatePaymentDetails(
@@ -75,6 +78,8 @@ export function appendPayment(
 		amountMinor: fields.amountMinor,
 		note: trimToUndefined(fields.note),
 		isDateEstimated: fields.isDateEstimated,
+		isDateApproximate: fields.isDateApproximate,
+		isImported: fields.isImported,
 		createdAt: context.now,
 	};
 	return appendEvent(
@@ -84,6 +89,30 @@ export function appendPayment(
 	);
 }
 
+/** Removes a payment and its history event. */
+export function removePayment(invoiceRecords: InvoiceRecords, paymentId: string): InvoiceRecords {
+	const { payments, events } = invoiceRecords;
+	return {
+		...invoiceRecords,
+		payments: without(payments, getChildRecord(payments, paymentId)),
+		events: events.filter(
+			(event) => event.kind !== 'payment_logged' || event.paymentId !== paymentId,
+		),
+	};
+}
+
+function applyRemainderChoice(
+	invoiceRecords: InvoiceRecords,
+	{ date, shouldWriteOffRemainder }: PaymentInput,
+	context: CommandContext,
+): InvoiceRecords {
+	const amountMinor = getOutstandingMinor(invoiceRecords);
+	if (!shouldWriteOffRemainder || !isSmallRemainder(amountMinor, invoiceRecords.invoice)) {
+		return invoiceRecords;
+	}
+	return appendWriteOff(invoiceRecords, { date, amountMinor, reason: 'discount' }, context);
+}
+
 export function logPayment(
 	records: RecordCollections,
 	input: PaymentInput,
@@ -91,50 +120,42 @@ export function logPayment(
 ): RecordCollections {
 	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
 	assertValid(validatePayment(invoiceRecords, input, context));
-	return applyInvoiceUpdates(records, [appendPayment(invoiceRecords, input, context)], context);
+
+	const paidRecords = appendPayment(invoiceRecords, input, context);
+	return applyInvoiceUpdates(records, [applyRemainderChoice(paidRecords, input, context)], context);
 }
 
-/** Reopens each promise that was kept because of `deletedPayment`, for `reconcileInvoice`. */
-function reopenKeptPromises(
-	invoiceRecords: InvoiceRecords,
-	deletedPayment: Payment,
-	context: CommandContext,
-): InvoiceRecords {
-	const { payments, promises } = invoiceRecords;
-	const latestPromise = findLatestPromise(promises);
-	const affectedPromises = promises.filter(
-		(promise) =>
-			promise.state === 'kept' &&
-			isPaidByPromisedDate(deletedPayment, promise) &&
-			!isPromisedAmountPaid(promise, payments),
-	);
+function buildEditedPayment(payment: Payment, { date, amountMinor, note }: PaymentEdit): Payment {
+	const editedPayment = { ...payment, date, amountMinor, note: trimToUndefined(note) };
+	if (date === payment.date) return editedPayment;
+	return { ...editedPayment, isDateEstimated: undefined, isDateApproximate: undefined };
+}
 
-	let updatedRecords = invoiceRecords;
-	for (const promise of affectedPromises) {
-		// Only the latest promise can stay open. An earlier one that has expired becomes broken.
-		const isSuperseded = promise !== latestPromise && !isPromiseExpired(promise, context.today);
-		const state = isSuperseded ? 'cleared' : 'open';
-		updatedRecords = setPromiseState(updatedRecords, promise, state, context);
-	}
-	return updatedRecords;
+/** Keeps `createdAt`, so a payment that was logged before a promise still does not count toward it. */
+export function editPayment(
+	records: RecordCollections,
+	input: PaymentEdit,
+	context: CommandContext,
+): RecordCollections {
+	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
+	assertValid(validatePayment(removePayment(invoiceRecords, input.paymentId), input, context));
+
+	const payment = getChildRecord(invoiceRecords.payments, input.paymentId);
+	const payments = replaceItem(invoiceRecords.payments, buildEditedPayment(payment, input));
+	const editedRecords = applyRemainderChoice({ ...invoiceRecords, payments }, input, context);
+	return applyBalanceCorrection(records, editedRecords, input, context);
 }
 
 export function deletePayment(
 	records: RecordCollections,
-	{ invoiceId, paymentId, shouldArchive }: PaymentDeletion,
+	input: PaymentDeletion,
 	context: CommandContext,
 ): RecordCollections {
-	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const payment = getChildRecord(invoiceRecords.payments, paymentId);
-	const remainingRecords: InvoiceRecords = {
-		...invoiceRecords,
-		payments: invoiceRecords.payments.filter(({ id }) => id !== paymentId),
-		events: invoiceRecords.events.filter(
-			(event) => event.kind !== 'payment_logged' || event.paymentId !== paymentId,
-		),
-	};
-	const reopenedRecords = reopenKeptPromises(remainingRecords, payment, context);
-	const status = shouldArchive ? 'archived' : invoiceRecords.invoice.status;
-	const updatedInvoice = setInvoiceFields(reopenedRecords, { status });
-	return applyInvoiceUpdates(records, [updatedInvoice], context);
+	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
+	return applyBalanceCorrection(
+		records,
+		removePayment(invoiceRecords, input.paymentId),
+		input,
+		context,
+	);
 }

@@ -3,67 +3,159 @@ import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { endPause } from '@/domain/followUp/pauses';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import {
-	findKeepablePromise,
-	findOpenPromise,
-	isPromiseExpired,
-} from '@/domain/promises/promiseState';
-import { setPromiseState } from '@/domain/records/reconcile';
+import { MAX_INSTALMENT_COUNT } from '@/domain/promises/instalments';
+import { endAfterPaidInstalments, setPromiseCleared } from '@/domain/promises/promiseEndings';
+import { findLatestPromise, findOpenPromise } from '@/domain/promises/promiseState';
 import {
 	getInvoiceRecords,
 	type InvoiceRecords,
 	getActiveInvoiceRecords,
 } from '@/domain/records/recordIndex';
-import { applyInvoiceUpdates, reconcileInvoices } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
 	validateAmountWithinBalance,
 	validateDate,
 	validateLength,
 } from '@/domain/validation';
-import { MAX_LENGTH, type PaymentPromise, type RecordCollections } from '@/types/records';
+import {
+	type IsoDate,
+	type IsoDateTime,
+	type PlanInterval,
+	MAX_LENGTH,
+	type PaymentPromise,
+	type RecordCollections,
+} from '@/types/records';
+import { getEarlierDate, toIsoDate } from '@/utils/calendar';
+import { replaceItem } from '@/utils/collections';
+import type { Formatter } from '@/utils/formatter';
 import { trimToUndefined } from '@/utils/text';
 
-export type PromiseInput = Pick<
+export interface PromiseInput extends Pick<
 	PaymentPromise,
 	'invoiceId' | 'promisedDate' | 'amountMinor' | 'note'
->;
+> {
+	/** Repeats `amountMinor` from `promisedDate` until the invoice is paid. */
+	interval?: PlanInterval;
+	/** Edits the latest promise although it is broken. The default records a new one after it. */
+	isCorrection?: boolean;
+}
+
+/** Returns the latest promise if it is open or broken. */
+function findEditablePromise({ promises }: InvoiceRecords): PaymentPromise | undefined {
+	const promise = findLatestPromise(promises);
+	return promise?.state === 'open' || promise?.state === 'broken' ? promise : undefined;
+}
+
+/** Returns the promise that a save replaces, or undefined when it records a new one. */
+export function findEditedPromise(
+	invoiceRecords: InvoiceRecords,
+	isCorrection = false,
+): PaymentPromise | undefined {
+	return isCorrection
+		? findEditablePromise(invoiceRecords)
+		: findOpenPromise(invoiceRecords.promises);
+}
+
+/** A broken promise can be corrected to any date that was valid when it was recorded. */
+export function getMinimumPromisedDate(
+	editedPromise: PaymentPromise | undefined,
+	today: IsoDate,
+): IsoDate {
+	if (editedPromise?.state !== 'broken') return today;
+	return getEarlierDate(toIsoDate(editedPromise.createdAt), editedPromise.promisedDate);
+}
+
+function validatePromisedAmount(
+	invoiceRecords: InvoiceRecords,
+	{ amountMinor, interval, isCorrection }: PromiseInput,
+	formatter: Formatter,
+): string | undefined {
+	if (amountMinor === undefined) return interval && 'Enter the amount of each payment';
+
+	const { currency } = invoiceRecords.invoice;
+	const outstandingMinor = getOutstandingMinor(invoiceRecords);
+	const minimumMinor = Math.ceil(outstandingMinor / MAX_INSTALMENT_COUNT);
+	if (interval && amountMinor < minimumMinor) {
+		return `Each payment must be at least ${formatter.formatMoney(minimumMinor, currency)}`;
+	}
+	// Payments toward the edited promise can have left less outstanding than its amount.
+	if (amountMinor === findEditedPromise(invoiceRecords, isCorrection)?.amountMinor)
+		return undefined;
+	return validateAmountWithinBalance(amountMinor, { currency, outstandingMinor }, formatter);
+}
+
+function validatePromisedDate(
+	invoiceRecords: InvoiceRecords,
+	{ promisedDate, isCorrection }: PromiseInput,
+	{ today, formatter }: QueryContext,
+): string | undefined {
+	const minimumDate = getMinimumPromisedDate(
+		findEditedPromise(invoiceRecords, isCorrection),
+		today,
+	);
+	if (promisedDate >= minimumDate) return validateDate(promisedDate);
+	return `Choose ${minimumDate === today ? 'today' : formatter.formatShortDate(minimumDate)} or a later date`;
+}
 
 export function validatePromise(
 	invoiceRecords: InvoiceRecords,
-	{ promisedDate, amountMinor, note }: PromiseInput,
-	{ today, formatter }: QueryContext,
+	input: PromiseInput,
+	context: QueryContext,
 ): FieldErrors {
-	const { currency } = invoiceRecords.invoice;
-	const balance = { currency, outstandingMinor: getOutstandingMinor(invoiceRecords) };
-	const hasAmount = amountMinor !== undefined;
 	return {
-		promisedDate:
-			promisedDate < today ? 'Choose today or a later date' : validateDate(promisedDate),
-		amount: hasAmount ? validateAmountWithinBalance(amountMinor, balance, formatter) : undefined,
-		note: validateLength(note, MAX_LENGTH.shortNote),
+		promisedDate: validatePromisedDate(invoiceRecords, input, context),
+		amount: validatePromisedAmount(invoiceRecords, input, context.formatter),
+		note: validateLength(input.note, MAX_LENGTH.shortNote),
 	};
 }
 
-function buildPromiseRecord(
-	input: PromiseInput,
-	openPromise: PaymentPromise | undefined,
-	context: CommandContext,
-): PaymentPromise {
-	// Payments count toward a promised amount from `createdAt`, so a new amount starts a new count.
-	const isAmountUnchanged = openPromise && openPromise.amountMinor === input.amountMinor;
+function buildPromise(input: PromiseInput, id: string, createdAt: IsoDateTime): PaymentPromise {
+	const { invoiceId, promisedDate, amountMinor, interval } = input;
 	return {
-		id: openPromise?.id ?? context.createId(),
-		invoiceId: input.invoiceId,
-		promisedDate: input.promisedDate,
-		amountMinor: input.amountMinor,
+		id,
+		invoiceId,
+		promisedDate,
+		amountMinor,
+		plan: interval && { interval, startDate: promisedDate },
 		note: trimToUndefined(input.note),
 		state: 'open',
-		createdAt: isAmountUnchanged ? openPromise.createdAt : context.now,
+		createdAt,
 	};
 }
 
-/** Records a promise, or edits the open one. Either ends a pause. */
+function hasSameTerms(promise: PaymentPromise, input: PromiseInput): boolean {
+	return (
+		promise.promisedDate === input.promisedDate &&
+		promise.amountMinor === input.amountMinor &&
+		promise.plan?.interval === input.interval
+	);
+}
+
+/** Returns the invoice's promises with `input` as the latest one. `input` must be valid. */
+export function applyPromiseInput(
+	invoiceRecords: InvoiceRecords,
+	input: PromiseInput,
+	{ now, createId }: Pick<CommandContext, 'now' | 'createId'>,
+): PaymentPromise[] {
+	const { promises } = invoiceRecords;
+	const promise = findEditedPromise(invoiceRecords, input.isCorrection);
+	if (!promise) return [...promises, buildPromise(input, createId(), now)];
+	if (hasSameTerms(promise, input)) {
+		return replaceItem(promises, { ...promise, note: trimToUndefined(input.note) });
+	}
+
+	// New terms apply to the rest of a plan. The instalments that are paid keep their outcomes.
+	const endedPlan = endAfterPaidInstalments(invoiceRecords, promise);
+	if (endedPlan) return [...replaceItem(promises, endedPlan), buildPromise(input, createId(), now)];
+
+	// Payments count from `createdAt`, so a new amount for an open promise starts a new count.
+	const isCountKept = promise.state === 'broken' || promise.amountMinor === input.amountMinor;
+	const createdAt = isCountKept && promise.createdAt < now ? promise.createdAt : now;
+	return replaceItem(promises, buildPromise(input, promise.id, createdAt));
+}
+
+/** Records a promise or a plan, or edits the latest one. Either ends a pause. */
 export function savePromise(
 	records: RecordCollections,
 	input: PromiseInput,
@@ -72,64 +164,29 @@ export function savePromise(
 	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
 	assertValid(validatePromise(invoiceRecords, input, context));
 
-	const promise = buildPromiseRecord(input, findOpenPromise(invoiceRecords.promises), context);
-	const promises = [...invoiceRecords.promises.filter(({ id }) => id !== promise.id), promise];
-	const { promisedDate, amountMinor, note } = promise;
+	const { promisedDate, amountMinor, interval, note } = input;
+	const promises = applyPromiseInput(invoiceRecords, input, context);
 	const updatedInvoice = appendEvent(
-		endPause({ ...invoiceRecords, promises }, context.today),
-		{ kind: 'promise_recorded', promisedDate, amountMinor, summary: note },
+		endPause({ ...invoiceRecords, promises }, 'promise', context),
+		{ kind: 'promise_recorded', promisedDate, amountMinor, interval, summary: note?.trim() },
 		context,
 	);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
-function closePromise(
-	invoiceRecords: InvoiceRecords,
-	promise: PaymentPromise | undefined,
-	state: 'cleared' | 'kept',
-	context: CommandContext,
-): InvoiceRecords {
-	if (!promise) {
-		const { id } = invoiceRecords.invoice;
-		throw new ConflictError(`invoice ${id} has no promise that can change to state ${state}`);
-	}
-	const updatedRecords = setPromiseState(invoiceRecords, promise, state, context);
-	return appendEvent(updatedRecords, { kind: `promise_${state}`, promiseId: promise.id }, context);
-}
-
+/** Clears the latest promise, whether it is open or broken. */
 export function clearPromise(
 	records: RecordCollections,
 	invoiceId: string,
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const promise = findOpenPromise(invoiceRecords.promises);
-	const updatedInvoice = closePromise(invoiceRecords, promise, 'cleared', context);
+	const promise = findEditablePromise(invoiceRecords);
+	if (!promise)
+		throw new ConflictError(`invoice ${invoiceId} has no open or broken latest promise`);
+
+	const updatedInvoice = setPromiseCleared(invoiceRecords, promise, undefined, context);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
-export function markPromiseKept(
-	records: RecordCollections,
-	invoiceId: string,
-	context: CommandContext,
-): RecordCollections {
-	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const updatedInvoice = closePromise(
-		invoiceRecords,
-		findKeepablePromise(invoiceRecords),
-		'kept',
-		context,
-	);
-	return applyInvoiceUpdates(records, [updatedInvoice], context);
-}
-
-/** Returns `records` itself when no open promise has expired. */
-export function resolveExpiredPromises(
-	records: RecordCollections,
-	context: CommandContext,
-): RecordCollections {
-	const updatedInvoices = records.promises
-		.filter((promise) => promise.state === 'open' && isPromiseExpired(promise, context.today))
-		.map((promise) => getInvoiceRecords(records, promise.invoiceId));
-	return reconcileInvoices(records, updatedInvoices, context);
-}
+export const resolveExpiredPromises = refreshDerivedFields;

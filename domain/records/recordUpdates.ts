@@ -1,7 +1,16 @@
+import { union } from 'es-toolkit/array';
+
 import type { CommandContext } from '@/domain/context';
+import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
+import { isStateStale } from '@/domain/promises/promiseOutcomes';
 import { reconcileInvoice } from '@/domain/records/reconcile';
-import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import {
+	getActiveInvoices,
+	getInvoiceRecords,
+	type InvoiceRecords,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
 import {
 	type ChildCollections,
 	type ChildRecord,
@@ -65,6 +74,27 @@ export function reconcileAllInvoices(
 	context: CommandContext,
 ): RecordCollections {
 	const updatedInvoices = records.invoices.map((invoice) => joinInvoiceRecords(records, invoice));
+	return reconcileInvoices(records, updatedInvoices, context);
+}
+
+/**
+ * Brings the derived fields up to `context`, whose date can have moved in either direction.
+ * Returns `records` itself when they are current.
+ */
+export function refreshDerivedFields(
+	records: RecordCollections,
+	context: CommandContext,
+): RecordCollections {
+	const invoicesWithStalePromise = records.promises
+		.filter((promise) => isStateStale(promise, context.today))
+		.map(({ invoiceId }) => getInvoiceRecords(records, invoiceId).invoice);
+	const invoicesWithStaleDate = getActiveInvoices(records.invoices).filter((invoice) => {
+		const date = findNextFollowUpDate(joinInvoiceRecords(records, invoice), context);
+		return invoice.nextFollowUpDate !== (date ?? null);
+	});
+
+	const staleInvoices = union(invoicesWithStalePromise, invoicesWithStaleDate);
+	const updatedInvoices = staleInvoices.map((invoice) => joinInvoiceRecords(records, invoice));
 	return reconcileInvoices(records, updatedInvoices, context);
 }
 

@@ -1,9 +1,11 @@
 import { findActivePause } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import { findOpenPromise, getPaidTowardPromiseMinor } from '@/domain/promises/promiseState';
+import { getInstalments } from '@/domain/promises/instalments';
+import { getPromiseProgress } from '@/domain/promises/promiseProgress';
+import { findOpenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate } from '@/types/records';
-import { addCalendarDays } from '@/utils/calendar';
+import { addCalendarDays, getLaterDate } from '@/utils/calendar';
 import { sumAmounts } from '@/utils/money';
 
 const WEEK_INDEXES = [0, 1, 2, 3];
@@ -24,24 +26,29 @@ export interface Forecast {
 	disputedMinor: number;
 }
 
-/** The promised part is expected on its date, and the rest when the client usually pays. */
+/** An invoice that is not due is never late, however early the client usually pays. */
+function getUsualPaymentDate(dueDate: IsoDate, medianDaysLate: number, today: IsoDate): IsoDate {
+	const date = addCalendarDays(dueDate, medianDaysLate);
+	return date < today ? getLaterDate(date, dueDate) : date;
+}
+
+/** Each promised instalment is expected on its date, and the rest when the client usually pays. */
 function getExpectedPayments(
 	invoiceRecords: InvoiceRecords,
 	medianDaysLate: number,
+	today: IsoDate,
 ): ExpectedPayment[] {
-	const { invoice, payments, promises } = invoiceRecords;
+	const { invoice, promises } = invoiceRecords;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	const medianPaymentDate = addCalendarDays(invoice.dueDate, medianDaysLate);
+	const usualDate = getUsualPaymentDate(invoice.dueDate, medianDaysLate, today);
 	const promise = findOpenPromise(promises);
-	if (!promise) return [{ date: medianPaymentDate, amountMinor: outstandingMinor }];
+	if (!promise) return [{ date: usualDate, amountMinor: outstandingMinor }];
 
-	const unpaidPromisedMinor =
-		(promise.amountMinor ?? Infinity) - getPaidTowardPromiseMinor(promise, payments);
-	const promisedMinor = Math.min(outstandingMinor, Math.max(0, unpaidPromisedMinor));
-	return [
-		{ date: promise.promisedDate, amountMinor: promisedMinor },
-		{ date: medianPaymentDate, amountMinor: outstandingMinor - promisedMinor },
-	];
+	const promisedPayments = getInstalments(getPromiseProgress(invoiceRecords, promise)).map(
+		({ date, remainingMinor }) => ({ date, amountMinor: remainingMinor }),
+	);
+	const unpromisedMinor = outstandingMinor - sumAmounts(promisedPayments);
+	return [...promisedPayments, { date: usualDate, amountMinor: unpromisedMinor }];
 }
 
 /** `activeInvoices` must be in one currency. */
@@ -58,7 +65,7 @@ export function buildForecast(
 			disputedMinor += getOutstandingMinor(invoiceRecords);
 		} else {
 			const medianDaysLate = getMedianDaysLate(invoice.clientId);
-			expectedPayments.push(...getExpectedPayments(invoiceRecords, medianDaysLate));
+			expectedPayments.push(...getExpectedPayments(invoiceRecords, medianDaysLate, today));
 		}
 	}
 

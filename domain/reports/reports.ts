@@ -8,11 +8,8 @@ import {
 	getCurrencyTotal,
 	getInvoiceBalance,
 } from '@/domain/invoices/balance';
-import {
-	countPromiseOutcomes,
-	getPaymentHistory,
-	type PromiseCounts,
-} from '@/domain/payments/paymentHistory';
+import { getPaymentHistory } from '@/domain/payments/paymentHistory';
+import { countPromiseOutcomes, type PromiseCounts } from '@/domain/promises/promiseOutcomes';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { type AgingBucket, buildAgingBuckets } from '@/domain/reports/aging';
 import { buildForecast, type Forecast } from '@/domain/reports/forecast';
@@ -33,6 +30,8 @@ export interface CurrencyReport extends CurrencyTotal, PromiseCounts {
 	agingBuckets: AgingBucket[];
 	/** The last six calendar months, ending with the current one. */
 	collectedMonths: CollectedMonth[];
+	/** Discounts, credits and bad debts of any date. */
+	writtenOffMinor: number;
 	forecast: Forecast;
 }
 
@@ -64,7 +63,8 @@ export function buildReports(records: RecordCollections, today: IsoDate): Curren
 			const payments = allInvoices.flatMap((invoiceRecords) => invoiceRecords.payments);
 			return {
 				...getCurrencyTotal(currency, balances),
-				...countPromiseOutcomes(allInvoices.flatMap(({ promises }) => promises)),
+				...countPromiseOutcomes(allInvoices),
+				writtenOffMinor: sumAmounts(allInvoices.flatMap(({ writeOffs }) => writeOffs)),
 				agingBuckets: buildAgingBuckets(balances),
 				collectedMonths: getCollectedMonths(payments, today),
 				forecast: buildForecast(activeInvoices, getMedianDaysLate, today),

@@ -16,6 +16,10 @@ export const paymentRecordSchema = z.object({
 	note: shortNoteSchema.optional(),
 	/** True when an imported file gave no payment date. Statistics by date skip such a payment. */
 	isDateEstimated: z.boolean().optional(),
+	/** True when `date` is the day of the import that found the payment, which arrived by then. */
+	isDateApproximate: z.boolean().optional(),
+	/** A later import can take back only a payment that an import added. */
+	isImported: z.boolean().optional(),
 	createdAt: dateTimeSchema,
 });
 

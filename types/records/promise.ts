@@ -8,14 +8,31 @@ import {
 	shortNoteSchema,
 } from '@/types/records/fields';
 
+export const planIntervalSchema = z.enum(['weekly', 'biweekly', 'monthly']);
+
 export const promiseRecordSchema = z.object({
 	id: idSchema,
 	invoiceId: idSchema,
+	/** With `plan`, derived: the date of the first unpaid instalment, or of the last one. */
 	promisedDate: dateSchema,
+	/** Absent for the whole balance. With `plan`, the amount of one instalment. */
 	amountMinor: amountMinorSchema.optional(),
+	/** Repeats `amountMinor` from `startDate` until the invoice is paid. */
+	plan: z.object({ interval: planIntervalSchema, startDate: dateSchema }).optional(),
+	/**
+	 * The promise asks for nothing once the invoice's payments add up to this. Set on a promise that
+	 * has ended, so that a higher balance cannot break it afterwards.
+	 */
+	receivedLimitMinor: z.int().nonnegative().optional(),
 	note: shortNoteSchema.optional(),
+	/** Derived, except for `cleared` without `isSuspended`, which is the user's choice. */
 	state: z.enum(['open', 'kept', 'broken', 'cleared']),
+	/** Derived: the promise would be open, but a later one exists or the invoice is archived. */
+	isSuspended: z.literal(true).optional(),
 	createdAt: dateTimeSchema,
 });
 
+export const PLAN_INTERVALS = planIntervalSchema.options;
+
 export type PaymentPromise = z.infer<typeof promiseRecordSchema>;
+export type PlanInterval = z.infer<typeof planIntervalSchema>;

@@ -17,6 +17,19 @@ export const PAYMENT_RUNNERS: Record<keyof PaymentActions, RunAction> = {
 	savePromise: (actions) =>
 		actions.savePromise({ invoiceId: 'invoice-1', promisedDate: '2027-03-20' }),
 	clearPromise: (actions) => actions.clearPromise('invoice-1'),
-	markPromiseKept: (actions) => actions.markPromiseKept('invoice-1'),
+	editPayment: (actions) =>
+		actions.editPayment({
+			invoiceId: 'invoice-1',
+			paymentId: 'payment-1',
+			date: '2027-03-01',
+			amountMinor: 500,
+		}),
+	writeOffInvoice: (actions) =>
+		actions.writeOffInvoice({ invoiceId: 'invoice-1', reason: 'bad_debt' }),
+	deleteWriteOff: (actions) =>
+		actions.deleteWriteOff({ invoiceId: 'invoice-2', writeOffId: 'write-off-1' }),
+	editNote: (actions) =>
+		actions.editNote({ invoiceId: 'invoice-1', eventId: 'note-1', text: 'Called twice' }),
+	deleteNote: (actions) => actions.deleteNote({ invoiceId: 'invoice-1', eventId: 'note-1' }),
 	addNote: (actions) => actions.addNote({ invoiceId: 'invoice-1', text: 'Called' }),
 };

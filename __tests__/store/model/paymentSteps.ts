@@ -1,7 +1,6 @@
 import type { RunStep } from '@/__tests__/store/model/stepContext';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { allocatePayment, getPayableInvoices } from '@/domain/payments/splitPayments';
-import { findKeepablePromise } from '@/domain/promises/promiseState';
 import type { PaymentActions } from '@/store/paymentActions';
 
 export const PAYMENT_STEPS: Record<keyof PaymentActions, RunStep> = {
@@ -24,18 +23,42 @@ export const PAYMENT_STEPS: Record<keyof PaymentActions, RunStep> = {
 		const { id, invoiceId } = pickItem(records.payments);
 		return actions.deletePayment({ invoiceId, paymentId: id, shouldArchive: isAlternative });
 	},
-	savePromise: ({ actions, pickInvoice, date, amountMinor, isAlternative }) =>
+	editPayment({ actions, records, pickItem, pastDate, amountMinor, isAlternative }) {
+		const { id, invoiceId, date } = pickItem(records.payments);
+		return actions.editPayment({
+			invoiceId,
+			paymentId: id,
+			amountMinor,
+			date: isAlternative ? date : pastDate,
+		});
+	},
+	writeOffInvoice: ({ actions, pickInvoice, pickItem, amountMinor }) =>
+		actions.writeOffInvoice({
+			invoiceId: pickInvoice().id,
+			reason: pickItem(['discount', 'discount', 'bad_debt'] as const),
+			amountMinor,
+		}),
+	deleteWriteOff({ actions, records, pickItem, isAlternative }) {
+		const { id, invoiceId } = pickItem(records.writeOffs);
+		return actions.deleteWriteOff({ invoiceId, writeOffId: id, shouldArchive: isAlternative });
+	},
+	savePromise: ({ actions, pickInvoice, pickItem, date, amountMinor, isAlternative }) =>
 		actions.savePromise({
 			invoiceId: pickInvoice().id,
 			promisedDate: date,
 			amountMinor: isAlternative ? undefined : amountMinor,
+			isCorrection: pickItem([false, false, true]),
 		}),
 	clearPromise: ({ actions, records, pickItem }) =>
 		actions.clearPromise(pickItem(records.promises).invoiceId),
-	markPromiseKept: ({ actions, pickInvoice }) =>
-		actions.markPromiseKept(
-			pickInvoice((candidate) => findKeepablePromise(candidate) !== undefined).id,
-		),
+	editNote({ actions, records, pickItem }) {
+		const { id, invoiceId } = pickItem(records.events.filter(({ kind }) => kind === 'note'));
+		return actions.editNote({ invoiceId, eventId: id, text: 'Left a message' });
+	},
+	deleteNote({ actions, records, pickItem }) {
+		const { id, invoiceId } = pickItem(records.events.filter(({ kind }) => kind === 'note'));
+		return actions.deleteNote({ invoiceId, eventId: id });
+	},
 	addNote: ({ actions, records, pickItem }) =>
 		actions.addNote({ invoiceId: pickItem(records.invoices).id, text: 'Called "again" 🎉' }),
 };

@@ -1,0 +1,68 @@
+import type { CommandContext } from '@/domain/context';
+import { appendEvent, getEventDate } from '@/domain/history/events';
+import { getInstalments, isUnpaid } from '@/domain/promises/instalments';
+import { getPromiseProgress } from '@/domain/promises/promiseProgress';
+import { findOpenPromise } from '@/domain/promises/promiseState';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { FollowUpEvent, PaymentPromise } from '@/types/records';
+import { replaceItem } from '@/utils/collections';
+import { sumAmounts } from '@/utils/money';
+
+type ClearingCause = 'pause' | 'archive';
+
+function isCurrentBrokenEvent(event: FollowUpEvent, promise: PaymentPromise): boolean {
+	return (
+		event.kind === 'promise_broken' &&
+		event.promiseId === promise.id &&
+		getEventDate(event) > promise.promisedDate
+	);
+}
+
+/** Clears `promise` permanently. The history then says that it was cleared, not that it broke. */
+export function setPromiseCleared(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+	cause: ClearingCause | undefined,
+	context: CommandContext,
+): InvoiceRecords {
+	const promises = replaceItem<PaymentPromise>(invoiceRecords.promises, {
+		...promise,
+		state: 'cleared',
+	});
+	const events = invoiceRecords.events.filter((event) => !isCurrentBrokenEvent(event, promise));
+	return appendEvent(
+		{ ...invoiceRecords, promises, events },
+		{ kind: 'promise_cleared', promiseId: promise.id, cause },
+		context,
+	);
+}
+
+export function clearOpenPromise(
+	invoiceRecords: InvoiceRecords,
+	cause: ClearingCause,
+	context: CommandContext,
+): InvoiceRecords {
+	const promise = findOpenPromise(invoiceRecords.promises);
+	return promise ? setPromiseCleared(invoiceRecords, promise, cause, context) : invoiceRecords;
+}
+
+/** Limits each kept promise to what it asks for now. Call it before the invoice's amount rises. */
+export function limitKeptPromises(invoiceRecords: InvoiceRecords): InvoiceRecords {
+	const promises = invoiceRecords.promises.map((promise) => {
+		if (promise.state !== 'kept') return promise;
+		const { startMinor, totalMinor } = getPromiseProgress(invoiceRecords, promise);
+		return { ...promise, receivedLimitMinor: startMinor + totalMinor };
+	});
+	return { ...invoiceRecords, promises };
+}
+
+/** Returns `promise` limited to its paid instalments, or undefined unless it is a plan with some. */
+export function endAfterPaidInstalments(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+): PaymentPromise | undefined {
+	const progress = getPromiseProgress(invoiceRecords, promise);
+	const paidInstalments = getInstalments(progress).filter((instalment) => !isUnpaid(instalment));
+	if (!promise.plan || paidInstalments.length === 0) return undefined;
+	return { ...promise, receivedLimitMinor: progress.startMinor + sumAmounts(paidInstalments) };
+}
