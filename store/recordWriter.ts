@@ -1,10 +1,9 @@
 import { limitAsync } from 'es-toolkit/promise';
 
 import { LoadError, type Repository } from '@/db/repository';
-import type { CommandContext } from '@/domain/context';
-import { resolveExpiredPromises } from '@/domain/promises/promises';
+import type { CommandContext, QueryContext } from '@/domain/context';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import { reconcileAllInvoices, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
@@ -46,6 +45,8 @@ export function createRecordWriter({
 	readQueryContext,
 }: RecordWriterOptions): RecordWriter {
 	const enqueueTask = limitAsync(<Result>(task: () => Promise<Result>) => task(), 1);
+	/** The context for which the derived fields of the published records hold. */
+	let derivationContext: QueryContext | undefined;
 
 	function createCommandContext(records: RecordCollections): CommandContext {
 		return {
@@ -57,6 +58,7 @@ export function createRecordWriter({
 
 	function publishRecords(records: RecordCollections): void {
 		const context = readQueryContext(records, state.getState().entitlement);
+		derivationContext = context;
 		state.setState({ loadStatus: 'ready', records, context });
 	}
 
@@ -65,7 +67,7 @@ export function createRecordWriter({
 		const isMigrated = repository.hasPendingMigration();
 		const resolvedRecords = isMigrated
 			? reconcileAllInvoices(records, context)
-			: resolveExpiredPromises(records, context);
+			: refreshDerivedFields(records, context);
 		if (isMigrated || resolvedRecords !== records) {
 			// Both follow from what is stored, so after a failed write they are shown and stored next time.
 			await repository
@@ -91,9 +93,10 @@ export function createRecordWriter({
 		update: RecordUpdate,
 		onProgress?: ProgressHandler,
 	): Promise<RecordChange> {
-		const { records } = state.getState();
+		const { records, entitlement } = state.getState();
 		const context = createCommandContext(records);
-		const before = resolveExpiredPromises(records, context);
+		const isCurrent = readQueryContext(records, entitlement) === derivationContext;
+		const before = isCurrent ? records : refreshDerivedFields(records, context);
 		const after = await update(before, context);
 		await repository.commitRecords(after, onProgress);
 		publishRecords(after);

@@ -9,9 +9,11 @@ import { STORAGE_RUNNERS } from '@/__tests__/store/actionRunners/storageRunners'
 import {
 	buildClient,
 	buildEvent,
+	buildEventBase,
 	buildPause,
 	buildPayment,
 	buildPromise,
+	buildWriteOff,
 } from '@/__tests__/support/builders';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { COMMIT_FAULTS, MAX_COMMIT_CALL_COUNT } from '@/__tests__/support/storageFaults';
@@ -55,7 +57,11 @@ async function createPopulatedStore() {
 		),
 		payments: [buildPayment({ date: '2027-03-02', amountMinor: 40_000 })],
 		promises: [buildPromise({ amountMinor: 40_000 })],
-		events: [buildEvent({ step: 1 })],
+		writeOffs: [buildWriteOff({ invoiceId: 'invoice-2' })],
+		events: [
+			buildEvent({ step: 1 }),
+			{ ...buildEventBase(), id: 'note-1', kind: 'note', summary: 'Called' },
+		],
 	});
 	const lastChange = await store.actions.savePromise({
 		invoiceId,
