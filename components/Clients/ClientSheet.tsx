@@ -1,15 +1,18 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
+import { ContactFields } from '@/components/Clients/ContactFields';
+import { useClientForm } from '@/components/Clients/useClientForm';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useActions, useServices } from '@/context/AppContext';
-import type { ClientInput } from '@/domain/clients/clients';
-import { createClientFormSchema } from '@/domain/forms/textForms';
-import { useRecords } from '@/hooks/useAppState';
-import { useSavedToast } from '@/hooks/useSavedToast';
+import { SelectField } from '@/components/ui/SelectField';
+import {
+	getDefaultLanguage,
+	LANGUAGE_LABELS,
+	MESSAGE_LANGUAGES,
+} from '@/domain/messages/languages';
+import { useQueryContext } from '@/hooks/useAppState';
 import type { Client } from '@/types/records';
 
 interface ClientSheetProps {
@@ -19,31 +22,18 @@ interface ClientSheetProps {
 }
 
 export function ClientSheet({ client, onClose }: ClientSheetProps): ReactNode {
-	const { saveClient } = useActions();
-	const showSavedToast = useSavedToast();
-	const [newClientId] = useState(useServices().createId);
-	const form = useForm({
-		resolver: zodResolver(createClientFormSchema(useRecords())),
-		defaultValues: {
-			id: client?.id ?? newClientId,
-			name: client?.name ?? '',
-			greetingName: client?.greetingName ?? '',
-			email: client?.email ?? '',
-			phone: client?.phone ?? '',
-			contactNote: client?.contactNote ?? '',
-		},
-	});
+	const { form, handleSave } = useClientForm(client);
 	const { control } = form;
-
-	async function handleSave(input: ClientInput): Promise<void> {
-		await saveClient(input);
-		showSavedToast('Client saved');
-	}
+	const defaultLanguage = getDefaultLanguage(useQueryContext().locale);
+	const languageOptions = [
+		{ value: '', label: `Default (${LANGUAGE_LABELS[defaultLanguage]})` },
+		...MESSAGE_LANGUAGES.map((value) => ({ value, label: LANGUAGE_LABELS[value] })),
+	];
 
 	return (
 		<FormSheet
 			title={client ? 'Edit client' : 'New client'}
-			subtitle='An email or phone gives you one-tap drafts.'
+			subtitle='With an email or phone, drafts open already addressed.'
 			form={form}
 			saveLabel='Save client'
 			onSave={handleSave}
@@ -54,33 +44,20 @@ export function ClientSheet({ client, onClose }: ClientSheetProps): ReactNode {
 				label='Name'
 				autoCapitalize='words'
 				autoCorrect={false}
-				onNext={() => form.setFocus('greetingName')}
-			/>
-			<FormTextField
-				control={control}
-				name='greetingName'
-				label='Greeting name (optional)'
-				placeholder='Follows “Hello” in messages'
-				autoCapitalize='words'
-				autoCorrect={false}
 				onNext={() => form.setFocus('email')}
 			/>
-			<FormTextField
+			<ContactFields form={form} onNext={() => form.setFocus('contactNote')} />
+			<Controller
 				control={control}
-				name='email'
-				label='Email (optional)'
-				inputMode='email'
-				autoCapitalize='none'
-				autoCorrect={false}
-				onNext={() => form.setFocus('phone')}
-			/>
-			<FormTextField
-				control={control}
-				name='phone'
-				label='Phone (optional)'
-				placeholder='With + and the country code'
-				inputMode='tel'
-				onNext={() => form.setFocus('contactNote')}
+				name='language'
+				render={({ field }) => (
+					<SelectField
+						label='Message language'
+						options={languageOptions}
+						value={field.value}
+						onChange={field.onChange}
+					/>
+				)}
 			/>
 			<FormTextField
 				control={control}

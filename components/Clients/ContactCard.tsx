@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ContactLink } from '@/components/Clients/ContactLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -30,8 +31,8 @@ export function ContactCard({ client, onEdit }: ContactCardProps): ReactNode {
 		<Card className='gap-2 p-4'>
 			<AppText variant='heading'>{name}</AppText>
 			{renderDetail('hand-wave-outline', greetingName)}
-			{renderDetail('email-outline', email)}
-			{renderDetail('phone-outline', phone)}
+			{!!email && <ContactLink channel='email' address={email} />}
+			{!!phone && <ContactLink channel='call' address={phone} />}
 			{renderDetail('note-text-outline', contactNote)}
 			{!email && !phone && (
 				<TextButton

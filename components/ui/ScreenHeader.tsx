@@ -5,37 +5,69 @@ import { clsx } from 'clsx';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { closeScreen } from '@/hooks/navigation';
 
 interface ScreenHeaderProps {
 	title?: string;
+	subtitle?: string;
+	/** A text action in place of `children`. It needs a short `title`, which is then never truncated. */
+	link?: { label: string; onPress: () => void };
 	/** At most two `IconButton` elements. */
 	children?: ReactNode;
+	/** Replaces `closeScreen` on a screen outside the stack. */
+	onBack?: () => void;
 }
 
-const MAX_TITLE_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
-export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
-	// Both sides have one width, which keeps the title centered.
-	const sideClassName = children ? 'w-[88px] flex-row' : 'w-11 flex-row';
+export function ScreenHeader({
+	title,
+	subtitle,
+	link,
+	children,
+	onBack = closeScreen,
+}: ScreenHeaderProps): ReactNode {
+	// Both sides have one width, which keeps the title centered while there is room.
+	const sideClassName = children ? 'w-[88px]' : 'w-11';
 	return (
 		<View className='h-14 flex-row items-center px-1.5'>
-			<View className={sideClassName}>
-				<IconButton icon='chevron-left' label='Back' onPress={closeScreen} />
+			<View className={link ? 'w-[104px] shrink' : sideClassName}>
+				<IconButton icon='chevron-left' label='Back' onPress={onBack} />
 			</View>
-			<View className='flex-1'>
+			<View className={link ? 'grow' : 'flex-1'}>
 				{!!title && (
 					<AppText
 						role='heading'
 						variant='subheading'
 						className='text-center'
 						numberOfLines={1}
-						maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+						maxFontSizeMultiplier={MAX_FONT_SCALE}>
 						{title}
 					</AppText>
 				)}
+				{!!subtitle && (
+					<AppText
+						variant='footnote'
+						color='textMuted'
+						className='text-center'
+						maxFontSizeMultiplier={MAX_FONT_SCALE}>
+						{subtitle}
+					</AppText>
+				)}
 			</View>
-			<View className={clsx(sideClassName, 'justify-end')}>{children}</View>
+			{link ? (
+				<Touchable
+					role='button'
+					onPress={link.onPress}
+					className='h-11 min-w-[104px] items-end justify-center pr-2.5 active:opacity-50'>
+					<AppText variant='smallLabel' color='info' maxFontSizeMultiplier={MAX_FONT_SCALE}>
+						{link.label}
+					</AppText>
+				</Touchable>
+			) : (
+				<View className={clsx(sideClassName, 'flex-row justify-end')}>{children}</View>
+			)}
 		</View>
 	);
 }

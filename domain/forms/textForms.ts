@@ -1,11 +1,10 @@
 import * as z from 'zod';
 
-import { type ClientInput, validateClient } from '@/domain/clients/clients';
 import { addFieldErrors, type FormSchema } from '@/domain/forms/formSchema';
 import { validateNote } from '@/domain/history/notes';
 import { validateTemplate } from '@/domain/messages/templates';
 import { validateSenderDetails } from '@/domain/settings/settings';
-import type { MessageStage, RecordCollections } from '@/types/records';
+import type { MessageStage } from '@/types/records';
 
 // Schemas of the forms that have only text fields, and so need no conversion.
 
@@ -16,21 +15,6 @@ export const noteFormSchema = z
 export const senderFormSchema = z
 	.object({ senderName: z.string(), paymentInstructions: z.string() })
 	.superRefine((input, refinement) => addFieldErrors(refinement, validateSenderDetails(input)));
-
-export function createClientFormSchema(
-	records: RecordCollections,
-): FormSchema<Required<Omit<ClientInput, 'language'>>, ClientInput> {
-	return z
-		.object({
-			id: z.string(),
-			name: z.string(),
-			greetingName: z.string(),
-			email: z.string(),
-			phone: z.string(),
-			contactNote: z.string(),
-		})
-		.superRefine((input, refinement) => addFieldErrors(refinement, validateClient(records, input)));
-}
 
 export function createTemplateFormSchema(
 	stage: MessageStage,
