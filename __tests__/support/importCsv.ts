@@ -4,7 +4,9 @@ import { parseImportTable } from '@/domain/import/columns/table';
 import { importInvoices } from '@/domain/import/plan/importInvoices';
 import { buildImportPreview } from '@/domain/import/plan/preview';
 import { readFileContents } from '@/domain/import/rows/fileContents';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
+import type { InvoiceFields } from '@/domain/invoices/invoiceValidation';
 import type { RecordCollections } from '@/types/records';
 
 interface ImportSetup extends Partial<ImportOptions> {
@@ -61,4 +63,26 @@ export function buildCsv(...rows: Record<string, string>[]): string {
 /** Returns a file of `invoiceCount` valid, unpaid invoices. */
 export function buildLongCsv(invoiceCount: number): string {
 	return buildCsv(...Array.from({ length: invoiceCount }, () => ({})));
+}
+
+/** A row of the client Birch that states every value. */
+export function buildFileInvoice(fields: InvoiceFields, overrides: Partial<FileInvoice> = {}) {
+	return {
+		lineNumbers: [2],
+		clientName: 'Birch',
+		fields,
+		isAmountStated: true,
+		isCurrencyStated: true,
+		isIssueDateStated: true,
+		isDueDateStated: true,
+		isBalanceStated: true,
+		isPaidAmountStated: true,
+		paidMinor: 0,
+		creditedMinor: 0,
+		outstandingMinor: fields.amountMinor - (overrides.paidMinor ?? 0),
+		hasPaidStatusConflict: false,
+		isArchived: false,
+		isVoid: false,
+		...overrides,
+	};
 }

@@ -6,6 +6,8 @@ import {
 	currencySchema,
 	dateSchema,
 	dateTimeSchema,
+	dayCountSchema,
+	derivedDateSchema,
 	idSchema,
 	invoiceNumberSchema,
 	longNoteSchema,
@@ -23,7 +25,7 @@ const pauseRecordSchema = z.object({
 	/** The first date on which the invoice is no longer paused. */
 	resumeDate: dateSchema,
 	/** The overdue days that earlier pauses covered. */
-	earlierDayCount: z.int().nonnegative(),
+	earlierDayCount: dayCountSchema,
 	note: shortNoteSchema.optional(),
 });
 
@@ -42,7 +44,7 @@ export const invoiceRecordSchema = z.object({
 	archivedFromStatus: z.enum(['active', 'paid']).optional(),
 	/** The highest step marked as sent; 0 before the first reminder. */
 	sequenceStep: sequenceStepSchema,
-	nextFollowUpDate: dateSchema.nullish(),
+	nextFollowUpDate: derivedDateSchema.nullish(),
 	pause: pauseRecordSchema.optional(),
 	/** What the last imported file said. The next import applies only what differs from it. */
 	importedValues: fileValuesSchema.optional(),

@@ -1,4 +1,5 @@
 import type { RunAction } from '@/__tests__/store/actionRunners/runAction';
+import { buildFileInvoice } from '@/__tests__/support/importCsv';
 import { buildInvoiceInput } from '@/__tests__/support/scenario';
 import type { InvoiceActions } from '@/store/invoiceActions';
 
@@ -11,14 +12,11 @@ export const INVOICE_RUNNERS: Record<keyof InvoiceActions, RunAction> = {
 	importInvoices: (actions) =>
 		actions.importInvoices({
 			invoices: [
-				{
-					lineNumbers: [2],
+				buildFileInvoice(buildInvoiceInput(), {
 					clientName: 'Cedar',
-					fields: buildInvoiceInput(),
 					paidMinor: 500,
 					promisedDate: '2027-04-05',
-					isArchived: false,
-				},
+				}),
 			],
 			shouldLogDifferences: true,
 		}),

@@ -1,4 +1,5 @@
 import { buildNewInput, type RunStep } from '@/__tests__/store/model/stepContext';
+import { buildFileInvoice } from '@/__tests__/support/importCsv';
 import type { InvoiceActions } from '@/store/invoiceActions';
 
 export const INVOICE_STEPS: Record<keyof InvoiceActions, RunStep> = {
@@ -11,21 +12,14 @@ export const INVOICE_STEPS: Record<keyof InvoiceActions, RunStep> = {
 		actions.deleteInvoice(pickItem(records.invoices).id),
 	importInvoices(step) {
 		const fields = buildNewInput(step);
-		const invoice = {
-			lineNumbers: [2],
-			clientName: 'Birch',
-			fields,
-			paidMinor: 0,
+		const invoice = buildFileInvoice(fields, {
 			promisedDate: step.date,
 			isArchived: step.isAlternative,
-		};
-		const repeatedFields = { ...fields, number: 'R-1', amountMinor: 600, currency: 'EUR' };
-		const repeatedInvoice = {
-			...invoice,
-			fields: repeatedFields,
-			paidMinor: step.amountMinor,
-			isArchived: false,
-		};
+		});
+		const repeatedInvoice = buildFileInvoice(
+			{ ...fields, number: 'R-1', amountMinor: 600, currency: 'EUR' },
+			{ lineNumbers: [3], promisedDate: step.date, paidMinor: step.amountMinor },
+		);
 		const invoices = fields.amountMinor > 0 ? [invoice, repeatedInvoice] : [repeatedInvoice];
 		return step.actions.importInvoices({ invoices, shouldLogDifferences: true });
 	},
