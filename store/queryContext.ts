@@ -1,5 +1,5 @@
 import type { QueryContext } from '@/domain/context';
-import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
+import { getEffectiveSchedule } from '@/domain/followUp/schedule';
 import { getUsedCurrencies } from '@/domain/records/recordIndex';
 import type { Services } from '@/services/services';
 import type { EntitlementCache } from '@/types/entitlement';
@@ -19,13 +19,14 @@ export function createQueryContextReader({ getNow, getLocale }: Services): ReadQ
 	return (records, entitlement) => {
 		const today = toIsoDate(getNow());
 		const isPro = entitlement?.isPro ?? false;
+		const schedule = getEffectiveSchedule(records.settings, isPro);
 		const locale = getLocale();
 		const currencies = getUsedCurrencies(records.invoices);
 
-		const key = JSON.stringify([today, isPro, locale, currencies]);
+		const key = JSON.stringify([today, isPro, schedule, locale, currencies]);
 		if (cache?.key !== key) {
 			const formatter = createFormatter({ languageTag: locale.languageTag, today, currencies });
-			cache = { key, context: { today, isPro, schedule: DEFAULT_SCHEDULE, locale, formatter } };
+			cache = { key, context: { today, isPro, schedule, locale, formatter } };
 		}
 		return cache.context;
 	};

@@ -18,6 +18,7 @@ interface StepTimelineProps {
 
 const BAR_CLASSES: Record<TimelineStep['state'], string> = {
 	sent: 'bg-success',
+	called: 'bg-success',
 	due: 'bg-accent',
 	skipped: 'bg-borderStrong opacity-50',
 	scheduled: 'bg-surfaceMuted',
@@ -28,7 +29,10 @@ const BAR_CLASSES: Record<TimelineStep['state'], string> = {
 function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): string[] {
 	switch (step.state) {
 		case 'sent':
-			return step.date ? ['Sent ', formatShortDate(step.date)] : ['Sent'];
+		case 'called': {
+			const verb = step.state === 'sent' ? 'Sent' : 'Called';
+			return step.date ? [`${verb} `, formatShortDate(step.date)] : [verb];
+		}
 		case 'skipped':
 			return ['Skipped'];
 		case 'due':

@@ -20,14 +20,8 @@ export function getActionChip(action: NextAction, { formatter }: QueryContext): 
 	switch (action.kind) {
 		case 'send_reminder': {
 			const stage = STEP_STAGES[action.step];
-			const { icon, tone } = STAGE_APPEARANCES[stage];
 			const label = `Send ${STAGE_LABELS[stage].toLowerCase()}`;
-			return {
-				label,
-				icon: action.stage === stage ? icon : 'lock-outline',
-				tone,
-				destination: 'message',
-			};
+			return { label, ...STAGE_APPEARANCES[stage], destination: 'message' };
 		}
 		case 'send_pre_due_note':
 			return { label: 'Send heads-up', ...STAGE_APPEARANCES.pre_due, destination: 'message' };
@@ -55,5 +49,12 @@ export function getActionChip(action: NextAction, { formatter }: QueryContext): 
 		}
 		case 'log_payment':
 			return { label: 'Log payment', icon: 'cash-plus', tone: 'neutral', destination: 'payment' };
+		case 'decide':
+			return {
+				label: "Decide what's next",
+				icon: 'sign-direction',
+				tone: 'warning',
+				destination: 'detail',
+			};
 	}
 }

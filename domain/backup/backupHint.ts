@@ -1,25 +1,17 @@
-import type { IsoDate, IsoDateTime, RecordCollections } from '@/types/records';
-import { countDaysBetween, toIsoDate } from '@/utils/calendar';
+import { isRecent } from '@/domain/clock';
+import type { IsoDate, RecordCollections } from '@/types/records';
+import { addCalendarDays, getStartOfDay } from '@/utils/calendar';
 
-const BACKUP_HINT_INTERVAL_DAYS = 30;
+export const BACKUP_HINT_INTERVAL_DAYS = 30;
 
-function findFirstInvoiceTimestamp({ invoices }: RecordCollections): IsoDateTime | undefined {
-	let firstTimestamp: IsoDateTime | undefined;
-	for (const { createdAt } of invoices) {
-		if (firstTimestamp === undefined || createdAt < firstTimestamp) firstTimestamp = createdAt;
-	}
-	return firstTimestamp;
-}
-
-/** Returns true when the first invoice, the last backup and the last dismissal are all 30 days old. */
-export function isBackupHintDue(records: RecordCollections, today: IsoDate): boolean {
-	const firstInvoiceAt = findFirstInvoiceTimestamp(records);
-	if (firstInvoiceAt === undefined) return false;
-
-	const { lastBackupAt, backupHintDismissedAt } = records.settings;
-	return [firstInvoiceAt, lastBackupAt, backupHintDismissedAt].every(
-		(timestamp) =>
-			timestamp === undefined ||
-			countDaysBetween(toIsoDate(timestamp), today) >= BACKUP_HINT_INTERVAL_DAYS,
+/** Returns true when an invoice predates the interval, and no backup or dismissal falls within it. */
+export function isBackupHintDue(
+	{ invoices, settings }: RecordCollections,
+	today: IsoDate,
+): boolean {
+	const isPostponed = [settings.lastBackupAt, settings.backupHintDismissedAt].some((timestamp) =>
+		isRecent(timestamp, BACKUP_HINT_INTERVAL_DAYS, today),
 	);
+	const intervalStart = getStartOfDay(addCalendarDays(today, 1 - BACKUP_HINT_INTERVAL_DAYS));
+	return !isPostponed && invoices.some(({ createdAt }) => createdAt < intervalStart);
 }

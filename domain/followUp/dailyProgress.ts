@@ -1,5 +1,5 @@
 import { getDueMessageItems, type Queue, type QueueItem } from '@/domain/followUp/queue';
-import { getSentReminders } from '@/domain/history/events';
+import { isFollowUp } from '@/domain/history/events';
 import { findInvoice } from '@/domain/records/recordIndex';
 import type { IsoDate, RecordCollections } from '@/types/records';
 import { addCalendarDays, getStartOfDay } from '@/utils/calendar';
@@ -8,7 +8,7 @@ import type { Formatter } from '@/utils/formatter';
 export interface DailyProgress {
 	/** The first invoice that still needs a message. */
 	nextItem: QueueItem;
-	/** Active invoices that have had a message today. */
+	/** Active invoices that have had a message or call today. */
 	sentCount: number;
 	/** `sentCount` plus the invoices that still need a message. */
 	totalCount: number;
@@ -26,7 +26,8 @@ function countFollowedUpInvoices(records: RecordCollections, date: IsoDate): num
 	const startTime = getStartOfDay(date);
 	const endTime = getStartOfDay(addCalendarDays(date, 1));
 	const dayEvents = records.events.filter(({ at }) => at >= startTime && at < endTime);
-	const invoiceIds = getSentReminders(dayEvents)
+	const invoiceIds = dayEvents
+		.filter(isFollowUp)
 		.map(({ invoiceId }) => invoiceId)
 		.filter((invoiceId) => findInvoice(records, invoiceId)?.status === 'active');
 	return new Set(invoiceIds).size;

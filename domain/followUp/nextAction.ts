@@ -1,7 +1,8 @@
 import type { QueryContext } from '@/domain/context';
+import { findPendingBrokenPromise } from '@/domain/followUp/brokenPromise';
 import { findActivePause } from '@/domain/followUp/pauseState';
 import {
-	applyReminderInterval,
+	getDecisionDate,
 	findNextStep,
 	getEffectiveStep,
 	isPreDueNoteSuggested,
@@ -9,12 +10,7 @@ import {
 	type ReminderStage,
 	STEP_STAGES,
 } from '@/domain/followUp/sequence';
-import { findLastSentDate } from '@/domain/history/events';
-import {
-	findOpenPromise,
-	findPendingBrokenPromise,
-	getPromiseExpiryDate,
-} from '@/domain/promises/promiseState';
+import { findOpenPromise, getPromiseExpiryDate } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, Pause, PaymentPromise, ReminderStep } from '@/types/records';
 import { getLaterDate } from '@/utils/calendar';
@@ -29,22 +25,21 @@ export type NextAction =
 	| { kind: 'wait_for_step'; step: ReminderStep; date: IsoDate }
 	/** On Free, the next step needs Pro. */
 	| { kind: 'upgrade'; step: ReminderStep; date: IsoDate }
-	/** The final step is sent. */
-	| { kind: 'log_payment'; date: IsoDate };
+	/** The final step is sent, and the client has until `date` to pay. */
+	| { kind: 'log_payment'; date: IsoDate }
+	/** The final step brought no payment. */
+	| { kind: 'decide'; date: IsoDate };
 
 function getSequenceAction(invoiceRecords: InvoiceRecords, context: QueryContext): NextAction {
 	const { today, isPro } = context;
-	const { invoice, events } = invoiceRecords;
 	const nextStep = findNextStep(invoiceRecords, context);
 	if (!nextStep) {
-		const date = applyReminderInterval(invoice.dueDate, findLastSentDate(events));
-		return { kind: 'log_payment', date };
+		const date = getDecisionDate(invoiceRecords, context);
+		return { kind: date <= today ? 'decide' : 'log_payment', date };
 	}
 
-	const { step, date } = nextStep;
-	if (isStepLocked(step, isPro) && invoice.sequenceStep > 0) {
-		return { kind: 'upgrade', step, date };
-	}
+	const { step, date, isFirst } = nextStep;
+	if (isStepLocked(step, isPro) && !isFirst) return { kind: 'upgrade', step, date };
 	if (date <= today) {
 		return { kind: 'send_reminder', step, stage: STEP_STAGES[getEffectiveStep(step, isPro)] };
 	}
@@ -60,21 +55,34 @@ export function getNextAction(invoiceRecords: InvoiceRecords, context: QueryCont
 	const openPromise = findOpenPromise(invoiceRecords.promises);
 	if (openPromise) return { kind: 'check_promise', promise: openPromise };
 
-	const brokenPromise = findPendingBrokenPromise(invoiceRecords);
+	const brokenPromise = findPendingBrokenPromise(invoiceRecords, context.today);
 	if (brokenPromise) return { kind: 'follow_up_promise', promise: brokenPromise };
 
 	return getSequenceAction(invoiceRecords, context);
 }
 
-/** Returns the date from which an active invoice needs its next message, on either tier. */
+/** Returns the open or broken promise whose follow-up comes before the next step. */
+export function findPendingPromise(
+	invoiceRecords: InvoiceRecords,
+	today: IsoDate,
+): PaymentPromise | undefined {
+	return (
+		findOpenPromise(invoiceRecords.promises) ?? findPendingBrokenPromise(invoiceRecords, today)
+	);
+}
+
+function getUnpausedFollowUpDate(invoiceRecords: InvoiceRecords, context: QueryContext): IsoDate {
+	const promise = findPendingPromise(invoiceRecords, context.today);
+	if (promise) return getPromiseExpiryDate(promise);
+	return findNextStep(invoiceRecords, context)?.date ?? getDecisionDate(invoiceRecords, context);
+}
+
+/** Returns the date from which an active invoice needs a message or a decision, on either tier. */
 export function findNextFollowUpDate(
 	invoiceRecords: InvoiceRecords,
 	context: QueryContext,
-): IsoDate | undefined {
-	const { invoice, promises } = invoiceRecords;
-	const promise = findOpenPromise(promises) ?? findPendingBrokenPromise(invoiceRecords);
-	const date = promise
-		? getPromiseExpiryDate(promise)
-		: findNextStep(invoiceRecords, context)?.date;
-	return date && invoice.pause ? getLaterDate(date, invoice.pause.resumeDate) : date;
+): IsoDate {
+	const date = getUnpausedFollowUpDate(invoiceRecords, context);
+	const { pause } = invoiceRecords.invoice;
+	return pause && pause.startDate <= context.today ? getLaterDate(date, pause.resumeDate) : date;
 }

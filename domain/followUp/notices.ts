@@ -1,8 +1,6 @@
 import type { QueryContext } from '@/domain/context';
-import { getNextAction, type NextAction } from '@/domain/followUp/nextAction';
-import { findActivePause } from '@/domain/followUp/pauseState';
 import { getQueueItems, type Queue, type QueueItem } from '@/domain/followUp/queue';
-import { joinInvoiceRecords } from '@/domain/records/recordIndex';
+import { applyWeekendRule } from '@/domain/followUp/schedule';
 import type { ScheduledNotice } from '@/types/notices';
 import type { Invoice, IsoDate, IsoDateTime, RecordCollections } from '@/types/records';
 import { addCalendarDays, compareDates, toIsoDate, toLocalInstant } from '@/utils/calendar';
@@ -10,6 +8,8 @@ import { addCalendarDays, compareDates, toIsoDate, toLocalInstant } from '@/util
 /** iOS keeps at most 64 pending notifications per app. */
 const MAX_PENDING_NOTICE_COUNT = 60;
 const MAX_POSTPONED_NOTICE_COUNT = 5;
+/** Days after the earliest follow-up notice on which it repeats. Opening the app replans them. */
+const REPEAT_OFFSET_DAYS = [3, 10];
 
 const NOTICE_TEXTS: Record<ScheduledNotice['kind'], string> = {
 	follow_up: 'Follow-up due',
@@ -33,26 +33,33 @@ function getNextReminderDate(reminderTime: string, now: IsoDateTime): IsoDate {
 	return isTimeAhead ? today : addCalendarDays(today, 1);
 }
 
-/** Returns the action that the item has now or, if it is paused, when the pause ends. */
-function getUnpausedAction(
-	records: RecordCollections,
-	{ invoice, action }: QueueItem,
-	context: QueryContext,
-): NextAction {
-	if (action.kind !== 'paused') return action;
-	const resumeContext = { ...context, today: action.pause.resumeDate };
-	return getNextAction(joinInvoiceRecords(records, invoice), resumeContext);
-}
-
-function planInvoiceNotices(invoice: Invoice, action: NextAction): PlannedNotice[] {
+function planInvoiceNotices({ invoice, action }: QueueItem): PlannedNotice[] {
 	const notices: PlannedNotice[] = [];
-	if (action.kind === 'check_promise' && !findActivePause(invoice, action.promise.promisedDate)) {
+	if (action.kind === 'check_promise') {
 		notices.push({ invoice, kind: 'promise', date: action.promise.promisedDate });
 	}
-	if (invoice.nextFollowUpDate && action.kind !== 'upgrade') {
+	if (invoice.nextFollowUpDate) {
 		notices.push({ invoice, kind: 'follow_up', date: invoice.nextFollowUpDate });
 	}
 	return notices;
+}
+
+/** `notices` must be ordered by date. */
+function planRepeatedNotices(
+	notices: readonly PlannedNotice[],
+	{ schedule }: QueryContext,
+): PlannedNotice[] {
+	const notice = notices.find(({ kind }) => kind === 'follow_up');
+	if (!notice) return [];
+
+	return REPEAT_OFFSET_DAYS.map((dayCount) => ({
+		...notice,
+		date: applyWeekendRule(addCalendarDays(notice.date, dayCount), schedule),
+	}));
+}
+
+function compareNotices(first: PlannedNotice, second: PlannedNotice): number {
+	return compareDates(first.date, second.date);
 }
 
 function toScheduledNotice(
@@ -78,7 +85,7 @@ export function planNotices(
 	if (!notificationsOn) return [];
 
 	const notices = getQueueItems(queue)
-		.flatMap((item) => planInvoiceNotices(item.invoice, getUnpausedAction(records, item, context)))
+		.flatMap(planInvoiceNotices)
 		.filter(({ kind }) => kind !== 'promise' || promiseRemindersOn);
 
 	const nextReminderDate = getNextReminderDate(reminderTime, context.now);
@@ -86,10 +93,13 @@ export function planNotices(
 	const postponedNotices = notices
 		.filter(({ kind, date }) => kind === 'follow_up' && date < nextReminderDate)
 		.slice(0, MAX_POSTPONED_NOTICE_COUNT)
-		.map((notice) => ({ ...notice, date: nextReminderDate }));
+		.map((notice) => ({ ...notice, date: applyWeekendRule(nextReminderDate, context.schedule) }));
 
-	return [...postponedNotices, ...futureNotices]
-		.sort((first, second) => compareDates(first.date, second.date))
-		.slice(0, MAX_PENDING_NOTICE_COUNT)
+	const firstNotices = [...postponedNotices, ...futureNotices].sort(compareNotices);
+	const repeatedNotices = planRepeatedNotices(firstNotices, context);
+	return firstNotices
+		.slice(0, MAX_PENDING_NOTICE_COUNT - repeatedNotices.length)
+		.concat(repeatedNotices)
+		.sort(compareNotices)
 		.map((notice) => toScheduledNotice(notice, reminderTime));
 }

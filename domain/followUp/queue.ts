@@ -40,15 +40,16 @@ function getQueueSection(action: NextAction, today: IsoDate): QueueSection {
 	switch (action.kind) {
 		case 'follow_up_promise':
 		case 'send_reminder':
+		case 'decide':
 			return 'needsAction';
 		case 'upgrade':
-		case 'log_payment':
 			return action.date <= today ? 'needsAction' : 'upcoming';
 		case 'check_promise':
 			return 'promised';
 		case 'paused':
 		case 'send_pre_due_note':
 		case 'wait_for_step':
+		case 'log_payment':
 			return 'upcoming';
 	}
 }
@@ -103,19 +104,23 @@ export function getQueueItems(queue: Queue): QueueItem[] {
 	return [...queue.needsAction, ...queue.promised, ...queue.upcoming];
 }
 
-/** Returns the items that need a message today, in queue order. */
-export function getDueMessageItems(queue: Queue): QueueItem[] {
-	return queue.needsAction.filter(
-		({ action }) => action.kind === 'send_reminder' || action.kind === 'follow_up_promise',
-	);
+export function isMessageDue({ action }: QueueItem): boolean {
+	return action.kind === 'send_reminder' || action.kind === 'follow_up_promise';
 }
 
-function getActionDate({ action, invoice }: QueueItem): IsoDate {
-	if (action.kind === 'log_payment') return action.date;
-	return invoice.nextFollowUpDate ?? invoice.pause?.resumeDate ?? invoice.dueDate;
+/** Returns the items that need a message today, in queue order. */
+export function getDueMessageItems(queue: Queue): QueueItem[] {
+	return queue.needsAction.filter(isMessageDue);
+}
+
+/** Returns the items whose optional heads-up can be sent today, in queue order. */
+export function getPreDueItems(queue: Queue): QueueItem[] {
+	return queue.upcoming.filter(({ action }) => action.kind === 'send_pre_due_note');
 }
 
 /** Returns the first date on which an item that is waiting today needs action. */
 export function findNextActionDate(queue: Queue): IsoDate | undefined {
-	return [...queue.promised, ...queue.upcoming].map(getActionDate).sort()[0];
+	return [...queue.promised, ...queue.upcoming]
+		.flatMap(({ invoice }) => invoice.nextFollowUpDate ?? [])
+		.sort()[0];
 }

@@ -1,24 +1,19 @@
-import type { CommandContext, QueryContext } from '@/domain/context';
-import { ConflictError, ProRequiredError } from '@/domain/errors';
+import type { CommandContext } from '@/domain/context';
+import { ConflictError } from '@/domain/errors';
+import { appendContact } from '@/domain/followUp/contacts';
 import { findActivePause } from '@/domain/followUp/pauseState';
-import { findNextStep } from '@/domain/followUp/sequence';
-import {
-	findStageStep,
-	getAvailableStages,
-	getStageSteps,
-	isStageLocked,
-} from '@/domain/followUp/stages';
-import { appendEvent, findLastSentReminder } from '@/domain/history/events';
+import { getLowerStep } from '@/domain/followUp/sequence';
+import { findStageStep } from '@/domain/followUp/stages';
+import { getContacts } from '@/domain/history/events';
 import {
 	compareByDueDate,
 	getInvoiceBalance,
 	type InvoiceBalance,
 } from '@/domain/invoices/balance';
-import { findOpenPromise, findPendingBrokenPromise } from '@/domain/promises/promiseState';
+import { findOpenPromise } from '@/domain/promises/promiseState';
 import {
 	getClientInvoices,
 	getInvoiceRecords,
-	type InvoiceRecords,
 	joinInvoiceRecords,
 	getActiveInvoiceRecords,
 } from '@/domain/records/recordIndex';
@@ -35,6 +30,10 @@ import {
 export interface MessageInput {
 	invoiceId: string;
 	stage: MessageStage;
+	/** The step that the text was written for. The default is `findStageStep`. */
+	step?: ReminderStep;
+	/** Absent for a message that was copied or shared. */
+	channel?: ReminderEvent['channel'];
 	/** Other invoices of the same client that the message lists. */
 	includedInvoiceIds?: readonly string[];
 }
@@ -44,19 +43,31 @@ export interface ReminderRemoval {
 	eventId: string;
 }
 
+/** Returns the client's other overdue invoices, oldest first. */
+export function getOtherOverdueInvoices(
+	records: RecordCollections,
+	invoice: Invoice,
+	today: IsoDate,
+): InvoiceBalance[] {
+	return getClientInvoices(records, invoice.clientId)
+		.filter(
+			(other) => other.id !== invoice.id && other.status === 'active' && today > other.dueDate,
+		)
+		.map((other) => getInvoiceBalance(joinInvoiceRecords(records, other), today))
+		.sort(compareByDueDate);
+}
+
 /** Returns the client's other overdue invoices that have no open promise or pause, oldest first. */
 export function getIncludableInvoices(
 	records: RecordCollections,
 	invoice: Invoice,
 	today: IsoDate,
 ): InvoiceBalance[] {
-	return getClientInvoices(records, invoice.clientId)
-		.filter((other) => other.id !== invoice.id && other.status === 'active')
-		.filter((other) => today > other.dueDate && !findActivePause(other, today))
-		.map((other) => joinInvoiceRecords(records, other))
-		.filter(({ promises }) => !findOpenPromise(promises))
-		.map((invoiceRecords) => getInvoiceBalance(invoiceRecords, today))
-		.sort(compareByDueDate);
+	return getOtherOverdueInvoices(records, invoice, today).filter(
+		({ invoice: other }) =>
+			!findActivePause(other, today) &&
+			!findOpenPromise(joinInvoiceRecords(records, other).promises),
+	);
 }
 
 /** Returns those of `includedInvoiceIds` that are still includable. */
@@ -71,89 +82,45 @@ export function getIncludedInvoices(
 	return balances.filter(({ invoice }) => includedIds.has(invoice.id));
 }
 
-function appendReminder(
-	invoiceRecords: InvoiceRecords,
-	fields: Pick<ReminderEvent, 'stage' | 'step' | 'mainInvoiceNumber'>,
-	context: CommandContext,
-): InvoiceRecords {
-	const previousStep = invoiceRecords.invoice.sequenceStep;
-	const { step = previousStep } = fields;
-	const promiseId = findPendingBrokenPromise(invoiceRecords)?.id;
-	return appendEvent(
-		setInvoiceFields(invoiceRecords, { sequenceStep: step > previousStep ? step : previousStep }),
-		{ kind: 'reminder_sent', ...fields, previousStep, promiseId },
-		context,
-	);
-}
-
-/** An included invoice advances only when its own step is due, and never beyond `stage`. */
-function findIncludedStep(
-	invoiceRecords: InvoiceRecords,
-	stage: MessageStage,
-	context: QueryContext,
-): ReminderStep | undefined {
-	const nextStep = findNextStep(invoiceRecords, context);
-	const lastStageStep = getStageSteps(stage).at(-1);
-	if (!nextStep || nextStep.date > context.today || !lastStageStep) return undefined;
-
-	const step = nextStep.step < lastStageStep ? nextStep.step : lastStageStep;
-	return step > invoiceRecords.invoice.sequenceStep ? step : undefined;
-}
-
-function assertStageUsable(
-	invoiceRecords: InvoiceRecords,
-	stage: MessageStage,
-	{ today, isPro }: QueryContext,
-): void {
-	if (isStageLocked(stage, isPro)) throw new ProRequiredError(`stage ${stage} requires Pro`);
-	if (!getAvailableStages(invoiceRecords, today).includes(stage)) {
-		const { id } = invoiceRecords.invoice;
-		throw new ConflictError(`stage ${stage} does not apply to invoice ${id} on ${today}`);
-	}
-}
-
+/**
+ * Records the message as the client received it, on every invoice that it lists. The date and the
+ * tier can have changed since it was written, so neither restricts `input.stage`.
+ */
 export function markMessageSent(
 	records: RecordCollections,
 	input: MessageInput,
 	context: CommandContext,
 ): RecordCollections {
-	const { invoiceId, stage } = input;
-	const { today } = context;
-	const invoiceRecords = getActiveInvoiceRecords(records, invoiceId);
-	assertStageUsable(invoiceRecords, stage, context);
+	const { stage, channel } = input;
+	const fields = { kind: 'reminder_sent', stage, channel } as const;
+	const mainRecords = getActiveInvoiceRecords(records, input.invoiceId);
+	const mainStep = input.step ?? findStageStep(mainRecords, stage, context);
+	const mainInvoice = appendContact(mainRecords, { ...fields, step: mainStep }, context);
 
-	const step = findStageStep(invoiceRecords, stage, context);
-	const mainInvoice = appendReminder(invoiceRecords, { stage, step }, context);
-
-	const includedInvoices = getIncludedInvoices(records, input, today).map(({ invoice }) => {
+	const mainInvoiceNumber = mainRecords.invoice.number;
+	const includedInvoices = getIncludedInvoices(records, input, context.today).map(({ invoice }) => {
 		const includedRecords = joinInvoiceRecords(records, invoice);
-		const fields = {
-			stage,
-			step: findIncludedStep(includedRecords, stage, context),
-			mainInvoiceNumber: invoiceRecords.invoice.number,
-		};
-		return appendReminder(includedRecords, fields, context);
+		const step = findStageStep(includedRecords, stage, context);
+		return appendContact(includedRecords, { ...fields, step, mainInvoiceNumber }, context);
 	});
 	return applyInvoiceUpdates(records, [mainInvoice, ...includedInvoices], context);
 }
 
-/** Removes the latest sent reminder from the history and restores the step before it. */
+/** Removes the latest reminder or call from the history and restores the step before it. */
 export function removeLastReminder(
 	records: RecordCollections,
 	{ invoiceId, eventId }: ReminderRemoval,
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const reminder = findLastSentReminder(invoiceRecords.events);
-	if (reminder?.id !== eventId) {
-		throw new ConflictError(`event ${eventId} is not the latest reminder of invoice ${invoiceId}`);
+	const contact = getContacts(invoiceRecords.events).at(-1);
+	if (contact?.id !== eventId) {
+		throw new ConflictError(`event ${eventId} is not the latest contact of invoice ${invoiceId}`);
 	}
 
 	const events = invoiceRecords.events.filter(({ id }) => id !== eventId);
-	const { previousStep } = reminder;
-	// A new due date can have restarted the sequence since the reminder.
-	const currentStep = invoiceRecords.invoice.sequenceStep;
-	const sequenceStep = previousStep < currentStep ? previousStep : currentStep;
+	// A corrected due date can have lowered the step since the contact.
+	const sequenceStep = getLowerStep(contact.previousStep, invoiceRecords.invoice.sequenceStep);
 	const updatedInvoice = setInvoiceFields({ ...invoiceRecords, events }, { sequenceStep });
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }

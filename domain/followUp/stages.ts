@@ -1,4 +1,5 @@
 import type { QueryContext } from '@/domain/context';
+import { findPendingBrokenPromise } from '@/domain/followUp/brokenPromise';
 import {
 	FINAL_STEP,
 	findNextStep,
@@ -7,7 +8,6 @@ import {
 	REMINDER_STEPS,
 	STEP_STAGES,
 } from '@/domain/followUp/sequence';
-import { findKeepablePromise, findPendingBrokenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, MessageStage, ReminderStep } from '@/types/records';
 
@@ -51,7 +51,9 @@ export function findStageStep(
 export function getAvailableStages(invoiceRecords: InvoiceRecords, today: IsoDate): MessageStage[] {
 	const isOverdue = today > invoiceRecords.invoice.dueDate;
 	const stages: MessageStage[] = isOverdue ? ['friendly', 'firm', 'final'] : ['pre_due'];
-	return findPendingBrokenPromise(invoiceRecords) ? ['promise_follow_up', ...stages] : stages;
+	return findPendingBrokenPromise(invoiceRecords, today)
+		? ['promise_follow_up', ...stages]
+		: stages;
 }
 
 /** Returns the stage that Message Preview opens on. It is never locked. */
@@ -59,9 +61,7 @@ export function getDefaultStage(
 	invoiceRecords: InvoiceRecords,
 	context: QueryContext,
 ): MessageStage {
-	if (findPendingBrokenPromise(invoiceRecords) && !findKeepablePromise(invoiceRecords)) {
-		return 'promise_follow_up';
-	}
+	if (findPendingBrokenPromise(invoiceRecords, context.today)) return 'promise_follow_up';
 	if (context.today <= invoiceRecords.invoice.dueDate) return 'pre_due';
 
 	const step = getCurrentStep(invoiceRecords, context);

@@ -1,28 +1,37 @@
 import type { QueryContext } from '@/domain/context';
-import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
+import { findNextFollowUpDate, findPendingPromise } from '@/domain/followUp/nextAction';
 import {
 	getEffectiveStep,
 	findNextStep,
+	getRecordedStep,
 	getStepDate,
 	isStepLocked,
 	REMINDER_STEPS,
 } from '@/domain/followUp/sequence';
-import { getSentReminders, findLastSentDate } from '@/domain/history/events';
-import { findOpenPromise, findPendingBrokenPromise } from '@/domain/promises/promiseState';
+import { getEventDate, getFollowUps } from '@/domain/history/events';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, ReminderStep } from '@/types/records';
 import { getLaterDate } from '@/utils/calendar';
 
 export type TimelineStep = { step: ReminderStep } & (
-	| { state: 'sent'; date?: IsoDate }
+	| { state: 'sent' | 'called'; date?: IsoDate }
 	| { state: 'skipped' }
 	| { state: 'due' | 'scheduled' | 'locked'; date: IsoDate }
 );
 
-function buildPastStep({ invoice, events }: InvoiceRecords, step: ReminderStep): TimelineStep {
-	const date = findLastSentDate(getSentReminders(events).filter((event) => event.step === step));
-	const isSent = step === invoice.sequenceStep || (step < invoice.sequenceStep && !!date);
-	return isSent ? { step, state: 'sent', date } : { step, state: 'skipped' };
+function buildPastStep(
+	invoiceRecords: InvoiceRecords,
+	step: ReminderStep,
+	today: IsoDate,
+): TimelineStep {
+	const recordedStep = getRecordedStep(invoiceRecords, today);
+	const followUp = getFollowUps(invoiceRecords.events, today).findLast(
+		(event) => event.step === step,
+	);
+	if (step > recordedStep || (step < recordedStep && !followUp)) return { step, state: 'skipped' };
+
+	const state = followUp?.kind === 'call_logged' ? 'called' : 'sent';
+	return { step, state, date: followUp && getEventDate(followUp) };
 }
 
 /** Projects the remaining steps, assuming that each message is sent on its first possible date. */
@@ -31,17 +40,13 @@ function buildRemainingSteps(
 	context: QueryContext,
 ): TimelineStep[] {
 	const { today, isPro, schedule } = context;
-	const { invoice, promises } = invoiceRecords;
+	const { invoice } = invoiceRecords;
 	const nextStep = findNextStep(invoiceRecords, context);
 	if (!nextStep) return [];
 
-	const firstStep =
-		invoice.sequenceStep === 0 ? getEffectiveStep(nextStep.step, isPro) : nextStep.step;
-	const nextMessageDate = getLaterDate(
-		findNextFollowUpDate(invoiceRecords, context) ?? today,
-		today,
-	);
-	const promise = findOpenPromise(promises) ?? findPendingBrokenPromise(invoiceRecords);
+	const firstStep = nextStep.isFirst ? getEffectiveStep(nextStep.step, isPro) : nextStep.step;
+	const nextMessageDate = getLaterDate(findNextFollowUpDate(invoiceRecords, context), today);
+	const promise = findPendingPromise(invoiceRecords, today);
 
 	const steps: TimelineStep[] = [];
 	let previousMessageDate = promise && nextMessageDate;
@@ -62,5 +67,8 @@ export function buildTimeline(
 ): TimelineStep[] {
 	const remainingSteps = buildRemainingSteps(invoiceRecords, context);
 	const pastSteps = REMINDER_STEPS.slice(0, REMINDER_STEPS.length - remainingSteps.length);
-	return [...pastSteps.map((step) => buildPastStep(invoiceRecords, step)), ...remainingSteps];
+	return [
+		...pastSteps.map((step) => buildPastStep(invoiceRecords, step, context.today)),
+		...remainingSteps,
+	];
 }

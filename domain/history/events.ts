@@ -1,6 +1,8 @@
+import { hasOccurred } from '@/domain/clock';
 import type { CommandContext } from '@/domain/context';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import {
+	type CallEvent,
 	type IsoDateTime,
 	type ReminderEvent,
 	type FollowUpEvent,
@@ -9,6 +11,8 @@ import {
 import { compareDates, toIsoDate } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
+
+export type ContactEvent = ReminderEvent | CallEvent;
 
 /** Distributes over the kinds of `Event`, which a plain `Omit` would merge. */
 type EventFields<Event = FollowUpEvent> = Event extends FollowUpEvent
@@ -45,6 +49,42 @@ export const getEventDate = memoizeByReference((event: FollowUpEvent) => toIsoDa
 export function findLastSentDate(events: readonly FollowUpEvent[]): IsoDate | undefined {
 	const reminder = findLastSentReminder(events);
 	return reminder && getEventDate(reminder);
+}
+
+/** Returns the reminders and calls to the invoice's current client, in the order of recording. */
+export function getContacts(events: readonly FollowUpEvent[]): ContactEvent[] {
+	let contacts: ContactEvent[] = [];
+	for (const event of events) {
+		if (event.kind === 'reminder_sent' || event.kind === 'call_logged') contacts.push(event);
+		else if (event.kind === 'client_changed') contacts = [];
+	}
+	return contacts;
+}
+
+/** A follow-up is a reminder, or a call that was answered. */
+export function isFollowUp(event: FollowUpEvent): boolean {
+	if (event.kind === 'call_logged') return event.outcome !== 'no_answer';
+	return event.kind === 'reminder_sent';
+}
+
+/** Returns the follow-ups that the invoice's current client has had by `today`. */
+export function getFollowUps(events: readonly FollowUpEvent[], today: IsoDate): ContactEvent[] {
+	return getContacts(events).filter((event) => isFollowUp(event) && hasOccurred(event.at, today));
+}
+
+export function findLastFollowUp(
+	events: readonly FollowUpEvent[],
+	today: IsoDate,
+): ContactEvent | undefined {
+	return findLatest(getFollowUps(events, today), (event) => event.at);
+}
+
+export function findLastFollowUpDate(
+	events: readonly FollowUpEvent[],
+	today: IsoDate,
+): IsoDate | undefined {
+	const followUp = findLastFollowUp(events, today);
+	return followUp && getEventDate(followUp);
 }
 
 /** Of events with one timestamp, the one added last comes first. */

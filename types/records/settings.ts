@@ -9,12 +9,9 @@ const stepDaysSchema = z.int().min(1).max(MAX_STEP_DAYS);
 
 const scheduleSchema = z.object({
 	/** Days after the due date, by step. */
-	stepDays: z.object({
-		1: stepDaysSchema,
-		2: stepDaysSchema,
-		3: stepDaysSchema,
-		4: stepDaysSchema,
-	}),
+	stepDays: z
+		.object({ 1: stepDaysSchema, 2: stepDaysSchema, 3: stepDaysSchema, 4: stepDaysSchema })
+		.refine((days) => days[1] < days[2] && days[2] < days[3] && days[3] < days[4]),
 	/** Moves a step that falls on a Saturday or Sunday to Monday. */
 	skipWeekends: z.boolean(),
 });

@@ -1,6 +1,6 @@
 import type { RunStep } from '@/__tests__/store/model/stepContext';
 import { getAvailableStages } from '@/domain/followUp/stages';
-import { findLastSentReminder } from '@/domain/history/events';
+import { getContacts } from '@/domain/history/events';
 import type { FollowUpActions } from '@/store/followUpActions';
 
 export const FOLLOW_UP_STEPS: Record<keyof FollowUpActions, RunStep> = {
@@ -10,11 +10,16 @@ export const FOLLOW_UP_STEPS: Record<keyof FollowUpActions, RunStep> = {
 			stage: pickItem(getAvailableStages(pickInvoice(), today)),
 			includedInvoiceIds: isAlternative ? records.invoices.map(({ id }) => id) : [],
 		}),
+	logCall: ({ actions, pickInvoice, isAlternative }) =>
+		actions.logCall({
+			invoiceId: pickInvoice().id,
+			outcome: isAlternative ? 'no_answer' : 'spoke',
+		}),
 	removeLastReminder({ actions, pickInvoice }) {
 		const { id, events } = pickInvoice(({ invoice }) => invoice.sequenceStep > 0);
 		return actions.removeLastReminder({
 			invoiceId: id,
-			eventId: findLastSentReminder(events)?.id ?? '',
+			eventId: getContacts(events).at(-1)?.id ?? '',
 		});
 	},
 	pauseInvoice: ({ actions, pickInvoice, date, isAlternative }) =>
@@ -25,4 +30,9 @@ export const FOLLOW_UP_STEPS: Record<keyof FollowUpActions, RunStep> = {
 		}),
 	resumeInvoice: ({ actions, pickInvoice }) =>
 		actions.resumeInvoice(pickInvoice(({ invoice }) => invoice.pause !== undefined).id),
+	saveSchedule: ({ actions, pickItem, isAlternative }) =>
+		actions.saveSchedule({
+			stepDays: { 1: pickItem([1, 3, 5]), 2: 7, 3: 21, 4: 45 },
+			skipWeekends: isAlternative,
+		}),
 };
