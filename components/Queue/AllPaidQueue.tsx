@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { router } from 'expo-router';
 
-import { QueueBanners } from '@/components/Queue/QueueBanners';
+import { QueuePrompt } from '@/components/Queue/QueuePrompt';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -17,7 +17,7 @@ export function AllPaidQueue({ onAddInvoice }: AllPaidQueueProps): ReactNode {
 	const isEveryInvoicePaid = useRecords().invoices.every(({ status }) => status === 'paid');
 	return (
 		<ScrollContent>
-			<QueueBanners />
+			<QueuePrompt />
 			<EmptyState
 				icon='check-decagram-outline'
 				tone='success'

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TotalsCard } from '@/components/Invoice/TotalsCard';
-import { QueueBanners } from '@/components/Queue/QueueBanners';
+import { QueuePrompt } from '@/components/Queue/QueuePrompt';
+import { describeNextFollowUp } from '@/components/Queue/queueTexts';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { findNextActionDate, type Queue } from '@/domain/followUp/queue';
@@ -13,22 +14,22 @@ interface QueueSummaryProps {
 }
 
 export function QueueSummary({ queue }: QueueSummaryProps): ReactNode {
-	const { formatWeekdayDate } = useFormatter();
+	const formatter = useFormatter();
 	const nextDate = queue.needsAction.length === 0 ? findNextActionDate(queue) : undefined;
 	return (
 		<View className='mb-1.5 gap-3'>
 			<TotalsCard totals={queue.totals} />
-			<QueueBanners />
 			{nextDate !== undefined && (
 				<Card className='px-4'>
 					<ListRow
 						icon='check-all'
 						tone='success'
 						title='Nothing due today'
-						subtitle={`Next follow-up: ${formatWeekdayDate(nextDate)}`}
+						subtitle={describeNextFollowUp(queue, nextDate, formatter)}
 					/>
 				</Card>
 			)}
+			<QueuePrompt nextDate={nextDate} />
 		</View>
 	);
 }

@@ -5,16 +5,28 @@ import { router } from 'expo-router';
 import { ProBadge } from '@/components/Paywall/ProBadge';
 import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import type { Schedule } from '@/domain/followUp/schedule';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext, useSettings } from '@/hooks/useAppState';
+import { joinDetails } from '@/utils/text';
+
+function describeSchedule({ stepDays, skipWeekends }: Schedule): string {
+	const days = `${stepDays[1]}, ${stepDays[2]}, ${stepDays[3]} and ${stepDays[4]} days overdue`;
+	return joinDetails(days, skipWeekends ? 'weekdays only' : undefined);
+}
 
 export function MessageSettings(): ReactNode {
-	const { isPro } = useQueryContext();
+	const { isPro, schedule } = useQueryContext();
 	const { senderName } = useSettings();
 
 	function handleTemplatesPress(): void {
 		if (isPro) router.navigate('/settings/templates');
 		else openPaywall('templates');
+	}
+
+	function handleSchedulePress(): void {
+		if (isPro) router.navigate('/settings/schedule');
+		else openPaywall('sequence');
 	}
 
 	return (
@@ -29,6 +41,12 @@ export function MessageSettings(): ReactNode {
 				subtitle='The text for each stage'
 				trailing={isPro ? undefined : <ProBadge />}
 				onPress={handleTemplatesPress}
+			/>
+			<ListRow
+				title='Follow-up schedule'
+				subtitle={describeSchedule(schedule)}
+				trailing={isPro ? undefined : <ProBadge />}
+				onPress={handleSchedulePress}
 			/>
 		</SettingsGroup>
 	);

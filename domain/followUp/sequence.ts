@@ -31,7 +31,7 @@ export const STEP_STAGES: Record<ReminderStep, ReminderStage> = {
 };
 
 const PRE_DUE_OFFSET_DAYS = -3;
-const MIN_REMINDER_INTERVAL_DAYS = 5;
+export const MIN_REMINDER_INTERVAL_DAYS = 5;
 const LAST_FREE_STEP: ReminderStep = 1;
 
 export function isStepLocked(step: ReminderStep, isPro: boolean): boolean {
@@ -124,7 +124,7 @@ export function findNextStep(
 ): ScheduledStep | undefined {
 	const { invoice } = invoiceRecords;
 	const recordedStep = getRecordedStep(invoiceRecords, today);
-	const followingStep = REMINDER_STEPS[recordedStep];
+	const followingStep = REMINDER_STEPS.find((step) => step > recordedStep);
 	if (followingStep === undefined) return undefined;
 
 	const intervalStartDate = findIntervalStartDate(invoiceRecords, today);

@@ -8,9 +8,9 @@ import { MAX_STEP_DAYS, type RecordCollections } from '@/types/records';
 
 function validateStepDays(dayCount: number, previousDayCount: number): string | undefined {
 	if (!Number.isInteger(dayCount) || dayCount < 1 || dayCount > MAX_STEP_DAYS) {
-		return `Enter a whole number from 1 to ${MAX_STEP_DAYS}`;
+		return `Enter 1 to ${MAX_STEP_DAYS} whole days`;
 	}
-	return dayCount <= previousDayCount ? 'Choose more days than the step before' : undefined;
+	return dayCount <= previousDayCount ? `Must be more than ${previousDayCount}` : undefined;
 }
 
 export function validateSchedule({ stepDays }: Schedule): FieldErrors {

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import { AppText } from '@/components/ui/AppText';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Schedule } from '@/domain/followUp/schedule';
+import { REMINDER_STEPS, STEP_STAGES } from '@/domain/followUp/sequence';
+import { STAGE_LABELS } from '@/domain/followUp/stages';
+import type { ScheduleValues } from '@/domain/forms/scheduleForm';
+import { useLayout } from '@/hooks/useLayout';
+import type { ReminderStep } from '@/types/records';
+
+interface StepDaysRowProps {
+	form: UseFormReturn<ScheduleValues, unknown, Schedule>;
+	step: ReminderStep;
+}
+
+export function StepDaysRow({ form, step }: StepDaysRowProps): ReactNode {
+	const { isTextLarge } = useLayout();
+	const dayCountText = useWatch({ control: form.control, name: `step${step}` });
+	const stage = STEP_STAGES[step];
+	const nextStep = REMINDER_STEPS.find((candidate) => candidate > step);
+	return (
+		<View className={isTextLarge ? undefined : 'flex-row gap-3'}>
+			<View className='shrink grow'>
+				<ListRow
+					{...STAGE_APPEARANCES[stage]}
+					title={STAGE_LABELS[stage]}
+					subtitle={`Step ${step}`}
+				/>
+			</View>
+			<FormTextField
+				control={form.control}
+				name={`step${step}`}
+				label={`Step ${step}, days after the due date`}
+				isLabelHidden
+				variant='amount'
+				keyboardType='number-pad'
+				selectTextOnFocus
+				trailing={
+					<AppText variant='caption' color='textMuted'>
+						{dayCountText === '1' ? 'day' : 'days'}
+					</AppText>
+				}
+				onNext={nextStep && (() => form.setFocus(`step${nextStep}`))}
+				className={isTextLarge ? 'pb-3' : 'w-28 py-2'}
+			/>
+		</View>
+	);
+}
