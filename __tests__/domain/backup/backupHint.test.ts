@@ -27,5 +27,11 @@ describe('isBackupHintDue', () => {
 
 			expect(isBackupHintDue(buildRecords({ invoices, settings }), today)).toBe(expected);
 		});
+
+		it('should ignore a date after today', () => {
+			const settings = { [field]: buildTimestamp('2028-03-01') };
+
+			expect(isBackupHintDue(buildRecords({ invoices, settings }), '2027-03-02')).toBe(true);
+		});
 	});
 });
