@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HasRowContext, ListCell } from '@/components/ui/ListCell';
 
 interface VirtualListProps<Item> {
 	items: readonly Item[];
@@ -26,25 +28,31 @@ export function VirtualList<Item>({
 	emptyState,
 }: VirtualListProps<Item>): ReactNode {
 	const insets = useSafeAreaInsets();
+	const listRef = useRef<FlashListRef<Item>>(null);
+	const hasRow = useCallback((index: number) => !!listRef.current?.getLayout(index), []);
 	return (
 		<View className='mx-auto w-full max-w-column flex-1'>
-			<FlashList
-				data={items}
-				keyExtractor={getKey}
-				getItemType={getType}
-				renderItem={({ item }) => renderRow(item)}
-				ListHeaderComponent={header}
-				ListEmptyComponent={emptyState}
-				// By default the list would follow a row that a save moves to another section.
-				maintainVisibleContentPosition={{ disabled: true }}
-				keyboardShouldPersistTaps='handled'
-				keyboardDismissMode='on-drag'
-				contentContainerStyle={{
-					paddingHorizontal: 16,
-					paddingTop: 4,
-					paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
-				}}
-			/>
+			<HasRowContext value={hasRow}>
+				<FlashList
+					ref={listRef}
+					data={items}
+					keyExtractor={getKey}
+					getItemType={getType}
+					renderItem={({ item }) => renderRow(item)}
+					CellRendererComponent={ListCell}
+					ListHeaderComponent={header}
+					ListEmptyComponent={emptyState}
+					// By default the list would follow a row that a save moves to another section.
+					maintainVisibleContentPosition={{ disabled: true }}
+					keyboardShouldPersistTaps='handled'
+					keyboardDismissMode='on-drag'
+					contentContainerStyle={{
+						paddingHorizontal: 16,
+						paddingTop: 4,
+						paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
+					}}
+				/>
+			</HasRowContext>
 		</View>
 	);
 }
