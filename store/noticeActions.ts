@@ -8,23 +8,27 @@ import type { Services } from '@/services/services';
 import { selectQueue, type StateStore } from '@/store/appState';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { ScheduledNotice } from '@/types/notices';
-import type { Invoice, RecordCollections } from '@/types/records';
+import type { Invoice, RecordCollections, Settings } from '@/types/records';
 import { settleTasks } from '@/utils/settleTasks';
 
 export interface NoticeActions {
 	/** Makes the device's pending notices match the records. Never rejects. */
 	syncNotices: () => Promise<void>;
-	/** Turning on asks for permission; a denial leaves notifications off. */
+	/** Turning on asks for permission; a denial leaves notifications off until it is granted. */
 	setNotificationsOn: (isOn: boolean) => Promise<void>;
 	/** Asks for permission if restored settings have notifications on. Never rejects. */
 	requestPermissionAfterRestore: () => Promise<void>;
-	/** Turns notifications off if the permission was revoked in system settings. */
+	/** Follows a permission that was revoked or granted in system settings. */
 	refreshNotificationPermission: () => Promise<void>;
 	dismissPermissionDenial: () => void;
 }
 
 function getNoticeKey({ localId, fireAt, text }: ScheduledNotice): string {
 	return `${localId} ${fireAt} ${text}`;
+}
+
+function isOptedIn({ notificationsOn, isNotificationPermissionPending }: Settings): boolean {
+	return notificationsOn || isNotificationPermissionPending === true;
 }
 
 /** A notice that fails does not stop the others, and the next synchronization retries it. */
@@ -79,28 +83,45 @@ export function createNoticeActions(
 		await applyNoticePlan(services, planNotices(records, selectQueue(appState), context));
 	}
 
-	async function saveNotificationsOn(notificationsOn: boolean): Promise<void> {
-		await writer.commitRecords((records) => updateSettings(records, { notificationsOn }));
+	function getSettings(): Settings {
+		return state.getState().records.settings;
+	}
+
+	async function saveOptIn(isOn: boolean, isGranted: boolean): Promise<void> {
+		const isDenied = isOn && !isGranted;
+		state.setState({ isNotificationPermissionDenied: isDenied });
+		await writer.commitRecords((records) =>
+			updateSettings(records, {
+				notificationsOn: isOn && isGranted,
+				isNotificationPermissionPending: isDenied,
+				isNotificationOfferAnswered: true,
+			}),
+		);
 	}
 
 	async function setNotificationsOn(isOn: boolean): Promise<void> {
-		const isDenied = isOn && !(await notifier.requestPermission());
-		state.setState({ isNotificationPermissionDenied: isDenied });
-		await saveNotificationsOn(isOn && !isDenied);
+		await saveOptIn(isOn, isOn && (await notifier.requestPermission()));
+	}
+
+	async function applyPermission(isGranted: boolean): Promise<void> {
+		if (isGranted) state.setState({ isNotificationPermissionDenied: false });
+		const settings = getSettings();
+		if (isOptedIn(settings) && settings.notificationsOn !== isGranted) {
+			await saveOptIn(true, isGranted);
+		}
 	}
 
 	async function requestPermissionAfterRestore(): Promise<void> {
-		if (!state.getState().records.settings.notificationsOn) return;
-		await settleTasks(logger, 'requestPermissionAfterRestore', [setNotificationsOn(true)]);
+		if (!isOptedIn(getSettings())) return;
+		try {
+			await applyPermission(await notifier.requestPermission());
+		} catch (error) {
+			logger.logError('requestPermissionAfterRestore', error);
+		}
 	}
 
 	async function refreshNotificationPermission(): Promise<void> {
-		if (await notifier.hasPermission()) {
-			state.setState({ isNotificationPermissionDenied: false });
-		} else if (state.getState().records.settings.notificationsOn) {
-			state.setState({ isNotificationPermissionDenied: true });
-			await saveNotificationsOn(false);
-		}
+		await applyPermission(await notifier.hasPermission());
 	}
 
 	return {
