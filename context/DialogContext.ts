@@ -16,8 +16,16 @@ export interface Dialog {
 	cancelLabel?: string;
 }
 
-export const DialogContext = createContext<((dialog: Dialog) => void) | undefined>(undefined);
+export const DialogContext = createContext<((dialog: Dialog | undefined) => void) | undefined>(
+	undefined,
+);
 
 export function useShowDialog(): (dialog: Dialog) => void {
 	return useRequiredContext(DialogContext, 'DialogContext');
+}
+
+/** The returned function closes the open dialog without making a choice. */
+export function useCloseDialog(): () => void {
+	const setDialog = useRequiredContext(DialogContext, 'DialogContext');
+	return () => setDialog(undefined);
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInvoice, buildPromise } from '@/__tests__/support/builders';
-import { confirmDateTime } from '@/__tests__/support/dateTimePicker';
+import { confirmDateTime, isDateTimePickerOpen } from '@/__tests__/support/dateTimePicker';
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import {
 	enterText,
@@ -12,6 +12,7 @@ import {
 	setSwitch,
 } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
+import { buildInvoices } from '@/__tests__/support/scenario';
 import {
 	getButton,
 	getFieldValue,
@@ -66,6 +67,15 @@ describe('Notifications', () => {
 
 			expect(getSwitchValue(SWITCH_LABEL)).toBe(false);
 			expect(getButton('Open system settings')).toBeOnTheScreen();
+		});
+
+		it('should turn the switch on once the system grants it', async () => {
+			const { notifier } = await denyPermissionRequest();
+
+			notifier.setPermission('granted');
+			await returnToForeground();
+
+			expect(getSwitchValue(SWITCH_LABEL)).toBe(true);
 		});
 
 		it('should remove the banner once the system grants it', async () => {
@@ -157,6 +167,64 @@ describe('Notifications', () => {
 			await navigateBack();
 
 			expect(getPathname()).toBe('/');
+		});
+
+		it('should return to the Invoice Detail that another screen covers', async () => {
+			const { services, getPathname } = await renderApp({ invoices, route: '/invoices/invoice-1' });
+			await pressButton('Edit');
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-1'));
+			expect(getPathname()).toBe('/invoices/invoice-1');
+			await navigateBack();
+
+			expect(getPathname()).toBe('/');
+		});
+
+		it('should ask before it closes a form with edits', async () => {
+			const { services } = await renderApp({ invoices, route: '/invoices/invoice-1' });
+			await pressButton('Edit');
+			await enterText('Amount', '250');
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-1'));
+			await pressButton('Keep editing');
+
+			expect(getFieldValue('Amount')).toBe('250');
+		});
+
+		it("should replace another invoice's detail", async () => {
+			const { services, getPathname } = await renderApp({
+				invoices: buildInvoices({}, {}),
+				route: '/invoices/invoice-1',
+			});
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-2'));
+			expect(getHeading('INV-2')).toBeOnTheScreen();
+			await navigateBack();
+
+			expect(getPathname()).toBe('/');
+		});
+
+		it('should close the dialog of the previous screen', async () => {
+			const { services } = await renderApp({
+				invoices: buildInvoices({}, {}),
+				route: '/invoices/invoice-1',
+			});
+			await pressMenuItem('Delete');
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-2'));
+
+			expect(queryButton('Delete')).toBeNull();
+			expect(getHeading('INV-2')).toBeOnTheScreen();
+		});
+
+		it('should close the date picker of the previous screen', async () => {
+			const { services } = await renderApp({ invoices, route: '/invoices/new' });
+			await pressButton(/^Due date/);
+			expect(isDateTimePickerOpen()).toBe(true);
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-1'));
+
+			expect(isDateTimePickerOpen()).toBe(false);
 		});
 
 		it('should keep the edits of the form that it covers', async () => {

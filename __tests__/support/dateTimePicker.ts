@@ -23,3 +23,13 @@ export async function confirmDateTime(localDateTime: string) {
 	}
 	await advanceTime(0);
 }
+
+export function isDateTimePickerOpen(): boolean {
+	if (Platform.OS === 'ios') {
+		return screen.queryByTestId('date-time-picker', { includeHiddenElements: true }) !== null;
+	}
+	const { open, dismiss } = jest.mocked(DateTimePickerAndroid);
+	return (
+		(open.mock.invocationCallOrder.at(-1) ?? 0) > (dismiss.mock.invocationCallOrder.at(-1) ?? 0)
+	);
+}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useIsFocused } from 'expo-router';
 
 import { PickerModal } from '@/components/ui/PickerModal';
 import { usePalette, useThemeScheme } from '@/context/ThemeContext';
@@ -44,9 +45,12 @@ function AndroidDateTimeDialog(props: DateTimeDialogProps): ReactNode {
 			onError: onCancel,
 		}),
 	);
+	// A native dialog would also cover the screen that a notification opens.
+	const isScreenFocused = useIsFocused();
 	useEffect(() => {
-		openDialog();
-	}, []);
+		if (isScreenFocused) openDialog();
+		else void DateTimePickerAndroid.dismiss(mode);
+	}, [isScreenFocused, mode]);
 	return null;
 }
 

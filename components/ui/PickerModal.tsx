@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
+import { useIsFocused } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,8 +19,11 @@ interface PickerModalProps {
 /** Holds an iOS picker, which has no dialog of its own. Open while mounted. */
 export function PickerModal({ title, children, onConfirm, onCancel }: PickerModalProps): ReactNode {
 	const insets = useSafeAreaInsets();
+	// A native modal would also cover the screen that a notification opens.
+	const isScreenFocused = useIsFocused();
 	return (
 		<Modal
+			visible={isScreenFocused}
 			transparent
 			animationType='fade'
 			supportedOrientations={['portrait', 'landscape']}
