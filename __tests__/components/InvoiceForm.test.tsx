@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoice, buildPayment } from '@/__tests__/support/builders';
+import { buildClient, buildInvoice, buildPayment } from '@/__tests__/support/builders';
 import {
 	doublePressButton,
 	enterText,
@@ -89,6 +89,44 @@ describe('Invoice Form', () => {
 			expect(getButton('Due date, Apr 4, 2027')).toBeOnTheScreen();
 		});
 
+		it('should move an untouched issue date back from a past due date', async () => {
+			await renderApp({ route: NEW_ROUTE, now: '2027-03-21' });
+
+			await selectDate('Due date', '2027-03-12');
+
+			expect(getButton('Issue date, Feb 10, 2027')).toBeOnTheScreen();
+		});
+
+		it("should take the terms of the selected client's last invoice", async () => {
+			const { store } = await renderApp({
+				clients: [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })],
+				invoices: buildInvoices(
+					{ clientId: 'client-1', currency: 'CHF', issueDate: '2027-01-01', dueDate: '2027-01-08' },
+					{ clientId: 'client-2', currency: 'GBP', issueDate: '2027-02-01', dueDate: '2027-02-15' },
+				),
+				route: NEW_ROUTE,
+				now: '2027-03-21',
+			});
+
+			await selectOption('Client', 'client-1');
+			await enterText('Amount', '250');
+			await pressButton('Save invoice');
+
+			expect(store.state.getState().records.invoices[2]).toMatchObject({
+				currency: 'CHF',
+				dueDate: '2027-03-28',
+			});
+		});
+
+		it('should save the reference', async () => {
+			const { store } = await fillFirstInvoice();
+
+			await enterText('Reference or job (optional)', 'PO 7731');
+			await pressButton('Save invoice');
+
+			expect(store.state.getState().records.invoices[0]?.reference).toBe('PO 7731');
+		});
+
 		it('should parse a decimal comma in a German locale', async () => {
 			const locale = { languageTag: 'de-DE', decimalSeparator: ',', currency: 'EUR' } as const;
 			await fillFirstInvoice({ locale });
@@ -111,8 +149,9 @@ describe('Invoice Form', () => {
 			expect(getFieldMessage('Amount')).toBe('Enter an amount');
 		});
 
-		it('should reject a due date before the issue date', async () => {
+		it('should reject a due date before a picked issue date', async () => {
 			await fillFirstInvoice({ now: '2027-03-21' });
+			await selectDate('Issue date', '2027-03-21');
 
 			await selectDate('Due date', '2027-03-20');
 			await pressButton('Save invoice');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useController } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps';
 import { AppText } from '@/components/ui/AppText';
@@ -11,11 +11,16 @@ import { useLayout } from '@/hooks/useLayout';
 
 interface AmountFieldsProps extends InvoiceFormProps {
 	isCurrencyLocked: boolean;
+	onCurrencyChange: (currency: string) => void;
 }
 
-export function AmountFields({ form, isCurrencyLocked }: AmountFieldsProps): ReactNode {
+export function AmountFields({
+	form,
+	isCurrencyLocked,
+	onCurrencyChange,
+}: AmountFieldsProps): ReactNode {
 	const { isCompact } = useLayout();
-	const { field, fieldState } = useController({ control: form.control, name: 'currency' });
+	const currency = useWatch({ control: form.control, name: 'currency' });
 	return (
 		<View className='gap-1.5'>
 			<View className={isCompact ? 'gap-3' : 'flex-row gap-2'}>
@@ -23,16 +28,23 @@ export function AmountFields({ form, isCurrencyLocked }: AmountFieldsProps): Rea
 					control={form.control}
 					name='amount'
 					label='Amount'
-					currency={field.value}
+					currency={currency}
 					trailing={null}
 					className={isCompact ? undefined : 'flex-1'}
 				/>
-				<CurrencyField
-					value={field.value}
-					error={fieldState.error?.message}
-					isDisabled={isCurrencyLocked}
-					onChange={field.onChange}
-					className={isCompact ? undefined : 'w-28'}
+				<Controller
+					control={form.control}
+					name='currency'
+					render={({ field, fieldState }) => (
+						<CurrencyField
+							value={field.value}
+							error={fieldState.error?.message}
+							isDisabled={isCurrencyLocked}
+							frameRef={field.ref}
+							onChange={onCurrencyChange}
+							className={isCompact ? undefined : 'w-28'}
+						/>
+					)}
 				/>
 			</View>
 			{isCurrencyLocked && (

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useController } from 'react-hook-form';
@@ -7,12 +7,13 @@ import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
 import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
+import type { TermChoices } from '@/domain/forms/invoiceTerms';
 import { useLayout } from '@/hooks/useLayout';
-import type { IsoDate } from '@/types/records';
-import { addCalendarDays, countDaysBetween } from '@/utils/calendar';
+import { countDaysBetween } from '@/utils/calendar';
 
 interface DateFieldsProps extends InvoiceFormProps {
-	isNewInvoice: boolean;
+	onDateChange: (choices: TermChoices) => void;
+	onTermChange: (termDays: number) => void;
 }
 
 const TERM_CHOICES = PAYMENT_TERM_DAYS.map((dayCount) => ({
@@ -20,29 +21,12 @@ const TERM_CHOICES = PAYMENT_TERM_DAYS.map((dayCount) => ({
 	label: describePaymentTerm(dayCount),
 }));
 
-export function DateFields({ form, isNewInvoice }: DateFieldsProps): ReactNode {
+export function DateFields({ form, onDateChange, onTermChange }: DateFieldsProps): ReactNode {
 	const { control } = form;
 	const { isCompact } = useLayout();
 	const issueDate = useController({ control, name: 'issueDate' });
 	const dueDate = useController({ control, name: 'dueDate' });
-	// A picked or saved dueDate does not change with issueDate. One derived from a term does.
-	const [isDueDateFromTerm, setIsDueDateFromTerm] = useState(isNewInvoice);
 	const termDays = countDaysBetween(issueDate.field.value, dueDate.field.value);
-
-	function handleIssueDateChange(date: IsoDate): void {
-		if (isDueDateFromTerm) dueDate.field.onChange(addCalendarDays(date, termDays));
-		issueDate.field.onChange(date);
-	}
-
-	function handleDueDateChange(date: IsoDate): void {
-		setIsDueDateFromTerm(false);
-		dueDate.field.onChange(date);
-	}
-
-	function handleTermChange(dayCount: number): void {
-		setIsDueDateFromTerm(true);
-		dueDate.field.onChange(addCalendarDays(issueDate.field.value, dayCount));
-	}
 
 	return (
 		<>
@@ -51,14 +35,16 @@ export function DateFields({ form, isNewInvoice }: DateFieldsProps): ReactNode {
 					label='Issue date'
 					value={issueDate.field.value}
 					error={issueDate.fieldState.error?.message}
-					onChange={handleIssueDateChange}
+					frameRef={issueDate.field.ref}
+					onChange={(date) => onDateChange({ issueDate: date })}
 					className={isCompact ? undefined : 'flex-1'}
 				/>
 				<DateField
 					label='Due date'
 					value={dueDate.field.value}
 					error={dueDate.fieldState.error?.message}
-					onChange={handleDueDateChange}
+					frameRef={dueDate.field.ref}
+					onChange={(date) => onDateChange({ dueDate: date })}
 					className={isCompact ? undefined : 'flex-1'}
 				/>
 			</View>
@@ -66,7 +52,7 @@ export function DateFields({ form, isNewInvoice }: DateFieldsProps): ReactNode {
 				label='Payment term'
 				choices={TERM_CHOICES}
 				value={termDays}
-				onChange={handleTermChange}
+				onChange={onTermChange}
 			/>
 		</>
 	);

@@ -7,6 +7,7 @@ import { AmountFields } from '@/components/InvoiceForm/AmountFields';
 import { ClientField } from '@/components/InvoiceForm/ClientField';
 import { DateFields } from '@/components/InvoiceForm/DateFields';
 import { FirstReminderHint } from '@/components/InvoiceForm/FirstReminderHint';
+import { useTermChoices } from '@/components/InvoiceForm/useTermChoices';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
@@ -34,6 +35,7 @@ export function InvoiceEditor({
 	const showSavedToast = useSavedToast();
 	const schema = createInvoiceFormSchema(useRecords(), invoiceId, useQueryContext());
 	const form = useForm({ resolver: zodResolver(schema), defaultValues });
+	const { applyChoices, applyPaymentTerm } = useTermChoices(form, isNewInvoice);
 
 	async function handleSave(input: InvoiceInput): Promise<void> {
 		await saveInvoice(input);
@@ -47,7 +49,7 @@ export function InvoiceEditor({
 			saveLabel='Save invoice'
 			onSave={handleSave}
 			onSaved={onSaved}>
-			<ClientField form={form} />
+			<ClientField form={form} onClientChange={applyChoices} />
 			<FormTextField
 				control={form.control}
 				name='number'
@@ -58,8 +60,12 @@ export function InvoiceEditor({
 				autoCorrect={false}
 				onNext={() => form.setFocus('amount')}
 			/>
-			<AmountFields form={form} isCurrencyLocked={isCurrencyLocked} />
-			<DateFields form={form} isNewInvoice={isNewInvoice} />
+			<AmountFields
+				form={form}
+				isCurrencyLocked={isCurrencyLocked}
+				onCurrencyChange={(currency) => applyChoices({ currency })}
+			/>
+			<DateFields form={form} onDateChange={applyChoices} onTermChange={applyPaymentTerm} />
 			<FormTextField
 				control={form.control}
 				name='reference'

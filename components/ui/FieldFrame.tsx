@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { clsx } from 'clsx';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
+import { ScrollContext } from '@/context/ScrollContext';
 import { usePalette } from '@/context/ThemeContext';
+
+/** A form calls `focus` on its first invalid field. */
+export interface FieldHandle {
+	focus: () => void;
+}
 
 export interface FieldProps {
 	label: string;
@@ -14,6 +20,8 @@ export interface FieldProps {
 	hint?: string;
 	error?: string;
 	className?: string;
+	/** Its `focus` scrolls the field into view. */
+	frameRef?: Ref<FieldHandle>;
 }
 
 interface FieldFrameProps extends FieldProps, Pick<ViewProps, 'children' | 'onLayout'> {
@@ -28,15 +36,24 @@ export function FieldFrame({
 	hint,
 	error,
 	className,
+	frameRef,
 	isFocused = false,
 	isDisabled,
 	onLayout,
 	children,
 }: FieldFrameProps): ReactNode {
 	const palette = usePalette();
+	const scrollToView = useContext(ScrollContext);
+	const viewRef = useRef<View>(null);
+	useImperativeHandle(frameRef, () => ({
+		focus() {
+			if (viewRef.current) scrollToView?.(viewRef.current);
+		},
+	}));
+
 	const validBorderColor = isFocused ? palette.primary : palette.borderStrong;
 	return (
-		<View className={clsx('gap-1.5', className)} onLayout={onLayout}>
+		<View ref={viewRef} className={clsx('gap-1.5', className)} onLayout={onLayout}>
 			{!isLabelHidden && (
 				<AppText variant='caption' color='textMuted' aria-hidden>
 					{label}

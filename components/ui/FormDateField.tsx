@@ -23,9 +23,15 @@ export function FormDateField<Values extends FieldValues, Input>({
 		<Controller
 			control={control}
 			name={name}
-			render={({ field: { value, onChange }, fieldState: { error } }) => (
+			render={({ field: { value, onChange, ref }, fieldState: { error } }) => (
 				<>
-					<DateField {...fieldProps} value={value} error={error?.message} onChange={onChange} />
+					<DateField
+						{...fieldProps}
+						value={value}
+						error={error?.message}
+						frameRef={ref}
+						onChange={onChange}
+					/>
 					{shortcuts && (
 						<ChoiceChips label='Shortcuts' choices={shortcuts} value={value} onChange={onChange} />
 					)}

@@ -1,11 +1,15 @@
-import { type ReactNode, useContext } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useContext, useRef } from 'react';
+import { Platform, View } from 'react-native';
 
 import { clsx } from 'clsx';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FooterContext } from '@/context/FooterContext';
+import { ScrollContext } from '@/context/ScrollContext';
 import { useLayout } from '@/hooks/useLayout';
 
 interface ScrollContentProps {
@@ -18,29 +22,47 @@ interface ScrollContentProps {
 
 /** The space in points below a focused field's caret, for its border and its error. */
 const FIELD_CLEARANCE = 48;
+/** The space in points above a view that has been scrolled to. */
+const SCROLL_MARGIN = 8;
+/** In `insets` mode, Android ignores drags on content that would fit without the keyboard. */
+const KEYBOARD_MODE = Platform.OS === 'android' ? 'layout' : 'insets';
 
 export function ScrollContent({ header, children, secondColumn }: ScrollContentProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const footerHeight = useContext(FooterContext);
 	const hasTwoColumns = useLayout().isTablet && !!secondColumn;
 	const columnClassName = clsx('gap-3', hasTwoColumns && 'flex-1');
+	const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+	const contentRef = useRef<View>(null);
+
+	function scrollToView(view: View): void {
+		if (!contentRef.current) return;
+		view.measureLayout(contentRef.current, (_left, top) =>
+			scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN) }),
+		);
+	}
 
 	return (
-		<KeyboardAwareScrollView
-			bottomOffset={footerHeight + FIELD_CLEARANCE}
-			keyboardShouldPersistTaps='handled'
-			contentContainerStyle={{ flexGrow: 1, paddingBottom: footerHeight ? 0 : insets.bottom }}>
-			<View
-				className={clsx(
-					'w-full grow gap-3 self-center px-4 pb-6 pt-1',
-					!hasTwoColumns && 'max-w-column',
-				)}>
-				{header}
-				<View className={clsx('grow', hasTwoColumns ? 'flex-row gap-8' : 'gap-3')}>
-					<View className={clsx(columnClassName, !secondColumn && 'grow')}>{children}</View>
-					{!!secondColumn && <View className={columnClassName}>{secondColumn}</View>}
+		<ScrollContext value={scrollToView}>
+			<KeyboardAwareScrollView
+				ref={scrollViewRef}
+				mode={KEYBOARD_MODE}
+				bottomOffset={footerHeight + FIELD_CLEARANCE}
+				keyboardShouldPersistTaps='handled'
+				contentContainerStyle={{ flexGrow: 1, paddingBottom: footerHeight ? 0 : insets.bottom }}>
+				<View
+					ref={contentRef}
+					className={clsx(
+						'w-full grow gap-3 self-center px-4 pb-6 pt-1',
+						!hasTwoColumns && 'max-w-column',
+					)}>
+					{header}
+					<View className={clsx('grow', hasTwoColumns ? 'flex-row gap-8' : 'gap-3')}>
+						<View className={clsx(columnClassName, !secondColumn && 'grow')}>{children}</View>
+						{!!secondColumn && <View className={columnClassName}>{secondColumn}</View>}
+					</View>
 				</View>
-			</View>
-		</KeyboardAwareScrollView>
+			</KeyboardAwareScrollView>
+		</ScrollContext>
 	);
 }

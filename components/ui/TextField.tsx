@@ -3,19 +3,19 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 
-import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
+import { FieldFrame, type FieldHandle, type FieldProps } from '@/components/ui/FieldFrame';
 import { SheetContext } from '@/context/SheetContext';
 import { usePalette } from '@/context/ThemeContext';
 import { FONT_FAMILIES } from '@/utils/theme';
 
 export interface TextFieldProps
-	extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+	extends Omit<FieldProps, 'frameRef'>, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
 	variant?: 'text' | 'mono' | 'amount' | 'largeAmount';
 	/** Shown inside the border, before the text. */
 	leading?: ReactNode;
 	/** Shown inside the border, after the text. */
 	trailing?: ReactNode;
-	inputRef?: (input: Pick<TextInput, 'focus'> | null | undefined) => void;
+	inputRef?: (input: FieldHandle) => void;
 }
 
 export function TextField({
@@ -32,6 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const palette = usePalette();
 	const sheet = useContext(SheetContext);
+	const frameRef = useRef<FieldHandle>(null);
 	const offsetYRef = useRef(0);
 	const [isFocused, setIsFocused] = useState(false);
 	// A sheet moves above the keyboard only for its own input component.
@@ -42,14 +43,20 @@ export function TextField({
 		sheet?.revealField(offsetYRef.current);
 	}
 
+	function handleInputRef(input: FieldHandle | null | undefined): void {
+		// Gaining focus scrolls an input into view. One that already has it needs its frame to scroll.
+		if (input) inputRef?.({ focus: () => (isFocused ? frameRef.current : input)?.focus() });
+	}
+
 	return (
 		<FieldFrame
 			{...{ label, isLabelHidden, hint, error, className, isFocused }}
+			frameRef={frameRef}
 			onLayout={(event) => (offsetYRef.current = event.nativeEvent.layout.y)}>
 			<View className='flex-row items-center gap-2 px-3'>
 				{leading}
 				<Input
-					ref={inputRef}
+					ref={handleInputRef}
 					aria-label={label}
 					accessibilityHint={error ?? hint}
 					placeholderTextColor={palette.textMuted}

@@ -2,15 +2,15 @@ import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
+import { resolveInvoiceTerms } from '@/domain/forms/invoiceTerms';
 import { suggestInvoiceNumber } from '@/domain/invoices/invoiceNumber';
 import { type InvoiceInput, validateInvoice } from '@/domain/invoices/invoiceValidation';
 import type { Invoice, RecordCollections } from '@/types/records';
-import { addCalendarDays } from '@/utils/calendar';
 import { isCurrencyCode } from '@/utils/currencies';
 import { toDecimalText } from '@/utils/money';
 
 export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
-export const DEFAULT_PAYMENT_TERM_DAYS = 30;
+export { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceTerms';
 
 const valuesSchema = z.object({
 	isNewClient: z.boolean(),
@@ -42,9 +42,7 @@ export function getNewInvoiceValues(
 		clientName: '',
 		number: suggestInvoiceNumber(records.invoices),
 		amount: '',
-		currency: records.settings.lastCurrency,
-		issueDate: today,
-		dueDate: addCalendarDays(today, DEFAULT_PAYMENT_TERM_DAYS),
+		...resolveInvoiceTerms(records, clientId, {}, today),
 		reference: '',
 		notes: '',
 	};

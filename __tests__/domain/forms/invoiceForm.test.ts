@@ -32,8 +32,9 @@ describe('invoice form', () => {
 
 		it('should continue from the last invoice', () => {
 			const records = buildRecords({
-				invoices: [buildInvoice()],
-				settings: { lastCurrency: 'GBP' },
+				invoices: [
+					buildInvoice({ currency: 'GBP', issueDate: '2027-01-01', dueDate: '2027-01-15' }),
+				],
 			});
 			expect(getNewInvoiceValues(records, 'client-1', buildContext())).toMatchObject({
 				isNewClient: false,
@@ -41,7 +42,7 @@ describe('invoice form', () => {
 				number: 'INV-2',
 				currency: 'GBP',
 				issueDate: '2027-03-02',
-				dueDate: '2027-04-01',
+				dueDate: '2027-03-16',
 			});
 		});
 	});
