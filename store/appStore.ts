@@ -41,6 +41,8 @@ export function createAppStore(services: Services): AppStore {
 	state.subscribe((current, previous) => {
 		const hasChanged = current.records !== previous.records || current.context !== previous.context;
 		if (hasChanged) void noticeActions.syncNotices();
+		// A purchase or a lapse can change the schedule.
+		if (current.context.isPro !== previous.context.isPro) void writer.refreshDate();
 	});
 
 	async function loadApp(): Promise<void> {

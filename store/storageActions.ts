@@ -1,3 +1,4 @@
+import { getEffectiveSchedule } from '@/domain/followUp/schedule';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import { type RecordChange } from '@/domain/records/undo';
@@ -14,7 +15,12 @@ export interface StorageActions {
 export function createStorageActions(writer: RecordWriter): StorageActions {
 	return {
 		restoreRecords: (restoredRecords) =>
-			writer.replaceRecords((_records, context) => reconcileAllInvoices(restoredRecords, context)),
+			writer.replaceRecords((_records, context) =>
+				reconcileAllInvoices(restoredRecords, {
+					...context,
+					schedule: getEffectiveSchedule(restoredRecords.settings, context.isPro),
+				}),
+			),
 		eraseRecords: () =>
 			writer.commitRecords((_records, { locale }) => createEmptyRecords(locale.currency)),
 	};

@@ -88,7 +88,7 @@ describe('Backup', () => {
 
 			await pressButton('Replace and restore');
 
-			expect(await services.notifier.getScheduled()).toHaveLength(4);
+			expect(await services.notifier.getScheduled()).toHaveLength(6);
 		});
 
 		it('should turn notifications off on a device without the permission', async () => {

@@ -19,7 +19,7 @@ describe('Erase all data', () => {
 	it('should cancel the pending notices', async () => {
 		const settings = { notificationsOn: true };
 		const { services } = await renderApp({ invoices, settings, route: '/settings' });
-		expect(services.notifier.getScheduledNotices()).toHaveLength(1);
+		expect(services.notifier.getScheduledNotices()).toHaveLength(3);
 
 		await pressButton('Erase all data');
 		await pressButton('Erase everything');
