@@ -42,9 +42,10 @@ const MAX_WARNING_DAYS_OVERDUE = 7;
 
 /** Returns the due date in words for an active invoice, and otherwise its status. */
 export function describeDueStatus(
-	{ invoice, daysOverdue }: InvoiceBalance,
+	{ invoice, daysOverdue, isBadDebt }: InvoiceBalance,
 	{ today, formatter }: QueryContext,
 ): { label: string; tone: Tone } {
+	if (isBadDebt) return { label: 'Written off', tone: 'neutral' };
 	if (invoice.status === 'paid') return { label: STATUS_LABELS.paid, tone: 'success' };
 	if (invoice.status === 'archived') return { label: STATUS_LABELS.archived, tone: 'neutral' };
 	if (daysOverdue > 0) {

@@ -26,7 +26,7 @@ export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 	const { invoice } = invoiceRecords;
 	const client = getClient(useRecords(), invoice.clientId);
 	const balance = getInvoiceBalance(invoiceRecords, context.today);
-	const { receivedMinor } = balance;
+	const { receivedMinor, writtenOffMinor } = balance;
 
 	return (
 		<Card className='p-4'>
@@ -59,6 +59,11 @@ export function BalanceCard({ invoiceRecords }: BalanceCardProps): ReactNode {
 				<AppText variant='caption' color={receivedMinor > 0 ? 'success' : 'textMuted'}>
 					{formatMoney(receivedMinor, invoice.currency)} paid
 				</AppText>
+				{writtenOffMinor > 0 && (
+					<AppText variant='caption' color='textMuted'>
+						{formatMoney(writtenOffMinor, invoice.currency)} written off
+					</AppText>
+				)}
 				<AppText variant='caption' color='textMuted'>
 					{formatMoney(invoice.amountMinor, invoice.currency)} total
 				</AppText>

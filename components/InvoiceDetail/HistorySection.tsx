@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { upperFirst } from 'es-toolkit/string';
+
 import { type Appearance, STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,7 +12,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { describeEvent } from '@/domain/history/eventDescriptions';
-import { findLastSentReminder, getEventDate, sortEventsNewestFirst } from '@/domain/history/events';
+import { getContacts, getEventDate, sortEventsNewestFirst } from '@/domain/history/events';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
@@ -20,7 +22,8 @@ import { joinDetails } from '@/utils/text';
 
 interface HistorySectionProps {
 	invoiceRecords: InvoiceRecords;
-	onAddNote: () => void;
+	/** Called without `eventId` to add a note. */
+	onOpenNote: (eventId?: string) => void;
 }
 
 const IMPORT_APPEARANCE: Appearance = { icon: 'file-import-outline', tone: 'neutral' };
@@ -48,7 +51,7 @@ const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 	note: { icon: 'note-text-outline', tone: 'neutral' },
 };
 
-export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProps): ReactNode {
+export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionProps): ReactNode {
 	const { invoice, events } = invoiceRecords;
 	const { removeLastReminder } = useActions();
 	const formatter = useFormatter();
@@ -56,18 +59,19 @@ export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProp
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
-	const removableEvent = invoice.status === 'active' ? findLastSentReminder(events) : undefined;
+	const removableEvent = invoice.status === 'active' ? getContacts(events).at(-1) : undefined;
+	const removableNoun = removableEvent?.kind === 'call_logged' ? 'call' : 'reminder';
 
 	async function handleRemove(eventId: string): Promise<void> {
 		showSavedToast(
-			'Reminder removed',
+			`${upperFirst(removableNoun)} removed`,
 			await removeLastReminder({ invoiceId: invoice.id, eventId }),
 		);
 	}
 
 	function confirmRemoval(eventId: string): void {
 		showDialog({
-			title: 'Remove this reminder?',
+			title: `Remove this ${removableNoun}?`,
 			message: 'It leaves the history, and the invoice goes back to the step it was on before.',
 			choices: [
 				{ label: 'Remove', variant: 'danger', onPress: () => runTask(() => handleRemove(eventId)) },
@@ -76,20 +80,31 @@ export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProp
 	}
 
 	function renderEvent(event: FollowUpEvent): ReactNode {
+		if (event.kind === 'note') {
+			return (
+				<ListRow
+					key={event.id}
+					{...EVENT_APPEARANCES.note}
+					title={event.summary}
+					subtitle={formatDateTime(event.at)}
+					onPress={() => onOpenNote(event.id)}
+				/>
+			);
+		}
+
 		// A promise breaks on a date, at no particular time.
 		const hasTime = event.kind !== 'promise_broken';
-		const note = event.kind === 'note' ? undefined : event.summary;
 		return (
 			<ListRow
 				key={event.id}
 				{...EVENT_APPEARANCES[event.kind]}
-				title={joinDetails(describeEvent(event, invoiceRecords, formatter), note)}
+				title={joinDetails(describeEvent(event, invoiceRecords, formatter), event.summary)}
 				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(getEventDate(event))}
 				trailing={
 					event === removableEvent && (
 						<IconButton
 							icon='undo-variant'
-							label='Remove reminder'
+							label={`Remove ${removableNoun}`}
 							onPress={() => confirmRemoval(event.id)}
 						/>
 					)
@@ -100,7 +115,10 @@ export function HistorySection({ invoiceRecords, onAddNote }: HistorySectionProp
 
 	return (
 		<View>
-			<SectionHeader title='History' action={<TextButton label='Add note' onPress={onAddNote} />} />
+			<SectionHeader
+				title='History'
+				action={<TextButton label='Add note' onPress={() => onOpenNote()} />}
+			/>
 			<RowGroup>
 				{sortEventsNewestFirst(events).map(renderEvent)}
 				<ListRow

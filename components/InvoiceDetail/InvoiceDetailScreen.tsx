@@ -6,15 +6,12 @@ import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { ActiveInvoiceActions } from '@/components/InvoiceDetail/ActiveInvoiceActions';
 import { BalanceCard } from '@/components/InvoiceDetail/BalanceCard';
 import { HistorySection } from '@/components/InvoiceDetail/HistorySection';
+import { InvoiceDetailSheet } from '@/components/InvoiceDetail/InvoiceDetailSheet';
 import { NextStepCard } from '@/components/InvoiceDetail/NextStepCard';
 import { PaidCard } from '@/components/InvoiceDetail/PaidCard';
 import { PaymentsSection } from '@/components/InvoiceDetail/PaymentsSection';
 import { UnarchiveButton } from '@/components/InvoiceDetail/UnarchiveButton';
-import { InvoiceMenuSheet } from '@/components/InvoiceSheets/InvoiceMenuSheet';
-import { NoteSheet } from '@/components/InvoiceSheets/NoteSheet';
-import { PauseSheet } from '@/components/InvoiceSheets/PauseSheet';
-import { PaymentSheet } from '@/components/InvoiceSheets/PaymentSheet';
-import { PromiseSheet } from '@/components/InvoiceSheets/PromiseSheet';
+import type { InvoiceSheetRequest } from '@/components/InvoiceSheets/invoiceSheet';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -27,31 +24,21 @@ interface InvoiceDetailScreenProps {
 	invoiceId: string;
 }
 
-type SheetName = 'menu' | 'payment' | 'promise' | 'pause' | 'note';
-
 export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): ReactNode {
 	const invoiceRecords = useInvoiceRecords(invoiceId);
-	const [sheetName, setSheetName] = useState<SheetName>();
+	const [sheet, setSheet] = useState<InvoiceSheetRequest>();
 	if (!invoiceRecords) return <NotFoundScreen subject='invoice' />;
 
 	const { number, status } = invoiceRecords.invoice;
-	const sheetProps = { invoiceRecords, onClose: (): void => setSheetName(undefined) };
-	const sheets: Record<SheetName, ReactNode> = {
-		menu: <InvoiceMenuSheet {...sheetProps} onPause={() => setSheetName('pause')} />,
-		payment: <PaymentSheet {...sheetProps} />,
-		promise: <PromiseSheet {...sheetProps} />,
-		pause: <PauseSheet {...sheetProps} />,
-		note: <NoteSheet {...sheetProps} />,
-	};
 	const footers: Record<InvoiceStatus, ReactNode> = {
 		active: (
 			<ActiveInvoiceActions
 				invoiceRecords={invoiceRecords}
-				onRecordPromise={() => setSheetName('promise')}
-				onLogPayment={() => setSheetName('payment')}
+				onRecordPromise={() => setSheet({ name: 'promise' })}
+				onLogPayment={() => setSheet({ name: 'payment' })}
 			/>
 		),
-		archived: <UnarchiveButton invoiceId={invoiceId} />,
+		archived: <UnarchiveButton invoiceRecords={invoiceRecords} />,
 		paid: null,
 	};
 
@@ -67,28 +54,35 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 					<IconButton
 						icon='dots-vertical'
 						label='More actions'
-						onPress={() => setSheetName('menu')}
+						onPress={() => setSheet({ name: 'menu' })}
 					/>
 				</ScreenHeader>
 			}
 			footerKey={status}
 			footer={footers[status]}
-			sheet={sheetName && sheets[sheetName]}>
+			sheet={
+				sheet && (
+					<InvoiceDetailSheet invoiceRecords={invoiceRecords} request={sheet} onChange={setSheet} />
+				)
+			}>
 			<ScrollContent
 				secondColumn={
 					<>
-						{invoiceRecords.payments.length > 0 && (
-							<PaymentsSection invoiceRecords={invoiceRecords} />
-						)}
+						<PaymentsSection
+							invoiceRecords={invoiceRecords}
+							onEditPayment={({ id }) => setSheet({ name: 'payment', paymentId: id })}
+						/>
 						<HistorySection
 							invoiceRecords={invoiceRecords}
-							onAddNote={() => setSheetName('note')}
+							onOpenNote={(eventId) => setSheet({ name: 'note', eventId })}
 						/>
 					</>
 				}>
 				{status === 'paid' && <PaidCard invoiceRecords={invoiceRecords} />}
 				<BalanceCard invoiceRecords={invoiceRecords} />
-				{status === 'active' && <NextStepCard invoiceRecords={invoiceRecords} />}
+				{status === 'active' && (
+					<NextStepCard invoiceRecords={invoiceRecords} onOpenSheet={setSheet} />
+				)}
 				{status === 'archived' && (
 					<Banner
 						icon='archive-outline'

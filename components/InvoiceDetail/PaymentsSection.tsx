@@ -1,52 +1,103 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useConfirmPaymentDeletion } from '@/components/InvoiceDetail/useConfirmPaymentDeletion';
+import { useConfirmDeletion } from '@/components/InvoiceDetail/useConfirmDeletion';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import { WRITE_OFF_REASON_LABELS } from '@/domain/payments/writeOffs';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
-import type { Payment } from '@/types/records';
+import type { Payment, WriteOff } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
+import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
 interface PaymentsSectionProps {
 	invoiceRecords: InvoiceRecords;
+	onEditPayment: (payment: Payment) => void;
 }
 
-export function PaymentsSection({ invoiceRecords }: PaymentsSectionProps): ReactNode {
-	const { invoice, payments } = invoiceRecords;
-	const { formatMoney, formatShortDate } = useFormatter();
-	const confirmDeletion = useConfirmPaymentDeletion(invoice);
-	const newestFirst = [...payments].sort((first, second) => compareDates(second.date, first.date));
+function describePaymentDate(payment: Payment, { formatShortDate }: Formatter): string {
+	if (payment.isDateEstimated) return 'Date unknown';
+	const dateText = formatShortDate(payment.date);
+	return payment.isDateApproximate ? `About ${dateText}` : dateText;
+}
+
+/** Lists payments and write-offs, newest first. Renders nothing when there are none. */
+export function PaymentsSection({
+	invoiceRecords,
+	onEditPayment,
+}: PaymentsSectionProps): ReactNode {
+	const { invoice, payments, writeOffs } = invoiceRecords;
+	const formatter = useFormatter();
+	const { confirmPaymentDeletion, confirmWriteOffDeletion } = useConfirmDeletion(invoice);
+	const entries = [...writeOffs, ...payments].sort((first, second) =>
+		compareDates(second.date, first.date),
+	);
+	if (entries.length === 0) return null;
 
 	function renderPayment(payment: Payment): ReactNode {
-		const amount = formatMoney(payment.amountMinor, invoice.currency);
-		const dateText = payment.isDateEstimated ? 'Date unknown' : formatShortDate(payment.date);
+		const amount = formatter.formatMoney(payment.amountMinor, invoice.currency);
+		const details = joinDetails(describePaymentDate(payment, formatter), payment.note);
 		return (
-			<ListRow
-				key={payment.id}
-				icon='cash-check'
-				tone='success'
-				title={amount}
-				subtitle={joinDetails(dateText, payment.note)}
-				trailing={
-					<IconButton
-						icon='trash-can-outline'
-						label={`Delete payment of ${amount}`}
-						onPress={() => confirmDeletion(payment)}
+			<View key={payment.id} className='-mr-2 flex-row items-center gap-2'>
+				<Touchable
+					role='button'
+					aria-label={`Edit payment of ${amount}, ${details}`}
+					onPress={() => onEditPayment(payment)}
+					className='flex-1 active:opacity-60'>
+					<ListRow
+						icon='cash-check'
+						tone='success'
+						title={amount}
+						subtitle={details}
+						trailing={<Icon name='pencil-outline' size={22} color='primary' />}
 					/>
-				}
-			/>
+				</Touchable>
+				<IconButton
+					icon='trash-can-outline'
+					label={`Delete payment of ${amount}`}
+					onPress={() => confirmPaymentDeletion(payment)}
+				/>
+			</View>
+		);
+	}
+
+	function renderWriteOff(writeOff: WriteOff): ReactNode {
+		const { id, amountMinor, date, reason, note } = writeOff;
+		const amount = formatter.formatMoney(amountMinor, invoice.currency);
+		return (
+			<View key={id} className='-mr-2'>
+				<ListRow
+					icon='cash-minus'
+					title={amount}
+					subtitle={joinDetails(
+						formatter.formatShortDate(date),
+						WRITE_OFF_REASON_LABELS[reason],
+						note,
+					)}
+					trailing={
+						<IconButton
+							icon='trash-can-outline'
+							label={`Delete write-off of ${amount}`}
+							onPress={() => confirmWriteOffDeletion(writeOff)}
+						/>
+					}
+				/>
+			</View>
 		);
 	}
 
 	return (
 		<View>
-			<SectionHeader title='Payments' />
-			<RowGroup>{newestFirst.map(renderPayment)}</RowGroup>
+			<SectionHeader title={writeOffs.length > 0 ? 'Payments and write-offs' : 'Payments'} />
+			<RowGroup>
+				{entries.map((entry) => ('reason' in entry ? renderWriteOff(entry) : renderPayment(entry)))}
+			</RowGroup>
 		</View>
 	);
 }

@@ -8,14 +8,21 @@ import type { NextAction } from '@/domain/followUp/nextAction';
 import { describePause } from '@/domain/followUp/pauseState';
 import { getEffectiveStep, FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
-import { describePromise } from '@/domain/promises/promiseState';
-import type { ReminderStep } from '@/types/records';
+import { describeRemainingPromise } from '@/domain/promises/promiseState';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { PaymentPromise, PlanInterval, ReminderStep } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
 interface NextStepSummary extends Appearance {
 	title: string;
 	subtitle: string;
 }
+
+const PLAN_NAMES: Record<PlanInterval, string> = {
+	weekly: 'Weekly plan',
+	biweekly: 'Every 2 weeks',
+	monthly: 'Monthly plan',
+};
 
 function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
 	const stage = STEP_STAGES[step];
@@ -26,11 +33,17 @@ function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
 	};
 }
 
+function describePromiseTerms({ plan, note }: PaymentPromise): string {
+	if (!plan) return note ?? 'Follow-ups wait until then';
+	return joinDetails(PLAN_NAMES[plan.interval], note ?? 'follow-ups wait while it is kept');
+}
+
 export function getNextStepSummary(
 	action: NextAction,
-	currency: string,
-	{ today, isPro, formatter }: QueryContext,
+	invoiceRecords: InvoiceRecords,
+	context: QueryContext,
 ): NextStepSummary {
+	const { today, isPro, formatter } = context;
 	switch (action.kind) {
 		case 'send_reminder':
 			return getStepSummary(getEffectiveStep(action.step, isPro), 'today');
@@ -46,15 +59,15 @@ export function getNextStepSummary(
 			return {
 				icon: 'handshake-outline',
 				tone: 'success',
-				title: describePromise(action.promise, currency, formatter),
-				subtitle: action.promise.note ?? 'Follow-ups wait until then',
+				title: describeRemainingPromise(invoiceRecords, action.promise, context),
+				subtitle: describePromiseTerms(action.promise),
 			};
 		case 'follow_up_promise':
 			return {
 				...STAGE_APPEARANCES.promise_follow_up,
 				title: 'Promise broken',
 				subtitle: joinDetails(
-					describePromise(action.promise, currency, formatter),
+					describeRemainingPromise(invoiceRecords, action.promise, context),
 					'follow-up due today',
 				),
 			};
@@ -74,12 +87,19 @@ export function getNextStepSummary(
 				subtitle: `Step ${action.step}, due ${dateText}, is part of Pro`,
 			};
 		}
-		default:
+		case 'log_payment':
 			return {
 				icon: 'flag-checkered',
 				tone: 'neutral',
 				title: 'All reminders sent',
-				subtitle: 'Log the payment when it arrives, or send the final reminder again',
+				subtitle: `Log the payment when it arrives, or decide what's next on ${formatter.formatShortDate(action.date)}`,
+			};
+		case 'decide':
+			return {
+				icon: 'flag-checkered',
+				tone: 'warning',
+				title: 'Still unpaid after the final reminder',
+				subtitle: 'Call, wait a little longer or write it off',
 			};
 	}
 }

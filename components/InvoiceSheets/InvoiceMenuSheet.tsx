@@ -1,28 +1,35 @@
 import type { ReactNode } from 'react';
 
-import type { InvoiceSheetProps } from '@/components/InvoiceSheets/invoiceSheet';
+import { describeArchiveEffects } from '@/components/InvoiceSheets/archiveEffects';
+import type {
+	InvoiceSheetProps,
+	InvoiceSheetRequest,
+} from '@/components/InvoiceSheets/invoiceSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { findActivePause } from '@/domain/followUp/pauseState';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { findLatestPromise } from '@/domain/promises/promiseState';
 import { closeScreen, openClient } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 
 interface InvoiceMenuSheetProps extends InvoiceSheetProps {
-	onPause: () => void;
+	onOpenSheet: (request: InvoiceSheetRequest) => void;
 }
 
 export function InvoiceMenuSheet({
-	invoiceRecords: { invoice },
-	onPause,
+	invoiceRecords,
+	onOpenSheet,
 	onClose,
 }: InvoiceMenuSheetProps): ReactNode {
 	const { archiveInvoice, deleteInvoice } = useActions();
-	const { today } = useQueryContext();
+	const { invoice, promises } = invoiceRecords;
+	const context = useQueryContext();
 	const { runTask } = useTask();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
@@ -35,6 +42,18 @@ export function InvoiceMenuSheet({
 	async function handleArchive(): Promise<void> {
 		showSavedToast('Invoice archived', await archiveInvoice(invoice.id));
 		onClose();
+	}
+
+	function confirmArchive(): void {
+		const message = describeArchiveEffects(invoiceRecords, context);
+		const onPress = (): void => runTask(handleArchive);
+		if (message)
+			showDialog({
+				title: `Archive ${invoice.number}?`,
+				message,
+				choices: [{ label: 'Archive', onPress }],
+			});
+		else onPress();
 	}
 
 	async function handleDelete(): Promise<void> {
@@ -57,9 +76,25 @@ export function InvoiceMenuSheet({
 				{invoice.status === 'active' && (
 					<ListRow
 						icon='pause-circle-outline'
-						title={findActivePause(invoice, today) ? 'Edit pause' : 'Pause'}
+						title={findActivePause(invoice, context.today) ? 'Edit pause' : 'Pause'}
 						subtitle='Snooze it, or mark it as disputed'
-						onPress={onPause}
+						onPress={() => onOpenSheet({ name: 'pause' })}
+					/>
+				)}
+				{findLatestPromise(promises)?.state === 'broken' && (
+					<ListRow
+						icon='calendar-edit'
+						title='Edit broken promise'
+						subtitle='Correct its date, or clear it'
+						onPress={() => onOpenSheet({ name: 'promise', isCorrection: true })}
+					/>
+				)}
+				{getOutstandingMinor(invoiceRecords) > 0 && (
+					<ListRow
+						icon='cash-minus'
+						title='Write off'
+						subtitle="A fee, a discount, or money that won't come"
+						onPress={() => onOpenSheet({ name: 'writeOff' })}
 					/>
 				)}
 				<ListRow
@@ -74,7 +109,7 @@ export function InvoiceMenuSheet({
 						title='Archive'
 						subtitle='Keep it, outside the queue and totals'
 						trailing={null}
-						onPress={() => runTask(handleArchive)}
+						onPress={confirmArchive}
 					/>
 				)}
 				<ListRow

@@ -6,6 +6,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { PAUSE_ICONS } from '@/components/Invoice/invoiceAppearance';
 import { getDateInOneWeek, getDateShortcuts } from '@/components/InvoiceSheets/dateShortcuts';
 import type { InvoiceSheetProps } from '@/components/InvoiceSheets/invoiceSheet';
+import { Banner } from '@/components/ui/Banner';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { FormDateField } from '@/components/ui/FormDateField';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -13,6 +14,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
 import { PAUSE_REASON_LABELS, findActivePause } from '@/domain/followUp/pauseState';
 import { createPauseFormSchema } from '@/domain/forms/pauseForm';
+import { describeRemainingPromise, findOpenPromise } from '@/domain/promises/promiseState';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { PAUSE_REASONS } from '@/types/records';
@@ -24,10 +26,13 @@ const REASON_CHOICES = PAUSE_REASONS.map((reason) => ({
 	icon: PAUSE_ICONS[reason],
 }));
 
-export function PauseSheet({ invoiceRecords: { invoice }, onClose }: InvoiceSheetProps): ReactNode {
+export function PauseSheet({ invoiceRecords, onClose }: InvoiceSheetProps): ReactNode {
 	const { pauseInvoice } = useActions();
 	const showSavedToast = useSavedToast();
-	const { today } = useQueryContext();
+	const context = useQueryContext();
+	const { today } = context;
+	const { invoice, promises } = invoiceRecords;
+	const promise = findOpenPromise(promises);
 	const pause = findActivePause(invoice, today);
 	const form = useForm({
 		resolver: zodResolver(createPauseFormSchema(today)),
@@ -47,6 +52,13 @@ export function PauseSheet({ invoiceRecords: { invoice }, onClose }: InvoiceShee
 			saveLabel='Save pause'
 			onSave={async (input) => showSavedToast('Follow-ups paused', await pauseInvoice(input))}
 			onClose={onClose}>
+			{promise && (
+				<Banner
+					icon='handshake-outline'
+					tone='warning'
+					message={`${describeRemainingPromise(invoiceRecords, promise, context)}. Pausing clears this promise.`}
+				/>
+			)}
 			<Controller
 				control={form.control}
 				name='reason'

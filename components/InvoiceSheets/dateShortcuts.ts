@@ -1,6 +1,14 @@
+import { nextFriday } from 'date-fns/nextFriday';
+
 import type { Choice } from '@/components/ui/ChoiceChips';
 import type { IsoDate } from '@/types/records';
-import { addCalendarDays, getMonthEndDate } from '@/utils/calendar';
+import {
+	addCalendarDays,
+	compareDates,
+	getMonthEndDate,
+	toIsoDate,
+	toLocalInstant,
+} from '@/utils/calendar';
 
 export function getDateInOneWeek(today: IsoDate): IsoDate {
 	return addCalendarDays(today, 7);
@@ -13,4 +21,13 @@ export function getDateShortcuts(today: IsoDate): Choice<IsoDate>[] {
 		{ label: 'In a week', value: getDateInOneWeek(today) },
 		{ label: 'End of month', value: getMonthEndDate(today) },
 	].filter(({ value }) => value > today);
+}
+
+/** Adds the first Friday after `today`, which replaces any other shortcut to that date. */
+export function getPromiseDateShortcuts(today: IsoDate): Choice<IsoDate>[] {
+	const friday = { label: 'Friday', value: toIsoDate(nextFriday(toLocalInstant(today))) };
+	const otherShortcuts = getDateShortcuts(today).filter(({ value }) => value !== friday.value);
+	return [...otherShortcuts, friday].sort((first, second) =>
+		compareDates(first.value, second.value),
+	);
 }

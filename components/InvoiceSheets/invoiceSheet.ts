@@ -3,6 +3,13 @@ import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
+/** A sheet of Invoice Detail, with the record that it edits. */
+export type InvoiceSheetRequest =
+	| { name: 'menu' | 'pause' | 'writeOff' }
+	| { name: 'payment'; paymentId?: string }
+	| { name: 'promise'; isCorrection?: boolean }
+	| { name: 'note'; eventId?: string };
+
 export interface InvoiceSheetProps {
 	invoiceRecords: InvoiceRecords;
 	onClose: () => void;

@@ -1,45 +1,59 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Control } from 'react-hook-form';
-
 import { describeDueStatus, getToneTextColor } from '@/components/Invoice/invoiceAppearance';
 import { AppText } from '@/components/ui/AppText';
-import { FormAmountField } from '@/components/ui/FormAmountField';
-import type { SplitPaymentValues } from '@/domain/forms/splitPaymentForm';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useAmountFieldProps } from '@/components/ui/useAmountFieldProps';
+import { describePause, findActiveDispute } from '@/domain/followUp/pauseState';
 import type { InvoiceBalance } from '@/domain/invoices/balance';
-import type { SplitPaymentInput } from '@/domain/payments/splitPayments';
-import { useQueryContext } from '@/hooks/useAppState';
+import { describeRemainingPromise, findOpenPromise } from '@/domain/promises/promiseState';
+import { joinInvoiceRecords } from '@/domain/records/recordIndex';
+import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 
-interface AllocationRowProps {
-	control: Control<SplitPaymentValues, unknown, SplitPaymentInput>;
-	index: number;
+interface AllocationRowProps extends Pick<
+	TextFieldProps,
+	'value' | 'error' | 'inputRef' | 'onChangeText'
+> {
 	balance: InvoiceBalance;
 }
 
-export function AllocationRow({ control, index, balance }: AllocationRowProps): ReactNode {
+export function AllocationRow({ balance, ...fieldProps }: AllocationRowProps): ReactNode {
 	const context = useQueryContext();
 	const { isCompact } = useLayout();
-	const { number, currency } = balance.invoice;
+	const { invoice } = balance;
+	const amountFieldProps = useAmountFieldProps(invoice.currency);
+	const invoiceRecords = joinInvoiceRecords(useRecords(), invoice);
 	const dueStatus = describeDueStatus(balance, context);
+	const dispute = findActiveDispute(invoice, context.today);
+	const promise = findOpenPromise(invoiceRecords.promises);
 	return (
 		<View className={isCompact ? 'gap-2 py-3' : 'flex-row gap-3 py-3'}>
 			<View className='shrink grow'>
-				<AppText variant='mono'>{number}</AppText>
+				<AppText variant='mono'>{invoice.number}</AppText>
 				<AppText variant='footnote' color='textMuted'>
-					{context.formatter.formatMoney(balance.outstandingMinor, currency)} outstanding
+					{context.formatter.formatMoney(balance.outstandingMinor, invoice.currency)} outstanding
 				</AppText>
 				<AppText variant='footnote' color={getToneTextColor(dueStatus.tone)}>
 					{dueStatus.label}
 				</AppText>
+				{dispute && (
+					<AppText variant='footnote' color='warning'>
+						{describePause(dispute, context.formatter)}
+					</AppText>
+				)}
+				{promise && (
+					<AppText variant='footnote' color='success'>
+						{describeRemainingPromise(invoiceRecords, promise, context)}
+					</AppText>
+				)}
 			</View>
-			<FormAmountField
-				control={control}
-				name={`allocations.${index}`}
-				label={`Amount for ${number}`}
+			<TextField
+				{...amountFieldProps}
+				{...fieldProps}
+				label={`Amount for ${invoice.number}`}
 				isLabelHidden
-				currency={currency}
 				trailing={null}
 				className={isCompact ? undefined : 'mt-0.5 w-36'}
 			/>

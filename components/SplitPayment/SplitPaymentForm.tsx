@@ -2,86 +2,115 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 
+import { buildEarlyDateDialog } from '@/components/InvoiceSheets/paymentDialogs';
 import { AllocationRow } from '@/components/SplitPayment/AllocationRow';
+import { UnassignedAmount } from '@/components/SplitPayment/UnassignedAmount';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { FormAmountField } from '@/components/ui/FormAmountField';
 import { FormDateField } from '@/components/ui/FormDateField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextField } from '@/components/ui/TextField';
+import { useAmountFieldProps } from '@/components/ui/useAmountFieldProps';
 import { useActions } from '@/context/AppContext';
-import {
-	createSplitPaymentFormSchema,
-	getFullPaymentValues,
-	getAllocationTexts,
-} from '@/domain/forms/splitPaymentForm';
+import type { Dialog } from '@/context/DialogContext';
+import { createSplitPaymentFormSchema, resolveSplit } from '@/domain/forms/splitPaymentForm';
+import { isBeforeIssueDate } from '@/domain/payments/payments';
 import type { PayableInvoices, SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 
 interface SplitPaymentFormProps {
 	clientName: string;
-	/** One per currency. */
+	/** One per currency. They follow the records, so a currency can disappear while the form is open. */
 	payables: PayableInvoices[];
-	initialPayable: PayableInvoices;
+	initialCurrency: string;
 }
 
 export function SplitPaymentForm({
 	clientName,
 	payables,
-	initialPayable,
+	initialCurrency,
 }: SplitPaymentFormProps): ReactNode {
 	const { logSplitPayment } = useActions();
 	const showSavedToast = useSavedToast();
 	const context = useQueryContext();
-	const [payable, setPayable] = useState(initialPayable);
+	const [currency, setCurrency] = useState(initialCurrency);
+	const amountFieldProps = useAmountFieldProps(currency);
+	const payable = payables.find((entry) => entry.currency === currency) ?? {
+		currency,
+		balances: [],
+	};
 	const form = useForm({
 		resolver: zodResolver(createSplitPaymentFormSchema(payable, context)),
-		defaultValues: { ...getFullPaymentValues(payable, context), date: context.today, note: '' },
+		defaultValues: { amount: null, allocations: [], date: context.today, note: '' },
 	});
 	const { control } = form;
+	const { isSubmitted } = useFormState({ control });
+	const [amount, allocations] = useWatch({ control, name: ['amount', 'allocations'] });
+	const split = resolveSplit({ amount, allocations }, payable, context);
+	const firstInvalidAllocation = split.allocations.find(({ error }) => error);
 
-	function handleCurrencyChange(nextPayable: PayableInvoices): void {
-		if (nextPayable === payable) return;
-		setPayable(nextPayable);
-		const values = form.getValues();
-		const isAmountEdited = values.amount !== getFullPaymentValues(payable, context).amount;
-		const { amount } = isAmountEdited ? values : getFullPaymentValues(nextPayable, context);
-		const allocations = getAllocationTexts(amount, nextPayable, context);
-		form.reset({ ...values, amount, allocations }, { keepDefaultValues: true });
+	function findConfirmation(
+		input: SplitPaymentInput,
+		saveInput: (input: SplitPaymentInput) => void,
+	): Dialog | undefined {
+		const invoice = split.allocations.find(
+			({ amountMinor, balance }) =>
+				amountMinor > 0 && isBeforeIssueDate(input.date, balance.invoice),
+		)?.balance.invoice;
+		return (
+			invoice &&
+			buildEarlyDateDialog(input.date, invoice, context.formatter, () => saveInput(input))
+		);
 	}
 
-	function handleAmountChange(amountText: string): void {
-		form.setValue('allocations', getAllocationTexts(amountText, payable, context));
+	function handleAllocationChange(invoiceId: string, text: string): void {
+		const otherAllocations = form
+			.getValues('allocations')
+			.filter((entry) => entry.invoiceId !== invoiceId);
+		form.setValue('allocations', [...otherAllocations, { invoiceId, text }], { shouldDirty: true });
 	}
 
 	async function handleSave(input: SplitPaymentInput): Promise<void> {
-		const change = await logSplitPayment(input);
 		const invoiceCountText = context.formatter.formatCount(input.allocations.length, 'invoice');
-		showSavedToast(`Payment logged on ${invoiceCountText}`, change);
+		showSavedToast(`Payment logged on ${invoiceCountText}`, await logSplitPayment(input));
 	}
 
 	return (
-		<FormScreen title='Log payment' form={form} saveLabel='Save payment' onSave={handleSave}>
-			{payables.length > 1 && (
+		<FormScreen
+			title='Log payment'
+			form={form}
+			summary={<UnassignedAmount unassignedMinor={split.unassignedMinor} currency={currency} />}
+			saveLabel='Save payment'
+			findConfirmation={findConfirmation}
+			onSave={handleSave}>
+			{payables.some((entry) => entry.currency !== currency) && (
 				<ChoiceChips
 					label='Currency'
-					choices={payables.map((choice) => ({ value: choice, label: choice.currency }))}
-					value={payable}
-					onChange={handleCurrencyChange}
+					choices={payables.map((entry) => ({ value: entry.currency, label: entry.currency }))}
+					value={currency}
+					onChange={setCurrency}
 				/>
 			)}
-			<FormAmountField
+			<Controller
 				control={control}
 				name='amount'
-				label='Amount received'
-				hint={`From ${clientName}`}
-				variant='largeAmount'
-				currency={payable.currency}
-				onChangeText={handleAmountChange}
+				render={({ field }) => (
+					<TextField
+						{...amountFieldProps}
+						label='Amount received'
+						hint={`From ${clientName}`}
+						variant='largeAmount'
+						inputRef={field.ref}
+						value={split.total.text}
+						error={isSubmitted ? split.total.error : undefined}
+						onChangeText={field.onChange}
+					/>
+				)}
 			/>
 			<FormDateField control={control} name='date' label='Date' maximumDate={context.today} />
 			<FormTextField
@@ -92,16 +121,26 @@ export function SplitPaymentForm({
 			/>
 			<View>
 				<SectionHeader title='Split, oldest invoice first' />
-				<RowGroup>
-					{payable.balances.map((balance, index) => (
-						<AllocationRow
-							key={balance.invoice.id}
-							control={control}
-							index={index}
-							balance={balance}
-						/>
-					))}
-				</RowGroup>
+				<Controller
+					control={control}
+					name='allocations'
+					render={({ field }) => (
+						<RowGroup>
+							{split.allocations.map((allocation) => (
+								<AllocationRow
+									key={allocation.balance.invoice.id}
+									balance={allocation.balance}
+									inputRef={allocation === firstInvalidAllocation ? field.ref : undefined}
+									value={allocation.text}
+									error={isSubmitted ? allocation.error : undefined}
+									onChangeText={(text) =>
+										handleAllocationChange(allocation.balance.invoice.id, text)
+									}
+								/>
+							))}
+						</RowGroup>
+					)}
+				/>
 			</View>
 		</FormScreen>
 	);

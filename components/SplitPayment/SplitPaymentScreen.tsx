@@ -15,20 +15,20 @@ interface SplitPaymentScreenProps {
 export function SplitPaymentScreen({ clientId }: SplitPaymentScreenProps): ReactNode {
 	const records = useRecords();
 	const { today } = useQueryContext();
-	// Read once, because the form's allocations refer to these invoices by index.
-	const [payables] = useState(() => getPayableInvoices(records, clientId, today));
-	const [initialPayable] = payables;
+	const payables = getPayableInvoices(records, clientId, today);
+	// Read once, so that the form stays mounted when its own save pays the last invoice.
+	const [initialCurrency] = useState(payables[0]?.currency);
 	const client = findClient(records, clientId);
 
 	if (!client) return <NotFoundScreen subject='client' />;
-	if (!initialPayable) {
+	if (!initialCurrency) {
 		return <Redirect href={{ pathname: '/clients/[id]', params: { id: clientId } }} />;
 	}
 	return (
 		<SplitPaymentForm
 			clientName={client.name}
 			payables={payables}
-			initialPayable={initialPayable}
+			initialCurrency={initialCurrency}
 		/>
 	);
 }

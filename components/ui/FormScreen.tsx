@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useFormSubmit } from '@/components/ui/useFormSubmit';
+import { type FindConfirmation, useFormSubmit } from '@/components/ui/useFormSubmit';
 import { closeScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
@@ -14,7 +14,10 @@ interface FormScreenProps<Values extends FieldValues, Input> {
 	title: string;
 	form: UseFormReturn<Values, unknown, Input>;
 	children: ReactNode;
+	/** Stays visible above the save button. */
+	summary?: ReactNode;
 	saveLabel: string;
+	findConfirmation?: FindConfirmation<Input>;
 	onSave: (input: Input) => Promise<void>;
 	/** Navigates after a successful save. The default returns to the previous screen. */
 	onSaved?: () => void;
@@ -24,22 +27,32 @@ export function FormScreen<Values extends FieldValues, Input>({
 	title,
 	form,
 	children,
+	summary,
 	saveLabel,
+	findConfirmation,
 	onSave,
 	onSaved = closeScreen,
 }: FormScreenProps<Values, Input>): ReactNode {
 	const { isDirty } = useFormState({ control: form.control });
 	const { allowNavigation } = useDiscardGuard(isDirty);
-	const { isBusy, submitForm } = useFormSubmit(form, async (input) => {
+
+	async function handleSave(input: Input): Promise<void> {
 		await onSave(input);
 		allowNavigation();
 		onSaved();
-	});
+	}
+
+	const { isBusy, submitForm } = useFormSubmit(form, handleSave, findConfirmation);
 	return (
 		<Screen
 			header={<ScreenHeader title={title} />}
 			isFooterGuardedOnMount
-			footer={<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />}>
+			footer={
+				<>
+					{summary}
+					<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />
+				</>
+			}>
 			<ScrollContent>{children}</ScrollContent>
 		</Screen>
 	);

@@ -4,7 +4,7 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormSubmit } from '@/components/ui/useFormSubmit';
+import { type FindConfirmation, useFormSubmit } from '@/components/ui/useFormSubmit';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 interface FormSheetProps<Values extends FieldValues, Input> {
@@ -13,6 +13,7 @@ interface FormSheetProps<Values extends FieldValues, Input> {
 	form: UseFormReturn<Values, unknown, Input>;
 	children: ReactNode;
 	saveLabel: string;
+	findConfirmation?: FindConfirmation<Input>;
 	/** The sheet closes when this resolves. */
 	onSave: (input: Input) => Promise<void>;
 	onClose: () => void;
@@ -21,13 +22,18 @@ interface FormSheetProps<Values extends FieldValues, Input> {
 export function FormSheet<Values extends FieldValues, Input>({
 	form,
 	saveLabel,
+	findConfirmation,
 	onSave,
 	onClose,
 	...sheetProps
 }: FormSheetProps<Values, Input>): ReactNode {
 	const { isDirty } = useFormState({ control: form.control });
 	const { confirmDiscard } = useDiscardGuard(isDirty);
-	const { isBusy, submitForm } = useFormSubmit(form, (input) => onSave(input).then(onClose));
+	const { isBusy, submitForm } = useFormSubmit(
+		form,
+		(input) => onSave(input).then(onClose),
+		findConfirmation,
+	);
 	return (
 		<Sheet
 			{...sheetProps}

@@ -18,6 +18,11 @@ export function findActivePause({ pause }: Invoice, today: IsoDate): Pause | und
 	return pause && pause.startDate <= today && today < pause.resumeDate ? pause : undefined;
 }
 
+export function findActiveDispute(invoice: Invoice, today: IsoDate): Pause | undefined {
+	const pause = findActivePause(invoice, today);
+	return pause?.reason === 'disputed' ? pause : undefined;
+}
+
 /** Counts the overdue days before `date` that the invoice spent paused. */
 export function countPausedDays({ dueDate, pause }: Invoice, date: IsoDate): number {
 	if (!pause) return 0;

@@ -2,19 +2,39 @@ import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { type PaymentInput, validatePayment } from '@/domain/payments/payments';
+import { getPromisedAmounts } from '@/domain/promises/instalments';
+import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { IsoDate } from '@/types/records';
 
-const valuesSchema = z.object({ amount: z.string(), date: z.string(), note: z.string() });
+const valuesSchema = z.object({
+	amount: z.string(),
+	date: z.string(),
+	note: z.string(),
+	shouldWriteOffRemainder: z.boolean().optional(),
+});
+
+/** Returns what the client said that they would pay next, or else the whole balance. */
+export function getExpectedPaymentMinor(invoiceRecords: InvoiceRecords, today: IsoDate): number {
+	const outstandingMinor = getOutstandingMinor(invoiceRecords);
+	const promise = findUnpaidPromise(invoiceRecords);
+	if (!promise) return outstandingMinor;
+	return Math.min(
+		getPromisedAmounts(invoiceRecords, promise, today).remainingMinor,
+		outstandingMinor,
+	);
+}
 
 export function createPaymentFormSchema(
 	invoiceRecords: InvoiceRecords,
 	context: QueryContext,
 ): FormSchema<z.infer<typeof valuesSchema>, PaymentInput> {
 	const { id: invoiceId, currency } = invoiceRecords.invoice;
-	return valuesSchema.transform(({ amount, date, note }, refinement) => {
+	return valuesSchema.transform(({ amount, ...fields }, refinement) => {
 		const { amountMinor, error } = parseAmountField(amount, currency, context);
-		const input: PaymentInput = { invoiceId, amountMinor, date, note };
+		const input: PaymentInput = { invoiceId, amountMinor, ...fields };
 		addFieldErrors(refinement, { amount: error });
 		addFieldErrors(refinement, validatePayment(invoiceRecords, input, context));
 		return input;

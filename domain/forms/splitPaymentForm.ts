@@ -1,77 +1,123 @@
+import { compact } from 'es-toolkit/array';
 import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
 import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
-import { getCurrencyTotal, type InvoiceBalance, sumOutstanding } from '@/domain/invoices/balance';
+import { getCurrencyTotal, type InvoiceBalance } from '@/domain/invoices/balance';
 import { validatePaymentDetails } from '@/domain/payments/payments';
-import {
-	allocatePayment,
-	type PayableInvoices,
-	type PaymentAllocation,
-	type SplitPaymentInput,
-} from '@/domain/payments/splitPayments';
+import { type PayableInvoices, type SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { validateAmountWithinBalance } from '@/domain/validation';
 import { sumAmounts, toDecimalText } from '@/utils/money';
 
+/** Only what the user typed. `resolveSplit` derives the rest from the current balances. */
 const valuesSchema = z.object({
-	amount: z.string(),
-	/** One per balance, in the same order. An empty allocation pays nothing. */
-	allocations: z.array(z.string()),
+	amount: z.string().nullable(),
+	/** An empty `text` pays nothing. */
+	allocations: z.array(z.object({ invoiceId: z.string(), text: z.string() })),
 	date: z.string(),
 	note: z.string(),
 });
 
 export type SplitPaymentValues = z.infer<typeof valuesSchema>;
 
-/** Returns the allocation fields for a typed total. */
-export function getAllocationTexts(
-	amountText: string,
-	{ currency, balances }: PayableInvoices,
-	context: QueryContext,
-): string[] {
-	const totalMinor = parseAmountField(amountText, currency, context).amountMinor;
-	return allocatePayment(balances, totalMinor).map(({ amountMinor }) =>
-		amountMinor > 0 ? toDecimalText(amountMinor, currency, context.locale.decimalSeparator) : '',
-	);
+interface AmountField {
+	text: string;
+	amountMinor: number;
+	error?: string;
 }
 
-export function getFullPaymentValues(
-	payable: PayableInvoices,
-	context: QueryContext,
-): Pick<SplitPaymentValues, 'amount' | 'allocations'> {
-	const totalMinor = sumOutstanding(payable.balances);
-	const amount = toDecimalText(totalMinor, payable.currency, context.locale.decimalSeparator);
-	return { amount, allocations: getAllocationTexts(amount, payable, context) };
+export interface AllocationField extends AmountField {
+	balance: InvoiceBalance;
+}
+
+/** What the form shows, and what it saves. */
+export interface Split {
+	total: AmountField;
+	/** One per balance, in the same order. */
+	allocations: AllocationField[];
+	/** Negative when the allocations exceed the total. */
+	unassignedMinor: number;
 }
 
 function parseAllocation(
 	text: string,
-	{ invoice, outstandingMinor }: InvoiceBalance,
+	balance: InvoiceBalance,
 	context: QueryContext,
-): PaymentAllocation & { error?: string } {
-	const { id: invoiceId, currency } = invoice;
+): AllocationField {
+	const { currency } = balance.invoice;
 	const { amountMinor, error } = parseAmountField(text.trim() || '0', currency, context);
-	if (amountMinor === 0) return { invoiceId, amountMinor, error };
+	if (amountMinor === 0) return { balance, text, amountMinor, error };
 
-	const balance = { outstandingMinor, currency };
-	const balanceError = validateAmountWithinBalance(amountMinor, balance, context.formatter);
-	return { invoiceId, amountMinor, error: balanceError };
+	const balanceError = validateAmountWithinBalance(
+		amountMinor,
+		{ ...balance, currency },
+		context.formatter,
+	);
+	return { balance, text, amountMinor, error: balanceError };
+}
+
+/** Keeps each typed allocation, and spreads the rest of `totalMinor` over the other balances. */
+function resolveAllocations(
+	typedTexts: SplitPaymentValues['allocations'],
+	totalMinor: number,
+	{ currency, balances }: PayableInvoices,
+	context: QueryContext,
+): AllocationField[] {
+	const typedFields = balances.map((balance) => {
+		const typedText = typedTexts.find(({ invoiceId }) => invoiceId === balance.invoice.id);
+		return typedText && parseAllocation(typedText.text, balance, context);
+	});
+
+	let remainingMinor = Math.max(0, totalMinor - sumAmounts(compact(typedFields)));
+	return balances.map((balance, index) => {
+		const typedField = typedFields[index];
+		if (typedField) return typedField;
+
+		const amountMinor = Math.min(balance.outstandingMinor, remainingMinor);
+		remainingMinor -= amountMinor;
+		const text =
+			amountMinor > 0 ? toDecimalText(amountMinor, currency, context.locale.decimalSeparator) : '';
+		return { balance, text, amountMinor };
+	});
 }
 
 function validateTotal(
-	amountText: string,
-	allocations: PaymentAllocation[],
+	totalMinor: number,
+	assignedMinor: number,
 	{ currency, balances }: PayableInvoices,
-	context: QueryContext,
+	{ formatter }: QueryContext,
 ): string | undefined {
-	const { formatter } = context;
-	const { amountMinor, error } = parseAmountField(amountText, currency, context);
-	const amountError =
-		error ??
-		validateAmountWithinBalance(amountMinor, getCurrencyTotal(currency, balances), formatter);
-	const allocationsMinor = sumAmounts(allocations);
-	if (amountError !== undefined || allocationsMinor === amountMinor) return amountError;
-	return `The amounts below add up to ${formatter.formatMoney(allocationsMinor, currency)}`;
+	const error = validateAmountWithinBalance(
+		totalMinor,
+		getCurrencyTotal(currency, balances),
+		formatter,
+	);
+	if (error !== undefined || assignedMinor === totalMinor) return error;
+	return `The amounts below add up to ${formatter.formatMoney(assignedMinor, currency)}`;
+}
+
+/** Until `amount` is typed, an untyped allocation is its whole balance and the total is their sum. */
+export function resolveSplit(
+	{ amount, allocations: typedTexts }: Pick<SplitPaymentValues, 'amount' | 'allocations'>,
+	payable: PayableInvoices,
+	context: QueryContext,
+): Split {
+	const { currency } = payable;
+	const typedTotal = amount === null ? undefined : parseAmountField(amount, currency, context);
+	const allocations = resolveAllocations(
+		typedTexts,
+		typedTotal?.amountMinor ?? Infinity,
+		payable,
+		context,
+	);
+	const assignedMinor = sumAmounts(allocations);
+	const totalMinor = typedTotal?.amountMinor ?? assignedMinor;
+	const total = {
+		text: amount ?? toDecimalText(totalMinor, currency, context.locale.decimalSeparator),
+		amountMinor: totalMinor,
+		error: typedTotal?.error ?? validateTotal(totalMinor, assignedMinor, payable, context),
+	};
+	return { total, allocations, unassignedMinor: totalMinor - assignedMinor };
 }
 
 export function createSplitPaymentFormSchema(
@@ -79,20 +125,16 @@ export function createSplitPaymentFormSchema(
 	context: QueryContext,
 ): FormSchema<SplitPaymentValues, SplitPaymentInput> {
 	return valuesSchema.transform((values, refinement) => {
-		const parsedAllocations = payable.balances.map((balance, index) =>
-			parseAllocation(values.allocations[index] ?? '', balance, context),
-		);
-		parsedAllocations.forEach(({ error }, index) =>
-			addFieldErrors(refinement, { [`allocations.${index}`]: error }),
-		);
+		const split = resolveSplit(values, payable, context);
 		addFieldErrors(refinement, {
-			amount: validateTotal(values.amount, parsedAllocations, payable, context),
+			amount: split.total.error,
+			allocations: split.allocations.find(({ error }) => error)?.error,
 			...validatePaymentDetails(values, context.today),
 		});
 
-		const allocations = parsedAllocations
+		const allocations = split.allocations
 			.filter(({ amountMinor }) => amountMinor > 0)
-			.map(({ invoiceId, amountMinor }) => ({ invoiceId, amountMinor }));
+			.map(({ balance, amountMinor }) => ({ invoiceId: balance.invoice.id, amountMinor }));
 		return { allocations, date: values.date, note: values.note };
 	});
 }

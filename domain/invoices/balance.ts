@@ -19,6 +19,7 @@ interface Balance {
 export interface InvoiceBalance extends Balance {
 	invoice: Invoice;
 	daysOverdue: number;
+	isBadDebt: boolean;
 }
 
 type BalanceRecords = Pick<InvoiceRecords, 'invoice' | 'payments' | 'writeOffs'>;
@@ -65,7 +66,7 @@ export function getInvoiceBalance(invoiceRecords: InvoiceRecords, today: IsoDate
 	const balance = getBalance(invoiceRecords);
 	const isOverdue = balance.outstandingMinor > 0 && today > invoice.dueDate;
 	const daysOverdue = isOverdue ? countDaysBetween(invoice.dueDate, today) : 0;
-	return Object.assign(balance, { invoice, daysOverdue });
+	return Object.assign(balance, { invoice, daysOverdue, isBadDebt: isBadDebt(invoiceRecords) });
 }
 
 /** All `balances` must be in one currency. */

@@ -1,7 +1,9 @@
 import { buildClientRecord, findClientByName } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
+import { ConflictError } from '@/domain/errors';
+import { correctClient, correctDueDate } from '@/domain/followUp/corrections';
 import { endPause } from '@/domain/followUp/pauses';
-import { findActivePause } from '@/domain/followUp/pauseState';
+import { isBadDebt } from '@/domain/invoices/balance';
 import {
 	type ClientChoice,
 	type InvoiceFields,
@@ -51,20 +53,13 @@ export function buildNewInvoice(fields: EditableFields, { now }: CommandContext)
 export function editInvoice(
 	invoiceRecords: InvoiceRecords,
 	fields: EditableFields,
-	{ today }: CommandContext,
+	context: CommandContext,
 ): InvoiceRecords {
-	const { invoice } = invoiceRecords;
-	const isAmountRaised = fields.amountMinor > invoice.amountMinor;
-	const editedRecords = setInvoiceFields(
-		isAmountRaised ? limitKeptPromises(invoiceRecords) : invoiceRecords,
-		normalizeFields(fields),
-	);
-	if (fields.dueDate === invoice.dueDate) return editedRecords;
-
-	return setInvoiceFields(editedRecords, {
-		sequenceStep: fields.dueDate >= today ? 0 : invoice.sequenceStep,
-		pause: findActivePause(invoice, today),
-	});
+	const isAmountRaised = fields.amountMinor > invoiceRecords.invoice.amountMinor;
+	const limitedRecords = isAmountRaised ? limitKeptPromises(invoiceRecords) : invoiceRecords;
+	const datedRecords = correctDueDate(limitedRecords, fields.dueDate, context);
+	const correctedRecords = correctClient(datedRecords, fields.clientId, context);
+	return setInvoiceFields(correctedRecords, normalizeFields(fields));
 }
 
 function resolveClientChoice(
@@ -128,6 +123,12 @@ export function unarchiveInvoice(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);
+	if (isBadDebt(invoiceRecords)) {
+		throw new ConflictError(
+			`invoice ${invoiceId} has a bad_debt write-off, which keeps it archived`,
+		);
+	}
+
 	const status = invoiceRecords.invoice.archivedFromStatus ?? 'active';
 	return applyInvoiceUpdates(records, [setInvoiceFields(invoiceRecords, { status })], context);
 }

@@ -22,7 +22,13 @@ import {
 	validateDate,
 	validateLength,
 } from '@/domain/validation';
-import { type IsoDate, MAX_LENGTH, type Payment, type RecordCollections } from '@/types/records';
+import {
+	type Invoice,
+	type IsoDate,
+	MAX_LENGTH,
+	type Payment,
+	type RecordCollections,
+} from '@/types/records';
 import { replaceItem } from '@/utils/collections';
 import { trimToUndefined } from '@/utils/text';
 
@@ -39,6 +45,11 @@ export interface PaymentEdit extends PaymentInput, BalanceCorrection {
 
 export interface PaymentDeletion extends BalanceCorrection {
 	paymentId: string;
+}
+
+/** Such a payment is valid, because it can be a deposit, but is more often a wrong date. */
+export function isBeforeIssueDate(date: IsoDate, { issueDate }: Invoice): boolean {
+	return date < issueDate;
 }
 
 export function validatePaymentDetails(

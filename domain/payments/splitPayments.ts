@@ -1,6 +1,9 @@
+import { partition } from 'es-toolkit/array';
+
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
+import { findActiveDispute } from '@/domain/followUp/pauseState';
 import { getCurrencyTotals, type InvoiceBalance } from '@/domain/invoices/balance';
 import { appendPayment, validatePayment } from '@/domain/payments/payments';
 import { type InvoiceRecords, getActiveInvoiceRecords } from '@/domain/records/recordIndex';
@@ -8,14 +11,14 @@ import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import { assertValid } from '@/domain/validation';
 import type { IsoDate, Payment, RecordCollections } from '@/types/records';
 
-export type PaymentAllocation = Pick<Payment, 'invoiceId' | 'amountMinor'>;
+type PaymentAllocation = Pick<Payment, 'invoiceId' | 'amountMinor'>;
 
 export interface SplitPaymentInput extends Pick<Payment, 'date' | 'note'> {
 	/** One per invoice, all for one client and in one currency. */
 	allocations: PaymentAllocation[];
 }
 
-/** The open invoices of one client in one currency, oldest due date first. */
+/** The open invoices of one client in one currency, oldest due date first and disputed ones last. */
 export interface PayableInvoices {
 	currency: string;
 	balances: readonly InvoiceBalance[];
@@ -27,24 +30,14 @@ export function getPayableInvoices(
 	clientId: string,
 	today: IsoDate,
 ): PayableInvoices[] {
-	const activeBalances = getActiveBalances(records, clientId, today);
+	const activeBalances = partition(
+		getActiveBalances(records, clientId, today),
+		({ invoice }) => !findActiveDispute(invoice, today),
+	).flat();
 	return getCurrencyTotals(activeBalances).map(({ currency }) => ({
 		currency,
 		balances: activeBalances.filter(({ invoice }) => invoice.currency === currency),
 	}));
-}
-
-/** Fills each of `balances` in order. Returns one allocation per balance, 0 once `totalMinor` runs out. */
-export function allocatePayment(
-	balances: readonly InvoiceBalance[],
-	totalMinor: number,
-): PaymentAllocation[] {
-	let remainingMinor = totalMinor;
-	return balances.map(({ invoice, outstandingMinor }) => {
-		const amountMinor = Math.min(outstandingMinor, remainingMinor);
-		remainingMinor -= amountMinor;
-		return { invoiceId: invoice.id, amountMinor };
-	});
 }
 
 function assertSingleAccount(updatedInvoices: InvoiceRecords[]): void {

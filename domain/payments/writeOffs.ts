@@ -3,7 +3,7 @@ import { without } from 'es-toolkit/array';
 import type { CommandContext, QueryContext } from '@/domain/context';
 import type { FieldErrors } from '@/domain/errors';
 import { appendEvent } from '@/domain/history/events';
-import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { getOutstandingMinor, isBadDebt } from '@/domain/invoices/balance';
 import { setArchived } from '@/domain/invoices/invoices';
 import {
 	applyBalanceCorrection,
@@ -123,10 +123,13 @@ export function deleteWriteOff(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
-	const { reason } = getChildRecord(invoiceRecords.writeOffs, input.writeOffId);
-	const status = reason === 'bad_debt' ? 'active' : invoiceRecords.invoice.status;
-	const restoredRecords = setInvoiceFields(removeWriteOff(invoiceRecords, input.writeOffId), {
-		status,
-	});
-	return applyBalanceCorrection(records, restoredRecords, input, context);
+	const restoredRecords = removeWriteOff(invoiceRecords, input.writeOffId);
+	const isDebtRestored = isBadDebt(invoiceRecords) && !isBadDebt(restoredRecords);
+	const status = isDebtRestored ? 'active' : invoiceRecords.invoice.status;
+	return applyBalanceCorrection(
+		records,
+		setInvoiceFields(restoredRecords, { status }),
+		input,
+		context,
+	);
 }

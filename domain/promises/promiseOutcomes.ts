@@ -2,6 +2,7 @@ import { difference, partition } from 'es-toolkit/array';
 
 import type { CommandContext } from '@/domain/context';
 import { appendEvent, getEventDate } from '@/domain/history/events';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
 	getInstalments,
 	type Instalment,
@@ -22,8 +23,14 @@ export interface PromiseCounts {
 
 type Outcome = Pick<PaymentPromise, 'state' | 'isSuspended' | 'promisedDate'>;
 
+function canBeOpen(invoiceRecords: InvoiceRecords, promise: PaymentPromise): boolean {
+	const { invoice, promises } = invoiceRecords;
+	const isActive = invoice.status !== 'archived' && getOutstandingMinor(invoiceRecords) > 0;
+	return isActive && promise === findLatestPromise(promises);
+}
+
 function getOutcome(
-	{ invoice, promises }: InvoiceRecords,
+	invoiceRecords: InvoiceRecords,
 	promise: PaymentPromise,
 	instalments: readonly Instalment[],
 	today: IsoDate,
@@ -33,8 +40,7 @@ function getOutcome(
 	if (!instalment || isPaidOnTime(instalment)) return { state: 'kept', promisedDate };
 	if (today > promisedDate || !isUnpaid(instalment)) return { state: 'broken', promisedDate };
 
-	const canBeOpen = promise === findLatestPromise(promises) && invoice.status !== 'archived';
-	return canBeOpen
+	return canBeOpen(invoiceRecords, promise)
 		? { state: 'open', promisedDate }
 		: { state: 'cleared', isSuspended: true, promisedDate };
 }

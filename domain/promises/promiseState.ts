@@ -1,5 +1,4 @@
 import type { QueryContext } from '@/domain/context';
-import { getEventDate, getSentReminders } from '@/domain/history/events';
 import { getPromisedAmounts } from '@/domain/promises/instalments';
 import { getPromiseProgress } from '@/domain/promises/promiseProgress';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -38,21 +37,9 @@ export function findUnpaidBrokenPromise(
 	return paidMinor < totalMinor ? promise : undefined;
 }
 
-export function findKeepablePromise(_: InvoiceRecords): PaymentPromise | undefined {
-	return undefined;
-}
-
-/** Returns the latest promise if it is broken, unpaid and no message has been sent since. */
-export function findPendingBrokenPromise(
-	invoiceRecords: InvoiceRecords,
-): PaymentPromise | undefined {
-	const promise = findUnpaidBrokenPromise(invoiceRecords);
-	if (!promise) return undefined;
-
-	const isFollowedUp = getSentReminders(invoiceRecords.events).some(
-		(event) => getEventDate(event) > promise.promisedDate,
-	);
-	return isFollowedUp ? undefined : promise;
+/** Returns the promise that the client still has to pay, whether it is open or broken. */
+export function findUnpaidPromise(invoiceRecords: InvoiceRecords): PaymentPromise | undefined {
+	return findOpenPromise(invoiceRecords.promises) ?? findUnpaidBrokenPromise(invoiceRecords);
 }
 
 export function describePromise(
@@ -65,13 +52,16 @@ export function describePromise(
 	return `${subject} promised for ${formatter.formatShortDate(promisedDate)}`;
 }
 
-/** As `describePromise`, with the amount that is left of the current instalment. */
+/** As `describePromise`. Once a part is paid, it names what is left of the current instalment. */
 export function describeRemainingPromise(
 	invoiceRecords: InvoiceRecords,
 	promise: PaymentPromise,
 	{ today, formatter }: QueryContext,
 ): string {
-	const { remainingMinor } = getPromisedAmounts(invoiceRecords, promise, today);
-	const remainingPromise = { promisedDate: promise.promisedDate, amountMinor: remainingMinor };
-	return describePromise(remainingPromise, invoiceRecords.invoice.currency, formatter);
+	const isPartlyPaid = getPromiseProgress(invoiceRecords, promise).paidMinor > 0;
+	const hasAmount = isPartlyPaid || promise.amountMinor !== undefined;
+	const amountMinor = hasAmount
+		? getPromisedAmounts(invoiceRecords, promise, today).remainingMinor
+		: undefined;
+	return describePromise({ ...promise, amountMinor }, invoiceRecords.invoice.currency, formatter);
 }

@@ -3,14 +3,15 @@ import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { endPause } from '@/domain/followUp/pauses';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import { MAX_INSTALMENT_COUNT } from '@/domain/promises/instalments';
-import { endAfterPaidInstalments, setPromiseCleared } from '@/domain/promises/promiseEndings';
-import { findLatestPromise, findOpenPromise } from '@/domain/promises/promiseState';
 import {
-	getInvoiceRecords,
-	type InvoiceRecords,
-	getActiveInvoiceRecords,
-} from '@/domain/records/recordIndex';
+	getInstalments,
+	type Instalment,
+	MAX_INSTALMENT_COUNT,
+} from '@/domain/promises/instalments';
+import { endAfterPaidInstalments, setPromiseCleared } from '@/domain/promises/promiseEndings';
+import { allocatePayments } from '@/domain/promises/promiseProgress';
+import { findLatestPromise, findOpenPromise } from '@/domain/promises/promiseState';
+import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
@@ -26,7 +27,7 @@ import {
 	type PaymentPromise,
 	type RecordCollections,
 } from '@/types/records';
-import { getEarlierDate, toIsoDate } from '@/utils/calendar';
+import { addCalendarDays, getEarlierDate, getStartOfDay, toIsoDate } from '@/utils/calendar';
 import { replaceItem } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
 import { trimToUndefined } from '@/utils/text';
@@ -133,7 +134,7 @@ function hasSameTerms(promise: PaymentPromise, input: PromiseInput): boolean {
 }
 
 /** Returns the invoice's promises with `input` as the latest one. `input` must be valid. */
-export function applyPromiseInput(
+function applyPromiseInput(
 	invoiceRecords: InvoiceRecords,
 	input: PromiseInput,
 	{ now, createId }: Pick<CommandContext, 'now' | 'createId'>,
@@ -155,13 +156,33 @@ export function applyPromiseInput(
 	return replaceItem(promises, buildPromise(input, promise.id, createdAt));
 }
 
+/** Returns the instalments that saving `input` would give, or none when its amount is invalid. */
+export function previewInstalments(
+	invoiceRecords: InvoiceRecords,
+	input: PromiseInput,
+	{ today, formatter }: QueryContext,
+): Instalment[] {
+	if (validatePromisedAmount(invoiceRecords, input, formatter)) return [];
+
+	// Later than every logged payment, as the time of the save will be.
+	const now = getStartOfDay(addCalendarDays(today, 1));
+	const promises = applyPromiseInput(invoiceRecords, input, { now, createId: () => 'preview' });
+	return allocatePayments({ ...invoiceRecords, promises })
+		.slice(-1)
+		.flatMap(getInstalments);
+}
+
 /** Records a promise or a plan, or edits the latest one. Either ends a pause. */
 export function savePromise(
 	records: RecordCollections,
 	input: PromiseInput,
 	context: CommandContext,
 ): RecordCollections {
-	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
+	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
+	const { id, status } = invoiceRecords.invoice;
+	if (status !== 'active' && !findEditedPromise(invoiceRecords, input.isCorrection)) {
+		throw new ConflictError(`invoice ${id} has status ${status} and no promise to edit`);
+	}
 	assertValid(validatePromise(invoiceRecords, input, context));
 
 	const { promisedDate, amountMinor, interval, note } = input;

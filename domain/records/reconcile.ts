@@ -25,7 +25,7 @@ export function reconcileInvoice(
 	const { invoice } = updatedRecords;
 	const { status, archivedFromStatus } = getStatusFields(updatedRecords);
 	const nextFollowUpDate =
-		status === 'active' ? (findNextFollowUpDate(updatedRecords, context) ?? null) : null;
+		status === 'active' ? findNextFollowUpDate(updatedRecords, context) : null;
 
 	const isCurrent =
 		invoice.status === status &&

@@ -90,7 +90,7 @@ export function refreshDerivedFields(
 		.map(({ invoiceId }) => getInvoiceRecords(records, invoiceId).invoice);
 	const invoicesWithStaleDate = getActiveInvoices(records.invoices).filter((invoice) => {
 		const date = findNextFollowUpDate(joinInvoiceRecords(records, invoice), context);
-		return invoice.nextFollowUpDate !== (date ?? null);
+		return invoice.nextFollowUpDate !== date;
 	});
 
 	const staleInvoices = union(invoicesWithStalePromise, invoicesWithStaleDate);

@@ -1,4 +1,4 @@
-import { findActivePause } from '@/domain/followUp/pauseState';
+import { findActiveDispute } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { getInstalments } from '@/domain/promises/instalments';
 import { getPromiseProgress } from '@/domain/promises/promiseProgress';
@@ -61,7 +61,7 @@ export function buildForecast(
 	let disputedMinor = 0;
 	for (const invoiceRecords of activeInvoices) {
 		const { invoice } = invoiceRecords;
-		if (findActivePause(invoice, today)?.reason === 'disputed') {
+		if (findActiveDispute(invoice, today)) {
 			disputedMinor += getOutstandingMinor(invoiceRecords);
 		} else {
 			const medianDaysLate = getMedianDaysLate(invoice.clientId);

@@ -27,7 +27,7 @@ export const promiseRecordSchema = z.object({
 	note: shortNoteSchema.optional(),
 	/** Derived, except for `cleared` without `isSuspended`, which is the user's choice. */
 	state: z.enum(['open', 'kept', 'broken', 'cleared']),
-	/** Derived: the promise would be open, but a later one exists or the invoice is archived. */
+	/** Derived: the promise would be open, but a later one exists or the invoice is not active. */
 	isSuspended: z.literal(true).optional(),
 	createdAt: dateTimeSchema,
 });

@@ -9,6 +9,7 @@ function buildBalance(daysOverdue: number) {
 		writtenOffMinor: 0,
 		outstandingMinor: 100,
 		daysOverdue,
+		isBadDebt: false,
 	};
 }
 

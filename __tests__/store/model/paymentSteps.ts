@@ -1,6 +1,6 @@
 import type { RunStep } from '@/__tests__/store/model/stepContext';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import { allocatePayment, getPayableInvoices } from '@/domain/payments/splitPayments';
+import { getPayableInvoices } from '@/domain/payments/splitPayments';
 import type { PaymentActions } from '@/store/paymentActions';
 
 export const PAYMENT_STEPS: Record<keyof PaymentActions, RunStep> = {
@@ -14,9 +14,10 @@ export const PAYMENT_STEPS: Record<keyof PaymentActions, RunStep> = {
 		const { balances } = pickItem(
 			getPayableInvoices(records, pickInvoice().invoice.clientId, today),
 		);
-		const allocations = allocatePayment(balances, amountMinor * 3).filter(
-			(allocation) => allocation.amountMinor > 0,
-		);
+		const allocations = balances.slice(0, 3).map(({ invoice, outstandingMinor }) => ({
+			invoiceId: invoice.id,
+			amountMinor: Math.min(amountMinor, outstandingMinor),
+		}));
 		return actions.logSplitPayment({ allocations, date: pastDate });
 	},
 	deletePayment({ actions, records, pickItem, isAlternative }) {
