@@ -50,6 +50,10 @@ type DateStyle = keyof typeof DATE_FORMAT_OPTIONS;
 /** Within half a year of today, a day and a month identify one date. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
+export function isYearImplied(date: IsoDate, today: IsoDate): boolean {
+	return Math.abs(countDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
+}
+
 /** `Intl` formats are slow to construct on Android, so callers reuse the returned formatter. */
 export function createFormatter({ languageTag, today, currencies }: FormatterOptions): Formatter {
 	const ambiguousCurrencies = findAmbiguousCurrencies(currencies);
@@ -77,8 +81,7 @@ export function createFormatter({ languageTag, today, currencies }: FormatterOpt
 	}
 
 	function formatShortDate(date: IsoDate): string {
-		const isNearToday = Math.abs(countDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
-		return formatDate(date, isNearToday ? 'short' : 'medium');
+		return formatDate(date, isYearImplied(date, today) ? 'short' : 'medium');
 	}
 
 	function formatTime(instant: Date): string {

@@ -8,15 +8,16 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useActions } from '@/context/AppContext';
 import { senderFormSchema } from '@/domain/forms/textForms';
-import { getTemplateBody } from '@/domain/messages/templates';
+import { buildSenderExample } from '@/domain/messages/exampleMessages';
 import type { SenderDetails } from '@/domain/settings/settings';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 
 export function SenderDetailsScreen(): ReactNode {
 	const { saveSenderDetails } = useActions();
-	const { settings, templates } = useRecords();
-	const { isPro } = useQueryContext();
+	const records = useRecords();
+	const context = useQueryContext();
+	const { settings } = records;
 	const showSavedToast = useSavedToast();
 	const form = useForm({
 		resolver: zodResolver(senderFormSchema),
@@ -50,7 +51,7 @@ export function SenderDetailsScreen(): ReactNode {
 				hint='Both appear in your messages and statements.'
 				multiline
 			/>
-			<ExampleMessage body={getTemplateBody(templates, 'friendly', isPro)} sender={sender} />
+			<ExampleMessage text={buildSenderExample(records, sender, context)} />
 		</FormScreen>
 	);
 }

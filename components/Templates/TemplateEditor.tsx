@@ -1,25 +1,32 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { ExampleMessage } from '@/components/Templates/ExampleMessage';
-import { Chip } from '@/components/ui/Chip';
+import { PlaceholderChips } from '@/components/Templates/PlaceholderChips';
+import { TemplateBanner } from '@/components/Templates/TemplateBanner';
+import { AppText } from '@/components/ui/AppText';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { createTemplateFormSchema } from '@/domain/forms/textForms';
-import { getTemplateBody, type Placeholder, STAGE_PLACEHOLDERS } from '@/domain/messages/templates';
+import { buildTemplateExample } from '@/domain/messages/exampleMessages';
+import { LANGUAGE_LABELS, MESSAGE_LANGUAGES } from '@/domain/messages/languages';
+import { findTemplate, getDefaultBody, type Placeholder } from '@/domain/messages/templates';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
-import { DEFAULT_MESSAGE_BODIES } from '@/templates/messageTexts';
-import type { MessageStage } from '@/types/records';
+import { type MessageLanguage, messageLanguageSchema, type MessageStage } from '@/types/records';
 
 interface TemplateEditorProps {
 	stage: MessageStage;
+	/** The form reads it once, so the editor needs a new `key` when it changes. */
+	language: MessageLanguage;
+	onLanguageChange: (language: MessageLanguage) => void;
 }
 
 interface TextSelection {
@@ -27,29 +34,33 @@ interface TextSelection {
 	end: number;
 }
 
-const PLACEHOLDER_LABELS: Record<Placeholder, string> = {
-	client: 'Client',
-	number: 'Invoice number',
-	amount: 'Amount',
-	due_date: 'Due date',
-	days_overdue: 'Days overdue',
-	promised_date: 'Promised date',
-};
+const LANGUAGE_OPTIONS = MESSAGE_LANGUAGES.map((value) => ({
+	value,
+	label: LANGUAGE_LABELS[value],
+}));
 
-export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
+export function TemplateEditor({
+	stage,
+	language,
+	onLanguageChange,
+}: TemplateEditorProps): ReactNode {
 	const { saveTemplate } = useActions();
-	const { templates, settings } = useRecords();
-	const { isPro } = useQueryContext();
+	const records = useRecords();
+	const context = useQueryContext();
+	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
+	const template = findTemplate(records.templates, { stage, language }, context.locale);
+	const defaultBody = getDefaultBody(stage, language);
 	const selectionRef = useRef<TextSelection>(undefined);
 	// Set only after an insertion: a selection that is always controlled makes the cursor jump.
 	const [forcedSelection, setForcedSelection] = useState<TextSelection>();
 	const form = useForm({
 		resolver: zodResolver(createTemplateFormSchema(stage)),
-		defaultValues: { body: getTemplateBody(templates, stage, isPro) },
+		defaultValues: { body: template?.body ?? defaultBody },
 		mode: 'onChange',
 	});
 	const body = useWatch({ control: form.control, name: 'body' });
+	const { isDirty } = useFormState({ control: form.control });
 
 	function setBody(text: string): void {
 		form.setValue('body', text, { shouldDirty: true, shouldValidate: true });
@@ -69,8 +80,24 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 		setForcedSelection(undefined);
 	}
 
+	function handleLanguageSelect(value: string): void {
+		if (value === language) return;
+
+		const changeLanguage = (): void => onLanguageChange(messageLanguageSchema.parse(value));
+		if (!isDirty) {
+			changeLanguage();
+			return;
+		}
+		showDialog({
+			title: 'Discard changes?',
+			message: `Your ${LANGUAGE_LABELS[language]} template hasn't been saved.`,
+			choices: [{ label: 'Discard', variant: 'danger', onPress: changeLanguage }],
+			cancelLabel: 'Keep editing',
+		});
+	}
+
 	async function handleSave(values: { body: string }): Promise<void> {
-		await saveTemplate({ stage, ...values });
+		await saveTemplate({ stage, language, ...values });
 		showSavedToast('Template saved');
 	}
 
@@ -80,6 +107,13 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 			form={form}
 			saveLabel='Save template'
 			onSave={handleSave}>
+			<SelectField
+				label='Language'
+				options={LANGUAGE_OPTIONS}
+				value={language}
+				onChange={handleLanguageSelect}
+			/>
+			<TemplateBanner template={template} language={language} />
 			<FormTextField
 				control={form.control}
 				name='body'
@@ -88,26 +122,22 @@ export function TemplateEditor({ stage }: TemplateEditorProps): ReactNode {
 				selection={forcedSelection}
 				onSelectionChange={(event) => handleSelectionChange(event.nativeEvent.selection)}
 			/>
-			<View className='-my-1.5 flex-row flex-wrap gap-x-2'>
-				{STAGE_PLACEHOLDERS[stage].map((placeholder) => (
-					<Chip
-						key={placeholder}
-						label={PLACEHOLDER_LABELS[placeholder]}
-						icon='plus'
-						hint='Inserts it at the cursor'
-						onPress={() => insertPlaceholder(placeholder)}
-					/>
-				))}
-			</View>
-			{body !== DEFAULT_MESSAGE_BODIES[stage] && (
+			<PlaceholderChips stage={stage} onInsert={insertPlaceholder} />
+			{body !== defaultBody && (
 				<TextButton
 					label='Reset to default'
 					icon='restore'
 					className='-my-1.5 self-start'
-					onPress={() => setBody(DEFAULT_MESSAGE_BODIES[stage])}
+					onPress={() => setBody(defaultBody)}
 				/>
 			)}
-			<ExampleMessage body={body} sender={settings} />
+			<ExampleMessage
+				text={buildTemplateExample(records, { stage, language, body: body.trim() }, context)}
+			/>
+			<AppText variant='footnote' color='textMuted' className='px-1'>
+				A real message leaves out what does not apply. Without their placeholders, the invoice list
+				and your payment instructions go last.
+			</AppText>
 		</FormScreen>
 	);
 }

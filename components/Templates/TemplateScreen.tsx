@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Redirect } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { TemplateEditor } from '@/components/Templates/TemplateEditor';
+import { getDefaultLanguage } from '@/domain/messages/languages';
 import { useQueryContext } from '@/hooks/useAppState';
 import { MESSAGE_STAGES } from '@/types/records';
 
@@ -12,9 +13,19 @@ interface TemplateScreenProps {
 }
 
 export function TemplateScreen({ stageName }: TemplateScreenProps): ReactNode {
-	const { isPro } = useQueryContext();
+	const { isPro, locale } = useQueryContext();
+	const [language, setLanguage] = useState(() => getDefaultLanguage(locale));
+	// A lapse must not close the editor over unsaved text. Saving then opens the Paywall.
+	const [isProAtOpening] = useState(isPro);
 	const stage = MESSAGE_STAGES.find((candidate) => candidate === stageName);
 	if (!stage) return <NotFoundScreen subject='page' />;
-	if (!isPro) return <Redirect href='/paywall?reason=templates' />;
-	return <TemplateEditor stage={stage} />;
+	if (!isProAtOpening) return <Redirect href='/paywall?reason=templates' />;
+	return (
+		<TemplateEditor
+			key={language}
+			stage={stage}
+			language={language}
+			onLanguageChange={setLanguage}
+		/>
+	);
 }

@@ -11,6 +11,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { Schedule } from '@/domain/followUp/schedule';
 import { getStageSteps, STAGE_LABELS } from '@/domain/followUp/stages';
+import { LANGUAGE_LABELS, MESSAGE_LANGUAGES } from '@/domain/messages/languages';
+import { findTemplate } from '@/domain/messages/templates';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { MESSAGE_STAGES, type MessageStage } from '@/types/records';
 import { joinDetails } from '@/utils/text';
@@ -24,9 +26,16 @@ function describeTiming(stage: MessageStage, { stepDays }: Schedule): string {
 }
 
 export function TemplatesScreen(): ReactNode {
-	const { isPro, schedule } = useQueryContext();
-	const editedStages = useRecords().templates.map(({ stage }) => stage);
+	const { isPro, schedule, locale } = useQueryContext();
+	const { templates } = useRecords();
 	if (!isPro) return <Redirect href='/paywall?reason=templates' />;
+
+	function describeEdits(stage: MessageStage): string | undefined {
+		const labels = MESSAGE_LANGUAGES.filter((language) =>
+			findTemplate(templates, { stage, language }, locale),
+		).map((language) => LANGUAGE_LABELS[language]);
+		return labels.length > 0 ? `Edited in ${labels.join(', ')}` : undefined;
+	}
 
 	return (
 		<Screen header={<ScreenHeader title='Message templates' />}>
@@ -37,10 +46,7 @@ export function TemplatesScreen(): ReactNode {
 							key={stage}
 							{...STAGE_APPEARANCES[stage]}
 							title={STAGE_LABELS[stage]}
-							subtitle={joinDetails(
-								describeTiming(stage, schedule),
-								editedStages.includes(stage) ? 'Edited' : undefined,
-							)}
+							subtitle={joinDetails(describeTiming(stage, schedule), describeEdits(stage))}
 							onPress={() =>
 								router.navigate({ pathname: '/settings/templates/[stage]', params: { stage } })
 							}

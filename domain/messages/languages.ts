@@ -27,7 +27,10 @@ export function getDefaultLanguage({ languageTag }: DeviceLocale): MessageLangua
 	return MESSAGE_LANGUAGES.find((candidate) => candidate === language) ?? 'en';
 }
 
-export function getClientLanguage(client: Client, locale: DeviceLocale): MessageLanguage {
+export function getClientLanguage(
+	client: Pick<Client, 'language'>,
+	locale: DeviceLocale,
+): MessageLanguage {
 	return client.language ?? getDefaultLanguage(locale);
 }
 

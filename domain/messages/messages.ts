@@ -1,122 +1,121 @@
 import type { QueryContext } from '@/domain/context';
-import { getIncludedInvoices, type MessageInput } from '@/domain/followUp/reminders';
+import type { MessageInput } from '@/domain/followUp/reminders';
+import { getClientLanguage } from '@/domain/messages/languages';
 import {
-	describeOutstanding,
-	getInvoiceBalance,
-	type InvoiceBalance,
-} from '@/domain/invoices/balance';
+	createDeviceLocalizer,
+	createLocalizer,
+	type Localizer,
+} from '@/domain/messages/localizer';
+import { getMessageFacts, type MessageFacts } from '@/domain/messages/messageFacts';
+import { fillPlaceholders } from '@/domain/messages/placeholders';
 import {
-	fillPlaceholders,
-	getTemplateBody,
+	getPlaceholderValues,
+	getShortPlaceholderValues,
 	type PlaceholderValues,
+} from '@/domain/messages/placeholderValues';
+import {
+	findTemplate,
+	getDefaultBody,
+	getShortBody,
+	type Placeholder,
 } from '@/domain/messages/templates';
-import { findLatestPromise } from '@/domain/promises/promiseState';
-import { getClient, getInvoiceRecords } from '@/domain/records/recordIndex';
-import { MESSAGE_SUBJECTS } from '@/templates/messageTexts';
-import type { Channel, RecordCollections, Settings } from '@/types/records';
-import type { Formatter } from '@/utils/formatter';
+import type { MessageVariant } from '@/templates/messages/languageTexts';
+import type { Channel, RecordCollections, ReminderStep, Template } from '@/types/records';
 
 export interface Message {
 	subject: string;
 	text: string;
 }
 
-interface MessageParts {
-	body: string;
-	values: PlaceholderValues;
-	sender: Pick<Settings, 'senderName' | 'paymentInstructions'>;
-	invoiceList?: string;
+interface Composition {
+	facts: MessageFacts;
+	/** Replaces the default text, on every channel. */
+	template?: Template;
+	channel?: Channel;
 }
 
-/** A last paragraph of at most 60 characters without a placeholder, such as "Thank you". */
-const SIGN_OFF_PATTERN = /\n\s*\n([^\s{}](?:[^\n{}]|\n(?!\s*\n)){0,59})$/;
-const THROUGH_AMOUNT_PARAGRAPH = /^[\s\S]*?\{amount\}[\s\S]*?(?=\n\s*\n)/;
+const SECOND_FIRM_STEP: ReminderStep = 3;
+const MAX_SHORT_TEXT_LENGTH = 320;
 
-function splitSignOff(body: string): { content: string; signOff: string } {
-	const match = SIGN_OFF_PATTERN.exec(body);
-	return { content: body.slice(0, match?.index), signOff: match?.[1] ?? '' };
+/** What a short text omits, in this order, while it exceeds MAX_SHORT_TEXT_LENGTH. */
+const OMISSIBLE_PLACEHOLDERS: Placeholder[] = [
+	'last_reminder',
+	'payment_thanks',
+	'payment_instructions',
+];
+
+/** What follows a template that has no placeholder for it. */
+const APPENDED_TOKENS = ['{invoice_list}', '{payment_instructions}'];
+
+function getVariant({ stage, step, promise }: MessageFacts): MessageVariant {
+	if (promise?.isPlan) return 'missed_instalment';
+	return stage === 'firm' && step === SECOND_FIRM_STEP ? 'second_firm' : stage;
 }
 
-function hasWholeWords(text: string, words: string): boolean {
-	const padWords = (value: string): string => ` ${value} `.replace(/[\s,.!()–—-]+/g, ' ');
-	return padWords(text).includes(padWords(words));
+function composeSubject(
+	facts: MessageFacts,
+	values: PlaceholderValues,
+	{ texts, formatNumber }: Localizer,
+): string {
+	if (facts.includedInvoices.length === 0) {
+		return fillPlaceholders(texts.variants[getVariant(facts)].subject, values);
+	}
+	const { subject, finalSubject } = texts.combined;
+	const count = formatNumber(facts.includedInvoices.length + 1);
+	return fillPlaceholders(facts.stage === 'final' ? finalSubject : subject, { count });
 }
 
-function appendSignature(signOff: string, senderName: string | undefined): string {
-	if (!senderName || hasWholeWords(signOff, senderName)) return signOff;
-	if (signOff === '') return senderName;
-
-	const needsComma = !signOff.includes('\n') && /[a-z]$/i.test(signOff);
-	return `${signOff}${needsComma ? ',' : ''}\n${senderName}`;
+function composeText(body: string, values: PlaceholderValues): string {
+	const missingTokens = APPENDED_TOKENS.filter((token) => !body.includes(token));
+	return fillPlaceholders([body, ...missingTokens].join('\n\n'), values);
 }
 
-/** Splits after the paragraph that states the amount, or else at the end. */
-function splitAfterAmount(content: string): { opening: string; request: string } {
-	const opening = THROUGH_AMOUNT_PARAGRAPH.exec(content)?.[0] ?? content;
-	return { opening, request: content.slice(opening.length).trimStart() };
+function composeShortText(facts: MessageFacts, localizer: Localizer): string {
+	const body = getShortBody(getVariant(facts), localizer.language);
+	const values = getShortPlaceholderValues(facts, localizer);
+	for (const name of OMISSIBLE_PLACEHOLDERS) {
+		if (fillPlaceholders(body, values).length > MAX_SHORT_TEXT_LENGTH) values[name] = '';
+	}
+	return fillPlaceholders(body, values);
 }
 
-/**
- * Fills in a template. The invoice list follows the amount, so that the request covers every invoice.
- * The payment instructions go before the sign-off.
- */
-export function composeMessageText({ body, values, sender, invoiceList }: MessageParts): string {
-	const { content, signOff } = splitSignOff(body.trim());
-	const { opening, request } = splitAfterAmount(content);
-	const paragraphs = [
-		fillPlaceholders(opening, values),
-		invoiceList,
-		fillPlaceholders(request, values),
-		sender.paymentInstructions && `Payment instructions:\n${sender.paymentInstructions}`,
-		appendSignature(signOff, sender.senderName),
-	];
-	return paragraphs.filter(Boolean).join('\n\n');
+export function composeMessage(
+	records: RecordCollections,
+	{ facts, template, channel }: Composition,
+	context: QueryContext,
+): Message {
+	const language = getClientLanguage(facts.client, context.locale);
+	const isLanguageUnknown = template !== undefined && template.language === undefined;
+	const localizer = isLanguageUnknown
+		? createDeviceLocalizer(context)
+		: createLocalizer(records, language, context);
+	const values = getPlaceholderValues(facts, localizer);
+	const subject = composeSubject(facts, values, localizer);
+
+	if (template) return { subject, text: composeText(template.body, values) };
+	if (channel === 'text' || channel === 'whatsapp') {
+		return { subject, text: composeShortText(facts, localizer) };
+	}
+	return { subject, text: composeText(getDefaultBody(getVariant(facts), language), values) };
 }
 
-function buildInvoiceList(
-	mainBalance: InvoiceBalance,
-	includedBalances: InvoiceBalance[],
-	formatter: Formatter,
-): string | undefined {
-	if (includedBalances.length === 0) return undefined;
-
-	const subject = includedBalances.length === 1 ? 'This invoice is' : 'These invoices are';
-	const lines = includedBalances.map(({ invoice, outstandingMinor }) => {
-		const amount = formatter.formatMoney(outstandingMinor, invoice.currency);
-		return `• ${invoice.number}: ${amount}, due ${formatter.formatLongDate(invoice.dueDate)}`;
-	});
-	const totalText = describeOutstanding([mainBalance, ...includedBalances], formatter);
-	const totalLine = `Total open, including ${mainBalance.invoice.number}: ${totalText}`;
-	return [`${subject} also unpaid:`, ...lines, '', totalLine].join('\n');
+/** On Free, customized templates stay stored but the default texts apply. */
+export function findActiveTemplate(
+	records: RecordCollections,
+	{ stage, client }: MessageFacts,
+	{ isPro, locale }: QueryContext,
+): Template | undefined {
+	if (!isPro) return undefined;
+	const language = getClientLanguage(client, locale);
+	return findTemplate(records.templates, { stage, language }, locale);
 }
 
 export function buildMessage(
 	records: RecordCollections,
-	input: MessageInput & { channel?: Channel },
-	{ today, isPro, formatter }: QueryContext,
+	input: MessageInput,
+	context: QueryContext,
 ): Message {
-	const { invoiceId, stage } = input;
-	const invoiceRecords = getInvoiceRecords(records, invoiceId);
-	const { invoice } = invoiceRecords;
-	const client = getClient(records, invoice.clientId);
-	const balance = getInvoiceBalance(invoiceRecords, today);
-	const promise = findLatestPromise(invoiceRecords.promises);
-	const values: PlaceholderValues = {
-		client: client.greetingName ?? client.name,
-		number: invoice.number,
-		amount: formatter.formatMoney(balance.outstandingMinor, invoice.currency),
-		due_date: formatter.formatLongDate(invoice.dueDate),
-		days_overdue: formatter.formatCount(balance.daysOverdue, 'day'),
-		promised_date: promise ? formatter.formatLongDate(promise.promisedDate) : '',
-	};
-
-	const includedBalances = getIncludedInvoices(records, input, today);
-	const invoiceList = buildInvoiceList(balance, includedBalances, formatter);
-	const body = getTemplateBody(records.templates, stage, isPro);
-	return {
-		subject: invoiceList
-			? `Reminder: ${formatter.formatCount(includedBalances.length + 1, 'unpaid invoice')}`
-			: fillPlaceholders(MESSAGE_SUBJECTS[stage], values),
-		text: composeMessageText({ body, values, sender: records.settings, invoiceList }),
-	};
+	const facts = getMessageFacts(records, input, context);
+	const template = findActiveTemplate(records, facts, context);
+	return composeMessage(records, { facts, template, channel: input.channel }, context);
 }

@@ -1,56 +1,98 @@
 import type { QueryContext } from '@/domain/context';
 import { type FieldErrors, ProRequiredError } from '@/domain/errors';
+import { getDefaultLanguage } from '@/domain/messages/languages';
+import { findInvalidPlaceholder } from '@/domain/messages/placeholders';
 import { assertValid, validateRequiredText } from '@/domain/validation';
-import { DEFAULT_MESSAGE_BODIES } from '@/templates/messageTexts';
+import { TEXTS_BY_LANGUAGE } from '@/templates/messages/allTexts';
+import type { MessageVariant } from '@/templates/messages/languageTexts';
+import type { DeviceLocale } from '@/types/locale';
 import {
 	MAX_LENGTH,
+	type MessageLanguage,
 	type MessageStage,
 	type RecordCollections,
 	type Template,
 } from '@/types/records';
 
-export type Placeholder =
-	'client' | 'number' | 'amount' | 'due_date' | 'days_overdue' | 'promised_date';
+const PLACEHOLDERS = [
+	'client',
+	'amount',
+	'number',
+	'reference',
+	'invoice',
+	'due_date',
+	'when_due',
+	'days_overdue',
+	'pay_by',
+	'promised_date',
+	'promised_amount',
+	'payment_thanks',
+	'last_reminder',
+	'invoice_list',
+	'payment_instructions',
+	'sign_off',
+	'signature',
+	'client_full',
+] as const;
 
-export type PlaceholderValues = Record<Placeholder, string>;
+export type Placeholder = (typeof PLACEHOLDERS)[number];
+export type TemplateInput = Required<Template>;
+export type TemplateKey = Omit<TemplateInput, 'body'>;
 
-const PLACEHOLDER_PATTERN = /\{([^{}\n]*)\}/g;
-const INVOICE_PLACEHOLDERS: Placeholder[] = ['client', 'number', 'amount', 'due_date'];
-const OVERDUE_PLACEHOLDERS: Placeholder[] = [...INVOICE_PLACEHOLDERS, 'days_overdue'];
+const PROMISE_PLACEHOLDERS: Placeholder[] = ['promised_date', 'promised_amount'];
 
-/** The placeholders that have a value at each stage. */
-export const STAGE_PLACEHOLDERS: Record<MessageStage, readonly Placeholder[]> = {
-	pre_due: INVOICE_PLACEHOLDERS,
-	friendly: OVERDUE_PLACEHOLDERS,
-	firm: OVERDUE_PLACEHOLDERS,
-	final: OVERDUE_PLACEHOLDERS,
-	promise_follow_up: [...OVERDUE_PLACEHOLDERS, 'promised_date'],
+const UNAVAILABLE_PLACEHOLDERS: Record<MessageStage, readonly Placeholder[]> = {
+	pre_due: [...PROMISE_PLACEHOLDERS, 'days_overdue', 'pay_by'],
+	friendly: PROMISE_PLACEHOLDERS,
+	firm: PROMISE_PLACEHOLDERS,
+	final: PROMISE_PLACEHOLDERS,
+	promise_follow_up: [],
 };
 
-/** Replaces in one pass, so a value that looks like a placeholder stays as it is. */
-export function fillPlaceholders(text: string, values: PlaceholderValues): string {
-	const valuesByName = new Map(Object.entries(values));
-	return text.replace(
-		PLACEHOLDER_PATTERN,
-		(token, name: string) => valuesByName.get(name) ?? token,
-	);
+/** Returns the placeholders that have a meaning at `stage`. */
+export function getStagePlaceholders(stage: MessageStage): Placeholder[] {
+	return PLACEHOLDERS.filter((name) => !UNAVAILABLE_PLACEHOLDERS[stage].includes(name));
 }
 
-/** On Free, customized texts stay stored but the default texts are used. */
-export function getTemplateBody(
+export function getDefaultBody(variant: MessageVariant, language: MessageLanguage): string {
+	const { phrases, variants } = TEXTS_BY_LANGUAGE[language];
+	const { opening, request } = variants[variant];
+	return [
+		phrases.greeting,
+		opening,
+		'{invoice_list}',
+		request,
+		'{payment_instructions}',
+		'{sign_off}',
+	].join('\n\n');
+}
+
+export function getShortBody(variant: MessageVariant, language: MessageLanguage): string {
+	const { phrases, variants } = TEXTS_BY_LANGUAGE[language];
+	const firstLine = `${phrases.greeting} ${variants[variant].short}`;
+	return [firstLine, '{invoice_list}', '{payment_instructions}', '{signature}'].join('\n');
+}
+
+/** A template without a language serves the default language of `locale`. */
+function isTemplateFor(template: Template, key: TemplateKey, locale: DeviceLocale): boolean {
+	const language = template.language ?? getDefaultLanguage(locale);
+	return template.stage === key.stage && language === key.language;
+}
+
+/** Two can match after the device's language has changed. The one that was saved last applies. */
+export function findTemplate(
 	templates: readonly Template[],
-	stage: MessageStage,
-	isPro: boolean,
-): string {
-	const customTemplate = templates.find((template) => template.stage === stage);
-	return isPro && customTemplate ? customTemplate.body : DEFAULT_MESSAGE_BODIES[stage];
+	key: TemplateKey,
+	locale: DeviceLocale,
+): Template | undefined {
+	return templates.findLast((template) => isTemplateFor(template, key, locale));
 }
 
 function validatePlaceholders({ stage, body }: Template): string | undefined {
-	const validTokens = STAGE_PLACEHOLDERS[stage].map((name) => `{${name}}`);
-	const tokens = body.match(PLACEHOLDER_PATTERN) ?? [];
-	const unknownToken = tokens.find((token) => !validTokens.includes(token));
-	return unknownToken && `${unknownToken} isn't a placeholder that this message can fill in`;
+	const token = findInvalidPlaceholder(body, getStagePlaceholders(stage));
+	if (!token) return undefined;
+	if (token.startsWith('{{')) return `${token} isn't a placeholder. Use one pair of braces.`;
+	return `${token} isn't a placeholder that this message can fill in`;
 }
 
 export function validateTemplate(template: Template): FieldErrors {
@@ -64,16 +106,16 @@ export function validateTemplate(template: Template): FieldErrors {
 /** Saving the default text removes the customized one. */
 export function saveTemplate(
 	records: RecordCollections,
-	template: Template,
-	{ isPro }: QueryContext,
+	input: TemplateInput,
+	{ isPro, locale }: QueryContext,
 ): RecordCollections {
-	const { stage } = template;
+	const { stage, language } = input;
 	if (!isPro) throw new ProRequiredError(`editing the template of stage ${stage} requires Pro`);
-	assertValid(validateTemplate(template));
+	assertValid(validateTemplate(input));
 
-	const body = template.body.trim();
-	const otherTemplates = records.templates.filter((other) => other.stage !== stage);
-	const isDefault = body === DEFAULT_MESSAGE_BODIES[stage];
-	const templates = isDefault ? otherTemplates : [...otherTemplates, { stage, body }];
+	const body = input.body.trim();
+	const otherTemplates = records.templates.filter((other) => !isTemplateFor(other, input, locale));
+	const isDefault = body === getDefaultBody(stage, language);
+	const templates = isDefault ? otherTemplates : [...otherTemplates, { stage, language, body }];
 	return { ...records, templates };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { messageLanguageSchema } from '@/types/records/client';
 import { MAX_LENGTH } from '@/types/records/fields';
 
 export const messageStageSchema = z.enum([
@@ -12,7 +13,13 @@ export const messageStageSchema = z.enum([
 
 export const templateRecordSchema = z.object({
 	stage: messageStageSchema,
-	body: z.string().min(1).max(MAX_LENGTH.templateBody),
+	/** Absent in a template from format 1, which serves the device's default language. */
+	language: messageLanguageSchema.optional(),
+	/** Exceeds the editor's limit, because the migration from format 1 adds placeholders. */
+	body: z
+		.string()
+		.min(1)
+		.max(2 * MAX_LENGTH.templateBody),
 });
 
 export const MESSAGE_STAGES = messageStageSchema.options;

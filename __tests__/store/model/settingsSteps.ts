@@ -3,7 +3,7 @@ import type { SettingsActions } from '@/store/settingsActions';
 
 export const SETTINGS_STEPS: Record<keyof SettingsActions, RunStep> = {
 	saveTemplate: ({ actions, index }) =>
-		actions.saveTemplate({ stage: 'firm', body: `Pay {amount} ${index}` }),
+		actions.saveTemplate({ stage: 'firm', language: 'en', body: `Pay {amount} ${index}` }),
 	saveSenderDetails: ({ actions, pickItem }) =>
 		actions.saveSenderDetails({ senderName: pickItem(['', 'Elm Design']) }),
 	updateSettings: ({ actions, pickItem, isAlternative }) =>

@@ -44,14 +44,19 @@ const format1EventSchema = z.object({
 	paymentId: z.string().optional(),
 });
 
+const format1TemplateSchema = z.looseObject({ body: z.string().max(2000) });
+
 export const format1Schema = z.looseObject({
 	invoices: z.array(format1InvoiceSchema),
 	payments: z.array(format1PaymentSchema),
 	promises: z.array(format1PromiseSchema),
 	events: z.array(format1EventSchema),
+	templates: z.array(format1TemplateSchema),
+	settings: z.looseObject({ senderName: z.string().optional() }),
 });
 
 export type Format1Invoice = z.infer<typeof format1InvoiceSchema>;
 export type Format1Payment = z.infer<typeof format1PaymentSchema>;
 export type Format1Promise = z.infer<typeof format1PromiseSchema>;
+export type Format1Template = z.infer<typeof format1TemplateSchema>;
 export type Format1Event = z.infer<typeof format1EventSchema>;

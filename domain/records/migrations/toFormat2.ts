@@ -5,6 +5,7 @@ import {
 	format1Schema,
 } from '@/domain/records/migrations/format1';
 import { migrateEvent } from '@/domain/records/migrations/toFormat2Events';
+import { migrateTemplate } from '@/domain/records/migrations/toFormat2Templates';
 import { countDaysBetween, getLaterDate, toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
 
@@ -36,6 +37,9 @@ export function migrateToFormat2(format1Records: unknown): unknown {
 		...records,
 		invoices: records.invoices.map((invoice) => migrateInvoice(invoice, getEvents(invoice.id))),
 		payments: records.payments.map(migratePayment),
+		templates: records.templates.map((template) =>
+			migrateTemplate(template, records.settings.senderName),
+		),
 		events: records.events.map((event) =>
 			migrateEvent(event, {
 				events: getEvents(event.invoiceId),

@@ -19,7 +19,7 @@ function getHistoryLine(invoiceId: string, eventId: string) {
 }
 
 describe('migrateToFormat2', () => {
-	it.each(['clients', 'payments', 'promises', 'templates', 'settings'] as const)(
+	it.each(['clients', 'payments', 'promises', 'settings'] as const)(
 		'should keep every value of the %s',
 		(name) => {
 			expect(records[name]).toMatchObject(backup.records[name]);

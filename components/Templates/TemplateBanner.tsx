@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { TextButton } from '@/components/ui/TextButton';
+import { LANGUAGE_LABELS } from '@/domain/messages/languages';
+import { openPaywall } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+import type { MessageLanguage, Template } from '@/types/records';
+
+interface TemplateBannerProps {
+	/** The stored template that is being edited. */
+	template: Template | undefined;
+	language: MessageLanguage;
+}
+
+export function TemplateBanner({ template, language }: TemplateBannerProps): ReactNode {
+	const { isPro } = useQueryContext();
+	if (!isPro) {
+		return (
+			<Banner
+				icon='lock-outline'
+				tone='warning'
+				message='Pro has ended. Your text is still here, but saving it needs Pro.'>
+				<TextButton label='See Pro' onPress={() => openPaywall('templates')} />
+			</Banner>
+		);
+	}
+	if (!template || template.language || language === 'en') return null;
+
+	const label = LANGUAGE_LABELS[language];
+	return (
+		<Banner
+			icon='translate'
+			message={`This template has no language yet, so words such as "days" are filled in in English. Save it to make it your ${label} template.`}
+		/>
+	);
+}
