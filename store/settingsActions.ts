@@ -1,11 +1,11 @@
-import { saveTemplate } from '@/domain/messages/templates';
+import { saveTemplate, type TemplateInput } from '@/domain/messages/templates';
 import { saveSenderDetails, type SenderDetails, updateSettings } from '@/domain/settings/settings';
 import { bindCommand, type RecordAction } from '@/store/bindCommand';
 import type { RecordWriter } from '@/store/recordWriter';
-import type { Settings, Template } from '@/types/records';
+import type { Settings } from '@/types/records';
 
 export interface SettingsActions {
-	saveTemplate: RecordAction<Template>;
+	saveTemplate: RecordAction<TemplateInput>;
 	saveSenderDetails: RecordAction<SenderDetails>;
 	updateSettings: RecordAction<Partial<Settings>>;
 }

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { ProBadge } from '@/components/Paywall/ProBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useServices } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
 import {
 	describeDaysLate,
 	getPaymentHistory,
 	MIN_PAID_INVOICE_COUNT,
 } from '@/domain/payments/paymentHistory';
-import { buildStatementFile } from '@/domain/reports/statement';
+import { buildStatementFile, getUnpaidArchivedInvoices } from '@/domain/reports/statement';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
-import { useTask } from '@/hooks/useTask';
+import { useSharePdf } from '@/hooks/useSharePdf';
 
 interface ClientInsightsProps {
 	clientId: string;
@@ -22,20 +22,39 @@ interface ClientInsightsProps {
 export function ClientInsights({ clientId }: ClientInsightsProps): ReactNode {
 	const records = useRecords();
 	const context = useQueryContext();
-	const { sharing } = useServices();
-	const { isBusy, runTask } = useTask();
+	const showDialog = useShowDialog();
+	const { isBusy, sharePdf } = useSharePdf();
 	const { isPro, formatter } = context;
 	const history = getPaymentHistory(records, clientId);
 	const { medianDaysLate, paidInvoiceCount, keptCount } = history;
 	const promiseCount = keptCount + history.brokenCount;
+
+	function shareStatement(): void {
+		sharePdf(
+			() => buildStatementFile(records, clientId, context),
+			"Couldn't create the statement, try again",
+		);
+	}
 
 	function handleStatementPress(): void {
 		if (!isPro) {
 			openPaywall('statement');
 			return;
 		}
-		const statementFile = buildStatementFile(records, clientId, context);
-		runTask(() => sharing.sharePdf(statementFile), "Couldn't create the statement, try again");
+		const [omittedInvoice, ...otherInvoices] = getUnpaidArchivedInvoices(records, clientId);
+		if (!omittedInvoice) {
+			shareStatement();
+			return;
+		}
+		const subject =
+			otherInvoices.length === 0
+				? `${omittedInvoice.number} is`
+				: `${omittedInvoice.number} and ${formatter.formatCount(otherInvoices.length, 'other invoice')} are`;
+		showDialog({
+			title: 'Archived invoices are left out',
+			message: `${subject} archived and unpaid. The statement's balance won't include that money.`,
+			choices: [{ label: 'Share anyway', onPress: shareStatement }],
+		});
 	}
 
 	function renderPaymentHistory(): ReactNode {

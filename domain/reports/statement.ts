@@ -1,97 +1,218 @@
+import { sortBy } from 'es-toolkit/array';
+
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import type { QueryContext } from '@/domain/context';
-import { getCurrencyTotal, type InvoiceBalance } from '@/domain/invoices/balance';
+import {
+	getCurrencyTotal,
+	getOutstandingMinor,
+	type InvoiceBalance,
+	sumOutstanding,
+} from '@/domain/invoices/balance';
+import {
+	EMPTY_CELL,
+	formatPaymentDate,
+	getWriteOffLabel,
+	omitBadDebt,
+	type PdfFile,
+} from '@/domain/messages/documents';
+import { getInvoiceLabel } from '@/domain/messages/invoiceList';
+import { getClientLanguage } from '@/domain/messages/languages';
+import { createLocalizer, formatDayCount, type Localizer } from '@/domain/messages/localizer';
+import { fillPlaceholders } from '@/domain/messages/placeholders';
 import { getClient, getClientInvoices, joinInvoiceRecords } from '@/domain/records/recordIndex';
-import { renderStatementHtml, type StatementAccount } from '@/templates/statementHtml';
-import type { Invoice, IsoDate, Payment, RecordCollections } from '@/types/records';
-import { addCalendarDays, compareDates } from '@/utils/calendar';
-import type { Formatter } from '@/utils/formatter';
+import {
+	type DocumentColumn,
+	type DocumentPanel,
+	type DocumentTable,
+	renderDocumentHtml,
+} from '@/templates/documentHtml';
+import type { Invoice, IsoDate, Payment, RecordCollections, WriteOff } from '@/types/records';
+import { addCalendarDays } from '@/utils/calendar';
 import { sumAmounts } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
 
-const PAYMENT_PERIOD_DAYS = 365;
-const EMPTY_CELL = '–';
-
-interface InvoicePayment {
-	invoice: Invoice;
-	payment: Payment;
+/** The part of a statement that is in one currency. */
+interface Account {
+	currency: string;
+	balances: InvoiceBalance[];
+	payments: (Payment & { invoice: Invoice })[];
+	writeOffs: (WriteOff & { invoice: Invoice })[];
 }
 
-/** Returns, oldest first, the payments on open invoices and all others since `startDate`. */
-function getListedPayments(
+const PAYMENT_PERIOD_DAYS = 365;
+
+/** Lists the payments and write-offs of open invoices, and those of paid ones since `startDate`. */
+function getAccounts(
 	records: RecordCollections,
 	clientId: string,
 	startDate: IsoDate,
-): InvoicePayment[] {
-	return getClientInvoices(records, clientId)
-		.flatMap((invoice) =>
-			joinInvoiceRecords(records, invoice).payments.map((payment) => ({ invoice, payment })),
-		)
-		.filter(({ invoice, payment }) => invoice.status === 'active' || payment.date >= startDate)
-		.sort((first, second) => compareDates(first.payment.date, second.payment.date));
+	today: IsoDate,
+): Account[] {
+	const invoices = getClientInvoices(records, clientId);
+	const unarchivedRecords = invoices
+		.filter(({ status }) => status !== 'archived')
+		.map((invoice) => omitBadDebt(joinInvoiceRecords(records, invoice)));
+	const isListed = ({ invoice, date }: { invoice: Invoice; date: IsoDate }): boolean =>
+		invoice.status === 'active' || date >= startDate;
+
+	const balances = getActiveBalances(records, clientId, today);
+	const payments = unarchivedRecords
+		.flatMap((item) => item.payments.map((payment) => ({ ...payment, invoice: item.invoice })))
+		.filter(isListed);
+	const writeOffs = unarchivedRecords
+		.flatMap((item) => item.writeOffs.map((writeOff) => ({ ...writeOff, invoice: item.invoice })))
+		.filter(isListed);
+
+	const listedInvoices = [...balances, ...payments, ...writeOffs].map(({ invoice }) => invoice);
+	// With nothing to list, the statement shows a zero balance instead of an empty page.
+	const currencies = (listedInvoices.length > 0 ? listedInvoices : invoices).map(
+		({ currency }) => currency,
+	);
+	return [...new Set(currencies)].map((currency) => {
+		const isInCurrency = (item: { invoice: Invoice }): boolean =>
+			item.invoice.currency === currency;
+		return {
+			currency,
+			balances: balances.filter(isInCurrency),
+			payments: sortBy(payments.filter(isInCurrency), ['date']),
+			writeOffs: sortBy(writeOffs.filter(isInCurrency), ['date']),
+		};
+	});
 }
 
-// Notes are private to the user, so no row contains one.
-function buildAccount(
-	currency: string,
-	balances: InvoiceBalance[],
-	payments: InvoicePayment[],
-	{ formatMoney, formatMediumDate, formatCount }: Formatter,
-): StatementAccount {
-	const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, currency);
-	const total = getCurrencyTotal(currency, balances);
+function buildPanel(
+	{ currency, balances }: Account,
+	{ texts, formatMoney }: Localizer,
+): DocumentPanel {
+	const { outstandingMinor, overdueMinor } = getCurrencyTotal(currency, balances);
+	const amount = formatMoney(overdueMinor, currency);
 	return {
-		currency,
-		balance: formatAmount(total.outstandingMinor),
-		overdueBalance: total.overdueMinor > 0 ? formatAmount(total.overdueMinor) : undefined,
-		invoiceRows: balances.map(({ invoice, receivedMinor, outstandingMinor, daysOverdue }) => [
-			invoice.number,
-			formatMediumDate(invoice.issueDate),
-			formatMediumDate(invoice.dueDate),
-			daysOverdue > 0 ? formatCount(daysOverdue, 'day') : EMPTY_CELL,
-			formatAmount(invoice.amountMinor),
-			formatAmount(receivedMinor),
-			formatAmount(outstandingMinor),
-		]),
-		paymentRows: payments.map(({ invoice, payment }) => [
-			invoice.number,
-			payment.isDateEstimated ? EMPTY_CELL : formatMediumDate(payment.date),
-			formatAmount(payment.amountMinor),
-		]),
-		paymentTotal: formatAmount(sumAmounts(payments.map(({ payment }) => payment))),
+		label: joinDetails(texts.labels.balanceDue, currency),
+		value: formatMoney(outstandingMinor, currency),
+		warning:
+			overdueMinor > 0 ? fillPlaceholders(texts.statement.overdueAmount, { amount }) : undefined,
 	};
+}
+
+function buildInvoiceTable({ currency, balances }: Account, localizer: Localizer): DocumentTable {
+	const { texts, formatDate, formatMoney } = localizer;
+	const { labels, statement } = texts;
+	const hasWriteOffs = balances.some(({ writtenOffMinor }) => writtenOffMinor > 0);
+	const amountColumns = (
+		[
+			{ heading: labels.amount, field: 'amountMinor' },
+			{ heading: labels.paid, field: 'receivedMinor' },
+			{ heading: labels.credited, field: 'writtenOffMinor' },
+			{ heading: statement.balance, field: 'outstandingMinor' },
+		] as const
+	).filter(({ field }) => hasWriteOffs || field !== 'writtenOffMinor');
+	return {
+		title: joinDetails(statement.openInvoices, currency),
+		columns: [
+			{ heading: labels.invoice, kind: 'invoice' },
+			{ heading: labels.issueDate, kind: 'text' },
+			{ heading: labels.dueDate, kind: 'text' },
+			{ heading: statement.overdue, kind: 'text' },
+			...amountColumns.map(({ heading }): DocumentColumn => ({ heading, kind: 'amount' })),
+		],
+		rows: balances.map((balance) => [
+			getInvoiceLabel(balance.invoice),
+			formatDate(balance.invoice.issueDate, 'medium'),
+			formatDate(balance.invoice.dueDate, 'medium'),
+			balance.daysOverdue > 0 ? formatDayCount(balance.daysOverdue, localizer) : EMPTY_CELL,
+			...amountColumns.map(({ field }) => formatMoney(balance[field], currency)),
+		]),
+		total: { label: statement.total, amount: formatMoney(sumOutstanding(balances), currency) },
+	};
+}
+
+function buildPaymentTable({ currency, payments }: Account, localizer: Localizer): DocumentTable {
+	const { labels, statement } = localizer.texts;
+	return {
+		title: joinDetails(statement.payments, currency),
+		columns: [
+			{ heading: labels.invoice, kind: 'invoice' },
+			{ heading: labels.date, kind: 'text' },
+			{ heading: labels.amount, kind: 'amount' },
+		],
+		rows: payments.map((payment) => [
+			payment.invoice.number,
+			formatPaymentDate(payment, localizer),
+			localizer.formatMoney(payment.amountMinor, currency),
+		]),
+		total: {
+			label: statement.total,
+			amount: localizer.formatMoney(sumAmounts(payments), currency),
+		},
+	};
+}
+
+function buildWriteOffTable({ currency, writeOffs }: Account, localizer: Localizer): DocumentTable {
+	const { labels, statement } = localizer.texts;
+	return {
+		title: joinDetails(statement.credits, currency),
+		columns: [
+			{ heading: labels.invoice, kind: 'invoice' },
+			{ heading: labels.date, kind: 'text' },
+			{ heading: labels.description, kind: 'text' },
+			{ heading: labels.amount, kind: 'amount' },
+		],
+		rows: writeOffs.map((writeOff) => [
+			writeOff.invoice.number,
+			localizer.formatDate(writeOff.date, 'medium'),
+			getWriteOffLabel(writeOff, localizer),
+			localizer.formatMoney(writeOff.amountMinor, currency),
+		]),
+		total: {
+			label: statement.total,
+			amount: localizer.formatMoney(sumAmounts(writeOffs), currency),
+		},
+	};
+}
+
+/** Returns the debts that a statement leaves out, including those written off as "Won't be paid". */
+export function getUnpaidArchivedInvoices(records: RecordCollections, clientId: string): Invoice[] {
+	return getClientInvoices(records, clientId)
+		.filter(({ status }) => status === 'archived')
+		.filter(
+			(invoice) => getOutstandingMinor(omitBadDebt(joinInvoiceRecords(records, invoice))) > 0,
+		);
 }
 
 export function buildStatementFile(
 	records: RecordCollections,
 	clientId: string,
-	{ today, formatter }: QueryContext,
-): { fileName: string; html: string } {
-	const { name: clientName } = getClient(records, clientId);
-	const { senderName, paymentInstructions } = records.settings;
+	context: QueryContext,
+): PdfFile {
+	const { today } = context;
+	const client = getClient(records, clientId);
+	const localizer = createLocalizer(records, getClientLanguage(client, context.locale), context);
+	const { labels, statement } = localizer.texts;
 	const startDate = addCalendarDays(today, -PAYMENT_PERIOD_DAYS);
-	const balances = getActiveBalances(records, clientId, today);
-	const payments = getListedPayments(records, clientId, startDate);
-
-	const listedInvoices = [...balances, ...payments].map(({ invoice }) => invoice);
-	// With nothing to list, the statement shows a zero balance instead of an empty page.
-	const invoices =
-		listedInvoices.length > 0 ? listedInvoices : getClientInvoices(records, clientId);
-	const currencies = new Set(invoices.map(({ currency }) => currency));
-	const accounts = [...currencies].map((currency) => {
-		const isInCurrency = (item: { invoice: Invoice }): boolean =>
-			item.invoice.currency === currency;
-		const currencyPayments = payments.filter(isInCurrency);
-		return buildAccount(currency, balances.filter(isInCurrency), currencyPayments, formatter);
+	const accounts = getAccounts(records, clientId, startDate, today);
+	const footnote = fillPlaceholders(statement.footnote, {
+		date: localizer.formatDate(startDate, 'long'),
 	});
 
-	const paymentScope = `Payments since ${formatter.formatLongDate(startDate)} are listed, and any earlier ones on open invoices.`;
-	const html = renderStatementHtml({
-		clientName,
-		senderName,
-		paymentInstructions,
-		date: formatter.formatLongDate(today),
-		accounts,
-		footnote: payments.length > 0 ? paymentScope : undefined,
+	const html = renderDocumentHtml({
+		language: localizer.language,
+		title: statement.title,
+		date: localizer.formatDate(today, 'long'),
+		parties: [
+			{ label: labels.client, value: client.name },
+			{ label: labels.sender, value: records.settings.senderName },
+		],
+		panels: accounts.map((account) => buildPanel(account, localizer)),
+		instructions: {
+			label: statement.paymentInstructions,
+			value: records.settings.paymentInstructions,
+		},
+		tables: accounts.flatMap((account) => [
+			buildInvoiceTable(account, localizer),
+			buildPaymentTable(account, localizer),
+			buildWriteOffTable(account, localizer),
+		]),
+		footnote: accounts.some(({ payments }) => payments.length > 0) ? footnote : undefined,
 	});
-	return { fileName: `Statement ${clientName} ${today}.pdf`, html };
+	return { fileName: `${statement.title} ${client.name} ${today}.pdf`, html };
 }

@@ -106,6 +106,7 @@ export const DUTCH_TEXTS: LanguageTexts = {
 		issueDate: 'Datum',
 		dueDate: 'Vervaldatum',
 		date: 'Datum',
+		description: 'Omschrijving',
 		amount: 'Bedrag',
 		paid: 'Betaald',
 		credited: 'Verrekend',
@@ -128,7 +129,6 @@ export const DUTCH_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Factuurgeschiedenis',
-		activity: 'Omschrijving',
 		issued: 'Factuur opgesteld',
 		due: 'Vervaldatum van de factuur',
 		reminders: {

@@ -113,6 +113,7 @@ export const ENGLISH_TEXTS: LanguageTexts = {
 		issueDate: 'Issued',
 		dueDate: 'Due',
 		date: 'Date',
+		description: 'Description',
 		amount: 'Amount',
 		paid: 'Paid',
 		credited: 'Credited',
@@ -134,7 +135,6 @@ export const ENGLISH_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Invoice history',
-		activity: 'Activity',
 		issued: 'Invoice issued',
 		due: 'Payment due',
 		reminders: {

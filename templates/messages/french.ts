@@ -112,6 +112,7 @@ export const FRENCH_TEXTS: LanguageTexts = {
 		issueDate: 'Émission',
 		dueDate: 'Échéance',
 		date: 'Date',
+		description: 'Libellé',
 		amount: 'Montant',
 		paid: 'Réglé',
 		credited: 'Déduit',
@@ -134,7 +135,6 @@ export const FRENCH_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Historique de la facture',
-		activity: 'Événement',
 		issued: 'Émission de la facture',
 		due: 'Échéance de la facture',
 		reminders: {

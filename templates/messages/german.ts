@@ -110,6 +110,7 @@ export const GERMAN_TEXTS: LanguageTexts = {
 		issueDate: 'Datum',
 		dueDate: 'Fällig am',
 		date: 'Datum',
+		description: 'Vorgang',
 		amount: 'Betrag',
 		paid: 'Bezahlt',
 		credited: 'Abzüge',
@@ -132,7 +133,6 @@ export const GERMAN_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Rechnungsverlauf',
-		activity: 'Vorgang',
 		issued: 'Rechnung ausgestellt',
 		due: 'Zahlung fällig',
 		reminders: {

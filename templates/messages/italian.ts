@@ -118,6 +118,7 @@ export const ITALIAN_TEXTS: LanguageTexts = {
 		issueDate: 'Emissione',
 		dueDate: 'Scadenza',
 		date: 'Data',
+		description: 'Descrizione',
 		amount: 'Importo',
 		paid: 'Pagato',
 		credited: 'Detratto',
@@ -140,7 +141,6 @@ export const ITALIAN_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Cronologia della fattura',
-		activity: 'Attività',
 		issued: 'Emissione della fattura',
 		due: 'Scadenza della fattura',
 		reminders: {

@@ -59,6 +59,7 @@ interface DocumentLabels {
 	issueDate: string;
 	dueDate: string;
 	date: string;
+	description: string;
 	amount: string;
 	paid: string;
 	credited: string;
@@ -82,7 +83,6 @@ interface StatementTexts {
 
 interface HistoryTexts {
 	title: string;
-	activity: string;
 	issued: string;
 	due: string;
 	reminders: Record<MessageStage, string>;

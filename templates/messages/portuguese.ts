@@ -107,6 +107,7 @@ export const PORTUGUESE_TEXTS: LanguageTexts = {
 		issueDate: 'Emissão',
 		dueDate: 'Vencimento',
 		date: 'Data',
+		description: 'Descrição',
 		amount: 'Valor',
 		paid: 'Pago',
 		credited: 'Deduzido',
@@ -129,7 +130,6 @@ export const PORTUGUESE_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Histórico da fatura',
-		activity: 'Descrição',
 		issued: 'Emissão da fatura',
 		due: 'Vencimento da fatura',
 		reminders: {

@@ -106,6 +106,7 @@ export const SPANISH_TEXTS: LanguageTexts = {
 		issueDate: 'Emisión',
 		dueDate: 'Vencimiento',
 		date: 'Fecha',
+		description: 'Concepto',
 		amount: 'Importe',
 		paid: 'Pagado',
 		credited: 'Descontado',
@@ -128,7 +129,6 @@ export const SPANISH_TEXTS: LanguageTexts = {
 	},
 	history: {
 		title: 'Historial de la factura',
-		activity: 'Concepto',
 		issued: 'Emisión de la factura',
 		due: 'Vencimiento de la factura',
 		reminders: {

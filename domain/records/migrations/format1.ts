@@ -8,11 +8,14 @@ const format1PauseSchema = z.looseObject({ startDate: z.iso.date(), resumeDate: 
 
 const format1InvoiceSchema = z.looseObject({
 	id: z.string(),
+	amountMinor: z.number(),
 	pause: format1PauseSchema.optional(),
 });
 
 const format1PaymentSchema = z.looseObject({
+	invoiceId: z.string(),
 	date: z.iso.date(),
+	amountMinor: z.number(),
 	createdAt: z.string().optional(),
 });
 
@@ -21,6 +24,7 @@ const format1PromiseSchema = z.looseObject({
 	promisedDate: z.string(),
 	amountMinor: z.number().optional(),
 	note: z.string().optional(),
+	state: z.string(),
 	createdAt: z.string(),
 });
 

@@ -5,6 +5,7 @@ import {
 	format1Schema,
 } from '@/domain/records/migrations/format1';
 import { migrateEvent } from '@/domain/records/migrations/toFormat2Events';
+import { migratePromises } from '@/domain/records/migrations/toFormat2Promises';
 import { migrateTemplate } from '@/domain/records/migrations/toFormat2Templates';
 import { countDaysBetween, getLaterDate, toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
@@ -37,6 +38,7 @@ export function migrateToFormat2(format1Records: unknown): unknown {
 		...records,
 		invoices: records.invoices.map((invoice) => migrateInvoice(invoice, getEvents(invoice.id))),
 		payments: records.payments.map(migratePayment),
+		promises: migratePromises(records),
 		templates: records.templates.map((template) =>
 			migrateTemplate(template, records.settings.senderName),
 		),

@@ -1,0 +1,58 @@
+import type { QueryContext } from '@/domain/context';
+import { getBalance } from '@/domain/invoices/balance';
+import { omitBadDebt, type PdfFile } from '@/domain/messages/documents';
+import { getHistoryEntries } from '@/domain/messages/historyEntries';
+import { getInvoiceLabel } from '@/domain/messages/invoiceList';
+import { getClientLanguage } from '@/domain/messages/languages';
+import { createLocalizer } from '@/domain/messages/localizer';
+import { getClient, getInvoiceRecords } from '@/domain/records/recordIndex';
+import { type DocumentTable, renderDocumentHtml } from '@/templates/documentHtml';
+import type { RecordCollections } from '@/types/records';
+
+/** Returns one invoice's dated reminders, calls, promises and payments, in the client's language. */
+export function buildHistoryFile(
+	records: RecordCollections,
+	invoiceId: string,
+	context: QueryContext,
+): PdfFile {
+	const { today } = context;
+	const invoiceRecords = omitBadDebt(getInvoiceRecords(records, invoiceId));
+	const { invoice } = invoiceRecords;
+	const client = getClient(records, invoice.clientId);
+	const localizer = createLocalizer(records, getClientLanguage(client, context.locale), context);
+	const { labels, history } = localizer.texts;
+	const balance = getBalance(invoiceRecords);
+	const formatAmount = (amountMinor: number): string =>
+		localizer.formatMoney(amountMinor, invoice.currency);
+
+	const table: DocumentTable = {
+		title: `${labels.invoice} ${getInvoiceLabel(invoice)}`,
+		columns: [
+			{ heading: labels.date, kind: 'text' },
+			{ heading: labels.description, kind: 'text' },
+			{ heading: labels.amount, kind: 'amount' },
+		],
+		rows: getHistoryEntries(invoiceRecords, today, localizer).map((entry) => [
+			entry.dateText ?? localizer.formatDate(entry.date, 'medium'),
+			entry.description,
+			entry.amountMinor === undefined ? '' : formatAmount(entry.amountMinor),
+		]),
+		total: { label: labels.balanceDue, amount: formatAmount(balance.outstandingMinor) },
+	};
+	const html = renderDocumentHtml({
+		language: localizer.language,
+		title: history.title,
+		date: localizer.formatDate(today, 'long'),
+		parties: [
+			{ label: labels.client, value: client.name },
+			{ label: labels.sender, value: records.settings.senderName },
+		],
+		panels: [
+			{ label: labels.amount, value: formatAmount(balance.amountMinor) },
+			{ label: labels.paid, value: formatAmount(balance.receivedMinor) },
+			{ label: labels.balanceDue, value: formatAmount(balance.outstandingMinor) },
+		],
+		tables: [table],
+	});
+	return { fileName: `${history.title} ${invoice.number} ${today}.pdf`, html };
+}
