@@ -1,8 +1,7 @@
 import type { QueryContext } from '@/domain/context';
-import { getIncludedInvoices } from '@/domain/followUp/combinedMessages';
-import type { MessageInput } from '@/domain/followUp/reminders';
+import { getIncludedInvoices, type MessageInput } from '@/domain/followUp/reminders';
 import { findStageStep } from '@/domain/followUp/stages';
-import { findLastSentDate, getFollowUps } from '@/domain/history/events';
+import { getEventDate, getFollowUps } from '@/domain/history/events';
 import { getInvoiceBalance, type InvoiceBalance } from '@/domain/invoices/balance';
 import { getPromisedAmounts } from '@/domain/promises/instalments';
 import { findLatestPromise } from '@/domain/promises/promiseState';
@@ -60,6 +59,9 @@ export function getMessageFacts(
 	const { today } = context;
 	const { stage } = input;
 	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
+	const lastReminder = getFollowUps(invoiceRecords.events, today).findLast(
+		({ kind }) => kind === 'reminder_sent',
+	);
 	return {
 		...getInvoiceBalance(invoiceRecords, today),
 		today,
@@ -68,7 +70,7 @@ export function getMessageFacts(
 		client: getClient(records, invoiceRecords.invoice.clientId),
 		sender: records.settings,
 		includedInvoices: getIncludedInvoices(records, input, today),
-		lastReminderDate: findLastSentDate(getFollowUps(invoiceRecords.events, today)),
+		lastReminderDate: lastReminder && getEventDate(lastReminder),
 		promise: stage === 'promise_follow_up' ? findPromiseFacts(invoiceRecords, today) : undefined,
 	};
 }

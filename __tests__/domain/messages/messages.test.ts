@@ -1,52 +1,14 @@
 import { buildClient, buildPayment, buildPromise } from '@/__tests__/support/builders';
-import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import type { MessageInput } from '@/domain/followUp/reminders';
+import { type MessageOptions, renderMessage } from '@/__tests__/support/renderMessage';
+import { buildInvoices } from '@/__tests__/support/scenario';
 import { buildMessage } from '@/domain/messages/messages';
 
-type Options = Parameters<typeof createScenario>[0];
-
-const STAGES = ['pre_due', 'friendly', 'firm', 'final', 'promise_follow_up'] as const;
-
-function renderMessage(options: Options, input: Partial<MessageInput> = {}) {
-	const scenario = createScenario(options);
-	return buildMessage(
-		scenario.getRecords(),
-		{ invoiceId: 'invoice-1', stage: 'friendly', ...input },
-		scenario.getContext(),
-	);
-}
-
-function renderBody(body: string, options: Options = {}) {
-	return renderMessage({ ...options, templates: [{ stage: 'friendly', body }] }).text;
+function renderBody(body: string, options: MessageOptions = {}) {
+	return renderMessage({ ...options, templates: [{ stage: 'friendly', language: 'en', body }] })
+		.text;
 }
 
 describe('buildMessage', () => {
-	describe.each(STAGES)('the default %s text', (stage) => {
-		const options = {
-			payments: [buildPayment({ amountMinor: 40_000 })],
-			promises: [buildPromise()],
-		};
-
-		it('should leave no placeholder', () => {
-			const { subject, text } = renderMessage(options, { stage });
-			expect(subject + text).not.toMatch(/[{}]/);
-		});
-
-		it('should ask for the outstanding amount', () => {
-			expect(renderMessage(options, { stage }).text.match(/€[\d,]+\.\d\d/g)).toEqual(['€600.00']);
-		});
-
-		it('should name the invoice in the subject', () => {
-			expect(renderMessage(options, { stage }).subject).toContain('INV-1');
-		});
-
-		it('should contain no untrue or threatening phrase', () => {
-			expect(renderMessage(options, { stage }).text).not.toMatch(
-				/1 days|again|previous|earlier|legal|court|collection|you promised|failed/i,
-			);
-		});
-	});
-
 	describe('values', () => {
 		it.each([
 			['March 31, 2026: 1 day', '2026-04-01'],
@@ -92,31 +54,49 @@ describe('buildMessage', () => {
 		});
 	});
 
-	describe('sender details', () => {
+	describe('placeholders', () => {
+		const body = 'Pay {number}.\n\n{payment_instructions}\n\n{sign_off}';
+		const settings = { senderName: 'Birch', paymentInstructions: 'IBAN 12' };
+
 		it.each([
 			[{}, 'Pay INV-1.\n\nThank you'],
 			[{ senderName: 'Birch' }, 'Pay INV-1.\n\nThank you,\nBirch'],
-			[{ senderName: 'Than' }, 'Pay INV-1.\n\nThank you,\nThan'],
 			[
 				{ paymentInstructions: 'IBAN 12' },
 				'Pay INV-1.\n\nPayment instructions:\nIBAN 12\n\nThank you',
 			],
 			[
-				{ senderName: '{client}', paymentInstructions: '{amount}' },
-				'Pay INV-1.\n\nPayment instructions:\n{amount}\n\nThank you,\n{client}',
+				{ senderName: '{client}', paymentInstructions: '{amount}  {reference}\n\n\n$&' },
+				'Pay INV-1.\n\nPayment instructions:\n{amount}  {reference}\n\n\n$&\n\nThank you,\n{client}',
 			],
-		])('should include %j without a gap', (settings, expectedText) => {
-			expect(renderBody('Pay {number}.\n\nThank you', { settings })).toBe(expectedText);
+		])('should place the sender details %j', (senderSettings, expectedText) => {
+			expect(renderBody(body, { settings: senderSettings })).toBe(expectedText);
 		});
 
 		it.each([
-			['Pay {number}.', 'Pay INV-1.\n\nBirch Co.'],
-			['Pay {number}.\n\nRegards,\nAccounts', 'Pay INV-1.\n\nRegards,\nAccounts\nBirch Co.'],
-			['Pay {number}.\n\nThanks!', 'Pay INV-1.\n\nThanks!\nBirch Co.'],
-			['Pay {number}.\n\nRegards,\nBirch Co.', 'Pay INV-1.\n\nRegards,\nBirch Co.'],
-			['Pay {number}.\n\nThanks from Birch Co.!', 'Pay INV-1.\n\nThanks from Birch Co.!'],
-		])('should sign %j once', (body, expectedText) => {
-			expect(renderBody(body, { settings: { senderName: 'Birch Co.' } })).toBe(expectedText);
+			['A. {last_reminder} B.', 'A. B.'],
+			['{payment_thanks} {last_reminder} B.', 'B.'],
+			['Invoice {number} ({reference}).', 'Invoice INV-1.'],
+			['A\n{signature}\nB', 'A\nB'],
+			['{invoice_list}\n\nA', 'A'],
+		])('should leave no gap in %j', (template, expectedText) => {
+			expect(renderBody(template)).toBe(expectedText);
+		});
+
+		it("should keep the template's own spacing", () => {
+			expect(renderBody('A  B\n\n\n  C')).toBe('A  B\n\n\n  C');
+		});
+
+		it('should put payment instructions without a placeholder last', () => {
+			expect(renderBody('Hello\n\nPlease pay by Friday', { settings })).toBe(
+				'Hello\n\nPlease pay by Friday\n\nPayment instructions:\nIBAN 12',
+			);
+		});
+
+		it('should not sign a template without a placeholder for it', () => {
+			expect(renderBody('{payment_instructions}\n\nBest,\nSam', { settings })).toBe(
+				'Payment instructions:\nIBAN 12\n\nBest,\nSam',
+			);
 		});
 	});
 
@@ -131,26 +111,44 @@ describe('buildMessage', () => {
 			payments: [buildPayment({ invoiceId: 'invoice-2', amountMinor: 5000 })],
 		};
 
-		it('should add their balances to the template', () => {
+		it('should word the total as that of the listed invoices', () => {
 			const message = renderMessage(
-				{ ...options, templates: [{ stage: 'firm', body: 'Pay {amount}.\n\nThank you' }] },
+				{
+					...options,
+					templates: [{ stage: 'firm', body: 'Pay {amount}.\n\n{invoice_list}\n\nThank you' }],
+				},
 				{ stage: 'firm', includedInvoiceIds: ['invoice-2'] },
 			);
 			expect(message.text.split('\n\n')).toEqual([
 				'Pay €100.00.',
 				'This invoice is also unpaid:\n• A-2: €200.00, due March 1, 2027',
-				'Total open, including A-1: €300.00',
+				'Total of these 2 invoices, including A-1: €300.00',
 				'Thank you',
 			]);
 		});
 
-		it('should list them between the amount and the request', () => {
-			const body = 'Hello,\n\n{amount} is open.\n\nPlease pay today.\n\nThank you';
+		it('should put a list without a placeholder last', () => {
 			const { text } = renderMessage(
-				{ ...options, templates: [{ stage: 'firm', body }] },
+				{ ...options, templates: [{ stage: 'firm', body: '{amount} is open.\n\nThank you' }] },
 				{ stage: 'firm', includedInvoiceIds: ['invoice-2'] },
 			);
-			expect(text).toMatch(/is open\.\n\nThis invoice[^]*€300\.00\n\nPlease pay today/);
+			expect(text).toMatch(/Thank you\n\nThis invoice[^]*€300\.00$/);
+		});
+
+		it('should name them on one line of a short text', () => {
+			const { text } = renderMessage(options, {
+				channel: 'text',
+				includedInvoiceIds: ['invoice-2'],
+			});
+			expect(text).toContain('\nAlso open: A-2. Total of these 2 invoices: €300.00.');
+		});
+
+		it('should say in the subject that a reminder is the final one', () => {
+			const { subject } = renderMessage(options, {
+				stage: 'final',
+				includedInvoiceIds: ['invoice-2'],
+			});
+			expect(subject).toBe('Final reminder: 2 unpaid invoices');
 		});
 
 		it('should total each currency separately', () => {
