@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInvoice } from '@/__tests__/support/builders';
+import { advanceTime } from '@/__tests__/support/deviceEvents';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 
@@ -16,6 +17,44 @@ describe('Statement', () => {
 		expect(services.sharing.getSharedItems()).toMatchObject([
 			{ fileName: 'Statement Acme Studio 2027-03-02.pdf' },
 		]);
+	});
+
+	it('should be shared once after a double tap', async () => {
+		const { services } = await renderApp({ route, invoices });
+
+		await pressButton('Share statement');
+		await advanceTime(300);
+		await pressButton('Share statement');
+
+		expect(services.sharing.getSharedItems()).toHaveLength(1);
+	});
+
+	describe('with an unpaid archived invoice', () => {
+		const options = {
+			route,
+			invoices: [
+				...invoices,
+				buildInvoice({ id: 'invoice-2', number: 'INV-2', status: 'archived' }),
+			],
+		};
+
+		it('should name that invoice before sharing', async () => {
+			const { services } = await renderApp(options);
+
+			await pressButton('Share statement');
+
+			expect(screen.getByText(/^INV-2 is archived and unpaid/)).toBeOnTheScreen();
+			expect(services.sharing.getSharedItems()).toEqual([]);
+		});
+
+		it('should be shared once the user agrees', async () => {
+			const { services } = await renderApp(options);
+
+			await pressButton('Share statement');
+			await pressButton('Share anyway');
+
+			expect(services.sharing.getSharedItems()).toHaveLength(1);
+		});
 	});
 
 	it('should report a failure', async () => {

@@ -1,7 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildInvoice } from '@/__tests__/support/builders';
-import { enterText, navigateBack, pressButton } from '@/__tests__/support/interactions';
+import {
+	enterText,
+	navigateBack,
+	pressButton,
+	runAction,
+	selectOption,
+} from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { getFieldMessage, getFieldValue } from '@/__tests__/support/screenQueries';
 
@@ -38,7 +44,47 @@ describe('Message templates', () => {
 
 		await enterText('Template', 'Dear {client}');
 
-		expect(screen.getByText('Dear Example Studio')).toBeOnTheScreen();
+		expect(screen.getByText(/^Dear Example Studio/)).toBeOnTheScreen();
+	});
+
+	it('should preview where the blocks without a placeholder go', async () => {
+		await renderApp({ templates, settings: { lastCurrency: 'GBP' }, route: TEMPLATE_ROUTE });
+
+		expect(
+			screen.getByText(/please pay\. This invoice is also unpaid.*£1,650\.00 Payment instructions/),
+		).toBeOnTheScreen();
+	});
+
+	it('should be saved in the chosen language', async () => {
+		const { store } = await renderApp({ route: TEMPLATE_ROUTE });
+
+		await selectOption('Language', 'de');
+		await enterText('Template', 'Guten Tag {client}');
+		await pressButton('Save template');
+
+		expect(store.state.getState().records.templates).toEqual([
+			{ stage: 'friendly', language: 'de', body: 'Guten Tag {client}' },
+		]);
+	});
+
+	it('should ask before a change of language discards edits', async () => {
+		await renderApp({ route: TEMPLATE_ROUTE });
+		await enterText('Template', 'Dear {client}');
+
+		await selectOption('Language', 'de');
+		await pressButton('Keep editing');
+
+		expect(getFieldValue('Template')).toBe('Dear {client}');
+	});
+
+	it('should keep unsaved text when Pro ends', async () => {
+		const { services } = await renderApp({ route: TEMPLATE_ROUTE });
+		await enterText('Template', 'Dear {client}');
+
+		await runAction(() => services.billing.setProEntitlement(false));
+
+		expect(screen.getByText(/^Pro has ended/)).toBeOnTheScreen();
+		expect(getFieldValue('Template')).toBe('Dear {client}');
 	});
 
 	it('should reject an unknown placeholder', async () => {

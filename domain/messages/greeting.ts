@@ -4,7 +4,7 @@ import type { Client } from '@/types/records';
 const LEGAL_SUFFIXES = new Set(
 	`ltd limited llc llp pllc plc inc incorporated corp corporation pty pte pvt gmbh ggmbh mbh ohg gbr
 	kgaa (haftungsbeschränkt) sarl sàrl sasu eurl sprl ltée slu srl srls snc bv bvba nv vof vzw lda
-	ltda eireli unipessoal aps a/s oyj`.split(/\s+/),
+	ltda eireli unipessoal aps a/s oyj sro kft`.split(/\s+/),
 );
 
 /** Without dots. In another case these are words or names: "Harbor Spa", "Maria Sa". */
@@ -13,7 +13,7 @@ const CASE_SENSITIVE_SUFFIXES = new Set(
 );
 
 /** Legal forms of several words. A bare "& Co." is part of the name. */
-const COMPOUND_SUFFIX_PATTERN = /\s(?:& Co\.? KG|de C\.?V\.?)$/i;
+const COMPOUND_SUFFIX_PATTERN = /\s(?:& Co\.? KG|de C\.?V\.?|Private Limited|sp\. z o\.o\.)$/i;
 const LAST_WORD_PATTERN = /^(.*[^\s,&])[\s,]+(\S+)$/;
 
 function isLegalSuffix(word: string): boolean {

@@ -37,56 +37,56 @@ export const DUTCH_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Herinnering: factuur {invoice}',
 			opening:
-				'Wellicht is het aan uw aandacht ontsnapt: de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} Het openstaande bedrag is {amount}.',
+				'Wellicht is het aan uw aandacht ontsnapt: de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} Het openstaande bedrag is {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Zou u de betaling {pay_by} willen doen? Hebt u inmiddels betaald, dan kunt u dit bericht als niet verzonden beschouwen.',
+				'Zou u {pay_by} willen betalen? Hebt u inmiddels betaald, dan kunt u dit bericht als niet verzonden beschouwen.',
 			short:
 				'de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} {last_reminder} Zou u de openstaande {amount} {pay_by} willen betalen?',
 		},
 		firm: {
 			subject: 'Betaaltermijn verstreken: factuur {invoice}',
 			opening:
-				'Factuur {invoice} had op {due_date} voldaan moeten zijn; de betaaltermijn is nu met {days_overdue} overschreden. {payment_thanks} Het openstaande bedrag is {amount}.',
+				'Factuur {invoice} had op {due_date} voldaan moeten zijn; de betaaltermijn is nu met {days_overdue} overschreden. {payment_thanks} Het openstaande bedrag is {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Wilt u {pay_by} betalen, of mij laten weten wanneer ik de betaling kan verwachten? Als er iets aan de hand is, hoor ik dat graag.',
+				'Wilt u {pay_by} betalen, of mij laten weten wanneer ik de betaling kan verwachten? Als er iets aan de hand is, hoor ik dat graag.',
 			short:
 				'de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} {last_reminder} Graag ontvang ik de openstaande {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'Nog steeds open: factuur {invoice}',
 			opening:
-				'Helaas staat factuur {invoice} {days_overdue} na de vervaldatum van {due_date} nog steeds open. {payment_thanks} Er moet nog {amount} worden voldaan.',
+				'Helaas staat factuur {invoice} nog steeds open, {days_overdue} na de vervaldatum van {due_date}. {payment_thanks} Er moet nog {amount} worden voldaan. {last_reminder}',
 			request:
-				'{last_reminder} Graag rond ik dit nu af. Wilt u {pay_by} betalen en mij dat kort bevestigen? Als iemand anders bij u over de betalingen gaat, hoor ik graag bij wie ik moet zijn.',
+				'Graag rond ik dit nu af. Wilt u {pay_by} betalen en mij dat kort bevestigen? Als iemand anders bij u over de betalingen gaat, hoor ik graag bij wie ik moet zijn.',
 			short:
 				'factuur {invoice} met vervaldatum {due_date} staat nog steeds open. {payment_thanks} {last_reminder} Wilt u bevestigen dat u {amount} {pay_by} betaalt?',
 		},
 		final: {
 			subject: 'Laatste herinnering: factuur {invoice}',
 			opening:
-				'Dit is mijn laatste herinnering voor factuur {invoice}. De betaaltermijn verliep {when_due}. {payment_thanks} Het openstaande bedrag is {amount}.',
+				'Dit is mijn laatste herinnering voor factuur {invoice}. De betaaltermijn verliep {when_due}. {payment_thanks} Het openstaande bedrag is {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Graag ontvang ik het volledige openstaande bedrag {pay_by}. Lukt dat niet, neemt u dan vandaag nog contact met mij op, zodat we samen een oplossing kunnen vinden.',
+				'Graag ontvang ik het volledige openstaande bedrag {pay_by}. Lukt dat niet, neemt u dan vandaag nog contact met mij op, zodat we samen een oplossing kunnen vinden.',
 			short:
 				'een laatste herinnering: factuur {invoice} verviel {when_due}. {payment_thanks} {last_reminder} Wilt u {amount} {pay_by} betalen of mij vandaag bellen?',
 		},
 		promise_follow_up: {
 			subject: 'Betaling van factuur {invoice}',
 			opening:
-				'Voor factuur {invoice} had ik {promised_date} als betaaldatum genoteerd. {payment_thanks} Volgens mijn administratie staat er nog {amount} open.',
+				'Voor factuur {invoice} had ik {promised_date} als betaaldatum genoteerd. {payment_thanks} Volgens mijn administratie staat er nog {amount} open. {last_reminder}',
 			request:
-				'{last_reminder} Zou u dit willen nakijken en {promised_amount} {pay_by} willen overmaken? Is de betaling al onderweg of hebt u een nieuwe datum nodig, dan hoor ik het graag.',
+				'Zou u dit willen nakijken en {promised_amount} {pay_by} willen overmaken? Is de betaling al onderweg of hebt u een nieuwe datum nodig, dan hoor ik het graag.',
 			short:
 				'voor factuur {invoice} had ik {promised_date} als betaaldatum genoteerd. {payment_thanks} {last_reminder} Zou u {promised_amount} {pay_by} willen overmaken?',
 		},
 		missed_instalment: {
 			subject: 'Betalingsregeling voor factuur {invoice}',
 			opening:
-				'Ik neem contact met u op over onze betalingsregeling voor factuur {invoice}. {payment_thanks} De termijn van {promised_date} staat nog open en de achterstand is nu {promised_amount}.',
+				'Ik neem contact met u op over onze betalingsregeling voor factuur {invoice}. {payment_thanks} De termijn van {promised_date} staat nog open en de achterstand is nu {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} Zou u {promised_amount} {pay_by} willen overmaken? Als de regeling voor u niet meer haalbaar is, hoor ik dat graag.',
+				'Zou u {promised_amount} {pay_by} willen overmaken? Als de regeling voor u niet meer haalbaar is, hoor ik dat graag.',
 			short:
-				'de betalingsregeling voor factuur {invoice} loopt {promised_amount} achter. Zou u dat bedrag {pay_by} willen overmaken? {last_reminder} {payment_thanks}',
+				'de betalingsregeling voor factuur {invoice} loopt {promised_amount} achter. {last_reminder} Zou u dat bedrag {pay_by} willen overmaken? {payment_thanks}',
 		},
 	},
 	combined: {

@@ -44,56 +44,56 @@ export const ENGLISH_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Reminder: invoice {invoice}',
 			opening:
-				'A friendly reminder that invoice {invoice} was due {when_due}. {payment_thanks} The open balance is {amount}.',
+				'A friendly reminder that invoice {invoice} was due {when_due}. {payment_thanks} The open balance is {amount}. {last_reminder}',
 			request:
-				"{last_reminder} Could you arrange payment {pay_by}? If it's already on its way, please disregard this note.",
+				"Could you arrange payment {pay_by}? If it's already on its way, please disregard this note.",
 			short:
-				'a friendly reminder that invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Could you pay the open {amount} {pay_by}?',
+				'a friendly reminder that invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Could you pay the {amount} balance {pay_by}?',
 		},
 		firm: {
 			subject: 'Overdue: invoice {invoice}',
 			opening:
-				'Invoice {invoice} was due on {due_date} and is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}.',
+				'Invoice {invoice} was due on {due_date} and is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}. {last_reminder}',
 			request:
-				"{last_reminder} Please arrange payment {pay_by}, or tell me the date I can expect it. If something is holding it up, I'd like to know.",
+				"Please arrange payment {pay_by}, or tell me the date I can expect it. If something is holding it up, I'd like to know.",
 			short:
-				'invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Please pay the open {amount} {pay_by}, or tell me when to expect it.',
+				'invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Please pay the {amount} balance {pay_by}, or tell me when to expect it.',
 		},
 		second_firm: {
 			subject: 'Still overdue: invoice {invoice}',
 			opening:
-				'Invoice {invoice} has still not been settled. It was due on {due_date} and is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}.',
+				'Invoice {invoice} has still not been settled. It was due on {due_date} and is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}. {last_reminder}',
 			request:
-				'{last_reminder} I now need to get this resolved. Please pay {pay_by} and reply to confirm that the payment is scheduled. If someone else handles your payments, please tell me who to contact.',
+				'I now need to get this resolved. Please pay {pay_by} and reply to confirm that the payment is scheduled. If someone else handles your payments, please tell me who to contact.',
 			short:
 				'invoice {invoice} is still open. It was due {when_due}. {payment_thanks} {last_reminder} Please confirm that you will pay {amount} {pay_by}.',
 		},
 		final: {
 			subject: 'Final reminder: invoice {invoice}',
 			opening:
-				'This is a final reminder that invoice {invoice}, due on {due_date}, is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}.',
+				'This is a final reminder that invoice {invoice}, due on {due_date}, is now {days_overdue} overdue. {payment_thanks} The open balance is {amount}. {last_reminder}',
 			request:
-				"{last_reminder} Please pay in full {pay_by}. If you can't, contact me today so that we can agree on how to settle it.",
+				"Please pay in full {pay_by}. If you can't, contact me today so that we can agree on how to settle it.",
 			short:
-				'a final reminder that invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Please pay the open {amount} {pay_by}, or call me today.',
+				'a final reminder that invoice {invoice} was due {when_due}. {payment_thanks} {last_reminder} Please pay the {amount} balance {pay_by}, or call me today.',
 		},
 		promise_follow_up: {
 			subject: 'Payment for invoice {invoice}',
 			opening:
-				'I had noted {promised_date} as the payment date for invoice {invoice}. {payment_thanks} My records still show an open balance of {amount}.',
+				'I had noted {promised_date} as the payment date for invoice {invoice}. {payment_thanks} My records still show an open balance of {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Could you check on it and send {promised_amount} {pay_by}? If it has been sent, or if you need a new date, please let me know.',
+				'Could you check on it and send {promised_amount} {pay_by}? If it has been sent, or if you need a new date, please let me know.',
 			short:
 				'I had noted {promised_date} as the payment date for invoice {invoice}. {payment_thanks} {last_reminder} Could you send {promised_amount} {pay_by}?',
 		},
 		missed_instalment: {
 			subject: 'Payment plan for invoice {invoice}',
 			opening:
-				"I'm writing about our payment plan for invoice {invoice}. {payment_thanks} The payment planned for {promised_date} is still open, and the plan is now {promised_amount} behind.",
+				"I'm writing about our payment plan for invoice {invoice}. {payment_thanks} The payment planned for {promised_date} is still open, and the plan is now {promised_amount} behind. {last_reminder}",
 			request:
-				'{last_reminder} Could you send {promised_amount} {pay_by} to catch up? If the plan no longer works for you, please let me know.',
+				'Could you send {promised_amount} {pay_by} to catch up? If the plan no longer works for you, please let me know.',
 			short:
-				'our payment plan for invoice {invoice} is {promised_amount} behind. Could you catch up {pay_by}? {last_reminder} {payment_thanks}',
+				'our payment plan for invoice {invoice} is {promised_amount} behind. {last_reminder} Could you catch up {pay_by}? {payment_thanks}',
 		},
 	},
 	combined: {

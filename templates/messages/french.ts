@@ -43,56 +43,56 @@ export const FRENCH_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Rappel\u00a0: facture {invoice}',
 			opening:
-				'Je me permets de vous rappeler que la facture {invoice} est arrivée à échéance {when_due}. {payment_thanks} Sauf erreur de ma part, le solde s’élève à {amount}.',
+				'Je me permets de vous rappeler que la facture {invoice} est arrivée à échéance {when_due}. {payment_thanks} Sauf erreur de ma part, le solde s’élève à {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Pourriez-vous effectuer le paiement {pay_by}\u00a0? S’il est déjà en cours, merci de ne pas tenir compte de ce message.',
+				'Pourriez-vous effectuer le paiement {pay_by}\u00a0? S’il est déjà en cours, merci de ne pas tenir compte de ce message.',
 			short:
 				'la facture {invoice} était à régler {when_due}. {payment_thanks} {last_reminder} Pourriez-vous verser le solde de {amount} {pay_by}\u00a0?',
 		},
 		firm: {
 			subject: 'Retard de paiement\u00a0: facture {invoice}',
 			opening:
-				'La facture {invoice} est arrivée à échéance le {due_date} et son paiement a maintenant {days_overdue} de retard. {payment_thanks} Le solde s’élève à {amount}.',
+				'La facture {invoice} est arrivée à échéance le {due_date} et son paiement a maintenant {days_overdue} de retard. {payment_thanks} Le solde s’élève à {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Merci d’effectuer le règlement {pay_by} ou de m’indiquer la date à laquelle il est prévu. En cas de difficulté, n’hésitez pas à m’en faire part.',
+				'Merci d’effectuer le règlement {pay_by} ou de m’indiquer la date à laquelle il est prévu. En cas de difficulté, n’hésitez pas à m’en faire part.',
 			short:
 				'la facture {invoice} était à régler {when_due}. {payment_thanks} {last_reminder} Merci de verser le solde de {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'Toujours en attente\u00a0: facture {invoice}',
 			opening:
-				'La facture {invoice} n’est toujours pas soldée, {days_overdue} après son échéance du {due_date}. {payment_thanks} Il reste {amount} à payer.',
+				'La facture {invoice} n’est toujours pas soldée, {days_overdue} après son échéance du {due_date}. {payment_thanks} Il reste {amount} à payer. {last_reminder}',
 			request:
-				'{last_reminder} Je souhaite à présent clore ce point. Merci de procéder au règlement {pay_by} et de me le confirmer en réponse à ce message. Si une autre personne s’occupe de vos paiements, pourriez-vous m’indiquer ses coordonnées\u00a0?',
+				'Je souhaite à présent clore ce point. Merci de procéder au règlement {pay_by} et de me le confirmer en réponse à ce message. Si une autre personne s’occupe de vos paiements, pourriez-vous m’indiquer ses coordonnées\u00a0?',
 			short:
 				'la facture {invoice}, échue le {due_date}, n’est toujours pas soldée. {payment_thanks} {last_reminder} Merci de confirmer le paiement de {amount} {pay_by}.',
 		},
 		final: {
 			subject: 'Dernier rappel\u00a0: facture {invoice}',
 			opening:
-				'Je vous adresse un dernier rappel au sujet de la facture {invoice}, arrivée à échéance {when_due}. {payment_thanks} Le solde s’élève à {amount}.',
+				'Je vous adresse un dernier rappel au sujet de la facture {invoice}, arrivée à échéance {when_due}. {payment_thanks} Le solde s’élève à {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Merci de régler la totalité du solde {pay_by}. Si cela ne vous est pas possible, contactez-moi dès aujourd’hui afin que nous trouvions ensemble une solution.',
+				'Merci de régler la totalité du solde {pay_by}. Si cela ne vous est pas possible, contactez-moi dès aujourd’hui afin que nous trouvions ensemble une solution.',
 			short:
 				'dernier rappel pour la facture {invoice}, échue {when_due}. {payment_thanks} {last_reminder} Merci de verser {amount} {pay_by} ou de m’appeler.',
 		},
 		promise_follow_up: {
 			subject: 'Règlement de la facture {invoice}',
 			opening:
-				'J’avais noté un règlement prévu le {promised_date} pour la facture {invoice}. {payment_thanks} Sauf erreur de ma part, le solde s’élève encore à {amount}.',
+				'J’avais noté un règlement prévu le {promised_date} pour la facture {invoice}. {payment_thanks} Sauf erreur de ma part, le solde s’élève encore à {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Pourriez-vous vérifier de votre côté et verser {promised_amount} {pay_by}\u00a0? Si le paiement est déjà parti ou s’il vous faut un nouveau délai, merci de me le dire.',
+				'Pourriez-vous vérifier de votre côté et verser {promised_amount} {pay_by}\u00a0? Si le paiement est déjà parti ou s’il vous faut un nouveau délai, merci de me le dire.',
 			short:
 				'j’avais noté un règlement prévu le {promised_date} pour la facture {invoice}. {payment_thanks} {last_reminder} Pourriez-vous verser {promised_amount} {pay_by}\u00a0?',
 		},
 		missed_instalment: {
 			subject: 'Échéancier de la facture {invoice}',
 			opening:
-				'Je vous contacte au sujet de l’échéancier convenu pour la facture {invoice}. {payment_thanks} L’échéance du {promised_date} n’est pas soldée et le retard s’élève à ce jour à {promised_amount}.',
+				'Je vous contacte au sujet de l’échéancier convenu pour la facture {invoice}. {payment_thanks} L’échéance du {promised_date} n’est pas soldée et le retard s’élève à ce jour à {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} Pourriez-vous verser {promised_amount} {pay_by}\u00a0? Si cet échéancier ne vous convient plus, n’hésitez pas à m’en parler.',
+				'Pourriez-vous verser {promised_amount} {pay_by}\u00a0? Si cet échéancier ne vous convient plus, n’hésitez pas à m’en parler.',
 			short:
-				'l’échéancier de la facture {invoice} présente un retard de {promised_amount}. Pourriez-vous verser cette somme {pay_by}\u00a0? {last_reminder} {payment_thanks}',
+				'l’échéancier de la facture {invoice} présente un retard de {promised_amount}. {last_reminder} Pourriez-vous verser cette somme {pay_by}\u00a0? {payment_thanks}',
 		},
 	},
 	combined: {

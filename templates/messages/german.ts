@@ -41,56 +41,56 @@ export const GERMAN_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Zahlungserinnerung: Rechnung {invoice}',
 			opening:
-				'ich möchte Sie freundlich daran erinnern, dass die Rechnung {invoice} {when_due} fällig war. {payment_thanks} Offen sind noch {amount}.',
+				'ich möchte Sie freundlich daran erinnern, dass die Rechnung {invoice} {when_due} fällig war. {payment_thanks} Offen sind noch {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Könnten Sie die Zahlung {pay_by} veranlassen? Falls Sie inzwischen gezahlt haben, hat sich diese Nachricht natürlich erledigt.',
+				'Könnten Sie die Zahlung {pay_by} veranlassen? Falls Sie inzwischen gezahlt haben, hat sich diese Nachricht natürlich erledigt.',
 			short:
 				'die Rechnung {invoice} war {when_due} fällig. {payment_thanks} {last_reminder} Könnten Sie die offenen {amount} {pay_by} zahlen?',
 		},
 		firm: {
 			subject: 'Überfällig: Rechnung {invoice}',
 			opening:
-				'die Rechnung {invoice} war am {due_date} zu zahlen und ist nun seit {days_overdue} überfällig. {payment_thanks} Offen sind noch {amount}.',
+				'die Rechnung {invoice} war am {due_date} zu zahlen und ist nun seit {days_overdue} überfällig. {payment_thanks} Offen sind noch {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Bitte veranlassen Sie die Zahlung {pay_by} oder teilen Sie mir mit, wann ich damit rechnen kann. Falls etwas unklar ist, melden Sie sich gern.',
+				'Bitte veranlassen Sie die Zahlung {pay_by} oder teilen Sie mir mit, wann ich damit rechnen kann. Falls etwas unklar ist, melden Sie sich gern.',
 			short:
 				'die Rechnung {invoice} war {when_due} fällig. {payment_thanks} {last_reminder} Bitte zahlen Sie die offenen {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'Weiterhin offen: Rechnung {invoice}',
 			opening:
-				'leider ist die am {due_date} fällige Rechnung {invoice} auch nach {days_overdue} noch nicht ausgeglichen. {payment_thanks} Es stehen weiterhin {amount} aus.',
+				'leider ist die am {due_date} fällige Rechnung {invoice} auch nach {days_overdue} noch nicht ausgeglichen. {payment_thanks} Es stehen weiterhin {amount} aus. {last_reminder}',
 			request:
-				'{last_reminder} Ich möchte das nun gern abschließen. Bitte zahlen Sie {pay_by} und bestätigen Sie mir den Termin kurz. Falls bei Ihnen jemand anderes für Zahlungen zuständig ist, nennen Sie mir bitte die Ansprechperson.',
+				'Ich möchte das nun gern abschließen. Bitte zahlen Sie {pay_by} und bestätigen Sie mir den Termin kurz. Falls bei Ihnen jemand anderes für Zahlungen zuständig ist, nennen Sie mir bitte die Ansprechperson.',
 			short:
 				'die am {due_date} fällige Rechnung {invoice} ist weiterhin offen. {payment_thanks} {last_reminder} Bitte bestätigen Sie mir, dass Sie {amount} {pay_by} zahlen.',
 		},
 		final: {
 			subject: 'Letzte Erinnerung: Rechnung {invoice}',
 			opening:
-				'ich möchte Sie ein letztes Mal an die Rechnung {invoice} erinnern. Sie war am {due_date} zu zahlen und ist seit {days_overdue} überfällig. {payment_thanks} Offen sind noch {amount}.',
+				'ich möchte Sie ein letztes Mal an die Rechnung {invoice} erinnern. Sie war am {due_date} zu zahlen und ist seit {days_overdue} überfällig. {payment_thanks} Offen sind noch {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Bitte begleichen Sie den gesamten offenen Betrag {pay_by}. Sollte das nicht möglich sein, melden Sie sich bitte noch heute, damit wir gemeinsam eine Lösung finden.',
+				'Bitte begleichen Sie den gesamten offenen Betrag {pay_by}. Sollte das nicht möglich sein, melden Sie sich bitte noch heute, damit wir gemeinsam eine Lösung finden.',
 			short:
 				'eine letzte Erinnerung: Die Rechnung {invoice} war {when_due} fällig. {payment_thanks} {last_reminder} Bitte zahlen Sie {amount} {pay_by} oder rufen Sie mich an.',
 		},
 		promise_follow_up: {
 			subject: 'Zahlung zur Rechnung {invoice}',
 			opening:
-				'für die Rechnung {invoice} hatte ich mir den {promised_date} als Zahlungstermin notiert. {payment_thanks} Nach meinen Unterlagen sind noch {amount} offen.',
+				'für die Rechnung {invoice} hatte ich mir den {promised_date} als Zahlungstermin notiert. {payment_thanks} Nach meinen Unterlagen sind noch {amount} offen. {last_reminder}',
 			request:
-				'{last_reminder} Könnten Sie das bitte prüfen und {promised_amount} {pay_by} zahlen? Falls die Zahlung schon unterwegs ist oder Sie einen neuen Termin brauchen, geben Sie mir gern Bescheid.',
+				'Könnten Sie das bitte prüfen und {promised_amount} {pay_by} zahlen? Falls die Zahlung schon unterwegs ist oder Sie einen neuen Termin brauchen, geben Sie mir gern Bescheid.',
 			short:
 				'für die Rechnung {invoice} hatte ich den {promised_date} als Zahlungstermin notiert. {payment_thanks} {last_reminder} Könnten Sie {promised_amount} {pay_by} zahlen?',
 		},
 		missed_instalment: {
 			subject: 'Ratenzahlung zur Rechnung {invoice}',
 			opening:
-				'ich melde mich wegen der vereinbarten Ratenzahlung zur Rechnung {invoice}. {payment_thanks} Die Rate zum {promised_date} ist noch offen; insgesamt sind derzeit {promised_amount} fällig.',
+				'ich melde mich wegen der vereinbarten Ratenzahlung zur Rechnung {invoice}. {payment_thanks} Die Rate zum {promised_date} ist noch offen; der Rückstand beträgt derzeit {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} Könnten Sie die Zahlung von {promised_amount} {pay_by} nachholen? Falls die Raten so nicht mehr für Sie passen, geben Sie mir bitte Bescheid.',
+				'Könnten Sie die Zahlung von {promised_amount} {pay_by} nachholen? Falls die Raten so nicht mehr für Sie passen, geben Sie mir bitte Bescheid.',
 			short:
-				'aus der Ratenzahlung zur Rechnung {invoice} sind {promised_amount} überfällig. Könnten Sie die Zahlung {pay_by} nachholen? {last_reminder} {payment_thanks}',
+				'aus der Ratenzahlung zur Rechnung {invoice} sind {promised_amount} überfällig. {last_reminder} Könnten Sie die Zahlung {pay_by} nachholen? {payment_thanks}',
 		},
 	},
 	combined: {

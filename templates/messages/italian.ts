@@ -49,56 +49,56 @@ export const ITALIAN_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Promemoria: fattura {invoice}',
 			opening:
-				'mi permetto di ricordarLe che la fattura {invoice} è scaduta {when_due}. {payment_thanks} L’importo da saldare è di {amount}.',
+				'mi permetto di ricordarLe che la fattura {invoice} è scaduta {when_due}. {payment_thanks} L’importo da saldare è di {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Potrebbe effettuare il pagamento {pay_by}? Se ha già provveduto, non tenga conto di questo messaggio.',
+				'Potrebbe effettuare il pagamento {pay_by}? Se ha già provveduto, non tenga conto di questo messaggio.',
 			short:
 				'Le ricordo che la fattura {invoice} è scaduta {when_due}. {payment_thanks} {last_reminder} Potrebbe saldare {amount} {pay_by}?',
 		},
 		firm: {
 			subject: 'Fattura scaduta: {invoice}',
 			opening:
-				'la fattura {invoice} è scaduta {when_due}, e risulta ancora aperta. {payment_thanks} L’importo da saldare è di {amount}.',
+				'la fattura {invoice} è scaduta {when_due}, e risulta ancora aperta. {payment_thanks} L’importo da saldare è di {amount}. {last_reminder}',
 			request:
-				'{last_reminder} La prego di effettuare il pagamento {pay_by} o di indicarmi la data in cui è previsto. Se c’è qualche impedimento, me lo faccia sapere.',
+				'La prego di effettuare il pagamento {pay_by} o di indicarmi la data in cui è previsto. Se c’è qualche impedimento, me lo faccia sapere.',
 			short:
 				'la fattura {invoice} è scaduta {when_due}. {payment_thanks} {last_reminder} La prego di saldare {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'Ancora in sospeso: fattura {invoice}',
 			opening:
-				'purtroppo non ho ancora ricevuto il saldo della fattura {invoice}, scaduta {when_due}. {payment_thanks} Restano da pagare {amount}.',
+				'purtroppo non ho ancora ricevuto il saldo della fattura {invoice}, scaduta {when_due}. {payment_thanks} Restano da pagare {amount}. {last_reminder}',
 			request:
-				'{last_reminder} A questo punto ho bisogno di chiudere la questione. Le chiedo di provvedere {pay_by} e di darmene conferma rispondendo a questo messaggio. Se dei pagamenti si occupa un’altra persona, mi indichi per cortesia a chi rivolgermi.',
+				'A questo punto ho bisogno di chiudere la questione. Le chiedo di provvedere {pay_by} e di darmene conferma rispondendo a questo messaggio. Se dei pagamenti si occupa un’altra persona, mi indichi per cortesia a chi rivolgermi.',
 			short:
 				'la fattura {invoice}, scaduta {when_due}, è ancora aperta. {payment_thanks} {last_reminder} Mi conferma che salderà {amount} {pay_by}?',
 		},
 		final: {
 			subject: 'Ultimo promemoria: fattura {invoice}',
 			opening:
-				'Le invio un ultimo promemoria per la fattura {invoice}, scaduta {when_due}. {payment_thanks} L’importo da saldare è di {amount}.',
+				'Le invio un ultimo promemoria per la fattura {invoice}, scaduta {when_due}. {payment_thanks} L’importo da saldare è di {amount}. {last_reminder}',
 			request:
-				'{last_reminder} La prego di provvedere al saldo completo {pay_by}. Se non Le fosse possibile, mi contatti oggi stesso, così da trovare insieme una soluzione.',
+				'La prego di provvedere al saldo completo {pay_by}. Se non Le fosse possibile, mi contatti oggi stesso, così da trovare insieme una soluzione.',
 			short:
 				'un ultimo promemoria: la fattura {invoice} è scaduta {when_due}. {payment_thanks} {last_reminder} La prego di saldare {amount} {pay_by} o di chiamarmi.',
 		},
 		promise_follow_up: {
 			subject: 'Pagamento della fattura {invoice}',
 			opening:
-				'per la fattura {invoice} avevo annotato un pagamento previsto in data {promised_date}. {payment_thanks} A oggi mi risultano ancora da saldare {amount}.',
+				'per la fattura {invoice} avevo annotato un pagamento previsto in data {promised_date}. {payment_thanks} A oggi mi risultano ancora da saldare {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Potrebbe verificare e pagare {promised_amount} {pay_by}? Se ha già provveduto o se Le serve una nuova data, me lo faccia sapere.',
+				'Potrebbe verificare e pagare {promised_amount} {pay_by}? Se ha già provveduto o se Le serve una nuova data, me lo faccia sapere.',
 			short:
 				'per la fattura {invoice} attendevo un pagamento in data {promised_date}. {payment_thanks} {last_reminder} Potrebbe pagare {promised_amount} {pay_by}?',
 		},
 		missed_instalment: {
 			subject: 'Pagamento a rate della fattura {invoice}',
 			opening:
-				'La contatto per il pagamento a rate concordato per la fattura {invoice}. {payment_thanks} La rata con scadenza {promised_date} risulta ancora aperta e l’arretrato ammonta a {promised_amount}.',
+				'La contatto per il pagamento a rate concordato per la fattura {invoice}. {payment_thanks} La rata con scadenza {promised_date} risulta ancora aperta e l’arretrato ammonta a {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} Potrebbe pagare {promised_amount} {pay_by}? Se il piano non fosse più sostenibile per Lei, me lo faccia sapere.',
+				'Potrebbe pagare {promised_amount} {pay_by}? Se il piano non fosse più sostenibile per Lei, me lo faccia sapere.',
 			short:
-				'sulle rate della fattura {invoice} risulta un arretrato di {promised_amount}. Potrebbe saldarlo {pay_by}? {last_reminder} {payment_thanks}',
+				'sulle rate della fattura {invoice} risulta un arretrato di {promised_amount}. {last_reminder} Potrebbe saldarlo {pay_by}? {payment_thanks}',
 		},
 	},
 	combined: {

@@ -1,13 +1,18 @@
 import { format } from 'date-fns/format';
 import { pt } from 'date-fns/locale/pt';
 
-import type { LanguageTexts } from '@/templates/messages/languageTexts';
+import type { DateStyle, LanguageTexts } from '@/templates/messages/languageTexts';
 
-const DATE_PATTERNS = { long: "d 'de' MMMM 'de' y", dayAndMonth: "d 'de' MMMM", medium: 'dd/MM/y' };
+/** Only Brazil writes the first of a month as an ordinal. */
+function getDatePatterns(date: Date, region: string | undefined): Record<DateStyle, string> {
+	const day = region === 'BR' && date.getDate() === 1 ? 'do' : 'd';
+	return { long: `${day} 'de' MMMM 'de' y`, dayAndMonth: `${day} 'de' MMMM`, medium: 'dd/MM/y' };
+}
 
 /** Uses only words and spellings that Portugal and Brazil share. */
 export const PORTUGUESE_TEXTS: LanguageTexts = {
-	formatDate: (date, style) => format(date, DATE_PATTERNS[style], { locale: pt }),
+	formatDate: (date, style, region) =>
+		format(date, getDatePatterns(date, region)[style], { locale: pt }),
 	formatOnDate: (dateText) => `no dia ${dateText}`,
 	formatByDate: (dateText) => `até ${dateText}`,
 	phrases: {
@@ -38,56 +43,56 @@ export const PORTUGUESE_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Lembrete: fatura {invoice}',
 			opening:
-				'Gostaria de lembrar que a fatura {invoice} venceu {when_due}. {payment_thanks} O saldo em aberto é de {amount}.',
+				'Gostaria de lembrar que a fatura {invoice} venceu {when_due}. {payment_thanks} O saldo em aberto é de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Seria possível efetuar o pagamento {pay_by}? Caso já o tenha feito, por favor, ignore esta mensagem.',
+				'Seria possível efetuar o pagamento {pay_by}? Caso já o tenha feito, por favor, ignore esta mensagem.',
 			short:
 				'gostaria de lembrar que a fatura {invoice} venceu {when_due}. {payment_thanks} {last_reminder} Seria possível pagar o saldo de {amount} {pay_by}?',
 		},
 		firm: {
 			subject: 'Fatura vencida: {invoice}',
 			opening:
-				'A fatura {invoice} venceu no dia {due_date} e está com {days_overdue} de atraso. {payment_thanks} O saldo em aberto é de {amount}.',
+				'A fatura {invoice} venceu no dia {due_date} e está com {days_overdue} de atraso. {payment_thanks} O saldo em aberto é de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Peço que efetue o pagamento {pay_by} ou que me indique a data prevista. Se houver algum impedimento, por favor, avise-me.',
+				'Peço que efetue o pagamento {pay_by} ou que me indique a data prevista. Se houver algum impedimento, por favor, avise-me.',
 			short:
 				'a fatura {invoice} venceu {when_due}. {payment_thanks} {last_reminder} Peço, por favor, que pague o saldo de {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'A fatura {invoice} continua em aberto',
 			opening:
-				'A fatura {invoice} continua em aberto {days_overdue} após o vencimento, no dia {due_date}. {payment_thanks} Ainda falta pagar {amount}.',
+				'A fatura {invoice} venceu {when_due}, e infelizmente continua em aberto. {payment_thanks} Ainda falta pagar {amount}. {last_reminder}',
 			request:
-				'{last_reminder} É importante para mim resolver este assunto agora. Peço que faça o pagamento {pay_by} e que o confirme em resposta a esta mensagem. Se outra pessoa for responsável pelos pagamentos, por favor, indique-me com quem devo falar.',
+				'É importante para mim resolver este assunto agora. Peço que faça o pagamento {pay_by} e que o confirme em resposta a esta mensagem. Se outra pessoa for responsável pelos pagamentos, por favor, indique-me com quem devo falar.',
 			short:
 				'a fatura {invoice}, vencida no dia {due_date}, continua em aberto. {payment_thanks} {last_reminder} Pode confirmar que pagará {amount} {pay_by}?',
 		},
 		final: {
 			subject: 'Último lembrete: fatura {invoice}',
 			opening:
-				'Este é o último lembrete sobre a fatura {invoice}, que venceu {when_due}. {payment_thanks} O saldo em aberto é de {amount}.',
+				'Este é o último lembrete sobre a fatura {invoice}, que venceu {when_due}. {payment_thanks} O saldo em aberto é de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Peço que pague a totalidade do saldo {pay_by}. Se não for possível, fale comigo ainda hoje para encontrarmos uma solução.',
+				'Peço que pague a totalidade do saldo {pay_by}. Se não for possível, fale comigo ainda hoje para encontrarmos uma solução.',
 			short:
 				'um último lembrete: a fatura {invoice} venceu {when_due}. {payment_thanks} {last_reminder} Peço que pague {amount} {pay_by} ou que me ligue hoje.',
 		},
 		promise_follow_up: {
 			subject: 'Pagamento da fatura {invoice}',
 			opening:
-				'Tinha anotado o dia {promised_date} como data de pagamento da fatura {invoice}. {payment_thanks} Ainda consta um saldo em aberto de {amount}.',
+				'Tinha anotado o dia {promised_date} como data de pagamento da fatura {invoice}. {payment_thanks} Ainda consta um saldo em aberto de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Poderia verificar e pagar {promised_amount} {pay_by}? Caso já o tenha feito ou precise de uma nova data, por favor, avise-me.',
+				'Poderia verificar e pagar {promised_amount} {pay_by}? Caso já o tenha feito ou precise de uma nova data, por favor, avise-me.',
 			short:
 				'tinha anotado o dia {promised_date} como data de pagamento da fatura {invoice}. {payment_thanks} {last_reminder} Poderia pagar {promised_amount} {pay_by}?',
 		},
 		missed_instalment: {
 			subject: 'Plano de pagamento da fatura {invoice}',
 			opening:
-				'Escrevo a respeito do plano de pagamento combinado para a fatura {invoice}. {payment_thanks} A prestação de {promised_date} continua em aberto e o total em atraso é de {promised_amount}.',
+				'Escrevo a respeito do plano de pagamento combinado para a fatura {invoice}. {payment_thanks} A prestação de {promised_date} continua em aberto e o total em atraso é de {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} Poderia pagar {promised_amount} {pay_by} para pôr o plano em dia? Se o plano já não for viável, por favor, avise-me.',
+				'Poderia pagar {promised_amount} {pay_by} para pôr o plano em dia? Se o plano já não for viável, por favor, avise-me.',
 			short:
-				'o plano de pagamento da fatura {invoice} tem {promised_amount} em atraso. Poderia pagar esse montante {pay_by}? {last_reminder} {payment_thanks}',
+				'o plano de pagamento da fatura {invoice} tem {promised_amount} em atraso. {last_reminder} Poderia pagar esse montante {pay_by}? {payment_thanks}',
 		},
 	},
 	combined: {

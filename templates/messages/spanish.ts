@@ -37,56 +37,56 @@ export const SPANISH_TEXTS: LanguageTexts = {
 		friendly: {
 			subject: 'Recordatorio: factura {invoice}',
 			opening:
-				'Quisiera recordarle que la factura {invoice} venció {when_due}. {payment_thanks} El importe pendiente es de {amount}.',
+				'Quisiera recordarle que la factura {invoice} venció {when_due}. {payment_thanks} El importe pendiente es de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} ¿Podría realizar el pago {pay_by}? Si ya lo ha hecho, no tenga en cuenta este mensaje.',
+				'¿Podría realizar el pago {pay_by}? Si ya lo ha hecho, no tenga en cuenta este mensaje.',
 			short:
 				'le recuerdo que la factura {invoice} venció {when_due}. {payment_thanks} {last_reminder} ¿Podría pagar el saldo de {amount} {pay_by}?',
 		},
 		firm: {
 			subject: 'Factura vencida: {invoice}',
 			opening:
-				'La factura {invoice} venció el {due_date} y lleva {days_overdue} de retraso. {payment_thanks} El importe pendiente es de {amount}.',
+				'La factura {invoice} venció el {due_date} y lleva {days_overdue} de retraso. {payment_thanks} El importe pendiente es de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Le ruego que realice el pago {pay_by} o que me indique para qué fecha lo tiene previsto. Si hay algún inconveniente, no dude en comentármelo.',
+				'Le ruego que realice el pago {pay_by} o que me indique para qué fecha lo tiene previsto. Si hay algún inconveniente, no dude en comentármelo.',
 			short:
 				'la factura {invoice} venció {when_due}. {payment_thanks} {last_reminder} Le ruego que pague el saldo de {amount} {pay_by}.',
 		},
 		second_firm: {
 			subject: 'La factura {invoice} sigue pendiente',
 			opening:
-				'La factura {invoice} sigue sin liquidarse {days_overdue} después de su vencimiento, el {due_date}. {payment_thanks} Quedan por pagar {amount}.',
+				'La factura {invoice} sigue sin liquidarse {days_overdue} después de su vencimiento, el {due_date}. {payment_thanks} Quedan por pagar {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Necesito dejar resuelto este asunto. Le pido que efectúe el pago {pay_by} y que me lo confirme en respuesta a este mensaje. Si otra persona se encarga de los pagos, indíqueme, por favor, a quién debo dirigirme.',
+				'Necesito dejar resuelto este asunto. Le pido que efectúe el pago {pay_by} y que me lo confirme en respuesta a este mensaje. Si otra persona se encarga de los pagos, indíqueme, por favor, a quién debo dirigirme.',
 			short:
 				'la factura {invoice}, vencida el {due_date}, sigue pendiente. {payment_thanks} {last_reminder} Por favor, confírmeme que pagará {amount} {pay_by}.',
 		},
 		final: {
 			subject: 'Último recordatorio: factura {invoice}',
 			opening:
-				'Le envío un último recordatorio sobre la factura {invoice}, que venció {when_due}. {payment_thanks} El importe pendiente es de {amount}.',
+				'Le envío un último recordatorio sobre la factura {invoice}, que venció {when_due}. {payment_thanks} El importe pendiente es de {amount}. {last_reminder}',
 			request:
-				'{last_reminder} Le ruego que pague todo lo pendiente {pay_by}. Si no le es posible, póngase en contacto conmigo hoy mismo para que busquemos una solución.',
+				'Le ruego que pague todo lo pendiente {pay_by}. Si no le es posible, póngase en contacto conmigo hoy mismo para que busquemos una solución.',
 			short:
 				'último recordatorio de la factura {invoice}, vencida {when_due}. {payment_thanks} {last_reminder} Le ruego que pague {amount} {pay_by} o me llame.',
 		},
 		promise_follow_up: {
 			subject: 'Pago de la factura {invoice}',
 			opening:
-				'Tenía anotado el {promised_date} como fecha de pago de la factura {invoice}. {payment_thanks} Según mis registros, aún quedan pendientes {amount}.',
+				'Tenía anotado el {promised_date} como fecha de pago de la factura {invoice}. {payment_thanks} Según mis registros, aún quedan pendientes {amount}. {last_reminder}',
 			request:
-				'{last_reminder} ¿Podría revisarlo y pagar {promised_amount} {pay_by}? Si ya lo ha hecho o necesita otra fecha, no dude en decírmelo.',
+				'¿Podría revisarlo y pagar {promised_amount} {pay_by}? Si ya lo ha hecho o necesita otra fecha, no dude en decírmelo.',
 			short:
 				'tenía anotado el {promised_date} como fecha de pago de la factura {invoice}. {payment_thanks} {last_reminder} ¿Podría pagar {promised_amount} {pay_by}?',
 		},
 		missed_instalment: {
 			subject: 'Plan de pagos de la factura {invoice}',
 			opening:
-				'Me pongo en contacto con usted por el plan de pagos que acordamos para la factura {invoice}. {payment_thanks} La cuota del {promised_date} sigue pendiente y el importe atrasado asciende a {promised_amount}.',
+				'Me pongo en contacto con usted por el plan de pagos que acordamos para la factura {invoice}. {payment_thanks} La cuota del {promised_date} sigue pendiente y el importe atrasado asciende a {promised_amount}. {last_reminder}',
 			request:
-				'{last_reminder} ¿Podría pagar {promised_amount} {pay_by} para ponerse al día? Si el plan ya no le resulta viable, no dude en decírmelo.',
+				'¿Podría pagar {promised_amount} {pay_by} para ponerse al día? Si el plan ya no le resulta viable, no dude en decírmelo.',
 			short:
-				'el plan de pagos de la factura {invoice} lleva un atraso de {promised_amount}. ¿Podría ponerse al día {pay_by}? {last_reminder} {payment_thanks}',
+				'el plan de pagos de la factura {invoice} lleva un atraso de {promised_amount}. {last_reminder} ¿Podría ponerse al día {pay_by}? {payment_thanks}',
 		},
 	},
 	combined: {

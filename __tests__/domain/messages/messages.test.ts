@@ -1,7 +1,6 @@
 import { buildClient, buildPayment, buildPromise } from '@/__tests__/support/builders';
 import { type MessageOptions, renderMessage } from '@/__tests__/support/renderMessage';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { buildMessage } from '@/domain/messages/messages';
 
 function renderBody(body: string, options: MessageOptions = {}) {
 	return renderMessage({ ...options, templates: [{ stage: 'friendly', language: 'en', body }] })
