@@ -6,11 +6,23 @@ import { isDateCell } from '@/domain/import/cells/dateCells';
 import { inferColumns } from '@/domain/import/columns/columnInference';
 import { suggestColumns } from '@/domain/import/columns/columnSuggestions';
 import { matchColumns } from '@/domain/import/columns/headerMatching';
-import { assertImportSize, NOT_CSV_MESSAGE, rejectFile } from '@/domain/import/sources/file';
+import {
+	assertImportSize,
+	decodeImportFile,
+	NOT_CSV_MESSAGE,
+	rejectFile,
+} from '@/domain/import/sources/file';
 import { type ColumnMapping, findMissingFields } from '@/domain/import/vocabulary/fields';
+import type { ImportAnswers } from '@/types/records/importAnswers';
+import type { ProgressHandler } from '@/utils/batches';
 import { type CsvRow, parseCsv } from '@/utils/csv';
 
 export interface ImportTable {
+	/** Set for a sheet of a workbook. */
+	sheetName?: string;
+	/** Equal for files with the same columns, whatever their rows. */
+	layoutKey: string;
+	suggestedAddedColumns: ImportAnswers['addedColumns'];
 	/** One name per column; '' where the file gives none. */
 	columnNames: string[];
 	/** The non-empty rows below the header. */
@@ -144,5 +156,27 @@ export function parseImportTable(text: string): ImportTable {
 	const suggestedColumns = recognizedHeader
 		? suggestColumns(columnNames, rows.slice(0, SAMPLE_ROW_COUNT))
 		: inferColumns(sampleRows, columnNames.length);
-	return { columnNames, rows, suggestedColumns, isMappingInferred: !recognizedHeader };
+	return {
+		layoutKey: columnNames.join(),
+		suggestedAddedColumns: [],
+		columnNames,
+		rows,
+		suggestedColumns,
+		isMappingInferred: !recognizedHeader,
+	};
+}
+
+export async function readTextTable(
+	text: string,
+	onProgress?: ProgressHandler,
+): Promise<ImportTable> {
+	await onProgress?.(0);
+	return parseImportTable(text);
+}
+
+export async function readFileTables(
+	bytes: Uint8Array,
+	onProgress?: ProgressHandler,
+): Promise<[ImportTable, ...ImportTable[]]> {
+	return [await readTextTable(decodeImportFile(bytes), onProgress)];
 }

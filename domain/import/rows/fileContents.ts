@@ -4,6 +4,7 @@ import type { ImportTable } from '@/domain/import/columns/table';
 import type { ReadContext } from '@/domain/import/rows/cellReaders';
 import { detectFileFormat, type FormatQuestions } from '@/domain/import/rows/fileFormat';
 import { type FileInvoice, readInvoice } from '@/domain/import/rows/invoiceReader';
+import type { MoneyQuestion } from '@/domain/import/rows/moneyQuestion';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import { groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
 import {
@@ -12,11 +13,14 @@ import {
 	type SkippedReason,
 	type SkippedRow,
 } from '@/domain/import/rows/skippedRows';
+import type { TotalCheck } from '@/domain/import/rows/totalCheck';
 import { findWarnings } from '@/domain/import/rows/warnings';
 import { findMissingFields } from '@/domain/import/vocabulary/fields';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
 
 export interface ImportQuestions extends FormatQuestions {
+	/** Import waits until this is answered. */
+	money?: MoneyQuestion;
 	hasMissingDueDates?: boolean;
 	/** True when rows share an invoice number and no column tells totals from line items. */
 	hasRepeatedNumbers?: boolean;
@@ -36,6 +40,12 @@ export interface FileContents {
 	invoices: FileInvoice[];
 	skippedRows: SkippedRow[];
 	warnings: ImportWarning[];
+	/** Sentences about the whole file: rounding, and the dates and years that it does not state. */
+	notes: string[];
+	/** The names of the columns that have values and are not read. */
+	unusedColumnNames: string[];
+	/** One per currency that has a total row. */
+	totalChecks: TotalCheck[];
 }
 
 /** The part of the total time that grouping takes, for the progress bar. */
@@ -89,7 +99,16 @@ function addGroup(contents: FileContents, group: RowGroup, context: ReadContext)
 }
 
 function createEmptyContents(questions: ImportQuestions): FileContents {
-	return { isComplete: false, questions, invoices: [], skippedRows: [], warnings: [] };
+	return {
+		isComplete: false,
+		questions,
+		invoices: [],
+		skippedRows: [],
+		warnings: [],
+		notes: [],
+		unusedColumnNames: [],
+		totalChecks: [],
+	};
 }
 
 export const EMPTY_CONTENTS = createEmptyContents({ currenciesBySymbol: {}, draftCount: 0 });

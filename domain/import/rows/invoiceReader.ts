@@ -19,16 +19,35 @@ import { type IsoDate, MAX_LENGTH } from '@/types/records';
 import { addCalendarDays, getEarlierDate } from '@/utils/calendar';
 import { truncateText } from '@/utils/text';
 
-/** A valid invoice as the file describes it. */
+/** An invoice as the file describes it. A value that is not stated must not replace a stored one. */
 export interface FileInvoice {
 	lineNumbers: number[];
 	clientName: string;
 	email?: string;
+	/** `amountMinor` is 0 for a void or settled row without an amount, which cannot be added. */
 	fields: InvoiceFields;
+	/** False when the file has only a balance, which `fields.amountMinor` then repeats. */
+	isAmountStated: boolean;
+	/** False when the currency comes from an answer or a default. */
+	isCurrencyStated: boolean;
+	isIssueDateStated: boolean;
+	isDueDateStated: boolean;
+	/** False when the file has no column for payments, balances or statuses. */
+	isBalanceStated: boolean;
+	/** False when `paidMinor` is derived from a balance, a status or a paid date. */
+	isPaidAmountStated: boolean;
+	/** Money received. `fields.amountMinor` = `paidMinor` + `creditedMinor` + `outstandingMinor`. */
 	paidMinor: number;
+	/** Credited or written off. */
+	creditedMinor: number;
+	outstandingMinor: number;
+	/** True when the status says paid, but the figures leave `outstandingMinor` above 0. */
+	hasPaidStatusConflict: boolean;
 	paidDate?: IsoDate;
 	promisedDate?: IsoDate;
 	isArchived: boolean;
+	/** A void invoice closes a stored one, and is never added. */
+	isVoid: boolean;
 }
 
 function toSingleLine(cell: string): string {
@@ -120,7 +139,17 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 		clientName,
 		email: validateEmail(values.email) ? undefined : values.email,
 		fields,
+		isAmountStated: true,
+		isCurrencyStated: values.currency !== undefined,
+		isIssueDateStated: values.issueDate !== undefined,
+		isDueDateStated: values.dueDate !== undefined,
+		isBalanceStated: true,
+		isPaidAmountStated: values.paid !== undefined,
 		paidMinor,
+		creditedMinor: 0,
+		outstandingMinor: amountMinor - paidMinor,
+		hasPaidStatusConflict: false,
+		isVoid: false,
 		paidDate,
 		promisedDate: readOptionalDate(values, 'promisedDate', context),
 		isArchived: group.status === 'archived',

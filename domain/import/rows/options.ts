@@ -1,28 +1,19 @@
 import { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
-import type { DateOrder } from '@/domain/import/cells/dateCells';
 import type { ImportTable } from '@/domain/import/columns/table';
-import type { CurrenciesBySymbol } from '@/domain/import/rows/rowCurrency';
-import type { ColumnMapping } from '@/domain/import/vocabulary/fields';
-import type { DecimalSeparator } from '@/types/locale';
+import type { ImportAnswers } from '@/types/records/importAnswers';
 
-/** The user's answers and corrections. An answer applies only where the file is ambiguous. */
-export interface ImportOptions {
-	columns: ColumnMapping;
-	dateOrder?: DateOrder;
-	decimalSeparator?: DecimalSeparator;
-	currenciesBySymbol: CurrenciesBySymbol;
+export interface ImportOptions extends ImportAnswers {
 	/** Suggested for each symbol that has no entry in `currenciesBySymbol`. */
 	lastCurrency: string;
-	/** For invoices without a due date. */
-	paymentTermDays: number;
-	shouldIncludeDrafts: boolean;
-	/** Treats the amounts in rows with one invoice number as parts, not as repeated totals. */
-	shouldSumRows: boolean;
 }
 
 export function getDefaultOptions(table: ImportTable, lastCurrency: string): ImportOptions {
 	return {
 		columns: table.suggestedColumns,
+		addedColumns: table.suggestedAddedColumns,
+		paidKeywords: [],
+		isBlankBalanceZero: false,
+		rejectedKeys: [],
 		currenciesBySymbol: {},
 		lastCurrency,
 		paymentTermDays: DEFAULT_PAYMENT_TERM_DAYS,

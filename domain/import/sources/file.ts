@@ -1,7 +1,7 @@
 import { ValidationError } from '@/domain/errors';
 import { decodeUtf8 } from '@/utils/utf8';
 
-const MAX_BYTE_COUNT = 20 * 1024 * 1024;
+export const MAX_IMPORT_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_INVOICE_COUNT = 20_000;
 
 export const NOT_CSV_MESSAGE =
@@ -13,7 +13,7 @@ export function rejectFile(userMessage: string): never {
 }
 
 export function assertImportSize(byteCount: number): void {
-	if (byteCount <= MAX_BYTE_COUNT) return;
+	if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
 	rejectFile(
 		'This file is larger than 20 MB, the limit for one import. Split it into smaller files.',
 	);

@@ -1,21 +1,6 @@
-/** Ordered by priority in `matchColumns`. The preview uses the same order. */
-export const IMPORT_FIELDS = [
-	'client',
-	'number',
-	'amount',
-	'issueDate',
-	'dueDate',
-	'currency',
-	'paid',
-	'balance',
-	'paidDate',
-	'status',
-	'promisedDate',
-	'email',
-	'notes',
-	'lineAmount',
-	'type',
-] as const;
+import { IMPORT_FIELDS } from '@/types/records/importAnswers';
+
+export { IMPORT_FIELDS };
 
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
@@ -34,8 +19,11 @@ export const FIELD_LABELS: Record<ImportField, string> = {
 	currency: 'Currency',
 	paid: 'Paid',
 	balance: 'Balance',
+	credited: 'Credited',
 	paidDate: 'Paid date',
 	status: 'Status',
+	terms: 'Payment terms',
+	reference: 'Reference',
 	promisedDate: 'Promised date',
 	email: 'Email',
 	notes: 'Notes',

@@ -77,6 +77,9 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
 		remarques, remarque, commentaires, commentaire, notas, nota, observaciones, comentarios`,
 	lineAmount: `line total, line amount, line item total, line item amount, item total, item amount,
 		Positionsbetrag, Positionssumme, total ligne, montant ligne, total línea, importe línea`,
+	credited: 'credited',
+	terms: 'payment terms',
+	reference: 'po number',
 	type: `transaction type, document type, invoice type, type,
 		Belegart, Belegtyp, Typ, type de document, tipo de documento, tipo`,
 };
