@@ -23,7 +23,7 @@ const withRulesResource: ConfigPlugin = (config) =>
 		},
 	]);
 
-/** From Android 12, `allowBackup: false` does not stop a device-to-device transfer. */
+/** From Android 12, these rules let a direct device-to-device transfer carry only the records. */
 const withAndroidDataExtractionRules: ConfigPlugin = (config) =>
 	withAndroidManifest(withRulesResource(config), (manifestConfig) => {
 		const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);

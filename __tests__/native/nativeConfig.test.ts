@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 import * as z from 'zod';
 
+import { PROJECT_ROOT, runCommand } from '@/__tests__/native/runCommand';
 import { PALETTES } from '@/utils/theme';
 
 interface ModResults {
@@ -12,6 +12,7 @@ interface ModResults {
 	android: {
 		manifest: AndroidConfig.Manifest.AndroidManifest;
 		gradleProperties: AndroidConfig.Properties.PropertiesItem[];
+		styles: AndroidConfig.Resources.ResourceXML;
 		colors: AndroidConfig.Resources.ResourceXML;
 		colorsNight: AndroidConfig.Resources.ResourceXML;
 	};
@@ -21,16 +22,7 @@ const introspectionSchema = z.object({
 	_internal: z.object({ modResults: z.custom<ModResults>() }),
 });
 
-const PROJECT_ROOT = path.join(__dirname, '../..');
 const PNG_COLOR_TYPE_RGBA = 6;
-
-function runCommand(name: string, args: string[]): string {
-	return execFileSync(path.join(PROJECT_ROOT, 'node_modules/.bin', name), args, {
-		cwd: PROJECT_ROOT,
-		env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-		encoding: 'utf8',
-	});
-}
 
 function readPngHeader(fileName: string): { width: number; height: number; hasAlpha: boolean } {
 	const bytes = readFileSync(path.join(PROJECT_ROOT, 'assets/images', fileName));
@@ -52,6 +44,16 @@ describe('native configuration', () => {
 	});
 
 	describe('iOS', () => {
+		it('should declare the scene manifest that iOS 27 requires at launch', () => {
+			expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+				UISceneConfigurations: {
+					UIWindowSceneSessionRoleApplication: [
+						{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+					],
+				},
+			});
+		});
+
 		it('should request no entitlement', () => {
 			expect(ios.entitlements).toEqual({});
 		});
@@ -100,7 +102,7 @@ describe('native configuration', () => {
 			expect(getApplication()?.$['android:allowBackup']).toBe('false');
 		});
 
-		it('should apply the rules that disable device transfer', () => {
+		it('should apply the data extraction rules', () => {
 			expect(getApplication()?.$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
 		});
 
@@ -126,6 +128,25 @@ describe('native configuration', () => {
 				type: 'property',
 				key: 'AsyncStorage_db_size_in_MB',
 				value: '128',
+			});
+		});
+
+		it('should give the theme an accent color', () => {
+			const appTheme = android.styles.resources.style?.find(({ $ }) => $.name === 'AppTheme');
+
+			expect(appTheme?.item).toContainEqual({
+				$: { name: 'colorAccent' },
+				_: '@color/colorAccent',
+			});
+		});
+
+		it.each([
+			['light', 'colors'],
+			['dark', 'colorsNight'],
+		] as const)('should match the %s accent to the primary color', (scheme, resourceName) => {
+			expect(android[resourceName].resources.color).toContainEqual({
+				$: { name: 'colorAccent' },
+				_: PALETTES[scheme].primary,
 			});
 		});
 
