@@ -6,6 +6,7 @@ module.exports = {
 	scheme: expo.scheme,
 	version: expo.version,
 	userInterfaceStyle: expo.userInterfaceStyle,
+	extra: expo.extra,
 	platforms: ['ios', 'android', 'web'],
 	ios: { supportsTablet: expo.ios.supportsTablet },
 	web: { bundler: 'metro', output: 'single' },

@@ -53,6 +53,8 @@ export interface FakeBilling extends Billing {
 	setConnection: (connection: StoreConnection) => void;
 	/** Applies to one purchase. Later purchases succeed. */
 	setNextPurchaseResult: (result: PurchaseResult) => void;
+	/** Dismisses the sign-in prompt of one `restore` call. */
+	cancelNextRestore: () => void;
 	/** Completes the purchase that returned `pending`, and notifies `onChange`. */
 	approvePendingPurchase: () => void;
 }
@@ -72,6 +74,7 @@ export function createFakeBilling({
 	let account = initialAccount;
 	let connection: StoreConnection = 'online';
 	let nextPurchaseResult: PurchaseResult = 'purchased';
+	let isNextRestoreCancelled = false;
 	let purchaseCount = 0;
 
 	function updateAccount(fields: Partial<StoreAccount>): void {
@@ -100,7 +103,7 @@ export function createFakeBilling({
 
 	function startSubscription(productId: string): void {
 		const product = listProducts().find(({ id }) => id === productId);
-		if (!product) throw new RangeError(`productId ${productId} is not a store product`);
+		if (!product) throw new StoreUnavailable(`productId ${productId} is not a store product`);
 
 		const expiresAt = addDays(getNow(), product.trial ? TRIAL_DAYS : PERIOD_DAYS[product.period]);
 		updateAccount({
@@ -127,6 +130,10 @@ export function createFakeBilling({
 		},
 		async restore() {
 			await waitForReply();
+			if (isNextRestoreCancelled) {
+				isNextRestoreCancelled = false;
+				return 'cancelled';
+			}
 			updateAccount({ isRestoreRequired: false });
 			return readEntitlement();
 		},
@@ -161,6 +168,9 @@ export function createFakeBilling({
 		},
 		setNextPurchaseResult(result) {
 			nextPurchaseResult = result;
+		},
+		cancelNextRestore() {
+			isNextRestoreCancelled = true;
 		},
 		approvePendingPurchase() {
 			if (!account.pendingProductId) throw new Error('pendingProductId is not set');

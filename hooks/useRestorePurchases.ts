@@ -9,8 +9,9 @@ export function useRestorePurchases(): { isRestoring: boolean; restorePurchases:
 	const { isBusy, runTask } = useTask();
 
 	async function requestRestore(): Promise<void> {
-		const { isPro } = await actions.restorePurchases();
-		if (isPro) showToast({ kind: 'success', message: 'Pro restored' });
+		const result = await actions.restorePurchases();
+		if (result === 'cancelled') showToast({ kind: 'info', message: 'Restore cancelled' });
+		else if (result.isPro) showToast({ kind: 'success', message: 'Pro restored' });
 		else showToast({ kind: 'info', message: 'Nothing to restore on this store account' });
 	}
 

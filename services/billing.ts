@@ -22,6 +22,7 @@ export interface Product {
 }
 
 export type PurchaseResult = 'purchased' | 'pending' | 'cancelled' | 'failed';
+export type RestoreResult = Entitlement | 'cancelled';
 
 /** The store gave no definite answer. The cached entitlement stays in use. */
 export class StoreUnavailable extends Error {
@@ -34,7 +35,7 @@ export interface Billing {
 	getProducts(): Promise<Product[]>;
 	purchase(productId: string): Promise<PurchaseResult>;
 	/** Can prompt for the store password, so it runs only on the user's request. */
-	restore(): Promise<Entitlement>;
+	restore(): Promise<RestoreResult>;
 	getEntitlement(): Promise<Entitlement>;
 	/** Calls `listener` when the entitlement may have changed. Returns an unsubscribe function. */
 	onChange(listener: () => void): () => void;

@@ -1,4 +1,5 @@
-import { type PurchaseResult, StoreUnavailable } from '@/services/billing';
+import { buildEntitlementCache, isInRenewalGrace } from '@/domain/subscription/entitlementCache';
+import { type PurchaseResult, type RestoreResult, StoreUnavailable } from '@/services/billing';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';
@@ -11,7 +12,7 @@ export interface EntitlementActions {
 	/** Rejects with `StoreUnavailable`. */
 	purchasePro: (productId: string) => Promise<PurchaseResult>;
 	/** Resolves to the store account's entitlement. Rejects with `StoreUnavailable`. */
-	restorePurchases: () => Promise<Entitlement>;
+	restorePurchases: () => Promise<RestoreResult>;
 }
 
 export function createEntitlementActions(
@@ -40,7 +41,7 @@ export function createEntitlementActions(
 		if (requestId < savedRequestId) return;
 
 		savedRequestId = requestId;
-		const cache = { ...entitlement, checkedAt: getNow().toISOString() };
+		const cache = buildEntitlementCache(entitlement, state.getState().entitlement, getNow());
 		publishEntitlement(cache);
 		// The next launch asks the store again, so a failed cache write must not fail a purchase.
 		await entitlementStorage
@@ -49,13 +50,18 @@ export function createEntitlementActions(
 	}
 
 	/** Resolves to undefined when the store gives no answer. */
-	async function queryEntitlement(): Promise<Entitlement | undefined> {
+	async function queryStore<Reply>(request: Promise<Reply>): Promise<Reply | undefined> {
 		try {
-			return await billing.getEntitlement();
+			return await request;
 		} catch (error) {
-			if (!(error instanceof StoreUnavailable)) logger.logError('getEntitlement', error);
+			if (!(error instanceof StoreUnavailable)) logger.logError('queryStore', error);
 			return undefined;
 		}
+	}
+
+	/** Offline, StoreKit reports no entitlement and a cancelled restore. Only a price query fails. */
+	async function isStoreReachable(): Promise<boolean> {
+		return (await queryStore(billing.getProducts())) !== undefined;
 	}
 
 	async function loadCachedEntitlement(): Promise<void> {
@@ -65,24 +71,32 @@ export function createEntitlementActions(
 
 	async function refreshEntitlement(): Promise<void> {
 		const requestId = createRequestId();
-		const entitlement = await queryEntitlement();
-		if (entitlement) await saveEntitlement(entitlement, requestId);
+		const entitlement = await queryStore(billing.getEntitlement());
+		if (!entitlement) return;
+
+		const canHaveRenewed =
+			!entitlement.isPro && isInRenewalGrace(state.getState().entitlement, getNow());
+		if (canHaveRenewed && !(await isStoreReachable())) return;
+		await saveEntitlement(entitlement, requestId);
 	}
 
 	async function purchasePro(productId: string): Promise<PurchaseResult> {
 		const result = await billing.purchase(productId);
-		if (result !== 'purchased') return result;
+		if (result === 'cancelled' || result === 'failed') return result;
 
-		// The purchase itself proves Pro. The query adds only the renewal date.
-		const entitlement = await queryEntitlement();
-		await saveEntitlement(entitlement?.isPro ? entitlement : { isPro: true, productId });
+		// The result itself is proof. The query adds the renewal date, or an immediate approval.
+		const provenEntitlement =
+			result === 'purchased' ? { isPro: true, productId } : { isPro: false, isPending: true };
+		const entitlement = await queryStore(billing.getEntitlement());
+		await saveEntitlement(entitlement?.isPro ? entitlement : provenEntitlement);
 		return result;
 	}
 
-	async function restorePurchases(): Promise<Entitlement> {
-		const entitlement = await billing.restore();
-		await saveEntitlement(entitlement);
-		return entitlement;
+	async function restorePurchases(): Promise<RestoreResult> {
+		const result = await billing.restore();
+		if (result !== 'cancelled') await saveEntitlement(result);
+		else if (!(await isStoreReachable())) throw new StoreUnavailable('restore ran offline');
+		return result;
 	}
 
 	return { loadCachedEntitlement, refreshEntitlement, purchasePro, restorePurchases };

@@ -1,7 +1,12 @@
+interface LegalSection {
+	heading: string;
+	text: string;
+}
+
 interface LegalPage {
 	id: 'disclaimer' | 'terms' | 'privacy';
 	title: string;
-	sections: { heading: string; text: string }[];
+	sections: LegalSection[];
 }
 
 export const LEGAL_PAGES: LegalPage[] = [
@@ -51,11 +56,15 @@ export const LEGAL_PAGES: LegalPage[] = [
 	},
 	{
 		id: 'privacy',
-		title: 'Privacy',
+		title: 'Privacy Policy',
 		sections: [
 			{
 				heading: 'Your records stay on this device',
 				text: "Invoices, clients and messages are kept in the app's protected storage. They are left out of the system's cloud backup, and we never receive them.",
+			},
+			{
+				heading: 'Moving to a new device',
+				text: 'A new iPhone or iPad needs a backup file. From Android 12, a direct transfer between two devices can also carry your records.',
 			},
 			{
 				heading: 'No account, no tracking',
@@ -80,3 +89,11 @@ export const LEGAL_PAGES: LegalPage[] = [
 		],
 	},
 ];
+
+/** Returns the Privacy Policy's closing sections, without those whose value is not set. */
+export function getDeveloperSections(developerName = '', developerContact = ''): LegalSection[] {
+	return [
+		{ heading: 'Developer', text: developerName },
+		{ heading: 'Contact', text: developerContact },
+	].filter(({ text }) => text !== '');
+}

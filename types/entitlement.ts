@@ -3,10 +3,16 @@ import * as z from 'zod';
 export const entitlementCacheSchema = z.object({
 	isPro: z.boolean(),
 	productId: z.string().optional(),
-	/** For display only. Google Play does not report it. */
+	/** Google Play does not report it. */
 	expiresAt: z.iso.datetime().optional(),
+	/** When the store last reported a purchase that awaits approval. */
+	pendingAt: z.iso.datetime().optional(),
 	checkedAt: z.iso.datetime(),
 });
 
 export type EntitlementCache = z.infer<typeof entitlementCacheSchema>;
-export type Entitlement = Omit<EntitlementCache, 'checkedAt'>;
+
+export interface Entitlement extends Omit<EntitlementCache, 'pendingAt' | 'checkedAt'> {
+	/** Undefined when the store does not list pending purchases, like the App Store. */
+	isPending?: boolean;
+}

@@ -20,6 +20,23 @@ describe('entitlement actions', () => {
 			expect(store.getState().context.isPro).toBe(false);
 		});
 
+		it.each([
+			[true, '2027-03-11', 'unreachable'],
+			[false, '2027-03-13', 'unreachable'],
+			[false, '2027-03-11', 'online'],
+		] as const)(
+			'should set isPro to %s on %s after an expiry on 9 March with an %s store',
+			async (expectedIsPro, now, connection) => {
+				const store = await createTestStore({ isPro: false, now: '2027-03-02' });
+				await store.actions.purchasePro(PRODUCT_IDS.monthly);
+				jest.spyOn(store.services.billing, 'getEntitlement').mockResolvedValue({ isPro: false });
+				store.services.billing.setConnection(connection);
+				store.services.setNow(now);
+				await store.actions.refreshEntitlement();
+				expect(store.getState().context.isPro).toBe(expectedIsPro);
+			},
+		);
+
 		it('should cache a lapse', async () => {
 			const { services, actions } = await createTestStore({ now: '2027-03-02T08:00' });
 			services.billing.setProEntitlement(false);

@@ -34,7 +34,7 @@ const HEADLINES: Record<PaywallReason, Headline> = {
 	},
 	sequence: {
 		title: "Keep going when friendly isn't enough",
-		subtitle: 'Free covers the first reminder. Pro adds the firm and final ones.',
+		subtitle: 'Free covers the first reminder. Pro adds firm and final ones, on your schedule.',
 	},
 	templates: {
 		title: 'Say it in your own words',

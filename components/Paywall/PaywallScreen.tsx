@@ -72,7 +72,7 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 					{renderMainAction()}
 					<View className='-mb-3 -mt-2 flex-row justify-center gap-4'>
 						<TextButton label='Terms' onPress={() => router.navigate('/legal/terms')} />
-						<TextButton label='Privacy' onPress={() => router.navigate('/legal/privacy')} />
+						<TextButton label='Privacy Policy' onPress={() => router.navigate('/legal/privacy')} />
 					</View>
 				</>
 			}>

@@ -9,7 +9,12 @@ const FEATURES: { icon: IconName; title: string; subtitle: string }[] = [
 	{
 		icon: 'stairs-up',
 		title: 'Complete follow-up sequences',
-		subtitle: 'Firm and final reminders, in your own words',
+		subtitle: 'Firm and final reminders after the friendly one',
+	},
+	{
+		icon: 'calendar-edit',
+		title: 'Your own schedule and wording',
+		subtitle: 'Set the days, skip weekends, edit templates',
 	},
 	{
 		icon: 'chart-box-outline',

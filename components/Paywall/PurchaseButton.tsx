@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { describeRenewal, PLAN_NAMES } from '@/components/Paywall/planTexts';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { type Toast, useToast } from '@/context/ToastContext';
-import { useFormatter } from '@/hooks/useAppState';
+import { useAppState, useFormatter } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
 import type { Product, PurchaseResult } from '@/services/billing';
 
@@ -25,25 +27,41 @@ export function PurchaseButton({ product }: PurchaseButtonProps): ReactNode {
 	const formatter = useFormatter();
 	const { showToast } = useToast();
 	const { isBusy, runTask } = useTask();
-	const [isPending, setIsPending] = useState(false);
+	const isPending = useAppState((state) => state.entitlement?.pendingAt !== undefined);
+	// The App Store does not report a declined request, so the user must be able to buy again.
+	const [isRetrying, setIsRetrying] = useState(false);
 
 	async function handlePurchase(): Promise<void> {
 		const result = await purchasePro(product.id);
-		if (result === 'pending') setIsPending(true);
+		if (result === 'pending') setIsRetrying(false);
 		else showToast(RESULT_TOASTS[result]);
 	}
 
-	if (isPending) {
+	if (isPending && !isRetrying) {
 		return (
 			<Banner
 				icon='timer-sand'
-				message='Your purchase is pending. Pro unlocks as soon as the store approves it.'
-			/>
+				message='Your purchase is pending. Pro unlocks as soon as the store approves it.'>
+				<TextButton label='Declined? Try again' onPress={() => setIsRetrying(true)} />
+			</Banner>
 		);
 	}
 
 	return (
 		<>
+			{/* Both stores require the billed amount to be more prominent than the trial. */}
+			<View>
+				<AppText variant='heading' className='text-center'>
+					{`${product.displayPrice} a ${product.period}`}
+				</AppText>
+				<AppText
+					variant='footnote'
+					color='textMuted'
+					className='text-center'
+					maxFontSizeMultiplier={1.3}>
+					{describeRenewal(product, formatter)}
+				</AppText>
+			</View>
 			<Button
 				label={
 					product.trial
@@ -53,13 +71,6 @@ export function PurchaseButton({ product }: PurchaseButtonProps): ReactNode {
 				isBusy={isBusy}
 				onPress={() => runTask(handlePurchase)}
 			/>
-			<AppText
-				variant='footnote'
-				color='textMuted'
-				className='text-center'
-				maxFontSizeMultiplier={1.3}>
-				{describeRenewal(product, formatter)}
-			</AppText>
 		</>
 	);
 }

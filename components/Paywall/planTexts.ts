@@ -24,11 +24,8 @@ export function describePlanBenefit(
 	return savedPercent > 0 ? `Save ${savedPercent}%` : undefined;
 }
 
-export function describeRenewal(
-	{ displayPrice, period, trial }: Product,
-	formatter: Formatter,
-): string {
-	const price = `${displayPrice} a ${period}`;
-	const terms = trial ? `Free for ${describeTrial(trial, formatter)}, then ${price}` : price;
-	return `${terms}. Renews until you cancel in your store account.`;
+export function describeRenewal({ trial }: Product, formatter: Formatter): string {
+	const renewal = 'Renews until you cancel in your store account.';
+	if (!trial) return renewal;
+	return `Starts after ${describeTrial(trial, formatter)} free. Cancel at least a day before the trial ends and you pay nothing. ${renewal}`;
 }

@@ -63,6 +63,7 @@ export function createBrowserServices(): BrowserServices {
 		logger: deviceLogger,
 		DateTimeDialog: BrowserDateTimeDialog,
 		appVersion: appConfig.expo.version,
+		...appConfig.expo.extra,
 		getLocale: getBrowserLocale,
 		createId: () => uuid.v4(),
 	};

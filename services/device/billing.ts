@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import {
 	findStoreBillingModule,
 	type StoreBillingModule,
@@ -10,6 +12,7 @@ import {
 	type Billing,
 	type Product,
 	type PurchaseResult,
+	type RestoreResult,
 } from '@/services/billing';
 import { selectOffer, toProduct } from '@/services/device/storeOffers';
 import type { Entitlement } from '@/types/entitlement';
@@ -32,9 +35,16 @@ function isProPurchase({ productId, state }: StorePurchase): boolean {
 	return state === 'purchased' && PRO_PRODUCT_IDS.includes(productId);
 }
 
+function hasPendingPurchase(purchases: StorePurchase[]): boolean {
+	return purchases.some(({ state }) => state === 'pending');
+}
+
 function toEntitlement(purchases: StorePurchase[]): Entitlement {
 	const proPurchase = purchases.find(isProPurchase);
-	if (!proPurchase) return { isPro: false };
+	if (!proPurchase) {
+		const isPending = Platform.OS === 'android' ? hasPendingPurchase(purchases) : undefined;
+		return { isPro: false, isPending };
+	}
 
 	const { productId, expiresAtMs, gracePeriodExpiresAtMs = 0 } = proPurchase;
 	if (expiresAtMs === undefined) return { isPro: true, productId };
@@ -45,7 +55,7 @@ function toEntitlement(purchases: StorePurchase[]): Entitlement {
 
 function toPurchaseResult(purchases: StorePurchase[]): PurchaseResult {
 	if (purchases.some(isProPurchase)) return 'purchased';
-	return purchases.some(({ state }) => state === 'pending') ? 'pending' : 'failed';
+	return hasPendingPurchase(purchases) ? 'pending' : 'failed';
 }
 
 function onChange(listener: () => void): () => void {
@@ -131,10 +141,19 @@ export function createDeviceBilling(logger: Logger): Billing {
 		return toEntitlement(purchases);
 	}
 
+	async function restorePurchases(): Promise<RestoreResult> {
+		try {
+			return await queryEntitlement((store) => store.restorePurchases());
+		} catch (error) {
+			if (error instanceof Error && hasErrorCode(error.cause, 'ERR_CANCELLED')) return 'cancelled';
+			throw error;
+		}
+	}
+
 	return {
 		getProducts,
 		purchase: purchaseProduct,
-		restore: () => queryEntitlement((store) => store.restorePurchases()),
+		restore: restorePurchases,
 		getEntitlement: () => queryEntitlement((store) => store.getPurchases()),
 		onChange,
 		openSubscriptionManagement: () => queryStore((store) => store.openSubscriptionManagement()),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import uuid from 'react-native-uuid';
+import * as z from 'zod';
 
 import { createDeviceAppLauncher } from '@/services/device/appLauncher';
 import { createDeviceBilling } from '@/services/device/billing';
@@ -13,6 +14,11 @@ import { createDeviceNotifier } from '@/services/device/notifier';
 import { createDeviceSharing } from '@/services/device/sharing';
 import type { Services } from '@/services/services';
 import type { Logger } from '@/types/logger';
+
+const extraSchema = z
+	.object({ developerName: z.string(), developerContact: z.string() })
+	.partial()
+	.optional();
 
 export function createDeviceServices(
 	logger: Logger = deviceLogger,
@@ -28,6 +34,7 @@ export function createDeviceServices(
 		haptics: createDeviceHaptics(logger),
 		logger,
 		appVersion: Constants.expoConfig?.version ?? '',
+		...extraSchema.parse(Constants.expoConfig?.extra),
 		getLocale: getDeviceLocale,
 		getNow: () => new Date(),
 		createId: () => uuid.v4(),
