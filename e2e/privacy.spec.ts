@@ -13,7 +13,8 @@ test.describe('a session that opens every screen', () => {
 
 		await pressButtons(page, 'Reports', 'Unlock with Pro', 'Terms', 'Back', 'Buy monthly plan');
 		await pressButtons(page, /^8–30 days/, /^Northfield Studio/, 'Prepare follow-up');
-		await pressButtons(page, 'Copy', 'Not yet', 'Email', 'Not yet', 'Share', 'Not yet');
+		await page.getByRole('radio', { name: 'WhatsApp' }).click();
+		await pressButtons(page, 'Open in WhatsApp', 'Not yet', 'Copy', 'Not yet', 'Share', 'Not yet');
 		await pressButtons(page, 'Mark as sent', 'Done for now', 'Record promise', 'Save promise');
 		await pressButtons(page, 'Log payment', 'Save payment', 'More actions', /^View client/);
 		await pressButtons(page, /^Share statement/);

@@ -72,7 +72,9 @@ describe('Client Detail', () => {
 			await enterText('Email (optional)', 'billing.example.com');
 			await pressButton('Save client');
 
-			expect(getFieldMessage('Email (optional)')).toBe('Enter one address, like name@example.com');
+			expect(getFieldMessage('Email (optional)')).toBe(
+				'Enter addresses like name@example.com, separated by commas',
+			);
 		});
 	});
 

@@ -1,145 +1,79 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { AppText } from '@/components/ui/AppText';
+import { CHANNEL_APPEARANCES } from '@/components/Message/channels';
+import { type DraftActionOptions, useDraftActions } from '@/components/Message/useDraftActions';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
-import { useServices } from '@/context/AppContext';
-import { useShowDialog } from '@/context/DialogContext';
-import { getDialNumber } from '@/domain/clients/phoneNumbers';
-import { buildEmailDraftUrl, buildWhatsAppDraftUrl } from '@/domain/messages/drafts';
-import type { Message } from '@/domain/messages/messages';
-import { useLayout } from '@/hooks/useLayout';
-import { useTask } from '@/hooks/useTask';
-import type { Client } from '@/types/records';
+import { type QuietAction, QuietActions } from '@/components/ui/QuietActions';
+import type { Channel } from '@/types/records';
 
-interface MessageActionsProps {
-	client: Client;
-	message: Message;
+interface MessageActionsProps extends DraftActionOptions {
 	isSaving: boolean;
-	onMarkSent: () => void;
 }
 
-const DRAFT_CHANNELS = ['email', 'text', 'whatsapp'] as const;
-type DraftChannel = (typeof DRAFT_CHANNELS)[number];
+const SHARE_ICON = Platform.OS === 'ios' ? 'export-variant' : 'share-variant-outline';
 
-const CHANNELS: Record<DraftChannel, { label: string; icon: IconName; missingAppTitle: string }> = {
-	email: { label: 'Email', icon: 'email-outline', missingAppTitle: 'No email app found' },
-	text: { label: 'Text', icon: 'message-text-outline', missingAppTitle: 'No texting app found' },
-	whatsapp: { label: 'WhatsApp', icon: 'whatsapp', missingAppTitle: "WhatsApp isn't installed" },
-};
-
-export function MessageActions({
-	client,
-	message,
-	isSaving,
-	onMarkSent,
-}: MessageActionsProps): ReactNode {
-	const { sharing, appLauncher, getLocale } = useServices();
-	const showDialog = useShowDialog();
-	const { runTask } = useTask();
-	const { isCompact } = useLayout();
+export function MessageActions({ isSaving, ...options }: MessageActionsProps): ReactNode {
+	const { client, draft, onMarkSent, onLogCall } = options;
+	const { copyMessage, shareMessage, openDraft, startCall } = useDraftActions(options);
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-	const isEmpty = message.text.trim() === '';
-	const drafts = isEmpty ? [] : DRAFT_CHANNELS;
+	const isEmpty = draft.message.text.trim() === '';
 
-	function confirmMessageSent(introText: string): void {
-		showDialog({
-			title: 'Mark as sent?',
-			message: `${introText} Mark it once it has gone out, and Dueward plans the next step.`,
-			choices: [{ label: 'Mark as sent', onPress: onMarkSent }],
-			cancelLabel: 'Not yet',
-		});
-	}
+	const copyAction: QuietAction = {
+		label: 'Copy',
+		icon: 'content-copy',
+		isDisabled: isEmpty,
+		onPress: copyMessage,
+	};
+	const shareAction: QuietAction = {
+		label: 'Share',
+		icon: SHARE_ICON,
+		isDisabled: isEmpty,
+		onPress: shareMessage,
+	};
+	const markSentAction: QuietAction = {
+		label: 'Mark as sent',
+		icon: 'check',
+		isBusy: isSaving,
+		onPress: () => onMarkSent(draft.input.channel),
+	};
 
-	function handleCopy(): void {
-		runTask(async () => {
-			await sharing.copyText(message.text);
-			confirmMessageSent('The message is copied.');
-		}, "Couldn't copy, try again");
-	}
-
-	function handleShare(): void {
-		runTask(async () => {
-			const result = await sharing.shareText(message);
-			if (result === 'shared')
-				confirmMessageSent("Dueward can't see whether you sent the message.");
-		}, "Couldn't share, try again");
-	}
-
-	async function launchApp(channel: DraftChannel): Promise<boolean> {
-		const { text } = message;
-		if (channel === 'email') return appLauncher.openUrl(buildEmailDraftUrl(client.email, message));
-		if (channel === 'whatsapp')
-			return appLauncher.openUrl(buildWhatsAppDraftUrl(client.phone, text, getLocale().regionCode));
-		const phoneNumber = client.phone && getDialNumber(client.phone);
-		return (await appLauncher.openSmsDraft({ phoneNumber, text })) !== 'unavailable';
-	}
-
-	async function openDraft(channel: DraftChannel): Promise<void> {
-		if (await launchApp(channel)) {
-			confirmMessageSent("Dueward can't see whether you sent the draft.");
-			return;
+	function renderChannelButton(channel: Channel): ReactNode {
+		const { buttonLabel, icon } = CHANNEL_APPEARANCES[channel];
+		if (channel !== 'call') {
+			return (
+				<Button
+					label={buttonLabel}
+					icon={icon}
+					isDisabled={isEmpty}
+					onPress={() => openDraft(channel)}
+				/>
+			);
 		}
-		showDialog({
-			title: CHANNELS[channel].missingAppTitle,
-			message: 'You can share the message through another app instead.',
-			choices: [{ label: 'Share', onPress: handleShare }],
-		});
+		const { phone } = client;
+		// iOS opens no dialer without a number.
+		if (!phone) return <Button label='Log a call' icon={icon} onPress={onLogCall} />;
+		return <Button label={buttonLabel} icon={icon} onPress={() => startCall(phone)} />;
 	}
 
 	// On a small phone, the full set of buttons above the keyboard would cover the text.
 	if (isKeyboardVisible) {
 		return <Button label='Done editing' variant='secondary' onPress={() => Keyboard.dismiss()} />;
 	}
-
+	if (!draft.channel) {
+		return (
+			<>
+				<Button {...shareAction} />
+				<QuietActions actions={[copyAction, markSentAction]} />
+			</>
+		);
+	}
 	return (
 		<>
-			{drafts.length > 0 && (
-				<View className='-my-1.5 flex-row flex-wrap items-center gap-x-2'>
-					{!isCompact && (
-						<AppText variant='caption' color='textMuted'>
-							Open in
-						</AppText>
-					)}
-					{drafts.map((draft) => (
-						<Chip
-							key={draft}
-							label={CHANNELS[draft].label}
-							icon={CHANNELS[draft].icon}
-
-							onPress={() => runTask(() => openDraft(draft), "Couldn't open the draft, try again")}
-						/>
-					))}
-				</View>
-			)}
-			<View className='flex-row gap-2'>
-				<Button
-					label='Copy'
-					icon='content-copy'
-					variant='secondary'
-					className='flex-1'
-					isDisabled={isEmpty}
-					onPress={handleCopy}
-				/>
-				<Button
-					label='Share'
-					icon={Platform.OS === 'ios' ? 'export-variant' : 'share-variant-outline'}
-					className='flex-1'
-					isDisabled={isEmpty}
-					onPress={handleShare}
-				/>
-			</View>
-			<Button
-				label='Mark as sent'
-				icon='check'
-				variant='secondary'
-				isBusy={isSaving}
-				onPress={onMarkSent}
-			/>
+			{renderChannelButton(draft.channel)}
+			<QuietActions actions={[copyAction, shareAction, markSentAction]} />
 		</>
 	);
 }

@@ -1,31 +1,32 @@
 import type { ReactNode } from 'react';
 
+import type { MessageDraft } from '@/components/Message/useMessageDraft';
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
 import type { QueryContext } from '@/domain/context';
-import { getNextAction, type NextAction } from '@/domain/followUp/nextAction';
+import { getNextAction } from '@/domain/followUp/nextAction';
 import { describePause } from '@/domain/followUp/pauseState';
-import { isStepLocked } from '@/domain/followUp/sequence';
-import { getCurrentStep } from '@/domain/followUp/stages';
-import { describePromise } from '@/domain/promises/promiseState';
+import { getDefaultStage } from '@/domain/followUp/stages';
+import { describeRemainingPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
-import type { Invoice } from '@/types/records';
 
 interface MessageBannerProps {
 	invoiceRecords: InvoiceRecords;
+	draft: MessageDraft;
+	onRewrite: MessageDraft['rewriteMessage'];
 }
 
 /** Returns why no message is due today, or undefined when one is. */
 function describeEarlySend(
-	action: NextAction,
-	invoice: Invoice,
-	{ today, formatter }: QueryContext,
+	invoiceRecords: InvoiceRecords,
+	context: QueryContext,
 ): string | undefined {
+	const { today, formatter } = context;
+	const action = getNextAction(invoiceRecords, context);
 	switch (action.kind) {
 		case 'check_promise':
-			return describePromise(action.promise, invoice.currency, formatter);
+			return describeRemainingPromise(invoiceRecords, action.promise, context);
 		case 'paused':
 			return describePause(action.pause, formatter);
 		case 'wait_for_step':
@@ -40,23 +41,36 @@ function describeEarlySend(
 	}
 }
 
-export function MessageBanner({ invoiceRecords }: MessageBannerProps): ReactNode {
+/** Shows the most important reason to check the message before sending it, if there is one. */
+export function MessageBanner({ invoiceRecords, draft, onRewrite }: MessageBannerProps): ReactNode {
 	const context = useQueryContext();
-	const action = getNextAction(invoiceRecords, context);
-	const earlyReason = describeEarlySend(action, invoiceRecords.invoice, context);
-	const isToneLimited = isStepLocked(getCurrentStep(invoiceRecords, context), context.isPro);
 
-	if (earlyReason) {
+	if (draft.hasConflict) {
 		return (
-			<Banner icon='clock-outline' message={`${earlyReason}, so this message would be early.`} />
+			<Banner
+				icon='alert-outline'
+				tone='warning'
+				message="Your wording is kept, so the text doesn't show everything you just saved. Check it before you send it.">
+				<TextButton label='Use a new draft' onPress={onRewrite} />
+			</Banner>
 		);
 	}
-	if (!isToneLimited) return null;
+	if (draft.date !== context.today) {
+		return (
+			<Banner
+				icon='calendar-outline'
+				message={`This draft was written on ${context.formatter.formatShortDate(draft.date)}.`}>
+				<TextButton
+					label='Update for today'
+					onPress={() => onRewrite({ stage: getDefaultStage(invoiceRecords, context) })}
+				/>
+			</Banner>
+		);
+	}
+
+	const earlyReason = describeEarlySend(invoiceRecords, context);
+	if (!earlyReason || draft.channel === 'call') return null;
 	return (
-		<Banner
-			icon='lock-outline'
-			message='This message is ready to use. A firmer tone is part of Pro.'>
-			<TextButton label='See Pro' onPress={() => openPaywall('sequence')} />
-		</Banner>
+		<Banner icon='clock-outline' message={`${earlyReason}, so this message would be early.`} />
 	);
 }

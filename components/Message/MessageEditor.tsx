@@ -1,85 +1,96 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { SHORT_STAGE_LABELS } from '@/components/Invoice/invoiceAppearance';
+import { CallCard } from '@/components/Message/CallCard';
+import { CHANNEL_APPEARANCES } from '@/components/Message/channels';
+import { ClientLine } from '@/components/Message/ClientLine';
+import { DraftCard } from '@/components/Message/DraftCard';
+import { Footnote } from '@/components/Message/Footnote';
 import { MessageBanner } from '@/components/Message/MessageBanner';
-import { MessageSummaryCard } from '@/components/Message/MessageSummaryCard';
+import type { MessageSheetName } from '@/components/Message/messageSheet';
+import { OtherInvoices } from '@/components/Message/OtherInvoices';
+import { ToneRow } from '@/components/Message/ToneRow';
 import type { MessageDraft } from '@/components/Message/useMessageDraft';
-import { AppText } from '@/components/ui/AppText';
-import { type Choice, ChoiceChips } from '@/components/ui/ChoiceChips';
-import { Icon } from '@/components/ui/Icon';
+import { Chip } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { TextButton } from '@/components/ui/TextButton';
-import { TextField } from '@/components/ui/TextField';
-import { getAvailableStages, isStageLocked } from '@/domain/followUp/stages';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { openPaywall } from '@/hooks/navigation';
-import { useQueryContext } from '@/hooks/useAppState';
-import type { MessageStage } from '@/types/records';
+import { useSettings } from '@/hooks/useAppState';
+import { channelSchema, type Client, type Settings } from '@/types/records';
 
 interface MessageEditorProps {
 	invoiceRecords: InvoiceRecords;
+	client: Client;
 	draft: MessageDraft;
-	/** Runs its argument once the user agrees to lose their edits, if there are any. */
-	onReplaceText: (replaceText: () => void) => void;
+	/** Rewrites the message once the user agrees to lose their edits, if there are any. */
+	onRewrite: MessageDraft['rewriteMessage'];
+	onOpenSheet: (name: MessageSheetName) => void;
 }
 
-function buildStageChoice(stage: MessageStage, isPro: boolean): Choice<MessageStage> {
-	const choice = { value: stage, label: SHORT_STAGE_LABELS[stage] };
-	if (!isStageLocked(stage, isPro)) return choice;
-	return { ...choice, icon: 'lock-outline', hint: 'Part of Pro' };
+const CHANNEL_CHOICES = channelSchema.options.map((value) => ({
+	value,
+	...CHANNEL_APPEARANCES[value],
+}));
+
+function findSenderPrompt({ senderName, paymentInstructions }: Settings): string | undefined {
+	if (!senderName) return paymentInstructions ? 'Add your name' : 'Add your name and how to pay';
+	return paymentInstructions ? undefined : 'Add how to pay';
 }
 
 export function MessageEditor({
 	invoiceRecords,
+	client,
 	draft,
-	onReplaceText,
+	onRewrite,
+	onOpenSheet,
 }: MessageEditorProps): ReactNode {
-	const { today, isPro } = useQueryContext();
-	const stages = getAvailableStages(invoiceRecords, today);
-
-	function handleStageChange(stage: MessageStage): void {
-		if (isStageLocked(stage, isPro)) openPaywall('sequence');
-		else if (stage !== draft.input.stage) onReplaceText(() => draft.setStage(stage));
-	}
-
+	const senderPrompt = findSenderPrompt(useSettings());
 	return (
 		<>
-			<MessageSummaryCard
-				invoiceRecords={invoiceRecords}
-				draft={draft}
-				onIncludeOthers={(areIncluded) => onReplaceText(() => draft.setOthersIncluded(areIncluded))}
+			<ClientLine invoiceRecords={invoiceRecords} client={client} step={draft.input.step} />
+			{!!client.contactNote && <Footnote icon='note-text-outline' text={client.contactNote} />}
+			<SegmentedControl
+				label='Channel'
+				choices={CHANNEL_CHOICES}
+				value={draft.channel}
+				onChange={draft.setChannel}
 			/>
-			<MessageBanner invoiceRecords={invoiceRecords} />
-			{stages.length > 1 && (
-				<ChoiceChips
-					label='Tone'
-					choices={stages.map((stage) => buildStageChoice(stage, isPro))}
-					value={draft.input.stage}
-					onChange={handleStageChange}
-				/>
+			{draft.channel === 'call' && (
+				<CallCard invoiceRecords={invoiceRecords} client={client} onOpenSheet={onOpenSheet} />
 			)}
-			<View className='-mt-1.5'>
-				<SpreadRow className='-mb-1 min-h-11'>
-					<AppText variant='caption' color='textMuted'>
-						Message · tap to edit
-					</AppText>
-					{draft.isEdited && <TextButton label='Reset' onPress={() => draft.setText(undefined)} />}
+			<ToneRow
+				invoiceRecords={invoiceRecords}
+				client={client}
+				draft={draft}
+				onStageChange={(stage) => onRewrite({ stage })}
+				onChooseLanguage={() => onOpenSheet('language')}
+			/>
+			<OtherInvoices
+				invoice={invoiceRecords.invoice}
+				draft={draft}
+				onIncludeChange={(areOthersIncluded) => onRewrite({ areOthersIncluded })}
+			/>
+			<MessageBanner invoiceRecords={invoiceRecords} draft={draft} onRewrite={onRewrite} />
+			<DraftCard client={client} draft={draft} onEditRecipient={() => onOpenSheet('recipient')} />
+			{(!!senderPrompt || draft.isEdited) && (
+				<SpreadRow className='-my-1.5'>
+					{!!senderPrompt && (
+						<Chip
+							label={senderPrompt}
+							icon='plus'
+							tone='info'
+							onPress={() => onOpenSheet('sender')}
+						/>
+					)}
+					{draft.isEdited && (
+						<TextButton label='Reset' icon='restore' className='ml-auto' onPress={onRewrite} />
+					)}
 				</SpreadRow>
-				<TextField
-					label='Message'
-					isLabelHidden
-					multiline
-					value={draft.message.text}
-					onChangeText={draft.setText}
-				/>
-			</View>
-			<View className='flex-row gap-2'>
-				<Icon name='shield-lock-outline' size={18} color='textMuted' />
-				<AppText variant='footnote' color='textMuted' className='flex-1'>
-					Dueward never sends anything. Check the message and your local rules before you send it.
-				</AppText>
-			</View>
+			)}
+			<Footnote
+				icon='shield-lock-outline'
+				text='Dueward never sends anything. Check the message and your local rules first.'
+			/>
 		</>
 	);
 }

@@ -1,83 +1,139 @@
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { useFocusEffect } from 'expo-router';
-
+import { PaymentSheet } from '@/components/InvoiceSheets/PaymentSheet';
+import { PromiseSheet } from '@/components/InvoiceSheets/PromiseSheet';
+import { CallSheet } from '@/components/Message/CallSheet';
+import { FollowUpDoneScreen } from '@/components/Message/FollowUpDoneScreen';
+import { LanguageSheet } from '@/components/Message/LanguageSheet';
 import { MessageActions } from '@/components/Message/MessageActions';
 import { MessageEditor } from '@/components/Message/MessageEditor';
-import { NextMessageScreen } from '@/components/Message/NextMessageScreen';
+import { MessageHeader } from '@/components/Message/MessageHeader';
+import type { MessageSheetName } from '@/components/Message/messageSheet';
+import { RecipientSheet } from '@/components/Message/RecipientSheet';
+import { SenderSheet } from '@/components/Message/SenderSheet';
 import { useMessageDraft } from '@/components/Message/useMessageDraft';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useActions } from '@/context/AppContext';
-import { describePosition, findDailyProgress } from '@/domain/followUp/dailyProgress';
-import { getSentReminders } from '@/domain/history/events';
+import type { CallInput } from '@/domain/followUp/calls';
+import type { MessageInput } from '@/domain/followUp/reminders';
+import { getContacts } from '@/domain/history/events';
 import { getClient, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
-import { closeScreen, returnToQueue } from '@/hooks/navigation';
-import { useQueryContext, useQueue, useRecords } from '@/hooks/useAppState';
+import type { RecordChange } from '@/domain/records/undo';
+import { useRecords } from '@/hooks/useAppState';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
-import { joinDetails } from '@/utils/text';
+import type { Channel, MessageLanguage } from '@/types/records';
 
 interface MessagePreviewProps {
-	/** The records of an active invoice. */
+	/** The records of an invoice that was active when the screen opened. */
 	invoiceRecords: InvoiceRecords;
-	/** True when "Next message" led here. The last message of such a series ends on the Queue. */
+	initialChannel?: Channel;
+	/** True when "Next message" led here. */
 	isInSeries: boolean;
 }
 
-export function MessagePreview({ invoiceRecords, isInSeries }: MessagePreviewProps): ReactNode {
-	const { markMessageSent } = useActions();
-	const records = useRecords();
-	const queue = useQueue();
-	const { today, formatter } = useQueryContext();
+export function MessagePreview({
+	invoiceRecords,
+	initialChannel,
+	isInSeries,
+}: MessagePreviewProps): ReactNode {
+	const { invoice, events } = invoiceRecords;
+	const { markMessageSent, logCall, saveClient } = useActions();
+	const client = getClient(useRecords(), invoice.clientId);
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
-	const draft = useMessageDraft(invoiceRecords);
+	const draft = useMessageDraft(invoiceRecords, initialChannel);
+	const [sheetName, setSheetName] = useState<MessageSheetName>();
 
-	// Undo removes the event, which brings the editor back with its text.
-	const [sentEventId, setSentEventId] = useState<string>();
-	const isSent = invoiceRecords.events.some(({ id }) => id === sentEventId);
-	const { confirmDiscard } = useDiscardGuard(draft.isEdited && !isSent);
+	// Undo removes the event or the payment, which brings the editor back with its text.
+	const [followUpEventId, setFollowUpEventId] = useState<string>();
+	const isDone = invoice.status !== 'active' || events.some(({ id }) => id === followUpEventId);
+	const { confirmDiscard } = useDiscardGuard(draft.isEdited && !isDone);
 
-	const progress = useMemo(() => findDailyProgress(records, queue, today), [records, queue, today]);
-	const isFinished = isSent && !progress;
-	useFocusEffect(
-		useCallback(() => {
-			if (!isFinished) return;
-			if (isInSeries) returnToQueue();
-			else closeScreen();
-		}, [isFinished, isInSeries]),
-	);
+	function openSheet(name: MessageSheetName): void {
+		Keyboard.dismiss();
+		setSheetName(name);
+	}
 
-	async function handleMarkSent(): Promise<void> {
-		const change = await markMessageSent(draft.input);
-		const { events } = getInvoiceRecords(change.after, draft.input.invoiceId);
-		setSentEventId(getSentReminders(events).at(-1)?.id);
+	function closeSheet(): void {
+		setSheetName(undefined);
+	}
+
+	function finishFollowUp({ after }: RecordChange): void {
+		const contacts = getContacts(getInvoiceRecords(after, invoice.id).events);
+		setFollowUpEventId(contacts.at(-1)?.id);
+	}
+
+	async function handleMarkSent(channel: MessageInput['channel']): Promise<void> {
+		const change = await markMessageSent({ ...draft.input, channel });
+		finishFollowUp(change);
 		showSavedToast('Marked as sent', change);
 	}
 
-	if (isSent && progress) return <NextMessageScreen progress={progress} />;
+	async function handleLogCall(input: CallInput): Promise<void> {
+		const change = await logCall(input);
+		if (input.outcome !== 'no_answer') finishFollowUp(change);
+		setSheetName(input.outcome === 'promised' ? 'promise' : undefined);
+		showSavedToast('Call logged', change);
+	}
 
-	const position = isInSeries && progress ? describePosition(progress, formatter) : undefined;
+	async function saveLanguage(language: MessageLanguage): Promise<void> {
+		await saveClient({ ...client, language });
+		draft.rewriteMessage();
+		closeSheet();
+	}
+
+	function renderSheet(name: MessageSheetName): ReactNode {
+		switch (name) {
+			case 'recipient':
+				return <RecipientSheet client={client} onClose={closeSheet} />;
+			case 'sender':
+				return <SenderSheet onClose={closeSheet} />;
+			case 'language':
+				return (
+					<LanguageSheet
+						client={client}
+						onChange={(language) => confirmDiscard(() => runTask(() => saveLanguage(language)))}
+						onClose={closeSheet}
+					/>
+				);
+			case 'payment':
+				return <PaymentSheet invoiceRecords={invoiceRecords} onClose={closeSheet} />;
+			case 'call':
+				return (
+					<CallSheet invoiceRecords={invoiceRecords} onSave={handleLogCall} onClose={closeSheet} />
+				);
+			case 'promise':
+				return <PromiseSheet invoiceRecords={invoiceRecords} onClose={closeSheet} />;
+		}
+	}
+
+	if (isDone && !sheetName) return <FollowUpDoneScreen invoice={invoice} isInSeries={isInSeries} />;
+
 	return (
 		<Screen
-			header={<ScreenHeader title={joinDetails('Follow-up', position)} />}
+			header={<MessageHeader isInSeries={isInSeries} onLogPayment={() => openSheet('payment')} />}
+			sheet={sheetName && renderSheet(sheetName)}
 			isFooterGuardedOnMount
 			footer={
 				<MessageActions
-					client={getClient(records, invoiceRecords.invoice.clientId)}
-					message={draft.message}
-					isSaving={isBusy || isSent}
-					onMarkSent={() => runTask(handleMarkSent)}
+					client={client}
+					draft={draft}
+					isSaving={isBusy}
+					onMarkSent={(channel) => runTask(() => handleMarkSent(channel))}
+					onLogCall={() => openSheet('call')}
 				/>
 			}>
 			<ScrollContent>
 				<MessageEditor
 					invoiceRecords={invoiceRecords}
+					client={client}
 					draft={draft}
-					onReplaceText={confirmDiscard}
+					onRewrite={(changes) => confirmDiscard(() => draft.rewriteMessage(changes))}
+					onOpenSheet={openSheet}
 				/>
 			</ScrollContent>
 		</Screen>

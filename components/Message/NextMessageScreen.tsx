@@ -20,10 +20,12 @@ import { useQueryContext } from '@/hooks/useAppState';
 
 interface NextMessageScreenProps {
 	progress: DailyProgress;
+	/** True when "Already paid?" settled the previous invoice. */
+	isAfterPayment: boolean;
 }
 
-/** Follows Mark as sent while another invoice needs a message today. */
-export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNode {
+/** Follows a message, a call or a full payment while another invoice needs a message today. */
+export function NextMessageScreen({ progress, isAfterPayment }: NextMessageScreenProps): ReactNode {
 	const { nextItem, sentCount, totalCount } = progress;
 	const context = useQueryContext();
 	const { formatCount, formatNumber } = context.formatter;
@@ -46,9 +48,9 @@ export function NextMessageScreen({ progress }: NextMessageScreenProps): ReactNo
 			<ScrollContent>
 				<View>
 					<EmptyState
-						icon='email-check-outline'
+						icon={isAfterPayment ? 'cash-check' : 'email-check-outline'}
 						tone='success'
-						title={`${formatNumber(sentCount)} followed up today`}
+						title={isAfterPayment ? 'Paid in full' : `${formatNumber(sentCount)} followed up today`}
 						message={`${formatCount(totalCount - sentCount, 'more invoice')} to follow up.`}>
 						<ProgressBar value={sentCount} total={totalCount} color='success' />
 					</EmptyState>

@@ -1,63 +1,110 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { isIncludeSuggested } from '@/domain/followUp/combinedMessages';
+import { findLastChannel } from '@/domain/followUp/lastContact';
 import { getIncludableInvoices, type MessageInput } from '@/domain/followUp/reminders';
-import { getAvailableStages, getDefaultStage, isStageLocked } from '@/domain/followUp/stages';
-import type { InvoiceBalance } from '@/domain/invoices/balance';
+import { findStageStep, getAvailableStages, getDefaultStage } from '@/domain/followUp/stages';
 import { buildMessage, type Message } from '@/domain/messages/messages';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { useQueryContext, useRecords } from '@/hooks/useAppState';
-import type { MessageStage } from '@/types/records';
+import { useQueryContext, useQueue, useRecords } from '@/hooks/useAppState';
+import type { Channel, IsoDate, MessageStage } from '@/types/records';
+import { mergeText, type TextEdit } from '@/utils/mergeText';
 
-export interface MessageDraft {
-	input: MessageInput;
-	/** The generated message, or the user's edit of it. */
-	message: Message;
-	isEdited: boolean;
-	includableInvoices: InvoiceBalance[];
+interface DraftOptions {
+	stage: MessageStage;
 	areOthersIncluded: boolean;
-	/** Undefined returns to the generated text. */
-	setText: (text: string | undefined) => void;
-	/** Replaces the text, including the user's edits. */
-	setStage: (stage: MessageStage) => void;
-	/** Replaces the text, including the user's edits. */
-	setOthersIncluded: (areIncluded: boolean) => void;
 }
 
-export function useMessageDraft(invoiceRecords: InvoiceRecords): MessageDraft {
-	const records = useRecords();
-	const context = useQueryContext();
-	const [chosenStage, setChosenStage] = useState<MessageStage>();
-	const [areOthersIncluded, setAreOthersIncluded] = useState(false);
-	const [editedText, setEditedText] = useState<string>();
+/** An edited body survives a change of channel, so it keeps the channel that it was written for. */
+type BodyEdit = TextEdit & Pick<MessageInput, 'channel'>;
 
-	// The date or the tier can change while the screen is open, and invalidate the choice.
-	const usableChosenStage = getAvailableStages(invoiceRecords, context.today).find(
-		(stage) => stage === chosenStage && !isStageLocked(stage, context.isPro),
+export interface MessageDraft {
+	/** Describes the text on screen. */
+	input: MessageInput;
+	/** The generated message with the user's edits. */
+	message: Message;
+	/** The day for which the text was written. */
+	date: IsoDate;
+	channel: Channel | undefined;
+	areOthersIncluded: boolean;
+	isEdited: boolean;
+	/** True when the records changed a sentence that the user had edited. */
+	hasConflict: boolean;
+	setChannel: (channel: Channel) => void;
+	setSubject: (subject: string) => void;
+	setText: (text: string) => void;
+	/** Writes the message again for the current date and tier, without the user's edits. */
+	rewriteMessage: (changes?: Partial<DraftOptions>) => void;
+}
+
+export function useMessageDraft(
+	invoiceRecords: InvoiceRecords,
+	initialChannel: Channel | undefined,
+): MessageDraft {
+	const records = useRecords();
+	const queue = useQueue();
+	const currentContext = useQueryContext();
+	// A snapshot, so that midnight or a purchase changes neither the text nor the recorded tone.
+	const [context, setContext] = useState(currentContext);
+	const [options, setOptions] = useState<DraftOptions>(() => ({
+		stage: getDefaultStage(invoiceRecords, context),
+		areOthersIncluded: isIncludeSuggested(queue, invoiceRecords.invoice),
+	}));
+	const [channel, setChannel] = useState(
+		() => initialChannel ?? findLastChannel(records, invoiceRecords.invoice.clientId),
 	);
-	const includableInvoices = getIncludableInvoices(records, invoiceRecords.invoice, context.today);
-	const input: MessageInput = {
-		invoiceId: invoiceRecords.invoice.id,
-		stage: usableChosenStage ?? getDefaultStage(invoiceRecords, context),
-		includedInvoiceIds: areOthersIncluded
-			? includableInvoices.map(({ invoice }) => invoice.id)
-			: [],
-	};
-	const { subject, text } = buildMessage(records, input, context);
+	const [subjectEdit, setSubjectEdit] = useState<TextEdit>();
+	const [bodyEdit, setBodyEdit] = useState<BodyEdit>();
+
+	const input = useMemo((): MessageInput => {
+		const { invoice } = invoiceRecords;
+		// A payment can keep a broken promise, which ends its stage.
+		const isStageAvailable = getAvailableStages(invoiceRecords, context.today).includes(
+			options.stage,
+		);
+		const stage = isStageAvailable ? options.stage : getDefaultStage(invoiceRecords, context);
+		const includedBalances = options.areOthersIncluded
+			? getIncludableInvoices(records, invoice, context.today)
+			: [];
+		return {
+			invoiceId: invoice.id,
+			stage,
+			step: findStageStep(invoiceRecords, stage, context),
+			channel: channel === 'call' ? undefined : channel,
+			includedInvoiceIds: includedBalances.map((balance) => balance.invoice.id),
+		};
+	}, [records, invoiceRecords, context, options, channel]);
+
+	const bodyChannel = bodyEdit ? bodyEdit.channel : input.channel;
+	const generatedMessage = useMemo(
+		() => buildMessage(records, { ...input, channel: bodyChannel }, context),
+		[records, input, bodyChannel, context],
+	);
+	const subject = mergeText(subjectEdit, generatedMessage.subject);
+	const body = mergeText(bodyEdit, generatedMessage.text);
 
 	return {
 		input,
-		message: { subject, text: editedText ?? text },
-		isEdited: editedText !== undefined && editedText !== text,
-		includableInvoices,
-		areOthersIncluded,
-		setText: setEditedText,
-		setStage: (stage) => {
-			setEditedText(undefined);
-			setChosenStage(stage);
+		message: { subject: subject.text, text: body.text },
+		date: context.today,
+		channel,
+		areOthersIncluded: options.areOthersIncluded,
+		isEdited: subject.text !== generatedMessage.subject || body.text !== generatedMessage.text,
+		hasConflict: body.hasConflict,
+		setChannel,
+		setSubject(editedText) {
+			setSubjectEdit({ originalText: generatedMessage.subject, editedText });
 		},
-		setOthersIncluded: (areIncluded) => {
-			setEditedText(undefined);
-			setAreOthersIncluded(areIncluded);
+		setText(editedText) {
+			const originalText = generatedMessage.text;
+			const isChanged = editedText !== originalText;
+			setBodyEdit(isChanged ? { originalText, editedText, channel: bodyChannel } : undefined);
+		},
+		rewriteMessage(changes) {
+			setContext(currentContext);
+			setOptions({ ...options, ...changes });
+			setSubjectEdit(undefined);
+			setBodyEdit(undefined);
 		},
 	};
 }

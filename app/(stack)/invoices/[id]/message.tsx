@@ -3,8 +3,20 @@ import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 
 import { MessageScreen } from '@/components/Message/MessageScreen';
+import { channelSchema } from '@/types/records';
 
 export default function MessageRoute(): ReactNode {
-	const { id, series } = useLocalSearchParams<{ id: string; series?: string }>();
-	return <MessageScreen invoiceId={id} isInSeries={series === 'true'} />;
+	const { id, channel, series } = useLocalSearchParams<{
+		id: string;
+		channel?: string;
+		series?: string;
+	}>();
+	return (
+		<MessageScreen
+			key={id}
+			invoiceId={id}
+			initialChannel={channelSchema.safeParse(channel).data}
+			isInSeries={series === 'true'}
+		/>
+	);
 }

@@ -1,0 +1,1 @@
+export type MessageSheetName = 'recipient' | 'sender' | 'language' | 'payment' | 'call' | 'promise';
