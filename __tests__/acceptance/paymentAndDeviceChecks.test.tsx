@@ -44,7 +44,7 @@ describe('Check 8: payments', () => {
 	it('should cancel the pending notices once paid', async () => {
 		const { services } = await renderCheck({ invoices, settings, route: DETAIL_ROUTE });
 		await submitPayment('400');
-		expect(services.notifier.getScheduledNotices()).toHaveLength(1);
+		expect(services.notifier.getScheduledNotices()).toHaveLength(3);
 
 		await submitPayment('600');
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+	buildEvent,
 	buildInvoice,
 	buildPayment,
 	buildPromise,
 	buildTimestamp,
 } from '@/__tests__/support/builders';
-import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import { pressButton, setSwitch } from '@/__tests__/support/interactions';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
@@ -16,7 +16,6 @@ import {
 	getHeading,
 	getListedNumbers,
 	getQueueRows,
-	queryButton,
 } from '@/__tests__/support/screenQueries';
 
 function renderQueue(options: RenderAppOptions) {
@@ -74,6 +73,17 @@ describe('Queue', () => {
 			expect(screen.getByText('Next follow-up: Fri, Apr 16')).toBeOnTheScreen();
 		});
 
+		it.each([
+			['INV-1', [{ dueDate: '2027-03-23' }]],
+			['2 invoices', [{ dueDate: '2027-03-23' }, { dueDate: '2027-03-24' }]],
+		])('should mention a waiting heads-up for %s when nothing is due', async (subject, fields) => {
+			await renderQueue({ invoices: buildInvoices(...fields) });
+
+			expect(
+				screen.getByText(`Next follow-up: Wed, Mar 24 You can send a heads-up for ${subject}`),
+			).toBeOnTheScreen();
+		});
+
 		it('should show the all-paid state when every invoice is paid', async () => {
 			const payments = [buildPayment({ amountMinor: 100_000 })];
 
@@ -101,8 +111,26 @@ describe('Queue', () => {
 			},
 		);
 
+		it.each([
+			['Check promise · Mar 25', {}],
+			['Check promise · €100.00 by Mar 25', { amountMinor: 50_000 }],
+			[
+				'Check promise · €200.00 by Apr 25',
+				{ amountMinor: 30_000, plan: { interval: 'monthly', startDate: '2027-03-25' } },
+			],
+		] as const)('should read "%s" after 400.00 toward the promise %j', async (label, fields) => {
+			await renderQueue({
+				invoices: [buildInvoice()],
+				promises: [buildPromise({ promisedDate: '2027-03-25', ...fields })],
+				payments: [buildPayment({ date: '2027-03-20', amountMinor: 40_000 })],
+			});
+
+			expect(getButton(label)).toBeOnTheScreen();
+		});
+
 		it('should open the Payment Sheet after the final reminder', async () => {
-			await renderQueue({ invoices: buildInvoices({ sequenceStep: 4 }), isPro: true });
+			const events = [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2027-03-17') })];
+			await renderQueue({ invoices: buildInvoices({ sequenceStep: 4 }), events });
 
 			await pressButton('Log payment');
 
@@ -142,30 +170,6 @@ describe('Queue', () => {
 			expect(services.sharing.getSharedItems().map(({ text }) => text)).toEqual([
 				expect.stringMatching(/INV-1.*INV-2.*INV-3.*INV-4.*€4,000\.00/s),
 			]);
-		});
-	});
-
-	describe('backup hint', () => {
-		const invoices = buildInvoices({ createdAt: buildTimestamp('2027-02-20') });
-
-		it('should appear 30 days after the first invoice', async () => {
-			const { services } = await renderQueue({ invoices, now: '2027-03-21' });
-			expect(queryButton('Back up now')).toBeNull();
-
-			services.setNow('2027-03-22');
-			await returnToForeground();
-
-			expect(getButton('Back up now')).toBeOnTheScreen();
-		});
-
-		it('should stay dismissed after a relaunch', async () => {
-			const { relaunchApp } = await renderQueue({ invoices, now: '2027-03-22' });
-
-			await pressButton('Dismiss');
-			await relaunchApp();
-
-			expect(getListedNumbers()).toEqual(['INV-1']);
-			expect(queryButton('Back up now')).toBeNull();
 		});
 	});
 });

@@ -8,6 +8,7 @@ import { launchStore } from '@/__tests__/support/testStore';
 import { createFakeServices } from '@/dev/services.fake';
 import { createFakeStorage, type FakeStorage } from '@/dev/storage.fake';
 import { parseBackup } from '@/domain/backup/backup';
+import type { QueueSection } from '@/domain/followUp/queue';
 import { selectQueue } from '@/store/appState';
 import { recordCollectionsSchema } from '@/types/records';
 
@@ -25,6 +26,17 @@ const MIGRATION_FAULTS = [
 	})),
 ];
 
+/** The queue items that differ from the released app's, by rules that it did not have. */
+const REPLANNED_ITEMS = [
+	{ number: 'ALL-STEPS', action: 'decide', nextFollowUpDate: '2027-02-20' },
+	{ number: 'PART-KEPT', action: 'send_reminder', nextFollowUpDate: '2027-02-15' },
+	{ number: 'PART-UNCONFIRMED', action: 'send_reminder', nextFollowUpDate: '2027-02-15' },
+];
+
+function isUnchanged(item: { number: string }) {
+	return REPLANNED_ITEMS.every(({ number }) => number !== item.number);
+}
+
 function createServices(entries: Record<string, string> = storedEntries) {
 	let idCount = 0;
 	return {
@@ -33,6 +45,16 @@ function createServices(entries: Record<string, string> = storedEntries) {
 		// The fixture already holds the ids of the default fake.
 		createId: () => `migrated-${(idCount += 1)}`,
 	};
+}
+
+async function getQueueItems(section: QueueSection) {
+	const items = selectQueue((await launchStore(createServices())).getState())[section];
+	return items.map(({ invoice, outstandingMinor, action }) => ({
+		...invoice,
+		...action,
+		outstandingMinor,
+		action: action.kind,
+	}));
 }
 
 function readManifest(storage: FakeStorage): unknown {
@@ -64,18 +86,17 @@ describe('storage in format 1', () => {
 	it.each(['needsAction', 'promised', 'upcoming'] as const)(
 		'should give the released queue section %s',
 		async (section) => {
-			const items = selectQueue((await launchStore(createServices())).getState())[section];
-
-			expect(
-				items.map(({ invoice, outstandingMinor, action }) => ({
-					...invoice,
-					...action,
-					outstandingMinor,
-					action: action.kind,
-				})),
-			).toMatchObject(releasedQueue[section]);
+			expect((await getQueueItems(section)).filter(isUnchanged)).toMatchObject(
+				releasedQueue[section].filter(isUnchanged),
+			);
 		},
 	);
+
+	it.each(REPLANNED_ITEMS)('should give $number the action $action', async (expectedItem) => {
+		expect(await getQueueItems('needsAction')).toContainEqual(
+			expect.objectContaining(expectedItem),
+		);
+	});
 
 	it('should be stored in format 2 after a launch', async () => {
 		const { services } = await launchStore(createServices());

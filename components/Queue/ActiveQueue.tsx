@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { QueueSheet } from '@/components/Queue/actionChip';
 import { QueueList } from '@/components/Queue/QueueList';
 import { QueueSummary } from '@/components/Queue/QueueSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,7 +10,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 interface ActiveQueueProps {
 	queue: Queue;
-	onLogPayment: (invoiceId: string) => void;
+	onOpenSheet: (sheet: QueueSheet) => void;
 }
 
 export function ActiveQueue(props: ActiveQueueProps): ReactNode {

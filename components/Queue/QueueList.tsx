@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { QueueSheet } from '@/components/Queue/actionChip';
 import { QueueRow } from '@/components/Queue/QueueRow';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -12,7 +13,7 @@ interface QueueListProps {
 	sections: QueueSection[];
 	header?: ReactElement;
 	emptyState?: ReactElement;
-	onLogPayment: (invoiceId: string) => void;
+	onOpenSheet: (sheet: QueueSheet) => void;
 }
 
 /** A section name represents that section's header. */
@@ -27,7 +28,7 @@ const SECTION_TITLES: Record<QueueSection, string> = {
 export function QueueList({
 	queue,
 	sections,
-	onLogPayment,
+	onOpenSheet,
 	...listProps
 }: QueueListProps): ReactNode {
 	const { formatNumber } = useFormatter();
@@ -36,7 +37,7 @@ export function QueueList({
 		.flatMap((section): QueueListRow[] => [section, ...queue[section]]);
 
 	function renderRow(row: QueueListRow): ReactElement {
-		if (typeof row !== 'string') return <QueueRow item={row} onLogPayment={onLogPayment} />;
+		if (typeof row !== 'string') return <QueueRow item={row} onOpenSheet={onOpenSheet} />;
 
 		const tone = row === 'needsAction' ? 'primary' : 'neutral';
 		const badge = <Badge label={formatNumber(queue[row].length)} tone={tone} />;

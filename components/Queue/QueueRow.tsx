@@ -3,15 +3,16 @@ import { memo, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
-import { getActionChip } from '@/components/Queue/actionChip';
+import { getActionChip, type QueueSheet } from '@/components/Queue/actionChip';
 import { Chip } from '@/components/ui/Chip';
-import type { QueueItem } from '@/domain/followUp/queue';
+import { findPromisedPartMinor, type QueueItem } from '@/domain/followUp/queue';
+import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { openInvoice, openMessage } from '@/hooks/navigation';
-import { useQueryContext } from '@/hooks/useAppState';
+import { useAppState, useQueryContext } from '@/hooks/useAppState';
 
 interface QueueRowProps {
 	item: QueueItem;
-	onLogPayment: (invoiceId: string) => void;
+	onOpenSheet: (sheet: QueueSheet) => void;
 }
 
 /** A save rebuilds every item, so rows are compared by their values. */
@@ -19,22 +20,32 @@ function hasEqualProps(previous: QueueRowProps, next: QueueRowProps): boolean {
 	const { action: previousAction, ...previousFields } = previous.item;
 	const { action: nextAction, ...nextFields } = next.item;
 	return (
-		previous.onLogPayment === next.onLogPayment &&
+		previous.onOpenSheet === next.onOpenSheet &&
 		shallow(previousFields, nextFields) &&
 		shallow(previousAction, nextAction)
 	);
 }
 
-export const QueueRow = memo(function QueueRow({ item, onLogPayment }: QueueRowProps): ReactNode {
-	const { destination, ...chipProps } = getActionChip(item.action, useQueryContext());
-	const handlers = { message: openMessage, payment: onLogPayment, detail: openInvoice };
+export const QueueRow = memo(function QueueRow({ item, onOpenSheet }: QueueRowProps): ReactNode {
+	const { invoice } = item;
+	const context = useQueryContext();
+	const promisedMinor = useAppState(({ records }) =>
+		findPromisedPartMinor(joinInvoiceRecords(records, invoice), context.today),
+	);
+	const promisedAmount = promisedMinor
+		? context.formatter.formatMoney(promisedMinor, invoice.currency)
+		: undefined;
+	const { destination, ...chipProps } = getActionChip(item.action, context, promisedAmount);
+
+	function handleChipPress(): void {
+		if (destination === 'message') openMessage(invoice.id);
+		else if (destination === 'detail') openInvoice(invoice.id);
+		else onOpenSheet({ name: destination, invoiceId: invoice.id });
+	}
+
 	return (
 		<InvoiceRow balance={item} clientName={item.client.name}>
-			<Chip
-				{...chipProps}
-				hint={`For invoice ${item.invoice.number}`}
-				onPress={() => handlers[destination](item.invoice.id)}
-			/>
+			<Chip {...chipProps} hint={`For invoice ${invoice.number}`} onPress={handleChipPress} />
 		</InvoiceRow>
 	);
 }, hasEqualProps);

@@ -10,12 +10,22 @@ import { STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { joinDetails } from '@/utils/text';
 
-interface ActionChip extends Appearance {
-	label: string;
-	destination: 'message' | 'payment' | 'detail';
+export interface QueueSheet {
+	name: 'payment' | 'decision';
+	invoiceId: string;
 }
 
-export function getActionChip(action: NextAction, { formatter }: QueryContext): ActionChip {
+interface ActionChip extends Appearance {
+	label: string;
+	destination: 'message' | 'detail' | QueueSheet['name'];
+}
+
+/** `promisedAmount` is set when an open promise covers only a part of the balance. */
+export function getActionChip(
+	action: NextAction,
+	{ formatter }: QueryContext,
+	promisedAmount?: string,
+): ActionChip {
 	const { formatShortDate } = formatter;
 	switch (action.kind) {
 		case 'send_reminder': {
@@ -30,7 +40,11 @@ export function getActionChip(action: NextAction, { formatter }: QueryContext): 
 			return { label, ...STAGE_APPEARANCES.promise_follow_up, destination: 'message' };
 		}
 		case 'check_promise': {
-			const label = joinDetails('Check promise', formatShortDate(action.promise.promisedDate));
+			const date = formatShortDate(action.promise.promisedDate);
+			const label = joinDetails(
+				'Check promise',
+				promisedAmount ? `${promisedAmount} by ${date}` : date,
+			);
 			return { label, icon: 'handshake-outline', tone: 'success', destination: 'detail' };
 		}
 		case 'wait_for_step': {
@@ -54,7 +68,7 @@ export function getActionChip(action: NextAction, { formatter }: QueryContext): 
 				label: "Decide what's next",
 				icon: 'sign-direction',
 				tone: 'warning',
-				destination: 'detail',
+				destination: 'decision',
 			};
 	}
 }

@@ -1,10 +1,27 @@
-import { buildClient, buildInvoice, buildPayment } from '@/__tests__/support/builders';
+import {
+	buildClient,
+	buildEvent,
+	buildTimestamp,
+	buildInvoice,
+	buildPayment,
+} from '@/__tests__/support/builders';
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField } from '@/e2e/support/interactions';
 
 const ONE_INVOICE = { clients: [buildClient()], invoices: [buildInvoice()] };
+const AFTER_FINAL_REMINDER = {
+	clients: [buildClient()],
+	invoices: [buildInvoice({ dueDate: '2026-11-25', sequenceStep: 4 })],
+	events: [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2026-12-30') })],
+};
+const IMPORTED_LAYOUT = {
+	key: 'layout-1',
+	sourceId: 'source-1',
+	importDate: '2026-12-17',
+	answers: {},
+};
 
 export const QUEUE_STATES: ScreenState[] = [
 	{ name: 'queue', isMain: true, expectedText: 'Needs action today' },
@@ -23,7 +40,42 @@ export const QUEUE_STATES: ScreenState[] = [
 		name: 'queue-backup-hint',
 		now: '2027-03-10T09:41:00Z',
 		records: ONE_INVOICE,
+		buttons: ['Not now'],
 		expectedText: 'Back up now',
+	},
+	{
+		name: 'queue-import-hint',
+		records: {
+			...ONE_INVOICE,
+			settings: { importMemory: { layouts: [IMPORTED_LAYOUT], excludedKeys: [] } },
+		},
+		buttons: ['Not now'],
+		expectedText: 'Last import 22 days ago',
+	},
+	{
+		name: 'queue-notification-offer',
+		isMain: true,
+		now: '2027-02-26T09:41:00Z',
+		records: ONE_INVOICE,
+		expectedText: 'Get a nudge on Tuesday?',
+	},
+	{
+		name: 'sheet-whats-next',
+		isMain: true,
+		records: AFTER_FINAL_REMINDER,
+		buttons: ["Decide what's next"],
+		expectedText: 'Check again in two weeks',
+	},
+	{ name: 'schedule', isMain: true, route: '/settings/schedule', expectedText: 'Skip weekends' },
+	{
+		name: 'schedule-invalid',
+		route: '/settings/schedule',
+		async setUp(page) {
+			await fillField(page, 'Step 2, days after the due date', '21');
+			await fillField(page, 'Step 4, days after the due date', '400');
+		},
+		buttons: ['Save schedule'],
+		expectedText: 'Must be more than 21',
 	},
 	{ name: 'queue-extreme', isMain: true, records: EXTREME_RECORDS, expectedText: 'Outstanding' },
 	{ name: 'search', isMain: true, route: '/search', expectedText: /\d+ invoices/ },
