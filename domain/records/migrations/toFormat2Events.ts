@@ -29,7 +29,7 @@ function getUntypedFields({ summary }: Format1Event): EventFields {
 }
 
 function getReminderFields(event: Format1Event, history: InvoiceHistory): EventFields {
-	const { step, promiseId, summary } = event;
+	const { step, summary } = event;
 	const isIncluded = summary.startsWith(INCLUDED_PREFIX);
 	return {
 		kind: 'reminder_sent',
@@ -38,7 +38,6 @@ function getReminderFields(event: Format1Event, history: InvoiceHistory): EventF
 		previousStep:
 			event.previousStep ??
 			Math.max(0, ...getEarlierEvents(event, history).map((other) => other.step ?? 0)),
-		promiseId,
 		mainInvoiceNumber: isIncluded ? summary.slice(INCLUDED_PREFIX.length) : undefined,
 	};
 }
