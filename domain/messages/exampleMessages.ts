@@ -1,7 +1,8 @@
 import type { QueryContext } from '@/domain/context';
 import { getStageSteps } from '@/domain/followUp/stages';
+import { createLocalizer } from '@/domain/messages/localizer';
 import type { MessageFacts } from '@/domain/messages/messageFacts';
-import { composeMessage, findActiveTemplate } from '@/domain/messages/messages';
+import { buildMessageFromFacts, composeMessage } from '@/domain/messages/messages';
 import type { TemplateInput } from '@/domain/messages/templates';
 import type { SenderDetails } from '@/domain/settings/settings';
 import type { MessageStage, RecordCollections } from '@/types/records';
@@ -43,8 +44,7 @@ export function buildSenderExample(
 	context: QueryContext,
 ): string {
 	const facts = { ...getExampleFacts(records, 'friendly', context), sender };
-	const template = findActiveTemplate(records, facts, context);
-	return composeMessage(records, { facts, template }, context).text;
+	return buildMessageFromFacts(records, { facts }, context).text;
 }
 
 /** Fills in `template` with every optional fact, so that the position of each is visible. */
@@ -54,11 +54,10 @@ export function buildTemplateExample(
 	context: QueryContext,
 ): string {
 	const exampleFacts = getExampleFacts(records, template.stage, context);
-	const { invoice, client, sender, today } = exampleFacts;
+	const { invoice, sender, today } = exampleFacts;
 	const olderInvoice = { ...invoice, number: 'INV-0038', dueDate: addCalendarDays(today, -40) };
 	const facts: MessageFacts = {
 		...exampleFacts,
-		client: { ...client, language: template.language },
 		sender: {
 			senderName: sender.senderName ?? '[Your name]',
 			paymentInstructions: sender.paymentInstructions ?? '[Your payment instructions]',
@@ -69,5 +68,6 @@ export function buildTemplateExample(
 		lastReminderDate: addCalendarDays(today, -7),
 		promise: { promisedDate: addCalendarDays(today, -1), overdueMinor: 50_000, isPlan: false },
 	};
-	return composeMessage(records, { facts, template }, context).text;
+	return composeMessage({ facts, template }, createLocalizer(records, template.language, context))
+		.text;
 }

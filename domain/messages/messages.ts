@@ -37,11 +37,11 @@ interface Composition {
 const SECOND_FIRM_STEP: ReminderStep = 3;
 const MAX_SHORT_TEXT_LENGTH = 320;
 
-/** What a short text omits, in this order, while it exceeds MAX_SHORT_TEXT_LENGTH. */
-const OMISSIBLE_PLACEHOLDERS: Placeholder[] = [
-	'last_reminder',
-	'payment_thanks',
+/** A short text has each of these only if it fits. The most useful comes first. */
+const OPTIONAL_PLACEHOLDERS: Placeholder[] = [
 	'payment_instructions',
+	'payment_thanks',
+	'last_reminder',
 ];
 
 /** What follows a template that has no placeholder for it. */
@@ -72,42 +72,48 @@ function composeText(body: string, values: PlaceholderValues): string {
 
 function composeShortText(facts: MessageFacts, localizer: Localizer): string {
 	const body = getShortBody(getVariant(facts), localizer.language);
-	const values = getShortPlaceholderValues(facts, localizer);
-	for (const name of OMISSIBLE_PLACEHOLDERS) {
-		if (fillPlaceholders(body, values).length > MAX_SHORT_TEXT_LENGTH) values[name] = '';
+	const allValues = getShortPlaceholderValues(facts, localizer);
+	const values = { ...allValues };
+	for (const name of OPTIONAL_PLACEHOLDERS) values[name] = '';
+
+	for (const name of OPTIONAL_PLACEHOLDERS) {
+		const longerText = fillPlaceholders(body, { ...values, [name]: allValues[name] });
+		if (longerText.length <= MAX_SHORT_TEXT_LENGTH) values[name] = allValues[name];
 	}
 	return fillPlaceholders(body, values);
 }
 
 export function composeMessage(
-	records: RecordCollections,
 	{ facts, template, channel }: Composition,
-	context: QueryContext,
+	localizer: Localizer,
 ): Message {
-	const language = getClientLanguage(facts.client, context.locale);
-	const isLanguageUnknown = template !== undefined && template.language === undefined;
-	const localizer = isLanguageUnknown
-		? createDeviceLocalizer(context)
-		: createLocalizer(records, language, context);
 	const values = getPlaceholderValues(facts, localizer);
 	const subject = composeSubject(facts, values, localizer);
-
 	if (template) return { subject, text: composeText(template.body, values) };
 	if (channel === 'text' || channel === 'whatsapp') {
 		return { subject, text: composeShortText(facts, localizer) };
 	}
-	return { subject, text: composeText(getDefaultBody(getVariant(facts), language), values) };
+
+	const defaultBody = getDefaultBody(getVariant(facts), localizer.language);
+	return { subject, text: composeText(defaultBody, values) };
 }
 
-/** On Free, customized templates stay stored but the default texts apply. */
-export function findActiveTemplate(
+/** Selects the client's language and its template. On Free, the default texts apply. */
+export function buildMessageFromFacts(
 	records: RecordCollections,
-	{ stage, client }: MessageFacts,
-	{ isPro, locale }: QueryContext,
-): Template | undefined {
-	if (!isPro) return undefined;
-	const language = getClientLanguage(client, locale);
-	return findTemplate(records.templates, { stage, language }, locale);
+	{ facts, channel }: Omit<Composition, 'template'>,
+	context: QueryContext,
+): Message {
+	const { isPro, locale } = context;
+	const language = getClientLanguage(facts.client, locale);
+	const template = isPro
+		? findTemplate(records.templates, { stage: facts.stage, language }, locale)
+		: undefined;
+	const isLanguageUnknown = template !== undefined && template.language === undefined;
+	const localizer = isLanguageUnknown
+		? createDeviceLocalizer(context)
+		: createLocalizer(records, language, context);
+	return composeMessage({ facts, template, channel }, localizer);
 }
 
 export function buildMessage(
@@ -116,6 +122,5 @@ export function buildMessage(
 	context: QueryContext,
 ): Message {
 	const facts = getMessageFacts(records, input, context);
-	const template = findActiveTemplate(records, facts, context);
-	return composeMessage(records, { facts, template, channel: input.channel }, context);
+	return buildMessageFromFacts(records, { facts, channel: input.channel }, context);
 }

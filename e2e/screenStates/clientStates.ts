@@ -24,6 +24,12 @@ export const CLIENT_STATES: ScreenState[] = [
 		expectedText: "Can't delete this client",
 	},
 	{
+		name: 'client-statement-warning',
+		route: '/clients/juniper',
+		buttons: [/Share statement/],
+		expectedText: 'Archived invoices are left out',
+	},
+	{
 		name: 'client-payment',
 		isMain: true,
 		route: '/clients/brightwater/payment',

@@ -32,6 +32,21 @@ export const SETTINGS_STATES: ScreenState[] = [
 	{ name: 'templates', route: '/settings/templates', expectedText: 'Promise follow-up' },
 	{ name: 'template', route: '/settings/templates/friendly', expectedText: 'Save template' },
 	{
+		name: 'template-preview',
+		route: '/settings/templates/firm',
+		setUp: async (page) => {
+			await page.getByRole('combobox', { name: 'Language' }).selectOption('de');
+			await getVisibleText(page, 'A real message leaves out').scrollIntoViewIfNeeded();
+		},
+		expectedText: 'A real message leaves out',
+	},
+	{
+		name: 'template-pro-ended',
+		route: '/settings/templates/friendly',
+		setUp: (page) => callDevControl(page, 'setProEntitlement', false),
+		expectedText: 'Pro has ended',
+	},
+	{
 		name: 'template-invalid',
 		route: '/settings/templates/friendly',
 		setUp: (page) => fillField(page, 'Template', 'Hi {name}, invoice {number} is still open.'),

@@ -4,10 +4,12 @@ import {
 	buildContext,
 	buildPayment,
 	buildPromise,
+	buildWriteOff,
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
+import { getDocumentText } from '@/__tests__/support/documentText';
 import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import { buildStatementFile } from '@/domain/reports/statement';
+import { buildStatementFile, getUnpaidArchivedInvoices } from '@/domain/reports/statement';
 import { type Invoice, type Pause } from '@/types/records';
 
 const context = buildContext({ today: '2027-03-21' });
@@ -17,11 +19,8 @@ function buildStatement(overrides: RecordOverrides = {}) {
 	return buildStatementFile(records, 'client-1', context);
 }
 
-/** Returns the text of the statement with one space in place of each run of tags. */
 function getStatementText(overrides: RecordOverrides = {}) {
-	return buildStatement(overrides)
-		.html.replace(/<head>.*<\/head>/s, '')
-		.replace(/(\s*<[^>]*>\s*)+/g, ' ');
+	return getDocumentText(buildStatement(overrides).html);
 }
 
 describe('buildStatementFile', () => {
@@ -104,11 +103,42 @@ describe('buildStatementFile', () => {
 			expect(getStatementText({ payments })).toContain('Balance due · EUR €0.00');
 		});
 
+		it('should omit the payments of an archived invoice', () => {
+			const invoices = buildInvoices({ status: 'archived' });
+
+			expect(getStatementText({ invoices, payments: [buildPayment()] })).not.toContain('€400.00');
+		});
+
 		it('should not state an estimated date', () => {
 			const payments = [buildPayment({ amountMinor: 40_000, isDateEstimated: true })];
 
 			expect(getStatementText({ payments })).toContain('INV-1 – €400.00');
 		});
+	});
+
+	describe('discounts and credits', () => {
+		const writeOffs = [
+			buildWriteOff(),
+			buildWriteOff({ id: 'write-off-2', reason: 'credit', amountMinor: 8500 }),
+		];
+
+		it('should have their own column', () => {
+			expect(getStatementText({ writeOffs })).toMatch(
+				/Paid Credited Balance .* €1,000\.00 €0\.00 €100\.00 €900\.00/,
+			);
+		});
+
+		it('should be listed apart from payments', () => {
+			expect(getStatementText({ writeOffs })).toContain(
+				'INV-1 Mar 1, 2027 Discount €15.00 INV-1 Mar 1, 2027 Credit €85.00 Total €100.00',
+			);
+		});
+	});
+
+	it("should be in the client's language", () => {
+		expect(getStatementText({ clients: [buildClient({ language: 'nl' })] })).toContain(
+			'Saldo INV-1 01-02-2027 01-03-2027 20 dagen €\u00a01.000,00',
+		);
 	});
 
 	describe('user text', () => {
@@ -117,6 +147,7 @@ describe('buildStatementFile', () => {
 		it.each<[string, RecordOverrides]>([
 			['client name', { clients: [buildClient({ name: text })] }],
 			['invoice number', { invoices: buildInvoices({ number: text }), payments: [buildPayment()] }],
+			['reference', { invoices: buildInvoices({ reference: text }) }],
 			['sender name', { settings: { senderName: text } }],
 			['payment instructions', { settings: { paymentInstructions: text } }],
 		])('should escape markup in the %s', (_field, overrides) => {
@@ -146,5 +177,22 @@ describe('buildStatementFile', () => {
 
 			expect(html).not.toContain(note);
 		});
+	});
+});
+
+describe('getUnpaidArchivedInvoices', () => {
+	it.each<[string, number, RecordOverrides]>([
+		['unpaid', 1, {}],
+		['a bad debt', 1, { writeOffs: [buildWriteOff({ reason: 'bad_debt', amountMinor: 100_000 })] }],
+		['paid', 0, { payments: [buildPayment({ amountMinor: 100_000 })] }],
+	])('should count an archived invoice that is %s as %i', (_state, expectedCount, overrides) => {
+		const scenario = createScenario({
+			invoices: buildInvoices({ status: 'archived' }),
+			...overrides,
+		});
+
+		expect(getUnpaidArchivedInvoices(scenario.getRecords(), 'client-1')).toHaveLength(
+			expectedCount,
+		);
 	});
 });
