@@ -1,4 +1,4 @@
-import { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
+import { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceTerms';
 import type { ImportTable } from '@/domain/import/columns/table';
 import type { ImportAnswers } from '@/types/records/importAnswers';
 
