@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildInvoice, buildTimestamp } from '@/__tests__/support/builders';
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
+import { buildImportMemory } from '@/__tests__/support/importMemory';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { getButton, getListedNumbers, queryButton } from '@/__tests__/support/screenQueries';
@@ -68,10 +69,9 @@ describe('Queue prompt', () => {
 	});
 
 	describe('import hint', () => {
-		const layout = { key: 'layout-1', sourceId: 'source-1', importDate: '2027-02-20', answers: {} };
 		const settings = {
 			isNotificationOfferAnswered: true,
-			importMemory: { layouts: [layout], excludedKeys: [] },
+			importMemory: buildImportMemory('2027-02-20'),
 		};
 
 		it('should name the days since the last import', async () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import type { InvoiceSheetProps } from '@/components/InvoiceSheets/invoiceSheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -6,15 +7,18 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
+import { usePalette } from '@/context/ThemeContext';
 import type { QueryContext } from '@/domain/context';
 import { applyWeekendRule } from '@/domain/followUp/schedule';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { findLastFollowUp, getEventDate } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { buildHistoryFile } from '@/domain/messages/historyFile';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openMessage } from '@/hooks/navigation';
-import { useQueryContext } from '@/hooks/useAppState';
+import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
+import { useSharePdf } from '@/hooks/useSharePdf';
 import { useTask } from '@/hooks/useTask';
 import { addCalendarDays } from '@/utils/calendar';
 import { joinDetails } from '@/utils/text';
@@ -44,6 +48,9 @@ export function WhatsNextSheet({
 }: WhatsNextSheetProps): ReactNode {
 	const { pauseInvoice, writeOffInvoice } = useActions();
 	const context = useQueryContext();
+	const records = useRecords();
+	const palette = usePalette();
+	const { isBusy: isPrinting, sharePdf } = useSharePdf();
 	const { runTask } = useTask();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
@@ -102,6 +109,15 @@ export function WhatsNextSheet({
 					title='Check again in two weeks'
 					subtitle={`Back in the queue on ${formatter.formatShortDate(resumeDate)}`}
 					onPress={() => runTask(handleSnooze)}
+				/>
+				<ListRow
+					icon='file-document-outline'
+					title='Share the history'
+					subtitle='Every reminder, promise and payment as a PDF'
+					trailing={
+						isPrinting ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined
+					}
+					onPress={() => sharePdf(() => buildHistoryFile(records, invoiceId, context))}
 				/>
 				<ListRow
 					icon='close-circle-outline'

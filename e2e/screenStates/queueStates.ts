@@ -5,6 +5,7 @@ import {
 	buildInvoice,
 	buildPayment,
 } from '@/__tests__/support/builders';
+import { buildImportMemory } from '@/__tests__/support/importMemory';
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
@@ -15,12 +16,6 @@ const AFTER_FINAL_REMINDER = {
 	clients: [buildClient()],
 	invoices: [buildInvoice({ dueDate: '2026-11-25', sequenceStep: 4 })],
 	events: [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2026-12-30') })],
-};
-const IMPORTED_LAYOUT = {
-	key: 'layout-1',
-	sourceId: 'source-1',
-	importDate: '2026-12-17',
-	answers: {},
 };
 
 export const QUEUE_STATES: ScreenState[] = [
@@ -47,7 +42,7 @@ export const QUEUE_STATES: ScreenState[] = [
 		name: 'queue-import-hint',
 		records: {
 			...ONE_INVOICE,
-			settings: { importMemory: { layouts: [IMPORTED_LAYOUT], excludedKeys: [] } },
+			settings: { importMemory: buildImportMemory('2026-12-17') },
 		},
 		buttons: ['Not now'],
 		expectedText: 'Last import 22 days ago',

@@ -1,11 +1,9 @@
 import { buildInvoice, buildRecords, buildTimestamp } from '@/__tests__/support/builders';
+import { buildImportMemory } from '@/__tests__/support/importMemory';
 import { findPrompt } from '@/domain/followUp/prompts';
 import type { IsoDate, Settings } from '@/types/records';
 
-const importMemory = {
-	layouts: [{ key: 'layout-1', sourceId: 'source-1', importDate: '2027-02-01', answers: {} }],
-	excludedKeys: [],
-};
+const importMemory = buildImportMemory('2027-02-01');
 
 /** The one invoice is created on 2027-02-01. */
 function getPrompt(today: IsoDate, settings: Partial<Settings>, isPermissionDenied = false) {
