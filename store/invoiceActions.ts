@@ -1,6 +1,6 @@
 import { type ClientInput, deleteClient, saveClient } from '@/domain/clients/clients';
-import { importInvoices } from '@/domain/import/plan/importInvoices';
-import type { ImportInput } from '@/domain/import/plan/plan';
+import { type ImportInput, importInvoices } from '@/domain/import/plan/importInvoices';
+import { excludeStoredInvoice } from '@/domain/import/plan/importMemory';
 import {
 	archiveInvoice,
 	deleteInvoice,
@@ -12,6 +12,7 @@ import { type RecordChange, undoChange } from '@/domain/records/undo';
 import { bindCommand, type RecordAction } from '@/store/bindCommand';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { Client, Invoice } from '@/types/records';
+import { scaleProgress } from '@/utils/batches';
 
 export interface InvoiceActions {
 	saveInvoice: RecordAction<InvoiceInput>;
@@ -24,13 +25,26 @@ export interface InvoiceActions {
 	undoChange: RecordAction<RecordChange>;
 }
 
+/** The part of an import's progress that building the records takes. Storing them takes the rest. */
+const BUILD_FRACTION = 0.6;
+
+function commitImport(writer: RecordWriter, input: ImportInput): Promise<RecordChange> {
+	const onProgress = scaleProgress(input.onProgress, 0, BUILD_FRACTION);
+	return writer.commitRecords(
+		(records, context) => importInvoices(records, { ...input, onProgress }, context),
+		scaleProgress(input.onProgress, BUILD_FRACTION, 1),
+	);
+}
+
 export function createInvoiceActions(writer: RecordWriter): InvoiceActions {
 	return {
 		saveInvoice: bindCommand(writer, saveInvoice),
 		archiveInvoice: bindCommand(writer, archiveInvoice),
 		unarchiveInvoice: bindCommand(writer, unarchiveInvoice),
-		deleteInvoice: bindCommand(writer, deleteInvoice),
-		importInvoices: bindCommand(writer, importInvoices),
+		deleteInvoice: bindCommand(writer, (records, invoiceId) =>
+			deleteInvoice(excludeStoredInvoice(records, invoiceId), invoiceId),
+		),
+		importInvoices: (input) => commitImport(writer, input),
 		saveClient: bindCommand(writer, saveClient),
 		deleteClient: bindCommand(writer, deleteClient),
 		undoChange: bindCommand(writer, undoChange),

@@ -20,6 +20,7 @@ const LIGHT_PALETTE = {
 	successSurface: '#D9EBD9',
 	summary: '#6B4428',
 	onSummary: '#FFFBF3',
+	successOnSummary: '#BFEBCB',
 };
 
 export type ColorToken = keyof typeof LIGHT_PALETTE;
@@ -48,6 +49,7 @@ const DARK_PALETTE: Palette = {
 	successSurface: '#0B3358',
 	summary: '#082B4D',
 	onSummary: '#F3EDE2',
+	successOnSummary: '#93E0B2',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -1,48 +1,59 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import type { CommandContext } from '@/domain/context';
-import { parseImportTable } from '@/domain/import/columns/table';
-import { importInvoices } from '@/domain/import/plan/importInvoices';
-import { buildImportPreview } from '@/domain/import/plan/preview';
+import { readTextTable } from '@/domain/import/columns/table';
+import { type ImportInput, importInvoices } from '@/domain/import/plan/importInvoices';
+import { getAnswers, getInitialOptions } from '@/domain/import/plan/importMemory';
+import { planImport } from '@/domain/import/plan/plan';
+import type { ChangeItem } from '@/domain/import/plan/planItems';
 import { readFileContents } from '@/domain/import/rows/fileContents';
-import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
-import type { InvoiceFields } from '@/domain/invoices/invoiceValidation';
+import type { ImportOptions } from '@/domain/import/rows/options';
 import type { RecordCollections } from '@/types/records';
 
-interface ImportSetup extends Partial<ImportOptions> {
+export interface ImportSetup extends Partial<ImportOptions> {
 	records?: RecordCollections;
 	context?: Partial<CommandContext>;
-	shouldLogDifferences?: boolean;
+	/** Ticks or unticks every item of a kind. */
+	ticks?: Partial<Record<ChangeItem['kind'], boolean>>;
 }
 
-/** Runs the whole import, by default into empty records with EUR, on Pro, on 2027-03-02. */
-export async function importCsv(lines: string | string[], setup: ImportSetup = {}) {
-	const {
-		records = buildRecords(),
-		shouldLogDifferences = true,
-		context: overrides,
-		...answers
-	} = setup;
+async function ignoreProgress() {}
+
+/** Reads and plans a file as the preview does, by default for empty records with EUR, on Pro. */
+export async function planCsv(lines: string | string[], setup: ImportSetup = {}) {
+	const { records = buildRecords(), context: overrides, ticks = {}, ...answers } = setup;
 	const context = buildContext(overrides);
-	const table = parseImportTable([lines].flat().join('\n'));
-	const options = { ...getDefaultOptions(table, records.settings.lastCurrency), ...answers };
+	const table = await readTextTable([lines].flat().join('\n'));
+	const options = { ...getInitialOptions(table, records.settings), ...answers };
 	const contents = await readFileContents(table, options, context);
-	const preview = buildImportPreview(records, contents, shouldLogDifferences, context);
+	const plan = await planImport(
+		records,
+		{ contents, layoutKey: table.layoutKey },
+		context,
+		ignoreProgress,
+	);
+	const chosenItems = plan.changeItems.filter(({ kind }) => kind in ticks);
+	const input: ImportInput = {
+		plan,
+		choices: new Map(chosenItems.map(({ key, kind }) => [key, !!ticks[kind]])),
+		answers: getAnswers(options, contents.questions),
+		onProgress: ignoreProgress,
+	};
+	return { contents, plan, input, context };
+}
+
+/** Runs the whole import, with the defaults of `planCsv`. */
+export async function importCsv(lines: string | string[], setup: ImportSetup = {}) {
+	const { contents, plan, input, context } = await planCsv(lines, setup);
 	return {
-		...preview,
-		isComplete: contents.isComplete,
-		questions: contents.questions,
-		invoices: preview.newInvoices.map(({ clientName, fields, paidMinor, paidDate }) => ({
+		plan,
+		records: await importInvoices(plan.records, input, context),
+		...contents,
+		invoices: contents.invoices.map(({ clientName, fields, paidMinor, paidDate }) => ({
 			clientName,
 			...fields,
 			paidMinor,
 			paidDate,
 		})),
-		records: importInvoices(
-			records,
-			{ invoices: contents.invoices, shouldLogDifferences },
-			context,
-		),
 	};
 }
 
@@ -63,26 +74,4 @@ export function buildCsv(...rows: Record<string, string>[]): string {
 /** Returns a file of `invoiceCount` valid, unpaid invoices. */
 export function buildLongCsv(invoiceCount: number): string {
 	return buildCsv(...Array.from({ length: invoiceCount }, () => ({})));
-}
-
-/** A row of the client Birch that states every value. */
-export function buildFileInvoice(fields: InvoiceFields, overrides: Partial<FileInvoice> = {}) {
-	return {
-		lineNumbers: [2],
-		clientName: 'Birch',
-		fields,
-		isAmountStated: true,
-		isCurrencyStated: true,
-		isIssueDateStated: true,
-		isDueDateStated: true,
-		isBalanceStated: true,
-		isPaidAmountStated: true,
-		paidMinor: 0,
-		creditedMinor: 0,
-		outstandingMinor: fields.amountMinor - (overrides.paidMinor ?? 0),
-		hasPaidStatusConflict: false,
-		isArchived: false,
-		isVoid: false,
-		...overrides,
-	};
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
 import { ExampleSpreadsheet } from '@/components/Import/ExampleSpreadsheet';
@@ -7,23 +7,33 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useServices } from '@/context/AppContext';
-import { parseImportTable } from '@/domain/import/columns/table';
-import { assertImportSize, decodeImportFile } from '@/domain/import/sources/file';
+import { readFileTables } from '@/domain/import/columns/table';
+import { assertImportSize } from '@/domain/import/sources/file';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useProgress } from '@/hooks/useProgress';
 import { useTask } from '@/hooks/useTask';
 
+interface ChooseFileStepProps extends SourceStepProps {
+	shouldOpenPicker: boolean;
+}
+
 export function ChooseFileStep({
+	shouldOpenPicker,
+	loadedSource,
 	errorMessage,
 	onLoad,
 	onError,
 	onSwitchMethod,
-}: SourceStepProps): ReactNode {
+}: ChooseFileStepProps): ReactNode {
 	const { filePicker } = useServices();
 	const { isBusy, runTask } = useTask();
+	const { fraction, trackProgress } = useProgress();
 	useAnnouncement(errorMessage);
 
 	async function loadFile(): Promise<void> {
@@ -31,21 +41,35 @@ export function ChooseFileStep({
 		if (!file) return;
 
 		assertImportSize(file.byteCount);
-		const text = decodeImportFile(await file.readBytes());
-		onLoad({ name: file.fileName, table: parseImportTable(text) });
+		const bytes = await file.readBytes();
+		const tables = await trackProgress((onProgress) => readFileTables(bytes, onProgress));
+		onLoad({ fileName: file.fileName, tables });
 	}
+
+	function handleChooseFile(): void {
+		runTask(() => loadFile().catch(onError));
+	}
+
+	const openPicker = useEffectEvent(handleChooseFile);
+	useEffect(() => {
+		if (shouldOpenPicker) openPicker();
+	}, [shouldOpenPicker]);
 
 	return (
 		<Screen
 			header={<ScreenHeader title='Import invoices' />}
 			footer={
 				<>
-					<Button
-						label='Choose file'
-						icon='folder-open-outline'
-						isBusy={isBusy}
-						onPress={() => runTask(() => loadFile().catch(onError))}
-					/>
+					{fraction === undefined ? (
+						<Button
+							label='Choose file'
+							icon='folder-open-outline'
+							isBusy={isBusy}
+							onPress={handleChooseFile}
+						/>
+					) : (
+						<TaskProgress label='Reading the file' fraction={fraction} />
+					)}
 					<Button
 						label='Paste rows'
 						icon='content-paste'
@@ -59,12 +83,24 @@ export function ChooseFileStep({
 				{!!errorMessage && (
 					<Banner icon='alert-circle-outline' tone='danger' message={errorMessage} />
 				)}
+				{loadedSource && (
+					<RowGroup>
+						<ListRow
+							icon='file-table-outline'
+							tone='info'
+							title='Continue with this file'
+							subtitle={loadedSource.fileName}
+							onPress={() => onLoad(loadedSource)}
+						/>
+					</RowGroup>
+				)}
 				<View className='my-2 gap-2'>
 					<AppText role='heading' variant='title'>
 						Bring your invoices over
 					</AppText>
 					<AppText color='textMuted'>
-						Use a CSV file from your spreadsheet or invoicing tool. One like this is enough:
+						Use an Excel or CSV file from your spreadsheet or invoicing tool. One like this is
+						enough:
 					</AppText>
 				</View>
 				<ExampleSpreadsheet />
@@ -77,7 +113,12 @@ export function ChooseFileStep({
 					<ListRow
 						icon='eye-outline'
 						title='You see a preview first'
-						subtitle="Invoices that are already here aren't added twice, and the file stays on this device."
+						subtitle='You choose what changes, and the file stays on this device.'
+					/>
+					<ListRow
+						icon='sync'
+						title='Import again to update'
+						subtitle='A newer file brings in payments, new amounts and due dates. Nothing is added twice.'
 					/>
 				</View>
 			</ScrollContent>

@@ -5,33 +5,16 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormatter } from '@/hooks/useAppState';
 
-interface ImportChoicesProps extends AnswerProps {
-	differenceCount: number;
-	shouldLogDifferences: boolean;
-	onChangeLogDifferences: (shouldLogDifferences: boolean) => void;
-}
-
 export function ImportChoices({
 	questions: { draftCount, hasRepeatedNumbers },
 	options,
-	differenceCount,
-	shouldLogDifferences,
 	onChange,
-	onChangeLogDifferences,
-}: ImportChoicesProps): ReactNode {
+}: AnswerProps): ReactNode {
 	const { formatCount } = useFormatter();
-	if (differenceCount === 0 && draftCount === 0 && !hasRepeatedNumbers) return null;
+	if (draftCount === 0 && !hasRepeatedNumbers) return null;
 
 	return (
 		<RowGroup>
-			{differenceCount > 0 && (
-				<SwitchRow
-					title='Log new payments'
-					subtitle={`The file shows more paid on ${formatCount(differenceCount, 'invoice')} you already have`}
-					value={shouldLogDifferences}
-					onChange={onChangeLogDifferences}
-				/>
-			)}
 			{draftCount > 0 && (
 				<SwitchRow
 					title='Include drafts'

@@ -1,66 +1,103 @@
 import { type ReactNode, useState } from 'react';
 
 import { ChooseFileStep } from '@/components/Import/ChooseFileStep';
-import { describeSourceError, type ImportSource } from '@/components/Import/importSource';
+import {
+	describeSourceError,
+	type ImportDraft,
+	type ImportSource,
+} from '@/components/Import/importSource';
 import { PasteStep } from '@/components/Import/PasteStep';
-import { PreviewStep } from '@/components/Import/PreviewStep';
+import { ReviewSteps } from '@/components/Import/ReviewSteps';
+import { SheetStep } from '@/components/Import/SheetStep';
 import { useServices } from '@/context/AppContext';
 import { ValidationError } from '@/domain/errors';
-import { returnToQueue } from '@/hooks/navigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { ImportTable } from '@/domain/import/columns/table';
+import { findRememberedLayout, getInitialOptions } from '@/domain/import/plan/importMemory';
+import { useSettings } from '@/hooks/useAppState';
 
-export function ImportScreen(): ReactNode {
+interface ImportScreenProps {
+	shouldOpenPicker: boolean;
+}
+
+/** `picker` is `source` with the system's file picker opened over it. */
+type ImportStep = 'picker' | 'source' | 'sheet' | 'review';
+
+export function ImportScreen({ shouldOpenPicker }: ImportScreenProps): ReactNode {
 	const { haptics, logger } = useServices();
+	const settings = useSettings();
+	const [step, setStep] = useState<ImportStep>(shouldOpenPicker ? 'picker' : 'source');
 	const [source, setSource] = useState<ImportSource>();
+	const [draft, setDraft] = useState<ImportDraft>();
 	const [isPasting, setIsPasting] = useState(false);
 	const [pastedText, setPastedText] = useState('');
 	const [errorMessage, setErrorMessage] = useState<string>();
-	const { allowNavigation } = useDiscardGuard(isPasting && pastedText !== '');
+
+	function openTable(table: ImportTable, { fileName }: ImportSource): void {
+		if (table !== draft?.table) {
+			const options = getInitialOptions(table, settings);
+			const areOptionsRemembered = !!findRememberedLayout(settings, table.layoutKey);
+			setDraft({ fileName, table, options, areOptionsRemembered, choices: new Map() });
+		}
+		setStep('review');
+	}
 
 	function handleLoad(loadedSource: ImportSource): void {
 		setErrorMessage(undefined);
 		setSource(loadedSource);
+		if (loadedSource.tables.length > 1) setStep('sheet');
+		else openTable(loadedSource.tables[0], loadedSource);
+	}
+
+	function clearSource(message?: string): void {
+		setErrorMessage(message);
+		setSource(undefined);
+		setStep('source');
 	}
 
 	function handleError(error: unknown): void {
 		if (!(error instanceof ValidationError)) logger.logError('readImportSource', error);
 		haptics.notifyError();
-		setErrorMessage(describeSourceError(error));
-		setSource(undefined);
+		clearSource(describeSourceError(error));
 	}
 
 	function handleSwitchMethod(): void {
-		setErrorMessage(undefined);
+		clearSource();
 		setIsPasting(!isPasting);
 	}
 
 	function handleChangeText(text: string): void {
-		setErrorMessage(undefined);
+		clearSource();
 		setPastedText(text);
 	}
 
-	function handleImported(): void {
-		allowNavigation();
-		returnToQueue();
-	}
-
-	if (source) {
+	if (step === 'review' && source && draft) {
 		return (
-			<PreviewStep
-				source={source}
-				onChangeSource={() => setSource(undefined)}
+			<ReviewSteps
+				draft={draft}
+				onChange={setDraft}
+				onBack={() => setStep(source.tables.length > 1 ? 'sheet' : 'source')}
 				onError={handleError}
-				onImported={handleImported}
+			/>
+		);
+	}
+	if (step === 'sheet' && source) {
+		return (
+			<SheetStep
+				source={source}
+				chosenTable={draft?.table}
+				onChoose={(table) => openTable(table, source)}
+				onBack={() => setStep('source')}
 			/>
 		);
 	}
 
 	const stepProps = {
+		loadedSource: source,
 		errorMessage,
 		onLoad: handleLoad,
 		onError: handleError,
 		onSwitchMethod: handleSwitchMethod,
 	};
-	if (!isPasting) return <ChooseFileStep {...stepProps} />;
+	if (!isPasting) return <ChooseFileStep {...stepProps} shouldOpenPicker={step === 'picker'} />;
 	return <PasteStep {...stepProps} text={pastedText} onChangeText={handleChangeText} />;
 }

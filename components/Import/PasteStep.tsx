@@ -8,7 +8,10 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { parseImportTable } from '@/domain/import/columns/table';
+import { readTextTable } from '@/domain/import/columns/table';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTask } from '@/hooks/useTask';
+import { createProgressHandler } from '@/utils/batches';
 
 interface PasteStepProps extends SourceStepProps {
 	text: string;
@@ -19,24 +22,31 @@ const VISIBLE_LINE_COUNT = 8;
 
 export function PasteStep({
 	text,
+	loadedSource,
 	errorMessage,
 	onChangeText,
 	onLoad,
 	onError,
 	onSwitchMethod,
 }: PasteStepProps): ReactNode {
-	function loadText(): void {
-		try {
-			onLoad({ name: 'Pasted rows', table: parseImportTable(text) });
-		} catch (error) {
-			onError(error);
-		}
+	const { isBusy, runTask } = useTask();
+	useDiscardGuard(text !== '');
+
+	async function loadText(): Promise<void> {
+		onLoad(loadedSource ?? { tables: [await readTextTable(text, createProgressHandler())] });
 	}
 
 	return (
 		<Screen
 			header={<ScreenHeader title='Import invoices' />}
-			footer={<Button label='Preview rows' isDisabled={text.trim() === ''} onPress={loadText} />}>
+			footer={
+				<Button
+					label='Preview rows'
+					isDisabled={text.trim() === ''}
+					isBusy={isBusy}
+					onPress={() => runTask(() => loadText().catch(onError))}
+				/>
+			}>
 			<ScrollContent>
 				<AppText color='textMuted'>
 					Copy the rows in your spreadsheet, with the column names if it has them.

@@ -1,127 +1,117 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { buildPreviewItems, type PreviewItem } from '@/components/Import/previewItems';
-import { PreviewRow } from '@/components/Import/PreviewRow';
-import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { VirtualList } from '@/components/ui/VirtualList';
-import type { PaymentDifference } from '@/domain/import/plan/plan';
-import type { ImportPreview } from '@/domain/import/plan/preview';
-import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import { clsx } from 'clsx';
+import { xor } from 'es-toolkit/array';
+
+import { DisclosureRow } from '@/components/Import/DisclosureRow';
+import { describeItem } from '@/components/Import/itemTexts';
 import {
-	describeLines,
-	type SkippedReason,
-	type SkippedRow,
-} from '@/domain/import/rows/skippedRows';
+	buildPreviewEntries,
+	buildPreviewGroups,
+	type CardRow,
+	isChangeItem,
+	type PreviewEntry,
+	type PreviewGroup,
+	type PreviewItem,
+} from '@/components/Import/previewEntries';
+import { PreviewRow } from '@/components/Import/PreviewRow';
+import { PreviewSectionHeader } from '@/components/Import/PreviewSectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { VirtualList } from '@/components/ui/VirtualList';
+import type { ImportPlan } from '@/domain/import/plan/plan';
+import type { ChangeItem } from '@/domain/import/plan/planItems';
 import { useFormatter } from '@/hooks/useAppState';
-import type { Formatter } from '@/utils/formatter';
-import { joinDetails } from '@/utils/text';
-import type { Tone } from '@/utils/theme';
 
 interface PreviewListProps {
-	preview: ImportPreview;
+	plan: ImportPlan;
+	selectedItems: ReadonlySet<ChangeItem>;
 	header: ReactElement;
+	lastRow: ReactElement;
+	onSelect: (items: readonly ChangeItem[], isSelected: boolean) => void;
 }
 
-const REASON_BADGES: Record<SkippedReason, { label: string; tone?: Tone }> = {
-	invalid: { label: 'Invalid', tone: 'danger' },
-	duplicate: { label: 'Duplicate' },
-	draft: { label: 'Draft' },
-	void: { label: 'Void' },
-	credit_note: { label: 'Credit note' },
-	not_invoice: { label: 'Not an invoice' },
-	free_limit: { label: 'Free limit', tone: 'warning' },
-};
-
-function describeInvoiceState(
-	{ fields, paidMinor, isArchived }: FileInvoice,
-	formatter: Formatter,
-): string {
-	if (isArchived) return 'Archived';
-	if (paidMinor === fields.amountMinor) return 'Paid';
-
-	const dueText = `Due ${formatter.formatShortDate(fields.dueDate)}`;
-	if (paidMinor === 0) return dueText;
-	return joinDetails(`${formatter.formatMoney(paidMinor, fields.currency)} paid`, dueText);
-}
-
-function renderInvoice(
-	invoice: FileInvoice,
-	warning: string | undefined,
-	formatter: Formatter,
-): ReactElement {
-	const { number, amountMinor, currency } = invoice.fields;
-	return (
-		<PreviewRow
-			clientName={invoice.clientName}
-			number={number}
-			trailing={<AppText variant='amount'>{formatter.formatMoney(amountMinor, currency)}</AppText>}
-			detail={
-				warning ? describeLines(invoice.lineNumbers) : describeInvoiceState(invoice, formatter)
-			}
-			message={warning}
-		/>
-	);
-}
-
-function renderDifference(
-	{ fileInvoice, amountMinor }: PaymentDifference,
-	{ formatMoney }: Formatter,
-): ReactElement {
-	const { clientName, fields, paidMinor } = fileInvoice;
-	const outstandingMinor = fields.amountMinor - paidMinor;
-	return (
-		<PreviewRow
-			clientName={clientName}
-			number={fields.number}
-			trailing={
-				<AppText variant='amount' color='success'>
-					+{formatMoney(amountMinor, fields.currency)}
-				</AppText>
-			}
-			detail={
-				outstandingMinor > 0
-					? `Leaves ${formatMoney(outstandingMinor, fields.currency)}`
-					: 'Pays it in full'
-			}
-		/>
-	);
-}
-
-function renderSkippedRow({ reason, lineNumbers, ...texts }: SkippedRow): ReactElement {
-	const badge = <Badge {...REASON_BADGES[reason]} />;
-	return <PreviewRow {...texts} trailing={badge} detail={describeLines(lineNumbers)} />;
-}
-
-export function PreviewList({ preview, header }: PreviewListProps): ReactNode {
+export function PreviewList({
+	plan,
+	selectedItems,
+	header,
+	lastRow,
+	onSelect,
+}: PreviewListProps): ReactNode {
 	const formatter = useFormatter();
-	const items = useMemo(() => buildPreviewItems(preview), [preview]);
+	const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+	const groups = useMemo(() => buildPreviewGroups(plan), [plan]);
+	const entries = useMemo(
+		() => buildPreviewEntries(groups, expandedTitles),
+		[groups, expandedTitles],
+	);
+
+	function toggleGroup({ title }: PreviewGroup): void {
+		setExpandedTitles(xor(expandedTitles, [title]));
+	}
 
 	function renderItem(item: PreviewItem): ReactElement {
-		switch (item.type) {
-			case 'header':
-				return (
-					<SectionHeader
-						title={item.title}
-						badge={<Badge label={formatter.formatNumber(item.count)} />}
-					/>
-				);
-			case 'difference':
-				return renderDifference(item.difference, formatter);
-			case 'skipped':
-				return renderSkippedRow(item.row);
-			case 'invoice':
-				return renderInvoice(item.invoice, item.warning, formatter);
+		const isSelected = isChangeItem(item) && selectedItems.has(item);
+		const isSkipped = item.kind === 'skipped';
+		return (
+			<PreviewRow
+				texts={describeItem(item, isSelected, plan.records, formatter)}
+				messages={isSkipped ? [item.row.message] : item.warnings}
+				isFlagged={isSkipped ? item.row.reason === 'invalid' : item.warnings.length > 0}
+				isSelected={isSelected}
+				onToggle={isChangeItem(item) ? () => onSelect([item], !isSelected) : undefined}
+			/>
+		);
+	}
+
+	function renderCardRow(row: CardRow): ReactElement {
+		if (row.type === 'item') return renderItem(row.item);
+		if (row.type === 'last') return lastRow;
+
+		const { group } = row;
+		const count = formatter.formatNumber(group.items.length);
+		if (row.type === 'more')
+			return <TextButton label={`Show all ${count}`} onPress={() => toggleGroup(group)} />;
+		return (
+			<DisclosureRow
+				title={`${count} ${group.title}`}
+				isExpanded={expandedTitles.includes(group.title)}
+				onPress={() => toggleGroup(group)}
+			/>
+		);
+	}
+
+	function renderEntry(entry: PreviewEntry): ReactElement {
+		if (entry.type === 'header') {
+			return (
+				<PreviewSectionHeader
+					group={entry.group}
+					selectedItems={selectedItems}
+					onSelect={onSelect}
+				/>
+			);
 		}
+		return (
+			<View
+				className={clsx(
+					'border-x border-border bg-surface px-4',
+					entry.isFirst && 'rounded-t-card border-t',
+					entry.isFirst && entry.row.type !== 'item' && 'mt-3',
+					entry.isLast && 'mb-1 rounded-b-card border-b',
+				)}>
+				<View className={clsx('border-border', !entry.isFirst && 'border-t')}>
+					{renderCardRow(entry.row)}
+				</View>
+			</View>
+		);
 	}
 
 	return (
 		<VirtualList
-			items={items}
+			items={entries}
 			getKey={({ key }) => key}
-			getType={({ item }) => item.type}
-			renderRow={({ item }) => renderItem(item)}
+			getType={(entry) => (entry.type === 'row' ? entry.row.type : entry.type)}
+			renderRow={renderEntry}
 			header={header}
 		/>
 	);

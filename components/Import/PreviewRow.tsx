@@ -1,43 +1,79 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import type { ItemTexts } from '@/components/Import/itemTexts';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { SpreadRow } from '@/components/ui/SpreadRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 
 interface PreviewRowProps {
-	clientName?: string;
-	number?: string;
-	/** An amount or a badge, opposite the client's name. */
-	trailing: ReactNode;
-	/** Opposite the invoice number. */
-	detail: string;
-	message?: string;
+	texts: ItemTexts;
+	messages: readonly string[];
+	isFlagged: boolean;
+	isSelected: boolean;
+	/** Makes the row a checkbox. */
+	onToggle?: () => void;
 }
 
 export function PreviewRow({
-	clientName = 'No client',
-	number = 'No number',
-	trailing,
-	detail,
-	message,
+	texts: { title, number, detail, badge },
+	messages,
+	isFlagged,
+	isSelected,
+	onToggle,
 }: PreviewRowProps): ReactNode {
+	const { isTextLarge } = useLayout();
+	const label = [title, number, detail, badge.label, ...messages].filter(Boolean).join(', ');
+	const content = (
+		<View className='flex-1 gap-1'>
+			<SpreadRow className='gap-y-1'>
+				<View className={isTextLarge ? 'w-full' : 'grow basis-32'}>
+					<AppText variant='label' numberOfLines={1}>
+						{title}
+					</AppText>
+					<AppText variant='footnote' color='textMuted'>
+						{!!number && (
+							<AppText variant='mono' color='textMuted'>
+								{number}
+							</AppText>
+						)}
+						{number ? ` · ${detail}` : detail}
+					</AppText>
+				</View>
+				<Badge {...badge} />
+			</SpreadRow>
+			{messages.map((message) => (
+				<AppText key={message} variant='caption' color={isFlagged ? 'warning' : 'textMuted'}>
+					{message}
+				</AppText>
+			))}
+		</View>
+	);
+
+	if (!onToggle) {
+		return (
+			<View accessible className='flex-row items-center gap-3 py-3'>
+				{isFlagged && <Icon name='alert-outline' size={24} color='warning' />}
+				{content}
+			</View>
+		);
+	}
 	return (
-		<Card accessible className='mb-2.5 gap-0.5 px-4 py-3'>
-			<SpreadRow>
-				<AppText variant='label' numberOfLines={1} className='grow basis-20'>
-					{clientName}
-				</AppText>
-				{trailing}
-			</SpreadRow>
-			<SpreadRow>
-				<AppText variant='mono' color='textMuted' numberOfLines={1} className='grow basis-20'>
-					{number}
-				</AppText>
-				<AppText variant='caption' color='textMuted'>
-					{detail}
-				</AppText>
-			</SpreadRow>
-			{!!message && <AppText variant='caption'>{message}</AppText>}
-		</Card>
+		<Touchable
+			role='checkbox'
+			aria-checked={isSelected}
+			aria-label={label}
+			onPress={onToggle}
+			className='flex-row items-center gap-3 py-3 active:opacity-60'>
+			<Icon
+				name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+				size={24}
+				color='primary'
+			/>
+			{content}
+		</Touchable>
 	);
 }

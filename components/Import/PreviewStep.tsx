@@ -1,128 +1,128 @@
-import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useMemo } from 'react';
 
-import { FormatQuestionCards } from '@/components/Import/FormatQuestionCards';
-import { ImportChoices } from '@/components/Import/ImportChoices';
-import type { ImportSource } from '@/components/Import/importSource';
-import { ImportSummary } from '@/components/Import/ImportSummary';
+import { ColumnsRow } from '@/components/Import/ColumnsRow';
+import type { ImportDraft } from '@/components/Import/importSource';
 import { describeImportAction, describeImportResult } from '@/components/Import/importTexts';
-import { MissingValuesCard } from '@/components/Import/MissingValuesCard';
+import { PreviewHeader } from '@/components/Import/PreviewHeader';
 import { PreviewList } from '@/components/Import/PreviewList';
-import { ReadProgress } from '@/components/Import/ReadProgress';
-import { SourceCard } from '@/components/Import/SourceCard';
-import { useFileContents } from '@/components/Import/useFileContents';
+import { StepScreen } from '@/components/Import/StepScreen';
+import type { ImportReview } from '@/components/Import/useImportReview';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useAppStore } from '@/context/AppContext';
-import { buildImportPreview } from '@/domain/import/plan/preview';
-import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
-import { useAppState } from '@/hooks/useAppState';
+import { TaskProgress } from '@/components/ui/TaskProgress';
+import { useActions } from '@/context/AppContext';
+import { getAnswers } from '@/domain/import/plan/importMemory';
+import type { ChangeItem } from '@/domain/import/plan/planItems';
+import {
+	isActivatingItem,
+	type ItemChoices,
+	selectItems,
+	setItemChoices,
+} from '@/domain/import/plan/selection';
+import type { ImportOptions } from '@/domain/import/rows/options';
+import { openPaywall, returnToQueue } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
+import { useProgress } from '@/hooks/useProgress';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
-import type { AppState } from '@/store/appState';
-import { yieldToEventLoop } from '@/utils/batches';
 
 interface PreviewStepProps {
-	source: ImportSource;
-	onChangeSource: () => void;
-	onError: (error: unknown) => void;
-	onImported: () => void;
+	draft: ImportDraft;
+	review: ImportReview;
+	/** Defined while a long table is read again. */
+	readFraction?: number;
+	onChangeOptions: (changes: Partial<ImportOptions>) => void;
+	onChangeChoices: (choices: ItemChoices) => void;
+	onChangeSaving: (isSaving: boolean) => void;
+	onOpenColumns: () => void;
+	onBack: () => void;
 }
 
 export function PreviewStep({
-	source,
-	onChangeSource,
-	onError,
-	onImported,
+	draft,
+	review,
+	readFraction,
+	onChangeOptions,
+	onChangeChoices,
+	onChangeSaving,
+	onOpenColumns,
+	onBack,
 }: PreviewStepProps): ReactNode {
-	const store = useAppStore();
+	const { choices, options } = draft;
+	const { contents, plan } = review;
+	const actions = useActions();
+	const context = useQueryContext();
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
-	// Without this snapshot, the closing screen would list the imported invoices as duplicates.
-	const [stateBeforeImport, setStateBeforeImport] = useState<AppState>();
-	const { records, context } = useAppState((state) => stateBeforeImport ?? state);
-	const [options, setOptions] = useState(() =>
-		getDefaultOptions(source.table, records.settings.lastCurrency),
-	);
-	const [shouldLogDifferences, setShouldLogDifferences] = useState(true);
+	const { fraction: saveFraction, trackProgress } = useProgress();
+	const selection = useMemo(() => selectItems(plan, choices, context), [plan, choices, context]);
 
-	const { contents, progress } = useFileContents(source.table, options, context, onError);
-	const preview = useMemo(
-		() => buildImportPreview(records, contents, shouldLogDifferences, context),
-		[records, contents, shouldLogDifferences, context],
-	);
-	const counts = {
-		invoiceCount: preview.newInvoices.length,
-		paymentCount: shouldLogDifferences ? preview.differences.length : 0,
-	};
+	function handleSelect(items: readonly ChangeItem[], isSelected: boolean): void {
+		if (isBusy) return;
 
-	function updateOptions(changes: Partial<ImportOptions>): void {
-		setOptions({ ...options, ...changes });
+		const exceedsLimit = isSelected && items.filter(isActivatingItem).length > selection.capacity;
+		if (exceedsLimit) openPaywall('limit');
+		else onChangeChoices(setItemChoices(choices, items, isSelected));
+	}
+
+	function handleBack(): void {
+		if (!isBusy) onBack();
 	}
 
 	async function saveImport(): Promise<void> {
-		setStateBeforeImport(store.state.getState());
+		const answers = getAnswers(options, contents.questions);
+		onChangeSaving(true);
 		try {
-			await yieldToEventLoop();
-			const change = await store.actions.importInvoices({
-				invoices: contents.invoices,
-				shouldLogDifferences,
-			});
-			showSavedToast(describeImportResult(counts, context.formatter), change);
-			onImported();
+			const change = await trackProgress((onProgress) =>
+				actions.importInvoices({ plan, choices, answers, onProgress }),
+			);
+			const message = describeImportResult(plan, selection, context.formatter);
+			showSavedToast(message, selection.items.size > 0 ? change : undefined);
+			returnToQueue();
 		} catch (error) {
-			setStateBeforeImport(undefined);
+			onChangeSaving(false);
 			throw error;
 		}
 	}
 
-	const answerProps = { questions: contents.questions, options, onChange: updateOptions };
-	const listHeader = (
-		<View className='gap-3 pb-2'>
-			<SourceCard
-				source={source}
-				columns={options.columns}
-				skippedCount={preview.skippedRows.flatMap((row) => row.lineNumbers).length}
-				onChangeColumns={(columns) => updateOptions({ columns })}
-				onChangeSource={onChangeSource}
+	function renderFooter(): ReactNode {
+		if (saveFraction !== undefined)
+			return <TaskProgress label='Importing' fraction={saveFraction} />;
+		if (readFraction !== undefined)
+			return <TaskProgress label='Checking rows' fraction={readFraction} />;
+
+		const label = describeImportAction(plan, selection, context.formatter);
+		return (
+			<Button
+				label={label ?? 'Nothing to import'}
+				isBusy={isBusy}
+				isDisabled={!label || review.options !== options}
+				onPress={() => runTask(saveImport)}
 			/>
-			<FormatQuestionCards {...answerProps} />
-			{contents.isComplete && (
-				<>
-					<ImportSummary preview={preview} />
-					<MissingValuesCard {...answerProps} />
-					<ImportChoices
-						{...answerProps}
-						differenceCount={preview.differences.length}
-						shouldLogDifferences={shouldLogDifferences}
-						onChangeLogDifferences={setShouldLogDifferences}
-					/>
-				</>
-			)}
-		</View>
-	);
-	// A short file is read again within one batch, so its button does not flicker after an answer.
-	const isProgressShown = progress !== undefined && (progress > 0 || !contents.isComplete);
-	const importButton = (
-		<Button
-			label={
-				contents.isComplete
-					? describeImportAction(counts, context.formatter)
-					: 'Answer above to continue'
-			}
-			isBusy={isBusy}
-			isDisabled={progress !== undefined || counts.invoiceCount + counts.paymentCount === 0}
-			onPress={() => runTask(saveImport)}
-		/>
-	);
+		);
+	}
 
 	return (
-		<Screen
-			header={<ScreenHeader title='Import preview' />}
-			isFooterGuardedOnMount
-			footer={isProgressShown ? <ReadProgress fraction={progress} /> : importButton}>
-			<PreviewList preview={preview} header={listHeader} />
-		</Screen>
+		<StepScreen title='Import preview' footer={renderFooter()} onBack={handleBack}>
+			<PreviewList
+				plan={plan}
+				selectedItems={selection.items}
+				header={
+					<PreviewHeader
+						draft={draft}
+						review={review}
+						selection={selection}
+						onChangeOptions={onChangeOptions}
+					/>
+				}
+				lastRow={
+					<ColumnsRow
+						draft={draft}
+						unusedColumnNames={contents.unusedColumnNames}
+						onPress={onOpenColumns}
+					/>
+				}
+				onSelect={handleSelect}
+			/>
+		</StepScreen>
 	);
 }

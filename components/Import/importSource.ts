@@ -1,10 +1,23 @@
 import { ValidationError } from '@/domain/errors';
 import type { ImportTable } from '@/domain/import/columns/table';
+import type { ItemChoices } from '@/domain/import/plan/selection';
+import type { ImportOptions } from '@/domain/import/rows/options';
 
 export interface ImportSource {
-	/** The file's name, or a label for pasted rows. */
-	name: string;
+	/** Absent for pasted rows. */
+	fileName?: string;
+	/** One per sheet that has invoices. */
+	tables: readonly [ImportTable, ...ImportTable[]];
+}
+
+/** One table, with everything that the user has answered and ticked for it. */
+export interface ImportDraft {
+	fileName?: string;
 	table: ImportTable;
+	options: ImportOptions;
+	/** True while `options` are those of the last import with this layout. */
+	areOptionsRemembered: boolean;
+	choices: ItemChoices;
 }
 
 export function describeSourceError(error: unknown): string {
@@ -12,6 +25,8 @@ export function describeSourceError(error: unknown): string {
 }
 
 export interface SourceStepProps {
+	/** The source that the user came back from. Loading it again keeps its answers. */
+	loadedSource?: ImportSource;
 	errorMessage?: string;
 	onLoad: (source: ImportSource) => void;
 	onError: (error: unknown) => void;

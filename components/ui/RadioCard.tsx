@@ -14,7 +14,7 @@ interface RadioCardProps {
 	subtitle?: string;
 	subtitleColor?: ColorToken;
 	/** Shown at the far end, such as a price or a count. */
-	valueText: string;
+	valueText?: string;
 	isSelected: boolean;
 	onPress: () => void;
 }
@@ -49,7 +49,7 @@ export function RadioCard({
 						</AppText>
 					)}
 				</View>
-				<AppText variant='label'>{valueText}</AppText>
+				{!!valueText && <AppText variant='label'>{valueText}</AppText>}
 			</SpreadRow>
 		</Touchable>
 	);

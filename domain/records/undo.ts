@@ -1,5 +1,6 @@
 import { xor } from 'es-toolkit/array';
 
+import { findClientByName } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
@@ -11,6 +12,7 @@ import {
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
 import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
+import { updateSettings } from '@/domain/settings/settings';
 import {
 	CHILD_COLLECTION_NAMES,
 	type ChildRecord,
@@ -57,9 +59,34 @@ function removeAddedClients(records: RecordCollections, change: RecordChange): R
 	return { ...records, clients: records.clients.filter((client) => !isRemovable(client)) };
 }
 
+/** Reverts the clients that `change` edited, unless they were edited or their name was taken since. */
+function revertClientEdits(records: RecordCollections, change: RecordChange): RecordCollections {
+	if (change.before.clients === change.after.clients) return records;
+
+	function revertClient(client: Client): Client {
+		const previousClient = findClient(change.before, client.id);
+		if (!previousClient || findClient(change.after, client.id) !== client) return client;
+
+		const nameOwner = findClientByName(records.clients, previousClient.name) ?? client;
+		return nameOwner === client ? previousClient : client;
+	}
+
+	return { ...records, clients: records.clients.map(revertClient) };
+}
+
+function revertImportMemory(
+	records: RecordCollections,
+	{ before, after }: RecordChange,
+): RecordCollections {
+	const { importMemory } = records.settings;
+	if (importMemory === before.settings.importMemory || importMemory !== after.settings.importMemory)
+		return records;
+	return updateSettings(records, { importMemory: before.settings.importMemory });
+}
+
 /**
- * Reverts the invoices that `change` added or modified, and keeps every later change.
- * Throws `ConflictError` when one of those invoices has changed or lost its client since.
+ * Reverts what `change` did to invoices, clients and the import memory, and keeps every later change.
+ * Throws `ConflictError` when one of its invoices has changed or lost its client since.
  */
 export function undoChange(
 	records: RecordCollections,
@@ -84,5 +111,6 @@ export function undoChange(
 
 	const revertedRecords = replaceInvoiceRecords(records, invoiceIds, replacements);
 	assertWithinFreeLimit(records.invoices, revertedRecords.invoices, context.isPro);
-	return removeAddedClients(revertedRecords, change);
+	const clientRecords = revertClientEdits(removeAddedClients(revertedRecords, change), change);
+	return revertImportMemory(clientRecords, change);
 }

@@ -23,9 +23,56 @@ const IRREGULAR_LINES = [
 	'The International Association of Independent Lighthouse Keepers,2045,2026-12-20,$999999999.99,Sent',
 ];
 
+const SHEET_HEADER = 'Client,Invoice #,Issue date,Due date,Amount,Paid,Balance,Status';
+
+const FIRST_WEEK_LINES = [
+	SHEET_HEADER,
+	'Lumen Labs,0136,2026-11-02,2026-12-02,"$4,100.00",,"$4,100.00",Sent',
+	'Harbor Coffee Co.,0139,2026-11-05,2026-12-05,"$1,800.00",,"$1,800.00",Sent',
+	'Northfield Studio,0142,2026-11-19,2026-12-19,"$2,300.00",,"$2,300.00",Sent',
+	'Pine & Post,0144,2026-11-28,2026-12-28,"$2,740.00",,"$2,740.00",Sent',
+	'Juniper Books,0145,2026-12-01,2026-12-31,$750.00,,$750.00,Sent',
+];
+
+const SECOND_WEEK_LINES = [
+	SHEET_HEADER,
+	'Lumen Labs,0136,2026-11-02,2026-12-02,"$4,100.00",,"$4,100.00",Sent',
+	'Harbor Coffee Co.,0139,2026-11-05,2026-12-05,"$1,800.00","$1,000.00",$800.00,Part paid',
+	'Northfield Studio,0142,2026-11-19,2026-12-19,"$2,300.00","$2,300.00",$0.00,Paid',
+	'Pine & Post,0144,2026-11-28,2027-01-31,"$2,740.00",,"$2,740.00",Sent',
+	'Juniper Books,0145,2026-12-01,2026-12-31,$750.00,,$0.00,Void',
+	'Alder Studio,0151,2027-01-07,2027-02-06,$570.00,,$570.00,Sent',
+	'Total,,,,"$12,260.00","$3,300.00","$8,210.00",',
+];
+
+const CONFLICTING_LINES = [
+	SHEET_HEADER,
+	'Lumen Labs,0136,2026-11-02,2026-12-02,"$4,100.00","$2,000.00","$2,100.00",Paid',
+	'Harbor Roasters,0139,2026-11-05,2026-12-05,"$1,800.00",,"$1,800.00",Sent',
+	'Northfield Studio,0142,2026-11-19,2026-12-32,"$2,300.00",,"$2,300.00",Sent',
+	'Pine & Post,0144,2026-11-28,2026-12-28,"$2,740.00",,"$2,740.00",Sent',
+	'Total,,,,"$10,940.00","$2,000.00","$8,940.00",',
+];
+
+const EXTREME_LINES = [
+	'Client,Number,Due date,Currency,Amount,Paid',
+	...['USD', 'EUR', 'GBP', 'CAD', 'CHF'].map(
+		(currency) =>
+			`The International Association of Independent Lighthouse Keepers and Friends,LIGHTHOUSE-MAINTENANCE-2026-0000001-${currency},2026-12-20,${currency},999999999.99,0.01`,
+	),
+];
+
 async function chooseCsv(page: Page, lines: string[]): Promise<void> {
 	await setPickedFile(page, 'invoices-2026.csv', Buffer.from(lines.join('\n')));
 	await pressButton(page, 'Choose file');
+}
+
+async function chooseUpdate(page: Page, lines: string[]): Promise<void> {
+	await chooseCsv(page, FIRST_WEEK_LINES);
+	await pressButton(page, 'Import 5 invoices');
+	await getVisibleText(page, '5 invoices imported').waitFor();
+	await page.goto('/import?devMenu=off');
+	await chooseCsv(page, lines);
 }
 
 async function pasteRows(page: Page, text: string): Promise<void> {
@@ -79,7 +126,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		isMain: true,
 		setUp: (page) => pasteRows(page, 'Alder & Finch\t2041\t2026-12-20\t2,400.00'),
 		buttons: ['Preview rows'],
-		expectedText: 'Choose the ones that are missing',
+		expectedText: 'Choose the columns that are missing',
 	},
 	{
 		name: 'import-choices',
@@ -91,26 +138,45 @@ export const IMPORT_STATES: ScreenState[] = [
 	{
 		name: 'import-skipped-rows',
 		route,
-		isMain: true,
 		setUp: async (page) => {
-			await chooseCsv(page, IRREGULAR_LINES);
-			await getVisibleText(page, 'Add up repeated numbers').evaluate((row) => row.scrollIntoView());
-		},
-		expectedText: 'Left out',
-	},
-	{
-		name: 'import-payments',
-		route,
-		setUp: async (page) => {
-			await chooseCsv(page, CLEAN_LINES);
-			await pressButton(page, 'Import 5 invoices');
-			await getVisibleText(page, '5 invoices imported').waitFor();
-			await page.goto('/import');
 			await chooseCsv(
 				page,
-				CLEAN_LINES.map((line) => line.replace(/USD,$/, 'USD,1300.00')),
+				IRREGULAR_LINES.filter((line) => !line.endsWith('Sent')),
 			);
+			await pressButton(page, /skipped$/);
+			await getVisibleText(page, 'Duplicate').evaluate((row) => row.scrollIntoView());
 		},
-		expectedText: 'Log 2 payments',
+		expectedText: 'Duplicate',
+	},
+	{
+		name: 'import-update',
+		route,
+		isMain: true,
+		records: {},
+		setUp: (page) => chooseUpdate(page, SECOND_WEEK_LINES),
+		expectedText: 'changes',
+	},
+	{
+		name: 'import-conflicts',
+		route,
+		isMain: true,
+		records: {},
+		setUp: (page) => chooseUpdate(page, CONFLICTING_LINES),
+		expectedText: 'Needs a look',
+	},
+	{
+		name: 'import-unchanged',
+		route,
+		records: {},
+		setUp: (page) => chooseUpdate(page, FIRST_WEEK_LINES),
+		expectedText: 'Dueward is up to date',
+	},
+	{
+		name: 'import-extreme',
+		route,
+		isMain: true,
+		records: {},
+		setUp: (page) => chooseCsv(page, EXTREME_LINES),
+		expectedText: 'Import 5 invoices',
 	},
 ];

@@ -4,20 +4,23 @@ import {
 	amountMinorSchema,
 	currencySchema,
 	dateSchema,
-	idSchema,
 	invoiceNumberSchema,
 	MAX_LENGTH,
 	referenceSchema,
 } from '@/types/records/fields';
+import { importAnswersSchema } from '@/types/records/importAnswers';
 
 /** Settings are written at every commit, so these lists are bounded. */
 export const MAX_REMEMBERED_LAYOUT_COUNT = 8;
 export const MAX_EXCLUDED_INVOICE_COUNT = 300;
 
+const sourceIdSchema = z.int().positive();
+const checksumSchema = z.string().length(8);
+
 /** What an imported file said about an invoice. A field that no file has stated is absent. */
 export const fileValuesSchema = z.object({
 	/** Shared by the invoices that came from one spreadsheet or invoicing tool. */
-	sourceId: idSchema,
+	sourceId: sourceIdSchema,
 	clientName: z.string().min(1).max(MAX_LENGTH.name),
 	email: z.string().min(1).max(MAX_LENGTH.email).optional(),
 	number: invoiceNumberSchema,
@@ -33,21 +36,18 @@ export const fileValuesSchema = z.object({
 
 const rememberedLayoutSchema = z.object({
 	/** A checksum of the column names. */
-	key: z.string(),
+	key: checksumSchema,
 	/** The source of the last file with this layout. */
-	sourceId: idSchema,
+	sourceId: sourceIdSchema,
 	importDate: dateSchema,
-	/** Column indexes by field. */
-	columns: z.record(z.string(), z.int().nonnegative().optional()).optional(),
-	/** Answers by question id. */
-	answers: z.record(z.string(), z.string()),
+	answers: importAnswersSchema,
 });
 
 export const importMemorySchema = z.object({
 	/** The most recently imported layout comes first. */
 	layouts: z.array(rememberedLayoutSchema).max(MAX_REMEMBERED_LAYOUT_COUNT),
 	/** Checksums of the client and number of invoices that the user deleted or left out, newest first. */
-	excludedKeys: z.array(z.string()).max(MAX_EXCLUDED_INVOICE_COUNT),
+	excludedKeys: z.array(checksumSchema).max(MAX_EXCLUDED_INVOICE_COUNT),
 });
 
 export type FileValues = z.infer<typeof fileValuesSchema>;

@@ -1,6 +1,7 @@
 import { buildNewInput, type RunStep } from '@/__tests__/store/model/stepContext';
-import { buildFileInvoice } from '@/__tests__/support/importCsv';
+import { buildCsv, planCsv } from '@/__tests__/support/importCsv';
 import type { InvoiceActions } from '@/store/invoiceActions';
+import { toDecimalText } from '@/utils/money';
 
 export const INVOICE_STEPS: Record<keyof InvoiceActions, RunStep> = {
 	saveInvoice: (step) => step.actions.saveInvoice(buildNewInput(step)),
@@ -10,18 +11,20 @@ export const INVOICE_STEPS: Record<keyof InvoiceActions, RunStep> = {
 		actions.unarchiveInvoice(pickInvoice(({ invoice }) => invoice.status === 'archived').id),
 	deleteInvoice: ({ actions, records, pickItem }) =>
 		actions.deleteInvoice(pickItem(records.invoices).id),
-	importInvoices(step) {
-		const fields = buildNewInput(step);
-		const invoice = buildFileInvoice(fields, {
-			promisedDate: step.date,
-			isArchived: step.isAlternative,
-		});
-		const repeatedInvoice = buildFileInvoice(
-			{ ...fields, number: 'R-1', amountMinor: 600, currency: 'EUR' },
-			{ lineNumbers: [3], promisedDate: step.date, paidMinor: step.amountMinor },
-		);
-		const invoices = fields.amountMinor > 0 ? [invoice, repeatedInvoice] : [repeatedInvoice];
-		return step.actions.importInvoices({ invoices, shouldLogDifferences: true });
+	async importInvoices({ actions, records, today, pickItem, ...values }) {
+		const cells = {
+			Client: pickItem(['Birch', 'Birch', 'Birch Ltd']),
+			'Due date': values.pastDate,
+			Currency: 'EUR',
+			Amount: pickItem(['6.00', '9.00']),
+			Paid: toDecimalText(values.amountMinor, 'EUR'),
+			Status: pickItem(['', '', '', 'Void', 'Archived']),
+			'Promised date': values.date,
+		};
+		const text = buildCsv({ ...cells, Number: 'R-1' }, { ...cells, Number: `N-${values.index}` });
+		const ticks = values.isAlternative ? { changed: true, missing: true } : {};
+		const { input } = await planCsv(text, { records, context: { today }, ticks });
+		return actions.importInvoices(input);
 	},
 	saveClient: ({ actions, index }) =>
 		actions.saveClient({ id: `client-${index % 3}`, name: `Client ${index}` }),

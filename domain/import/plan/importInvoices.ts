@@ -1,118 +1,140 @@
-import { buildClientRecord, findClientByName } from '@/domain/clients/clients';
+import { memoize } from 'es-toolkit/function';
+
+import { buildClientRecord } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
-import { appendEvent } from '@/domain/history/events';
+import { excludeInvoices, rememberLayout } from '@/domain/import/plan/importMemory';
 import {
-	type ImportInput,
-	isActiveFileInvoice,
-	type PaymentDifference,
-	planImport,
-} from '@/domain/import/plan/plan';
-import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
-import { buildNewInvoice } from '@/domain/invoices/invoices';
-import { appendPayment } from '@/domain/payments/payments';
-import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceUpdates, setInvoiceFields } from '@/domain/records/recordUpdates';
-import type { Client, IsoDate, PaymentPromise, RecordCollections } from '@/types/records';
-import { getEarlierDate } from '@/utils/calendar';
+	buildAddedInvoice,
+	buildUpdatedInvoice,
+	type ImportContext,
+} from '@/domain/import/plan/itemRecords';
+import { type ImportPlan, planImport } from '@/domain/import/plan/plan';
+import type { ChangeItem, NewItem } from '@/domain/import/plan/planItems';
+import { type ItemChoices, selectItems } from '@/domain/import/plan/selection';
+import { assertWithinFreeLimit } from '@/domain/invoices/limits';
+import { reconcileInvoice } from '@/domain/records/reconcile';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
+import type { Client, FileValues, Invoice, RecordCollections } from '@/types/records';
+import type { ImportAnswers } from '@/types/records/importAnswers';
+import { processInBatches, type ProgressHandler } from '@/utils/batches';
+import { indexById, replaceItems } from '@/utils/collections';
 import { getComparisonKey } from '@/utils/text';
 
-const IMPORTED_PAYMENT_NOTE = 'Imported';
-
-function appendImportedPayment(
-	invoiceRecords: InvoiceRecords,
-	{
-		amountMinor,
-		paidDate,
-		estimatedDate,
-	}: { amountMinor: number; paidDate?: IsoDate; estimatedDate: IsoDate },
-	context: CommandContext,
-): InvoiceRecords {
-	const date = paidDate ?? estimatedDate;
-	const isDateEstimated = paidDate ? undefined : true;
-	const fields = { amountMinor, date, isDateEstimated, note: IMPORTED_PAYMENT_NOTE };
-	return appendPayment(invoiceRecords, fields, context);
+export interface ImportInput {
+	plan: ImportPlan;
+	choices: ItemChoices;
+	/** Remembered for the next file with this layout. */
+	answers: ImportAnswers;
+	onProgress: ProgressHandler;
 }
 
-/** A `promisedDate` in the past is allowed: reconciliation then marks the promise as broken. */
-function appendImportedPromise(
-	invoiceRecords: InvoiceRecords,
-	promisedDate: IsoDate,
-	context: CommandContext,
-): InvoiceRecords {
-	const invoiceId = invoiceRecords.invoice.id;
-	const promise: PaymentPromise = {
-		id: context.createId(),
-		invoiceId,
-		promisedDate,
-		state: 'open',
-		createdAt: context.now,
-	};
-	return appendEvent(
-		{ ...invoiceRecords, promises: [promise] },
-		{ kind: 'promise_recorded', promisedDate },
-		context,
-	);
-}
-
-function buildImportedInvoice(
-	fileInvoice: FileInvoice,
-	clientId: string,
-	context: CommandContext,
-): InvoiceRecords {
-	const { fields, paidMinor, paidDate, promisedDate, isArchived } = fileInvoice;
-	let invoiceRecords = buildNewInvoice({ ...fields, id: context.createId(), clientId }, context);
-	if (paidMinor > 0) {
-		const estimatedDate = getEarlierDate(fields.dueDate, context.today);
-		const payment = { amountMinor: paidMinor, paidDate, estimatedDate };
-		invoiceRecords = appendImportedPayment(invoiceRecords, payment, context);
-	}
-	if (promisedDate && isActiveFileInvoice(fileInvoice)) {
-		invoiceRecords = appendImportedPromise(invoiceRecords, promisedDate, context);
-	}
-	return isArchived ? setInvoiceFields(invoiceRecords, { status: 'archived' }) : invoiceRecords;
-}
-
-function applyPaymentDifference(
+async function applyItems(
 	records: RecordCollections,
-	{ fileInvoice, storedInvoice, amountMinor }: PaymentDifference,
-	context: CommandContext,
-): InvoiceRecords {
-	// An earlier estimate could turn a broken promise into a kept one.
-	const payment = { amountMinor, paidDate: fileInvoice.paidDate, estimatedDate: context.today };
-	return appendImportedPayment(joinInvoiceRecords(records, storedInvoice), payment, context);
-}
-
-/**
- * Plans again against the latest records, so a repeated call adds nothing.
- * Existing clients are never edited, because `undoChange` does not revert them.
- */
-export function importInvoices(
-	records: RecordCollections,
-	input: ImportInput,
-	context: CommandContext,
-): RecordCollections {
-	const { newInvoices, differences } = planImport(records, input, context);
+	items: readonly ChangeItem[],
+	context: ImportContext,
+	onProgress: ProgressHandler,
+): Promise<RecordCollections> {
+	const updatedInvoices: InvoiceRecords[] = [];
+	const editedClientsById = new Map<string, Client>();
 	const newClientsByName = new Map<string, Client>();
+	const getNameKey = memoize(getComparisonKey);
 
-	function resolveClientId({ clientName: name, email }: FileInvoice): string {
-		const storedClient = findClientByName(records.clients, name);
-		if (storedClient) return storedClient.id;
+	function resolveClientId({ clientId, values: { clientName: name, email } }: NewItem): string {
+		if (clientId) return clientId;
 
-		const nameKey = getComparisonKey(name);
 		const client =
-			newClientsByName.get(nameKey) ?? buildClientRecord({ id: context.createId(), name }, context);
+			newClientsByName.get(getNameKey(name)) ??
+			buildClientRecord({ id: context.createId(), name }, context);
 		client.email ??= email;
-		newClientsByName.set(nameKey, client);
+		newClientsByName.set(getNameKey(name), client);
 		return client.id;
 	}
 
-	const loggedDifferences = input.shouldLogDifferences ? differences : [];
-	const updatedInvoices = [
-		...newInvoices.map((invoice) =>
-			buildImportedInvoice(invoice, resolveClientId(invoice), context),
-		),
-		...loggedDifferences.map((difference) => applyPaymentDifference(records, difference, context)),
-	];
-	const clients = [...records.clients, ...newClientsByName.values()];
-	return applyInvoiceUpdates({ ...records, clients }, updatedInvoices, context);
+	function applyItem(item: ChangeItem): void {
+		if (item.kind === 'client') {
+			const client = editedClientsById.get(item.client.id) ?? item.client;
+			editedClientsById.set(client.id, {
+				...client,
+				[item.field]: item.value,
+				updatedAt: context.now,
+			});
+			return;
+		}
+
+		const invoiceRecords =
+			item.kind === 'new'
+				? buildAddedInvoice(item, resolveClientId(item), context)
+				: buildUpdatedInvoice(item, context);
+		updatedInvoices.push(reconcileInvoice(invoiceRecords, context));
+	}
+
+	await processInBatches(items, applyItem, onProgress);
+
+	const clients = replaceItems(records.clients, ({ id }) => editedClientsById.has(id), [
+		...editedClientsById.values(),
+		...newClientsByName.values(),
+	]);
+	const invoiceIds = new Set(updatedInvoices.map(({ invoice }) => invoice.id));
+	return replaceInvoiceRecords({ ...records, clients }, invoiceIds, updatedInvoices);
+}
+
+/** Stores what the file says about the stored invoices that the import does not change. */
+function rememberFileValues(
+	records: RecordCollections,
+	{ unchangedItems }: ImportPlan,
+	declinedItems: readonly ChangeItem[],
+): RecordCollections {
+	const replacements: Invoice[] = [];
+	for (const { invoice, values } of unchangedItems) {
+		if (values)
+			replacements.push({ ...invoice, importedValues: values, declinedValues: undefined });
+	}
+	for (const item of declinedItems) {
+		if (item.kind === 'changed')
+			replacements.push({ ...item.stored.invoice, declinedValues: item.values });
+	}
+
+	const replacementsById = indexById(replacements);
+	const invoices = replaceItems(
+		records.invoices,
+		({ id }) => replacementsById.has(id),
+		replacements,
+	);
+	return { ...records, invoices };
+}
+
+function getNewValues(items: readonly ChangeItem[]): FileValues[] {
+	return items.flatMap((item) => (item.kind === 'new' ? [item.values] : []));
+}
+
+/** Plans again if the records have changed since `input.plan`, so a repeated call adds nothing. */
+export async function importInvoices(
+	records: RecordCollections,
+	input: ImportInput,
+	context: CommandContext,
+): Promise<RecordCollections> {
+	const { choices, answers, onProgress } = input;
+	const plan =
+		input.plan.records === records
+			? input.plan
+			: await planImport(records, input.plan.input, context, () => onProgress(0));
+	const { items, excessCount } = selectItems(plan, choices, context);
+	const importContext = { ...context, previousImportDate: plan.previousImportDate };
+	const updatedRecords = await applyItems(records, [...items], importContext, onProgress);
+	assertWithinFreeLimit(records.invoices, updatedRecords.invoices, context.isPro);
+	await onProgress(1);
+
+	const declinedItems = plan.changeItems.filter(({ key }) => choices.get(key) === false);
+	// Above the Free limit, the user unticks an invoice only to make room for another.
+	const excludedValues = excessCount > 0 ? [] : getNewValues(declinedItems);
+	return rememberLayout(
+		excludeInvoices(rememberFileValues(updatedRecords, plan, declinedItems), excludedValues),
+		plan.input.layoutKey,
+		{
+			sourceId: plan.sourceId,
+			importDate: context.today,
+			answers,
+		},
+	);
 }

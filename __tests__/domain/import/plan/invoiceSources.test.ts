@@ -1,0 +1,93 @@
+import { buildInvoice } from '@/__tests__/support/builders';
+import { createImportScenario, importFiles } from '@/__tests__/support/importScenario';
+import type { ImportPlan } from '@/domain/import/plan/plan';
+
+const OTHER_SOURCE_CELLS = { Client: 'Birch', Number: 'B-1' };
+
+function getMissingNumbers({ changeItems }: ImportPlan): string[] {
+	return changeItems.flatMap((item) => (item.kind === 'missing' ? [item.values.number] : []));
+}
+
+describe('invoices that are not in the file', () => {
+	it('should be offered unticked', async () => {
+		const scenario = await importFiles([{}, {}]);
+
+		expect((await scenario.planFile([{ Number: 'INV-2' }])).changeItems).toMatchObject([
+			{ kind: 'missing', isSuggested: false, values: { number: 'INV-1' } },
+		]);
+	});
+
+	it('should be paid when ticked', async () => {
+		const scenario = await importFiles([{}, {}]);
+
+		await scenario.importFile([{ Number: 'INV-2' }], { ticks: { missing: true } });
+
+		expect(scenario.getInvoice().status).toBe('paid');
+	});
+
+	it('should be offered for reopening when a file lists them again', async () => {
+		const scenario = await importFiles([{ Balance: '1000' }, { Balance: '1000' }]);
+		await scenario.importFile([{ Number: 'INV-2', Balance: '1000' }], { ticks: { missing: true } });
+
+		const { changeItems } = await scenario.planFile([{ Balance: '1000' }, { Balance: '1000' }]);
+
+		expect(changeItems).toMatchObject([{ isSuggested: false, outstandingMinor: 100_000 }]);
+	});
+
+	it('should be offered when the same layout has only new invoices', async () => {
+		const scenario = await importFiles([{}]);
+
+		expect(getMissingNumbers(await scenario.planFile([{ Number: 'INV-2' }]))).toEqual(['INV-1']);
+	});
+
+	it('should be offered by another report of the same source', async () => {
+		const scenario = await importFiles([{}, {}]);
+
+		expect(getMissingNumbers(await scenario.planFile([{ Balance: '1000' }]))).toEqual(['INV-2']);
+	});
+
+	it('should not include those of a source with another layout', async () => {
+		const scenario = await importFiles([{}]);
+
+		expect(
+			getMissingNumbers(await scenario.planFile([{ ...OTHER_SOURCE_CELLS, Paid: '0' }])),
+		).toEqual([]);
+	});
+
+	it('should not include those of another source with the same layout', async () => {
+		const scenario = await importFiles([{}], [OTHER_SOURCE_CELLS]);
+
+		expect(getMissingNumbers(await scenario.planFile([{}]))).toEqual([]);
+	});
+
+	it('should not include those of a source that shares one invoice of several', async () => {
+		const scenario = await importFiles([{}, {}, {}]);
+
+		const plan = await scenario.planFile([
+			{ Paid: '0' },
+			OTHER_SOURCE_CELLS,
+			{ Client: 'Birch', Number: 'B-2' },
+		]);
+
+		expect(getMissingNumbers(plan)).toEqual([]);
+	});
+
+	it('should not include one that was typed by hand', async () => {
+		const scenario = createImportScenario({ invoices: [buildInvoice()] });
+		await scenario.importFile([{ Number: 'INV-2' }]);
+
+		expect(getMissingNumbers(await scenario.planFile([{ Number: 'INV-2' }]))).toEqual([]);
+	});
+
+	it('should not include a paid one', async () => {
+		const scenario = await importFiles([{ Paid: '0' }, { Paid: '1000' }]);
+
+		expect(getMissingNumbers(await scenario.planFile([{ Paid: '0' }]))).toEqual([]);
+	});
+
+	it('should not include one whose row is invalid', async () => {
+		const scenario = await importFiles([{}, {}]);
+
+		expect(getMissingNumbers(await scenario.planFile([{}, { Amount: '' }]))).toEqual([]);
+	});
+});

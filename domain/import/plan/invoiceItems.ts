@@ -1,0 +1,140 @@
+import { compact } from 'es-toolkit/array';
+
+import { getMergedOutstandingMinor, NO_BALANCE_CHANGES } from '@/domain/import/plan/balanceMerge';
+import {
+	findAmountWarning,
+	findBalanceWarning,
+	findObjection,
+	findOverwriteWarning,
+} from '@/domain/import/plan/conflicts';
+import {
+	deriveFigures,
+	getFileOutstandingMinor,
+	getFileValues,
+	hasSameValues,
+} from '@/domain/import/plan/fileValues';
+import { getExclusionKey } from '@/domain/import/plan/importMemory';
+import { type InvoiceChanges, mergeInvoice } from '@/domain/import/plan/invoiceMerge';
+import type { InvoiceMatch } from '@/domain/import/plan/matching';
+import type {
+	NewItem,
+	QueueEffect,
+	UnchangedItem,
+	UpdateItem,
+} from '@/domain/import/plan/planItems';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { getClient, type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import type { FileValues, Invoice, RecordCollections } from '@/types/records';
+import type { Formatter } from '@/utils/formatter';
+
+export interface ItemContext {
+	records: RecordCollections;
+	sourceId: number;
+	excludedKeys: ReadonlySet<string>;
+	getRowWarnings: (fileInvoice: FileInvoice) => string[];
+	formatter: Formatter;
+}
+
+export function buildNewItem(
+	{ fileInvoice, clientId, similarInvoice }: InvoiceMatch,
+	{ records, sourceId, excludedKeys, getRowWarnings }: ItemContext,
+): NewItem {
+	const values = getFileValues(fileInvoice, undefined, sourceId);
+	const isExcluded = excludedKeys.size > 0 && excludedKeys.has(getExclusionKey(values));
+	const warnings = getRowWarnings(fileInvoice);
+	if (isExcluded) warnings.push('You deleted this invoice or left it out before');
+	if (similarInvoice) {
+		const { name } = getClient(records, similarInvoice.clientId);
+		warnings.push(`Untick it if it's the same as ${similarInvoice.number} of ${name}`);
+	}
+	return {
+		kind: 'new',
+		key: `line ${fileInvoice.lineNumbers[0]}`,
+		warnings,
+		isSuggested: !isExcluded,
+		currency: values.currency,
+		previousOutstandingMinor: 0,
+		outstandingMinor: fileInvoice.isArchived ? 0 : getFileOutstandingMinor(values),
+		dueDate: fileInvoice.fields.dueDate,
+		fileInvoice,
+		values,
+		clientId,
+	};
+}
+
+function getQueueEffect(stored: InvoiceRecords, changes: InvoiceChanges): QueueEffect {
+	const { currency, status, dueDate } = stored.invoice;
+	const isArchived = changes.status ? changes.status === 'voided' : status === 'archived';
+	return {
+		currency,
+		previousOutstandingMinor: status === 'active' ? getOutstandingMinor(stored) : 0,
+		outstandingMinor: isArchived ? 0 : getMergedOutstandingMinor(stored, changes),
+		dueDate: changes.dueDate ?? dueDate,
+	};
+}
+
+/** False for a currency that the user corrected in Dueward while the file still has the old one. */
+function hasCurrencyConflict({ fields, isCurrencyStated }: FileInvoice, invoice: Invoice): boolean {
+	return (
+		isCurrencyStated &&
+		fields.currency !== invoice.currency &&
+		fields.currency !== invoice.importedValues?.currency
+	);
+}
+
+export function buildStoredItem(
+	fileInvoice: FileInvoice,
+	invoice: Invoice,
+	{ records, sourceId, getRowWarnings, formatter }: ItemContext,
+): UpdateItem | UnchangedItem {
+	const key = invoice.id;
+	if (hasCurrencyConflict(fileInvoice, invoice)) {
+		const warning = `Not updated: it's in ${fileInvoice.fields.currency} in the file and in ${invoice.currency} here`;
+		return { kind: 'unchanged', key, warnings: [warning], invoice };
+	}
+
+	const values = getFileValues(fileInvoice, invoice, sourceId);
+	const rowWarnings = invoice.status === 'active' ? getRowWarnings(fileInvoice) : [];
+	if (hasSameValues(values, invoice.importedValues)) {
+		return { kind: 'unchanged', key, warnings: rowWarnings, invoice };
+	}
+
+	const stored = joinInvoiceRecords(records, invoice);
+	const changes = mergeInvoice(stored, values, fileInvoice.isPaidAmountStated);
+	const objection = changes && findObjection(stored, values, changes);
+	const warnings = compact([
+		...rowWarnings,
+		objection ?? (changes && findOverwriteWarning(stored, changes)),
+		findAmountWarning(stored, values, changes, formatter),
+		fileInvoice.isBalanceStated && findBalanceWarning(stored, values, changes, formatter),
+	]);
+	if (!changes) return { kind: 'unchanged', key, warnings, invoice, values };
+
+	return {
+		kind: 'changed',
+		key,
+		warnings,
+		isSuggested: !objection,
+		...getQueueEffect(stored, changes),
+		stored,
+		values,
+		changes,
+		paidDate: fileInvoice.paidDate,
+	};
+}
+
+/** Its `values` say paid, so that an older file that still lists the invoice is a change. */
+export function buildMissingItem(stored: InvoiceRecords, previousValues: FileValues): UpdateItem {
+	const changes = { ...NO_BALANCE_CHANGES, paymentMinor: getOutstandingMinor(stored) };
+	return {
+		kind: 'missing',
+		key: `missing ${stored.invoice.id}`,
+		warnings: [],
+		isSuggested: false,
+		...getQueueEffect(stored, changes),
+		stored,
+		values: { ...previousValues, ...deriveFigures(stored.invoice, 0) },
+		changes,
+	};
+}

@@ -1,0 +1,58 @@
+import type { InvoiceChanges } from '@/domain/import/plan/invoiceMerge';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { Client, FileValues, Invoice, IsoDate } from '@/types/records';
+
+interface BaseItem {
+	/** Stays the same when the file is planned again. */
+	key: string;
+	/** Why the item needs a look, in the user's words. */
+	warnings: readonly string[];
+}
+
+interface SelectableItem extends BaseItem {
+	isSuggested: boolean;
+}
+
+/** What the invoice adds to the Queue's total before and after the change; 0 unless it is active. */
+export interface QueueEffect {
+	currency: string;
+	previousOutstandingMinor: number;
+	outstandingMinor: number;
+	dueDate: IsoDate;
+}
+
+export interface NewItem extends SelectableItem, QueueEffect {
+	kind: 'new';
+	fileInvoice: FileInvoice;
+	values: FileValues;
+	/** Absent for a new client. */
+	clientId?: string;
+}
+
+export interface UpdateItem extends SelectableItem, QueueEffect {
+	/** A `missing` invoice has left the file, and its change pays it in full. */
+	kind: 'changed' | 'missing';
+	stored: InvoiceRecords;
+	values: FileValues;
+	changes: InvoiceChanges;
+	paidDate?: IsoDate;
+}
+
+export interface ClientItem extends SelectableItem {
+	kind: 'client';
+	client: Client;
+	field: 'name' | 'email';
+	value: string;
+}
+
+export interface UnchangedItem extends BaseItem {
+	kind: 'unchanged';
+	invoice: Invoice;
+	/** Set when the file has changed in a way that the stored records already reflect. */
+	values?: FileValues;
+}
+
+/** An item that the user can tick. */
+export type ChangeItem = NewItem | UpdateItem | ClientItem;
+export type PlanItem = ChangeItem | UnchangedItem;
