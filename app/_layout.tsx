@@ -1,5 +1,5 @@
 export { AppShell as default } from '@/components/App/AppShell';
-export { RecoveryScreen as ErrorBoundary } from '@/components/App/RecoveryScreen';
+export { UnexpectedErrorScreen as ErrorBoundary } from '@/components/App/UnexpectedErrorScreen';
 
 /** Puts the Queue below any screen that a link opens, so that Back leads to it. */
 export const unstable_settings = { anchor: 'index' };

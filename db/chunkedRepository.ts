@@ -2,7 +2,7 @@ import { readSnapshot } from '@/db/readSnapshot';
 import { type Repository, SaveError } from '@/db/repository';
 import { EMPTY_SNAPSHOT, getSnapshotKeys, planCommit, type Snapshot } from '@/db/snapshot';
 import {
-	EMPTY_REVISION,
+	EMPTY_MARKER,
 	getHighestRevision,
 	isDataKey,
 	isRepositoryKey,
@@ -34,7 +34,12 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		protectedKeys = [...(protectedKeys ?? []), ...getSnapshotKeys(snapshot)];
 	}
 
-	/** Never rejects: the next commit removes what is left. */
+	function forgetSnapshot(): void {
+		currentSnapshot = undefined;
+		protectedKeys = undefined;
+	}
+
+	/** Never rejects: the next load or commit removes what is left. */
 	async function removeUnprotectedKeys(keys: readonly string[]): Promise<void> {
 		const retainedKeys = new Set(protectedKeys);
 		const obsoleteKeys = keys.filter((key) => !retainedKeys.has(key) && isDataKey(key));
@@ -46,7 +51,8 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 
 	async function activateSnapshot(snapshot: Snapshot): Promise<void> {
 		protectSnapshot(snapshot);
-		await storage.setItem(REVISION_KEY, String(snapshot.revision));
+		const revisionText = snapshot === EMPTY_SNAPSHOT ? EMPTY_MARKER : String(snapshot.revision);
+		await storage.setItem(REVISION_KEY, revisionText);
 		currentSnapshot = snapshot;
 		protectedKeys = getSnapshotKeys(snapshot);
 	}
@@ -65,26 +71,34 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		}
 	}
 
-	async function loadRecords(): Promise<RecordCollections | undefined> {
+	async function loadRecords(
+		onProgress = createProgressHandler(),
+	): Promise<RecordCollections | undefined> {
 		try {
-			currentSnapshot = await readSnapshot(storage);
+			currentSnapshot = await readSnapshot(storage, onProgress);
 		} catch (error) {
-			currentSnapshot = undefined;
-			protectedKeys = undefined;
+			forgetSnapshot();
 			throw error;
 		}
 		protectSnapshot(currentSnapshot);
+		await storage
+			.getAllKeys()
+			.then(removeUnprotectedKeys, (error: unknown) => logger.logError('listStoredKeys', error));
 		return currentSnapshot.records;
+	}
+
+	async function beginRevision(): Promise<{ storedKeys: readonly string[]; revision: number }> {
+		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
+		// Without a successful load, any stored key may belong to the live revision.
+		protectedKeys ??= storedKeys;
+		return { storedKeys, revision: getHighestRevision([...storedKeys, ...protectedKeys]) + 1 };
 	}
 
 	async function commitRecords(
 		records: RecordCollections,
 		onProgress = createProgressHandler(),
 	): Promise<void> {
-		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
-		// Without a successful load, any stored key may belong to the live revision.
-		protectedKeys ??= storedKeys;
-		const revision = getHighestRevision([...storedKeys, ...protectedKeys]) + 1;
+		const { storedKeys, revision } = await beginRevision();
 		const { snapshot, entries } = await planCommit(
 			currentSnapshot ?? EMPTY_SNAPSHOT,
 			records,
@@ -95,9 +109,9 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		// The keys of an interrupted commit may occupy the space that this one needs.
 		await removeUnprotectedKeys(storedKeys);
 
-		// Data keys without a revision key mean corruption, so the first commit writes that key first.
+		// Incomplete data without a revision key means corruption, so the first commit writes that first.
 		if (currentSnapshot === EMPTY_SNAPSHOT || !storedKeys.some(isRepositoryKey)) {
-			await storage.setItem(REVISION_KEY, String(EMPTY_REVISION)).catch(throwSaveError);
+			await storage.setItem(REVISION_KEY, EMPTY_MARKER).catch(throwSaveError);
 		}
 
 		try {
@@ -108,9 +122,33 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		}
 	}
 
+	async function eraseRecords(emptyRecords: RecordCollections): Promise<void> {
+		const { storedKeys, revision } = await beginRevision();
+		// Until the old keys are gone, this empty revision keeps theirs from being the newest complete one.
+		const { entries } = await planCommit(
+			EMPTY_SNAPSHOT,
+			emptyRecords,
+			revision,
+			createProgressHandler(),
+		);
+		try {
+			await storage.multiSet(entries);
+			await activateSnapshotOrRollBack(EMPTY_SNAPSHOT);
+			await removeUnprotectedKeys(storedKeys);
+		} catch (error) {
+			logger.logError('markErased', error);
+			// Full storage still accepts a removal. If it fails halfway, the next commit writes everything.
+			forgetSnapshot();
+			await storage
+				.multiRemove([REVISION_KEY, ...storedKeys.filter(isDataKey)])
+				.catch(throwSaveError);
+		}
+	}
+
 	return {
 		loadRecords,
 		hasPendingMigration: () => currentSnapshot?.isMigrated === true,
 		commitRecords,
+		eraseRecords,
 	};
 }

@@ -4,14 +4,21 @@ import { LoadError } from '@/db/repository';
 import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
 import { COLLECTION_NAMES } from '@/types/records';
 
+/** Above the size of a chunk in any format. */
+const MAX_RECORD_COUNT = 1000;
+
 const versionSchema = z.object({ formatVersion: z.int() });
 
-const manifestSchema = z.object({
+export const manifestSchema = z.object({
 	formatVersion: z.int().positive(),
 	settings: z.looseObject({}),
 	/** The chunks of each collection are listed in record order. */
 	chunks: z.array(
-		z.object({ key: z.string(), collectionName: z.enum(COLLECTION_NAMES), recordCount: z.int() }),
+		z.object({
+			key: z.string(),
+			collectionName: z.enum(COLLECTION_NAMES),
+			recordCount: z.int().min(0).max(MAX_RECORD_COUNT),
+		}),
 	),
 });
 

@@ -1,8 +1,11 @@
 const KEY_PREFIX = 'dueward:';
 const DATA_KEY_PATTERN = /^dueward:(\d+):/;
 
-/** Holds the number of the live revision. It is the only key that is ever overwritten. */
+/** Holds the live revision's number, or EMPTY_MARKER. It is the only key that is overwritten. */
 export const REVISION_KEY = `${KEY_PREFIX}revision`;
+
+/** Says that every data key is obsolete. One damaged digit cannot turn a number into it. */
+export const EMPTY_MARKER = 'empty';
 
 /** The revision of an install without a completed commit. It has no manifest. */
 export const EMPTY_REVISION = 0;
@@ -24,12 +27,34 @@ export function isRepositoryKey(key: string): boolean {
 	return key === REVISION_KEY || isDataKey(key);
 }
 
+/** Returns the revision that wrote a data key, and EMPTY_REVISION for any other key. */
+export function getKeyRevision(key: string): number {
+	return Number(DATA_KEY_PATTERN.exec(key)?.[1] ?? EMPTY_REVISION);
+}
+
 /** Returns the highest revision that wrote one of `keys`. */
 export function getHighestRevision(keys: readonly string[]): number {
 	let highestRevision = EMPTY_REVISION;
-	for (const key of keys) {
-		const match = DATA_KEY_PATTERN.exec(key);
-		if (match) highestRevision = Math.max(highestRevision, Number(match[1]));
-	}
+	for (const key of keys) highestRevision = Math.max(highestRevision, getKeyRevision(key));
 	return highestRevision;
+}
+
+/** Returns the revisions whose manifest is among `keys`, newest first. */
+export function listManifestRevisions(keys: readonly string[]): number[] {
+	return keys
+		.filter((key) => key === getManifestKey(getKeyRevision(key)))
+		.map(getKeyRevision)
+		.sort((first, second) => second - first);
+}
+
+/** Returns the chunk keys of one collection, ordered by chunk index and then by revision. */
+export function listChunkKeys(keys: readonly string[], collectionName: string): string[] {
+	const getChunkIndex = (key: string): number => Number(key.split(':').at(-1));
+	return keys
+		.filter((key) => key === getChunkKey(getKeyRevision(key), collectionName, getChunkIndex(key)))
+		.sort(
+			(first, second) =>
+				getChunkIndex(first) - getChunkIndex(second) ||
+				getKeyRevision(first) - getKeyRevision(second),
+		);
 }

@@ -1,6 +1,6 @@
 import type { FakeBilling, StoreConnection } from '@/dev/billing.fake';
 import type { DevClock } from '@/dev/devClock';
-import { parseRecordInput, type RecordInput } from '@/dev/recordInput';
+import { ignoreProgress, parseRecordInput, type RecordInput } from '@/dev/recordInput';
 import { buildSampleRecords } from '@/dev/sampleData/sampleRecords';
 import type { FaultableStorage } from '@/dev/storageFaults';
 import type { PurchaseResult } from '@/services/billing';
@@ -61,7 +61,8 @@ export function createDevControls(
 
 	async function loadRecords(input: RecordInput): Promise<void> {
 		await waitForFirstLoad(state);
-		await actions.restoreRecords(parseRecordInput(input, state.getState().records.settings));
+		const records = await parseRecordInput(input, state.getState().records.settings);
+		await actions.restoreRecords(records, ignoreProgress);
 		await actions.syncNotices();
 	}
 

@@ -6,10 +6,14 @@ import {
 	recordCollectionsSchema,
 	type Settings,
 } from '@/types/records';
+import type { ProgressHandler } from '@/utils/batches';
 
 export type RecordInput = Partial<Record<CollectionName, object[]>> & {
 	settings?: Partial<Settings>;
 };
+
+/** Starts no timer, so that records also load while a browser test has paused the clock. */
+export const ignoreProgress: ProgressHandler = () => Promise.resolve();
 
 const TIMESTAMP_KEYS = new Set(['at', 'createdAt', 'updatedAt']);
 
@@ -19,8 +23,11 @@ function normalizeField(key: string, value: unknown): unknown {
 	return value ?? undefined;
 }
 
-/** Absent collections are empty. Absent settings keep their values. Throws for an invalid record. */
-export function parseRecordInput(input: RecordInput, currentSettings: Settings): RecordCollections {
+/** Absent collections are empty. Absent settings keep their values. Rejects for an invalid record. */
+export async function parseRecordInput(
+	input: RecordInput,
+	currentSettings: Settings,
+): Promise<RecordCollections> {
 	const records = {
 		...createEmptyRecords(currentSettings.lastCurrency),
 		...input,
@@ -30,6 +37,8 @@ export function parseRecordInput(input: RecordInput, currentSettings: Settings):
 	// Records with only the specification's fields are a subset of format 1.
 	return (
 		recordCollectionsSchema.safeParse(normalizedRecords).data ??
-		recordCollectionsSchema.parse(migrateRecords(normalizedRecords, 1))
+		recordCollectionsSchema.parse(
+			await migrateRecords(normalizedRecords, 1, { onProgress: ignoreProgress }),
+		)
 	);
 }

@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '@/types/storage';
 const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 /** The size of the Android database, as set in the app config. */
 const DEFAULT_CAPACITY_BYTES = 128 * 1024 * 1024;
+/** The error text of AsyncStorage on Android. */
+export const STORAGE_FULL_MESSAGE = 'database or disk is full (code 13 SQLITE_FULL)';
 
 export interface StorageFault {
 	/** The number of calls that succeed before the one that rejects. */
@@ -109,7 +111,7 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 	): Promise<void> {
 		await beginCall(operation, entries);
 		const results = entries.map(writeToDisk);
-		if (results.includes(false)) throw new Error(`write exceeds capacityBytes ${capacityBytes}`);
+		if (results.includes(false)) throw new Error(STORAGE_FULL_MESSAGE);
 	}
 
 	Object.entries(initialEntries).forEach(writeToDisk);

@@ -1,8 +1,15 @@
+import { STORAGE_FULL_MESSAGE } from '@/dev/storage.fake';
 import type { KeyValueStorage } from '@/types/storage';
 
 export interface FaultableStorage extends KeyValueStorage {
 	failNextRead: () => void;
 	failNextWrite: () => void;
+}
+
+/** Gives a browser's full storage the error that a phone reports. */
+function translateQuotaError(error: unknown): never {
+	const isStorageFull = String(error).includes('QuotaExceededError');
+	throw isStorageFull ? new Error(STORAGE_FULL_MESSAGE, { cause: error }) : error;
 }
 
 /** Wraps persistent storage so that one read or write can be made to reject. */
@@ -13,7 +20,7 @@ export function addStorageFaults(storage: KeyValueStorage): FaultableStorage {
 		operation: 'read' | 'write',
 		callStorage: () => Promise<Result>,
 	): Promise<Result> {
-		if (!pendingFaults.delete(operation)) return callStorage();
+		if (!pendingFaults.delete(operation)) return callStorage().catch(translateQuotaError);
 		return Promise.reject(new Error(`simulated storage ${operation} failure`));
 	}
 

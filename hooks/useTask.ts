@@ -14,6 +14,8 @@ import { openPaywall } from '@/hooks/navigation';
 import { StoreUnavailable } from '@/services/billing';
 
 export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
+const SAVE_FAILED_MESSAGE = "Couldn't save, try again";
+const STORAGE_FULL_MESSAGE = `${SAVE_FAILED_MESSAGE}. Storage is full, so free up some space first.`;
 
 interface TaskRunner {
 	isBusy: boolean;
@@ -34,7 +36,8 @@ export function describeUnexpectedError(
 	error: unknown,
 	failureMessage = 'Something went wrong',
 ): string {
-	return error instanceof SaveError ? "Couldn't save, try again" : failureMessage;
+	if (!(error instanceof SaveError)) return failureMessage;
+	return error.isStorageFull ? STORAGE_FULL_MESSAGE : SAVE_FAILED_MESSAGE;
 }
 
 /** Runs one task per double tap, and shows its failure as a toast or the Paywall. */

@@ -10,6 +10,8 @@ import { memoizeByReference } from '@/utils/memoize';
 export interface AppState {
 	/** `records` is the stored data only while this is `ready`. */
 	loadStatus: 'loading' | 'ready' | LoadFailure;
+	/** The completed fraction of a long migration, while it runs. */
+	migrationFraction?: number;
 	records: RecordCollections;
 	/** Replaced only when the date, the tier, the locale or the currencies in use change. */
 	context: QueryContext;

@@ -8,7 +8,7 @@ import { createEntitlementActions, type EntitlementActions } from '@/store/entit
 import { createNoticeActions, type NoticeActions } from '@/store/noticeActions';
 import { createQueryContextReader } from '@/store/queryContext';
 import { createRecordActions, type RecordActions } from '@/store/recordActions';
-import { createRecordWriter } from '@/store/recordWriter';
+import { createRecordWriter, type RecordWriter } from '@/store/recordWriter';
 import { settleTasks } from '@/utils/settleTasks';
 
 export interface AppActions extends RecordActions, NoticeActions, EntitlementActions {
@@ -16,6 +16,7 @@ export interface AppActions extends RecordActions, NoticeActions, EntitlementAct
 	loadApp: () => Promise<void>;
 	/** Re-reads the date, the permission and the entitlement. Runs on foreground and at midnight. */
 	refreshApp: () => Promise<void>;
+	inspectStorage: RecordWriter['inspectStorage'];
 }
 
 export interface AppStore {
@@ -62,11 +63,12 @@ export function createAppStore(services: Services): AppStore {
 	return {
 		state,
 		actions: {
-			...createRecordActions(writer),
+			...createRecordActions(writer, services),
 			...noticeActions,
 			...entitlementActions,
 			loadApp,
 			refreshApp,
+			inspectStorage: writer.inspectStorage,
 		},
 	};
 }

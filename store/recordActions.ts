@@ -1,3 +1,4 @@
+import type { Services } from '@/services/services';
 import { createFollowUpActions, type FollowUpActions } from '@/store/followUpActions';
 import { createInvoiceActions, type InvoiceActions } from '@/store/invoiceActions';
 import { createPaymentActions, type PaymentActions } from '@/store/paymentActions';
@@ -12,12 +13,12 @@ export type RecordActions = InvoiceActions &
 	SettingsActions &
 	StorageActions;
 
-export function createRecordActions(writer: RecordWriter): RecordActions {
+export function createRecordActions(writer: RecordWriter, services: Services): RecordActions {
 	return {
 		...createInvoiceActions(writer),
 		...createPaymentActions(writer),
 		...createFollowUpActions(writer),
 		...createSettingsActions(writer),
-		...createStorageActions(writer),
+		...createStorageActions(writer, services),
 	};
 }

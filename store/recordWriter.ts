@@ -1,20 +1,28 @@
 import { limitAsync } from 'es-toolkit/promise';
 
 import { LoadError, type Repository } from '@/db/repository';
+import { readStoredValues, salvageRecords } from '@/db/salvage';
 import type { CommandContext, QueryContext } from '@/domain/context';
+import { reconcileInBatches } from '@/domain/records/batchUpdates';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import { reconcileAllInvoices, refreshDerivedFields } from '@/domain/records/recordUpdates';
+import { refreshDerivedFields } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
+import { type Recovery, recoverRecords } from '@/domain/recovery/recoverRecords';
+import type { StoredValues } from '@/domain/recovery/storageDump';
 import type { Services } from '@/services/services';
 import type { StateStore } from '@/store/appState';
 import type { ReadQueryContext } from '@/store/queryContext';
 import type { RecordCollections } from '@/types/records';
-import type { ProgressHandler } from '@/utils/batches';
+import { createProgressHandler, type ProgressHandler, scaleProgress } from '@/utils/batches';
 
 type RecordUpdate = (
 	records: RecordCollections,
 	context: CommandContext,
 ) => RecordCollections | Promise<RecordCollections>;
+
+export interface StorageInspection extends Recovery {
+	storedValues: StoredValues;
+}
 
 /** The only code that reads, writes and publishes records. Its operations run one at a time. */
 export interface RecordWriter {
@@ -25,8 +33,15 @@ export interface RecordWriter {
 	 * `onProgress` covers the serialization that follows `update`.
 	 */
 	commitRecords: (update: RecordUpdate, onProgress?: ProgressHandler) => Promise<RecordChange>;
-	/** As `commitRecords`, but also after a failed load. Only for a restore that the user confirmed. */
-	replaceRecords: (update: RecordUpdate) => Promise<RecordChange>;
+	/** Reconciles `records` and commits them in place of everything. Also works after a failed load. */
+	replaceRecords: (
+		records: RecordCollections,
+		onProgress: ProgressHandler,
+	) => Promise<RecordChange>;
+	/** Also works after a failed load. */
+	eraseRecords: () => Promise<RecordChange>;
+	/** Finds what can be recovered from storage, and changes nothing. */
+	inspectStorage: (onProgress: ProgressHandler) => Promise<StorageInspection>;
 	/** Publishes the current date and the promises that have expired by it. */
 	refreshDate: () => Promise<void>;
 }
@@ -59,29 +74,36 @@ export function createRecordWriter({
 	function publishRecords(records: RecordCollections): void {
 		const context = readQueryContext(records, state.getState().entitlement);
 		derivationContext = context;
-		state.setState({ loadStatus: 'ready', records, context });
+		state.setState({ loadStatus: 'ready', migrationFraction: undefined, records, context });
 	}
 
-	async function publishResolvedRecords(records: RecordCollections): Promise<void> {
+	async function publishResolvedRecords(
+		records: RecordCollections,
+		onProgress = createProgressHandler(),
+	): Promise<void> {
 		const context = createCommandContext(records);
 		const isMigrated = repository.hasPendingMigration();
 		const resolvedRecords = isMigrated
-			? reconcileAllInvoices(records, context)
+			? await reconcileInBatches(records, context, scaleProgress(onProgress, 0, 0.5))
 			: refreshDerivedFields(records, context);
 		if (isMigrated || resolvedRecords !== records) {
 			// Both follow from what is stored, so after a failed write they are shown and stored next time.
 			await repository
-				.commitRecords(resolvedRecords)
+				.commitRecords(resolvedRecords, scaleProgress(onProgress, 0.5, 1))
 				.catch((error: unknown) => services.logger.logError('commitDerivedFields', error));
 		}
 		publishRecords(resolvedRecords);
 	}
 
 	async function loadRecords(): Promise<void> {
+		const onProgress = createProgressHandler((migrationFraction) =>
+			state.setState({ migrationFraction }),
+		);
 		try {
-			const storedRecords = await repository.loadRecords();
+			const storedRecords = await repository.loadRecords(scaleProgress(onProgress, 0, 0.7));
 			await publishResolvedRecords(
 				storedRecords ?? createEmptyRecords(services.getLocale().currency),
+				scaleProgress(onProgress, 0.7, 1),
 			);
 		} catch (error) {
 			services.logger.logError('loadRecords', error);
@@ -112,6 +134,34 @@ export function createRecordWriter({
 		return writeRecords(update, onProgress);
 	}
 
+	async function replaceRecords(
+		records: RecordCollections,
+		onProgress: ProgressHandler,
+	): Promise<RecordChange> {
+		const before = state.getState().records;
+		const context = createCommandContext(records);
+		const after = await reconcileInBatches(records, context, scaleProgress(onProgress, 0, 0.5));
+		await repository.commitRecords(after, scaleProgress(onProgress, 0.5, 1));
+		publishRecords(after);
+		return { before, after };
+	}
+
+	async function eraseRecords(): Promise<RecordChange> {
+		const before = state.getState().records;
+		const after = createEmptyRecords(services.getLocale().currency);
+		await repository.eraseRecords(after);
+		publishRecords(after);
+		return { before, after };
+	}
+
+	async function inspectStorage(onProgress: ProgressHandler): Promise<StorageInspection> {
+		const storedValues = await readStoredValues(services.storage, services.logger);
+		const salvage = await salvageRecords(storedValues, scaleProgress(onProgress, 0, 0.3));
+		const context = createCommandContext(state.getState().records);
+		const recovery = await recoverRecords(salvage, context, scaleProgress(onProgress, 0.3, 1));
+		return { ...recovery, storedValues };
+	}
+
 	async function refreshDate(): Promise<void> {
 		const { loadStatus, records } = state.getState();
 		if (loadStatus === 'ready') await publishResolvedRecords(records);
@@ -120,7 +170,9 @@ export function createRecordWriter({
 	return {
 		loadRecords: () => enqueueTask(loadRecords),
 		commitRecords: (update, onProgress) => enqueueTask(() => commitRecords(update, onProgress)),
-		replaceRecords: (update) => enqueueTask(() => writeRecords(update)),
+		replaceRecords: (records, onProgress) => enqueueTask(() => replaceRecords(records, onProgress)),
+		eraseRecords: () => enqueueTask(eraseRecords),
+		inspectStorage: (onProgress) => enqueueTask(() => inspectStorage(onProgress)),
 		refreshDate: () => enqueueTask(refreshDate),
 	};
 }

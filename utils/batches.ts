@@ -21,6 +21,17 @@ export async function processInBatches<Item>(
 	);
 }
 
+/** Resolves to the result of `mapItem` for each item, and awaits `onProgress` between batches. */
+export async function mapInBatches<Item, Result>(
+	items: readonly Item[],
+	mapItem: (item: Item) => Result,
+	onProgress: ProgressHandler,
+): Promise<Result[]> {
+	const results: Result[] = [];
+	await processInBatches(items, (item) => results.push(mapItem(item)), onProgress);
+	return results;
+}
+
 /** Resolves to the result of `mapBatch` for each batch, and awaits `onProgress` between batches. */
 export async function mapBatches<Item, Result>(
 	items: readonly Item[],
@@ -63,4 +74,13 @@ export function scaleProgress(
 	endFraction: number,
 ): ProgressHandler {
 	return (fraction) => onProgress(startFraction + fraction * (endFraction - startFraction));
+}
+
+/** Returns the handler of one of `stepCount` equal phases. */
+export function getStepProgress(
+	onProgress: ProgressHandler,
+	stepIndex: number,
+	stepCount: number,
+): ProgressHandler {
+	return scaleProgress(onProgress, stepIndex / stepCount, (stepIndex + 1) / stepCount);
 }

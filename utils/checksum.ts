@@ -1,7 +1,21 @@
-const FX_HASH_MULTIPLIER = 0x9e3779b9;
+import type { ProgressHandler } from '@/utils/batches';
+
+/** 0x9e3779b9 as a signed 32-bit integer, which `Math.imul` takes without a conversion. */
+const FX_HASH_MULTIPLIER = 0x9e3779b9 | 0;
+const BATCH_WORD_COUNT = 65_536;
 
 function mixWord(hash: number, word: number): number {
 	return Math.imul(((hash << 5) | (hash >>> 27)) ^ word, FX_HASH_MULTIPLIER);
+}
+
+function toWords(bytes: Uint8Array): Int32Array {
+	const words = new Int32Array(Math.ceil(bytes.length / 4));
+	new Uint8Array(words.buffer).set(bytes);
+	return words;
+}
+
+function formatHash(hash: number): string {
+	return (hash >>> 0).toString(16).padStart(8, '0');
 }
 
 /**
@@ -10,9 +24,19 @@ function mixWord(hash: number, word: number): number {
  */
 export function computeChecksum(text: string): string {
 	const bytes = new TextEncoder().encode(text);
-	const words = new Int32Array(Math.ceil(bytes.length / 4));
-	new Uint8Array(words.buffer).set(bytes);
+	return formatHash(toWords(bytes).reduce(mixWord, bytes.length));
+}
 
-	const hash = words.reduce(mixWord, bytes.length);
-	return (hash >>> 0).toString(16).padStart(8, '0');
+/** As `computeChecksum`, for the UTF-8 bytes of a text of many megabytes. */
+export async function computeChecksumInBatches(
+	bytes: Uint8Array,
+	onProgress: ProgressHandler,
+): Promise<string> {
+	const words = toWords(bytes);
+	let hash = bytes.length;
+	for (let startIndex = 0; startIndex < words.length; startIndex += BATCH_WORD_COUNT) {
+		await onProgress(startIndex / words.length);
+		hash = words.subarray(startIndex, startIndex + BATCH_WORD_COUNT).reduce(mixWord, hash);
+	}
+	return formatHash(hash);
 }

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoice, buildRecords, buildTimestamp } from '@/__tests__/support/builders';
+import { buildUncheckedBackupText } from '@/__tests__/support/backupFile';
+import { buildInvoice, buildPayment, buildRecords } from '@/__tests__/support/builders';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getHeading, getListedNumbers, queryButton } from '@/__tests__/support/screenQueries';
-import { createBackup } from '@/domain/backup/backup';
 
 const invoices = [buildInvoice({ number: 'INV-99' })];
 
@@ -52,12 +52,37 @@ describe('Backup', () => {
 		});
 	});
 
+	describe('backing up records that fail the check', () => {
+		const payments = [buildPayment({ invoiceId: 'missing' })];
+
+		it('should share nothing', async () => {
+			const { services } = await renderApp({ route, invoices, payments });
+
+			await pressButton('Back up now');
+
+			expect(screen.getByText(/one of the payments belongs to no invoice/)).toBeOnTheScreen();
+			expect(services.sharing.getSharedItems()).toEqual([]);
+		});
+
+		it('should succeed after a recovery', async () => {
+			await renderApp({ route, invoices, payments });
+			await pressButton('Back up now');
+			await pressButton('Recover my records');
+			await pressButton('Keep what can be read');
+			await pressButton('Recover');
+
+			await pressButton('Back up now');
+
+			expect(getHeading('Did you save the backup?')).toBeOnTheScreen();
+		});
+	});
+
 	describe('restoring', () => {
 		const backupRecords = buildRecords({
 			invoices: buildInvoices({}, {}, {}, {}),
 			settings: { notificationsOn: true },
 		});
-		const backupText = createBackup(backupRecords, buildTimestamp('2027-02-20')).text;
+		const backupText = buildUncheckedBackupText(backupRecords);
 
 		async function pickBackup(text = backupText) {
 			const app = await renderApp({ route, invoices, isPro: false });
@@ -91,13 +116,12 @@ describe('Backup', () => {
 			expect(await services.notifier.getScheduled()).toHaveLength(6);
 		});
 
-		it('should turn notifications off on a device without the permission', async () => {
-			const { getRecords } = await pickBackup();
+		it('should request the notification permission on a new device', async () => {
+			const { services } = await pickBackup();
 
 			await pressButton('Replace and restore');
 
-			expect(getRecords().invoices).toHaveLength(4);
-			expect(getRecords().settings.notificationsOn).toBe(false);
+			expect(services.notifier.getPermission()).toBe('granted');
 		});
 
 		it('should set lastBackupAt to the time of the backup', async () => {
@@ -145,6 +169,26 @@ describe('Backup', () => {
 			await pressButton('Replace and restore');
 
 			expect(getListedNumbers()).toHaveLength(4);
+		});
+
+		it('should restore what can be read of a backup that was saved unchecked', async () => {
+			await pickBackup(buildUncheckedBackupText({ ...backupRecords, clients: [] }));
+
+			await pressButton('See what can be read');
+			await pressButton('Replace and restore');
+
+			expect(getListedNumbers()).toHaveLength(4);
+		});
+
+		it('should name full storage as the cause of a failed write', async () => {
+			const { services } = await pickBackup();
+			services.storage.setCapacityBytes(0);
+
+			await pressButton('Replace and restore');
+
+			expect(
+				screen.getByText("Couldn't save, try again. Storage is full, so free up some space first."),
+			).toBeOnTheScreen();
 		});
 
 		it('should show an error for a truncated file', async () => {

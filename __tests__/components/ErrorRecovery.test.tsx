@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoice } from '@/__tests__/support/builders';
-import { pressButton } from '@/__tests__/support/interactions';
+import { buildUncheckedBackupText } from '@/__tests__/support/backupFile';
+import { buildInvoice, buildPayment, buildRecords } from '@/__tests__/support/builders';
+import { navigateBack, pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
 	getHeading,
@@ -71,5 +72,116 @@ describe('render error', () => {
 		await pressButton('Retry');
 
 		expect(getQueueRows()).toEqual(['Needs action today', 'INV-1']);
+	});
+});
+
+describe('Recover my records', () => {
+	async function openRecoveryWithoutPayments() {
+		const { services, relaunchApp } = await renderApp({
+			invoices,
+			payments: [buildPayment({ amountMinor: 100_000 })],
+		});
+		await services.storage.setItem('dueward:1:payments:0', '[{"id":"pay');
+		const damagedEntries = services.storage.getEntries();
+		await relaunchApp();
+		await pressButton('Recover my records');
+		return { services, damagedEntries };
+	}
+
+	it('should say what cannot be read', async () => {
+		await openRecoveryWithoutPayments();
+
+		expect(getHeading("Can't be read")).toBeOnTheScreen();
+		expect(screen.getByText('1 payment')).toBeOnTheScreen();
+	});
+
+	it('should name an invoice whose balance may be wrong', async () => {
+		await openRecoveryWithoutPayments();
+
+		expect(screen.getByText(/^Some balances may be wrong.*INV-1/)).toBeOnTheScreen();
+	});
+
+	it('should open the readable invoices', async () => {
+		await openRecoveryWithoutPayments();
+
+		await pressButton('Keep what can be read');
+		await pressButton('Recover');
+
+		expect(getListedNumbers()).toEqual(['INV-1']);
+	});
+
+	it('should share the unreadable text', async () => {
+		const { services } = await openRecoveryWithoutPayments();
+
+		await pressButton(/Save the data to a file/);
+
+		expect(JSON.parse(services.sharing.getSharedItems()[0]?.text ?? '')).toMatchObject({
+			values: { 'dueward:1:payments:0': '[{"id":"pay' },
+		});
+	});
+
+	it.each(['Keep what can be read', /Start again/])(
+		'should change nothing when %s is cancelled',
+		async (name) => {
+			const { services, damagedEntries } = await openRecoveryWithoutPayments();
+
+			await pressButton(name);
+			await pressButton('Cancel');
+
+			expect(services.storage.getEntries()).toEqual(damagedEntries);
+		},
+	);
+
+	it('should restore a backup', async () => {
+		const { services } = await openRecoveryWithoutPayments();
+		const backupText = buildUncheckedBackupText(
+			buildRecords({ invoices: [buildInvoice({ number: 'INV-7' })] }),
+		);
+		services.filePicker.setPickedFile('backup.json', Buffer.from(backupText));
+
+		await pressButton(/Restore a backup/);
+		await pressButton('Replace and restore');
+
+		expect(getListedNumbers()).toEqual(['INV-7']);
+	});
+
+	it('should start again after a confirmation', async () => {
+		await openRecoveryWithoutPayments();
+
+		await pressButton(/Start again/);
+		await pressButton('Erase and start again');
+
+		expect(getHeading('No invoices yet')).toBeOnTheScreen();
+	});
+
+	it('should return to the error screen on Back', async () => {
+		await openRecoveryWithoutPayments();
+
+		await navigateBack();
+
+		expect(getHeading("Couldn't open your invoices")).toBeOnTheScreen();
+	});
+
+	it('should read storage again on Retry', async () => {
+		const { services } = await openRecoveryWithoutPayments();
+		await navigateBack();
+		services.storage.scheduleFault({ callIndex: 0 });
+		await pressButton('Recover my records');
+
+		await pressButton('Retry');
+
+		expect(getHeading('Can be read')).toBeOnTheScreen();
+	});
+
+	it('should lead from the render error of a dangling client id to the Queue', async () => {
+		const consoleError = jest.spyOn(console, 'error').mockImplementation();
+		await renderApp({ invoices, clients: [] });
+		consoleError.mockRestore();
+
+		await pressButton('Recover my records');
+		await pressButton('Keep what can be read');
+		await pressButton('Recover');
+
+		expect(screen.getByText('Unknown client (INV-1)')).toBeOnTheScreen();
 	});
 });

@@ -72,7 +72,7 @@ describe('createChunkedRepository', () => {
 			).toBeUndefined();
 		});
 
-		it.each(['dueward:revision', 'dueward:1:manifest', 'dueward:1:invoices:1'])(
+		it.each(['dueward:1:manifest', 'dueward:1:invoices:1'])(
 			'should report corruption when %s is missing',
 			async (key) => {
 				const { storage, repository } = await createLoadedRepository(buildRecordHistory(100));
@@ -85,7 +85,6 @@ describe('createChunkedRepository', () => {
 		);
 
 		it.each([
-			['dueward:revision', '', 'corrupt'],
 			['dueward:revision', '7', 'corrupt'],
 			['dueward:1:manifest', '{"formatVersion":1}', 'corrupt'],
 			['dueward:1:manifest', 'null', 'corrupt'],
@@ -97,6 +96,38 @@ describe('createChunkedRepository', () => {
 			await storage.setItem(key, value);
 			await expect(repository.loadRecords()).rejects.toMatchObject({ name: 'LoadError', failure });
 		});
+
+		it('should open the newest complete revision when the revision key is missing', async () => {
+			const { storage, repository, reloadRecords } = await createLoadedRepository(
+				buildRecordHistory(1),
+			);
+			jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('simulated failure'));
+			await repository.commitRecords(buildRecordHistory(2));
+			await storage.multiRemove(['dueward:revision']);
+			expect((await reloadRecords())?.invoices).toHaveLength(2);
+		});
+
+		it('should skip an incomplete revision when the revision key is missing', async () => {
+			const { storage, repository, reloadRecords } = await createLoadedRepository(
+				buildRecordHistory(1),
+			);
+			storage.scheduleFault({ callIndex: 1, isEntryApplied: (index) => index > 0, isFatal: true });
+			await Promise.allSettled([repository.commitRecords(buildRecordHistory(2))]);
+			storage.restartProcess();
+			await storage.multiRemove(['dueward:revision']);
+			expect((await reloadRecords())?.invoices).toHaveLength(1);
+		});
+
+		it.each(['', '0', 'x'])(
+			'should open the complete revision when the revision key is %j',
+			async (value) => {
+				const { storage, records, reloadRecords } = await createLoadedRepository(
+					buildRecordHistory(1),
+				);
+				await storage.setItem('dueward:revision', value);
+				expect(await reloadRecords()).toEqual(records);
+			},
+		);
 
 		it.each([0, 1, 2])('should report a rejection of read %i', async (callIndex) => {
 			const { storage, repository } = await createLoadedRepository(buildRecordHistory(1));

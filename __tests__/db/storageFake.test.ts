@@ -10,7 +10,7 @@ describe('createFakeStorage', () => {
 	it('should reject a write above the capacity', async () => {
 		const storage = createFakeStorage({ a: '123' });
 		storage.setCapacityBytes(4);
-		await expect(storage.setItem('b', '12')).rejects.toThrow('capacityBytes 4');
+		await expect(storage.setItem('b', '12')).rejects.toThrow('disk is full');
 	});
 
 	it('should apply the selected entries of a rejected multiSet', async () => {

@@ -3,17 +3,17 @@ import minimalEntries from '@/__tests__/fixtures/format1/minimalStorage.json';
 import releasedQueue from '@/__tests__/fixtures/format1/queue.json';
 import storedEntries from '@/__tests__/fixtures/format1/storage.json';
 import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
+import { parseBackupText } from '@/__tests__/support/backupFile';
 import { COMMIT_FAULTS } from '@/__tests__/support/storageFaults';
 import { launchStore } from '@/__tests__/support/testStore';
 import { createFakeServices } from '@/dev/services.fake';
 import { createFakeStorage, type FakeStorage } from '@/dev/storage.fake';
-import { parseBackup } from '@/domain/backup/backup';
 import type { QueueSection } from '@/domain/followUp/queue';
 import { selectQueue } from '@/store/appState';
 import { recordCollectionsSchema } from '@/types/records';
 
-/** A load reads the revision, the manifest and the chunks. */
-const LOAD_CALL_COUNT = 3;
+/** A load reads the revision, the manifest and the chunks, and lists the keys. */
+const LOAD_CALL_COUNT = 4;
 const MIGRATION_FAULTS = [
 	...COMMIT_FAULTS.filter(({ callIndex }) => callIndex < LOAD_CALL_COUNT).map((fault) => ({
 		...fault,
@@ -77,7 +77,7 @@ describe('storage in format 1', () => {
 	it('should give the same records as its backup', async () => {
 		const restoredStore = await launchStore(createServices({}));
 		await restoredStore.actions.restoreRecords(
-			parseBackup({ text: JSON.stringify(backup) }).records,
+			(await parseBackupText(JSON.stringify(backup))).records,
 		);
 
 		expect((await launchStore(createServices())).getRecords()).toEqual(restoredStore.getRecords());

@@ -132,15 +132,6 @@ describe('store actions under storage faults', () => {
 			);
 		});
 
-		it('should store the published records when retried after a full disk', async () => {
-			const { services, actions, lastChange, getRecords } = await createPopulatedStore();
-			services.storage.setCapacityBytes(services.storage.getStoredByteCount() + 100);
-			await expect(runAction(actions, lastChange)).rejects.toThrow('capacityBytes');
-			services.storage.setCapacityBytes(Infinity);
-			await runAction(actions, lastChange);
-			expect((await launchStore(services)).getRecords()).toEqual(getRecords());
-		});
-
 		it('should store the published records when it overlaps another action', async () => {
 			const { services, actions, lastChange, getRecords } = await createPopulatedStore();
 			await Promise.all([
@@ -194,14 +185,31 @@ describe('store actions under storage faults', () => {
 		});
 	});
 
+	const { restoreRecords, eraseRecords, ...editRunners } = ACTION_RUNNERS;
+
+	describe('after a full disk', () => {
+		it.each(Object.entries({ ...editRunners, restoreRecords }))(
+			'should store the published records when %s is retried',
+			async (_name, runAction) => {
+				const { services, actions, lastChange, getRecords } = await createPopulatedStore();
+				services.storage.setCapacityBytes(services.storage.getStoredByteCount() + 100);
+				await expect(runAction(actions, lastChange)).rejects.toMatchObject({ isStorageFull: true });
+				services.storage.setCapacityBytes(Infinity);
+				await runAction(actions, lastChange);
+				expect((await launchStore(services)).getRecords()).toEqual(getRecords());
+			},
+		);
+	});
+
 	describe('after a failed read', () => {
-		const { restoreRecords, ...otherRunners } = ACTION_RUNNERS;
+		it.each(Object.entries({ restoreRecords, eraseRecords }))(
+			'should write in %s',
+			async (_name, runAction) => {
+				expect(await countBytesWrittenAfterFailedRead(runAction)).toBeGreaterThan(0);
+			},
+		);
 
-		it('should write in restoreRecords', async () => {
-			expect(await countBytesWrittenAfterFailedRead(restoreRecords)).toBeGreaterThan(0);
-		});
-
-		it.each(Object.entries(otherRunners))('should not write in %s', async (_name, runAction) => {
+		it.each(Object.entries(editRunners))('should not write in %s', async (_name, runAction) => {
 			expect(await countBytesWrittenAfterFailedRead(runAction)).toBe(0);
 		});
 	});

@@ -1,15 +1,23 @@
+import { buildContext } from '@/__tests__/support/builders';
+import { ignoreProgress } from '@/dev/recordInput';
 import { createBackup, parseBackup } from '@/domain/backup/backup';
 import type { RecordCollections } from '@/types/records';
+import { computeChecksum } from '@/utils/checksum';
 
 const CREATED_AT = '2027-02-20T12:00:00.000Z';
 
 /** Rejects when `records` fail the checks of a restore. */
 export async function createBackupText(records: RecordCollections) {
-	const { text } = createBackup(records, CREATED_AT);
-	await parseBackupText(text);
-	return text;
+	return (await createBackup(records, CREATED_AT, ignoreProgress)).text;
 }
 
-export async function parseBackupText(text: string) {
-	return parseBackup({ text });
+/** Returns a backup with a correct checksum, written without any check, as format 1 was. */
+export function buildUncheckedBackupText(records: unknown, formatVersion = 2) {
+	const contents = { createdAt: CREATED_AT, records };
+	const checksum = computeChecksum(JSON.stringify(contents));
+	return JSON.stringify({ format: 'dueward-backup', formatVersion, checksum, ...contents });
+}
+
+export function parseBackupText(text: string) {
+	return parseBackup(new TextEncoder().encode(text), buildContext(), ignoreProgress);
 }

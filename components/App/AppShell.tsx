@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { AppStack } from '@/components/App/AppStack';
 import { LoadErrorScreen } from '@/components/App/LoadErrorScreen';
+import { LoadProgressScreen } from '@/components/App/LoadProgressScreen';
 import { useAppFonts } from '@/components/App/useAppFonts';
 import { useAppLifecycle } from '@/components/App/useAppLifecycle';
 import { useAppState } from '@/hooks/useAppState';
@@ -13,12 +14,14 @@ export function AppShell(): ReactNode {
 	useAppLifecycle();
 	const areFontsSettled = useAppFonts();
 	const loadStatus = useAppState((state) => state.loadStatus);
-	const isLoading = !areFontsSettled || loadStatus === 'loading';
+	const isMigrating = useAppState((state) => state.migrationFraction !== undefined);
+	const isSplashShown = !areFontsSettled || (loadStatus === 'loading' && !isMigrating);
 
 	useEffect(() => {
-		if (!isLoading) hideSplashScreen();
-	}, [isLoading]);
+		if (!isSplashShown) hideSplashScreen();
+	}, [isSplashShown]);
 
-	if (isLoading) return null;
+	if (isSplashShown) return null;
+	if (loadStatus === 'loading') return <LoadProgressScreen />;
 	return loadStatus === 'ready' ? <AppStack /> : <LoadErrorScreen failure={loadStatus} />;
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { describeBackupTime, describeRecordCounts } from '@/components/Backup/backupTexts';
+import { CreateBackupButton } from '@/components/Backup/CreateBackupButton';
 import { RestoreBackupButton } from '@/components/Backup/RestoreBackupButton';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,46 +13,19 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useActions, useServices } from '@/context/AppContext';
-import { useShowDialog } from '@/context/DialogContext';
-import { createBackup } from '@/domain/backup/backup';
 import { returnToQueue } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
-import { useSavedToast } from '@/hooks/useSavedToast';
-import { useTask } from '@/hooks/useTask';
-import type { IsoDateTime } from '@/types/records';
-import { yieldToEventLoop } from '@/utils/batches';
+
+const SYSTEM_BACKUP_NOTE =
+	Platform.OS === 'ios'
+		? "Your records aren't in iCloud or a phone-to-phone transfer. A new device needs a backup file."
+		: "Your records aren't in your phone's cloud backup. Only a backup file survives a lost phone.";
 
 export function BackupScreen(): ReactNode {
 	const records = useRecords();
 	const formatter = useFormatter();
-	const { updateSettings } = useActions();
-	const { sharing, getNow } = useServices();
-	const showDialog = useShowDialog();
-	const showSavedToast = useSavedToast();
-	const { isBusy, runTask } = useTask();
 	const { lastBackupAt } = records.settings;
 	const header = <ScreenHeader title='Back up and restore' />;
-
-	function recordBackup(createdAt: IsoDateTime): void {
-		runTask(async () => {
-			await updateSettings({ lastBackupAt: createdAt });
-			showSavedToast('Backup saved');
-		});
-	}
-
-	async function shareBackup(): Promise<void> {
-		await yieldToEventLoop();
-		const now = getNow().toISOString();
-		await sharing.shareFile(createBackup(records, now));
-		// The share sheet reports no outcome, so only the user knows whether it was cancelled.
-		showDialog({
-			title: 'Did you save the backup?',
-			message: "It only protects you once it's somewhere other than this device.",
-			choices: [{ label: "Yes, it's saved", onPress: () => recordBackup(now) }],
-			cancelLabel: 'Not yet',
-		});
-	}
 
 	if (records.clients.length === 0 && records.templates.length === 0) {
 		return (
@@ -73,12 +47,7 @@ export function BackupScreen(): ReactNode {
 			header={header}
 			footer={
 				<>
-					<Button
-						label='Back up now'
-						icon='export-variant'
-						isBusy={isBusy}
-						onPress={() => runTask(shareBackup, "Couldn't finish the backup, try again")}
-					/>
+					<CreateBackupButton />
 					<RestoreBackupButton onRestored={returnToQueue} />
 				</>
 			}>
@@ -112,7 +81,7 @@ export function BackupScreen(): ReactNode {
 					<ListRow
 						icon='cloud-off-outline'
 						title='Save it somewhere else'
-						subtitle="Your phone's own cloud backup doesn't include Dueward's data."
+						subtitle={SYSTEM_BACKUP_NOTE}
 					/>
 				</RowGroup>
 			</ScrollContent>

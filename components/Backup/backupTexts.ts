@@ -1,4 +1,12 @@
+import { compact } from 'es-toolkit/array';
+
+import {
+	describeRecordCount,
+	describeRecoveryWarning,
+	describeRepair,
+} from '@/components/Recovery/recoveryTexts';
 import type { Backup } from '@/domain/backup/backup';
+import { summarizeRecovery } from '@/domain/recovery/recoverySummary';
 import type { AppState } from '@/store/appState';
 import type { IsoDateTime, RecordCollections } from '@/types/records';
 import { toIsoDate } from '@/utils/calendar';
@@ -21,6 +29,20 @@ export function describeBackupTime(createdAt: IsoDateTime, formatter: Formatter)
 	return `${date} at ${formatter.formatTime(new Date(createdAt))}`;
 }
 
+/** Returns no paragraph for an intact backup. */
+function describeDamage(backup: Backup, formatter: Formatter): string[] {
+	const summary = summarizeRecovery(backup);
+	const lines = summary.problemGroups.map(
+		(group) =>
+			`${describeRecordCount(group.recordType, group.recordCount, formatter)}: ${describeRepair(group)}`,
+	);
+	if (lines.length === 0) return [];
+	return compact([
+		`Can't be read:\n${lines.join('\n')}`,
+		describeRecoveryWarning(summary, formatter),
+	]);
+}
+
 export function describeRestore(
 	backup: Backup,
 	{ loadStatus, records, context }: AppState,
@@ -31,6 +53,7 @@ export function describeRestore(
 		loadStatus === 'ready' ? describeRecordCounts(records, formatter) : "Data that can't be opened";
 	return [
 		`Backup from ${backupTime}:\n${describeRecordCounts(backup.records, formatter)}`,
+		...describeDamage(backup, formatter),
 		`On this device now:\n${currentCounts}`,
 		"This replaces everything on this device and can't be undone.",
 	].join('\n\n');

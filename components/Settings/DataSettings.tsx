@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useActions, useServices } from '@/context/AppContext';
+import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { returnToQueue } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
@@ -15,7 +15,6 @@ import { toIsoDate } from '@/utils/calendar';
 
 export function DataSettings(): ReactNode {
 	const { eraseRecords } = useActions();
-	const { sharing } = useServices();
 	const { invoices, clients, settings } = useRecords();
 	const { formatCount, formatMediumDate } = useFormatter();
 	const showDialog = useShowDialog();
@@ -27,7 +26,6 @@ export function DataSettings(): ReactNode {
 
 	async function handleErase(): Promise<void> {
 		await eraseRecords();
-		sharing.removeSharedFiles();
 		showSavedToast('All data erased');
 		returnToQueue();
 	}

@@ -1,27 +1,36 @@
 import * as z from 'zod';
 
 import { ValidationError } from '@/domain/errors';
-import { describeCollection, findIntegrityError } from '@/domain/records/integrity';
-import { FORMAT_VERSION, migrateRecords } from '@/domain/records/migrations/migrations';
+import { checkRecords } from '@/domain/records/checkRecords';
+import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
+import { type Recovery, recoverRecords } from '@/domain/recovery/recoverRecords';
+import type { RecoveryContext } from '@/domain/recovery/repairRecord';
 import type { TextFile } from '@/types/files';
-import { type IsoDateTime, type RecordCollections, recordCollectionsSchema } from '@/types/records';
+import { dateTimeSchema, type IsoDateTime, type RecordCollections } from '@/types/records';
+import { type ProgressHandler, scaleProgress } from '@/utils/batches';
 import { toIsoDate } from '@/utils/calendar';
-import { computeChecksum } from '@/utils/checksum';
-import { decodeUtf8 } from '@/utils/utf8';
+import { computeChecksumInBatches } from '@/utils/checksum';
+import { decodeText } from '@/utils/decodeText';
+import { parseJson, stringifyInBatches } from '@/utils/json';
 
-export interface Backup {
+/** `problems` is empty for every file that `createBackup` returns. Format 1 was saved unchecked. */
+export interface Backup extends Recovery {
 	createdAt: IsoDateTime;
-	records: RecordCollections;
 }
 
 const BACKUP_FORMAT = 'dueward-backup';
 const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
-const MAX_BACKUP_MEGABYTES = 100;
+
+/** Above the 128 MB that storage holds on Android. */
+const MAX_BACKUP_MEGABYTES = 200;
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+/** Above the length of the fields that the checksum does not cover. */
+const MAX_HEADER_BYTES = 100;
 
 const MESSAGES = {
 	foreign: "This file isn't a Dueward backup. Choose a file whose name starts with dueward-backup.",
-	unreadable: "This file isn't a Dueward backup, or it's damaged. Choose another copy.",
-	tooLarge: `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
+	fileTooLarge: `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
+	recordsTooLarge: `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB. Export your invoices, delete old ones, then try again.`,
 	incomplete: 'This backup is incomplete or damaged. Download it again, or choose another copy.',
 	newer: 'This backup is from a newer version of Dueward. Update the app, then try again.',
 	edited: 'This backup was changed after it was made. Choose an unedited copy.',
@@ -33,27 +42,52 @@ const versionSchema = z.object({
 });
 
 const envelopeSchema = z.object({
-	createdAt: z.iso.datetime(),
+	createdAt: dateTimeSchema,
 	checksum: z.string(),
-	records: z.unknown(),
+	records: z.looseObject({}),
 });
 
-/** Covers the values and not the file's text, so indentation and line endings do not affect it. */
-function computeBackupChecksum(createdAt: IsoDateTime, records: unknown): string {
-	return computeChecksum(JSON.stringify({ createdAt, records }));
+function rejectBackup(userMessage: string): never {
+	throw new ValidationError('file', userMessage);
 }
 
-export function createBackup(records: RecordCollections, now: IsoDateTime): TextFile {
+/** The checksum covers the values and not the file's text, so indentation does not affect it. */
+async function serializeContents(
+	createdAt: IsoDateTime,
+	records: Record<string, unknown>,
+	onProgress: ProgressHandler,
+): Promise<{ recordsJson: string; checksum: string; byteCount: number }> {
+	const recordsJson = await stringifyInBatches(records, scaleProgress(onProgress, 0, 0.3));
+	await onProgress(0.3);
+	const bytes = new TextEncoder().encode(`{"createdAt":"${createdAt}","records":${recordsJson}}`);
+	const checksum = await computeChecksumInBatches(bytes, scaleProgress(onProgress, 0.3, 1));
+	return { recordsJson, checksum, byteCount: bytes.length };
+}
+
+/**
+ * Applies the checks of a restore first. Rejects with an `InvalidRecordsError` for records that fail
+ * them, and with a `ValidationError` above the size limit.
+ */
+export async function createBackup(
+	records: RecordCollections,
+	now: IsoDateTime,
+	onProgress: ProgressHandler,
+): Promise<TextFile> {
+	const checkedRecords = await checkRecords(records, FORMAT_VERSION, {
+		onProgress: scaleProgress(onProgress, 0, 0.5),
+	});
+	const { recordsJson, checksum, byteCount } = await serializeContents(
+		now,
+		checkedRecords,
+		scaleProgress(onProgress, 0.5, 1),
+	);
+	if (MAX_HEADER_BYTES + byteCount > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);
+
+	const versionFields = `"format":"${BACKUP_FORMAT}","formatVersion":${FORMAT_VERSION}`;
 	return {
 		fileName: `${BACKUP_FORMAT}-${toIsoDate(now)}.json`,
 		mimeType: 'application/json',
-		text: JSON.stringify({
-			format: BACKUP_FORMAT,
-			formatVersion: FORMAT_VERSION,
-			createdAt: now,
-			checksum: computeBackupChecksum(now, records),
-			records,
-		}),
+		text: `{${versionFields},"createdAt":"${now}","checksum":"${checksum}","records":${recordsJson}}`,
 	};
 }
 
@@ -62,48 +96,34 @@ export function isBackupText(text: string): boolean {
 	return BACKUP_START.test(text);
 }
 
-function rejectBackup(userMessage: string): never {
-	throw new ValidationError('file', userMessage);
-}
-
-function parseJson(text: string): unknown {
-	try {
-		return JSON.parse(text.trimStart());
-	} catch {
-		return rejectBackup(isBackupText(text) ? MESSAGES.incomplete : MESSAGES.foreign);
-	}
-}
-
-function parseRecords(value: unknown, formatVersion: number): RecordCollections {
-	try {
-		return recordCollectionsSchema.parse(migrateRecords(value, formatVersion));
-	} catch (error) {
-		if (!(error instanceof z.ZodError)) throw error;
-		const collectionName = describeCollection(String(error.issues[0]?.path[0] ?? 'records'));
-		return rejectBackup(`This backup is damaged: some of its ${collectionName} can't be read.`);
-	}
-}
-
-/** Returns the validated contents of a backup. Throws a `ValidationError` that gives the cause. */
-export function parseBackup({ text }: Pick<TextFile, 'text'>): Backup {
+/** Rejects with a `ValidationError` that gives the cause, unless the file is a backup as it was saved. */
+export async function parseBackup(
+	bytes: Uint8Array,
+	context: RecoveryContext,
+	onProgress: ProgressHandler,
+): Promise<Backup> {
+	const text = decodeText(bytes);
+	await onProgress(0.05);
 	const json = parseJson(text);
+	if (json === undefined && isBackupText(text)) rejectBackup(MESSAGES.incomplete);
+	await onProgress(0.2);
+
 	const { formatVersion } = versionSchema.safeParse(json).data ?? rejectBackup(MESSAGES.foreign);
 	if (formatVersion > FORMAT_VERSION) rejectBackup(MESSAGES.newer);
 
 	const { createdAt, checksum, records } =
 		envelopeSchema.safeParse(json).data ?? rejectBackup(MESSAGES.edited);
-	if (checksum !== computeBackupChecksum(createdAt, records)) rejectBackup(MESSAGES.edited);
+	const contents = await serializeContents(createdAt, records, scaleProgress(onProgress, 0.2, 0.6));
+	if (checksum !== contents.checksum) rejectBackup(MESSAGES.edited);
 
-	const parsedRecords = parseRecords(records, formatVersion);
-	const integrityError = findIntegrityError(parsedRecords);
-	if (integrityError) rejectBackup(`This backup is damaged: ${integrityError}.`);
-	return { createdAt, records: parsedRecords };
+	const recovery = await recoverRecords(
+		{ records, formatVersion, problems: [] },
+		context,
+		scaleProgress(onProgress, 0.6, 1),
+	);
+	return { ...recovery, createdAt };
 }
 
 export function assertBackupSize(byteCount: number): void {
-	if (byteCount > MAX_BACKUP_MEGABYTES * 1024 * 1024) rejectBackup(MESSAGES.tooLarge);
-}
-
-export function decodeBackupFile(bytes: Uint8Array): string {
-	return decodeUtf8(bytes) ?? rejectBackup(MESSAGES.unreadable);
+	if (byteCount > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.fileTooLarge);
 }

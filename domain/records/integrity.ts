@@ -1,93 +1,136 @@
-import { getBalanceStatus, getOutstandingMinor } from '@/domain/invoices/balance';
+import { updateInvoicesInBatches } from '@/domain/records/batchUpdates';
+import { enforceInvoiceIntegrity } from '@/domain/records/invoiceIntegrity';
+import { findClient, findInvoice } from '@/domain/records/recordIndex';
+import { type ProblemHandler, RECORD_NOUNS } from '@/domain/records/recordProblems';
+import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
 import {
-	findClient,
-	findInvoice,
-	type InvoiceRecords,
-	joinInvoiceRecords,
-} from '@/domain/records/recordIndex';
-import { CHILD_COLLECTION_NAMES, type RecordCollections } from '@/types/records';
-import { isCurrencyCode } from '@/utils/currencies';
+	CHILD_COLLECTION_NAMES,
+	type Client,
+	COLLECTION_NAMES,
+	type CollectionName,
+	MAX_LENGTH,
+	type RecordCollections,
+} from '@/types/records';
+import { type ProgressHandler, scaleProgress } from '@/utils/batches';
 import { getMaxAmountMinor } from '@/utils/money';
-import { getComparisonKey } from '@/utils/text';
+import { getComparisonKey, truncateText } from '@/utils/text';
 
-/** Returns the user's word for a key of `RecordCollections`. */
-export function describeCollection(collectionName: string): string {
-	if (collectionName === 'writeOffs') return 'write-offs';
-	return collectionName === 'events' ? 'history entries' : collectionName;
+/** Reports each violation, and returns the records without it. */
+type IntegrityRule = (records: RecordCollections, onProblem: ProblemHandler) => RecordCollections;
+
+type StoredRecord = RecordCollections[CollectionName][number];
+
+export const STAND_IN_CLIENT_NAME = 'Unknown client';
+
+/** A template has no id: its fields other than `body` identify it. */
+function getRecordKey(record: StoredRecord): string {
+	return 'id' in record ? record.id : JSON.stringify({ ...record, body: undefined });
 }
 
-// Each `find` function returns a clause for the user, or undefined when the records are consistent.
+const removeDuplicates: IntegrityRule = (records, onProblem) => {
+	let uniqueRecords = records;
+	for (const name of COLLECTION_NAMES) {
+		const items: StoredRecord[] = records[name];
+		if (new Set(items.map(getRecordKey)).size === items.length) continue;
 
-function hasDuplicates(keys: readonly string[]): boolean {
-	return new Set(keys).size < keys.length;
-}
+		const description = `one of the ${RECORD_NOUNS[name]}s appears twice`;
+		onProblem({ recordType: name, repair: 'corrected', description });
+		const lastItemsByKey = new Map(items.map((item) => [getRecordKey(item), item]));
+		uniqueRecords = { ...uniqueRecords, [name]: [...lastItemsByKey.values()] };
+	}
+	return uniqueRecords;
+};
 
-function findDuplicateError(records: RecordCollections): string | undefined {
-	const { invoices, templates } = records;
-	for (const name of ['clients', 'invoices', ...CHILD_COLLECTION_NAMES] as const) {
-		if (hasDuplicates(records[name].map(({ id }) => id))) {
-			return `one of its ${describeCollection(name)} appears twice`;
+const removeOversizedInvoices: IntegrityRule = (records, onProblem) => {
+	const invoices = records.invoices.filter(({ number, amountMinor, currency }) => {
+		if (amountMinor <= getMaxAmountMinor(currency)) return true;
+
+		const description = `invoice ${number} has too large an amount`;
+		onProblem({ recordType: 'invoices', repair: 'dropped', description });
+		return false;
+	});
+	return { ...records, invoices };
+};
+
+const addStandInClients: IntegrityRule = (records, onProblem) => {
+	const standInsById = new Map<string, Client>();
+	for (const { clientId, number, createdAt } of records.invoices) {
+		if (findClient(records, clientId) || standInsById.has(clientId)) continue;
+
+		const description = `invoice ${number} has no client`;
+		onProblem({ recordType: 'clients', repair: 'replaced', description });
+		const name = `${STAND_IN_CLIENT_NAME} (${number})`;
+		standInsById.set(clientId, { id: clientId, name, createdAt, updatedAt: createdAt });
+	}
+	return { ...records, clients: [...records.clients, ...standInsById.values()] };
+};
+
+const renumberDuplicateInvoices: IntegrityRule = (records, onProblem) => {
+	const usedKeys = new Set<string>();
+
+	/** Returns false when the client already has an invoice with `number`. */
+	function reserveNumber(clientId: string, number: string): boolean {
+		const previousCount = usedKeys.size;
+		return usedKeys.add(`${clientId} ${getComparisonKey(number)}`).size > previousCount;
+	}
+
+	const invoices = records.invoices.map((invoice) => {
+		let { number } = invoice;
+		for (let copyCount = 2; !reserveNumber(invoice.clientId, number); copyCount += 1) {
+			const suffix = ` (${copyCount})`;
+			number = truncateText(invoice.number, MAX_LENGTH.invoiceNumber - suffix.length) + suffix;
+		}
+		if (number === invoice.number) return invoice;
+
+		const description = 'a client has two invoices with the same number';
+		onProblem({ recordType: 'invoices', repair: 'corrected', description, invoiceId: invoice.id });
+		return { ...invoice, number };
+	});
+	return { ...records, invoices };
+};
+
+const removeOrphans: IntegrityRule = (records, onProblem) => {
+	const missingInvoiceIds = new Set<string>();
+	for (const name of CHILD_COLLECTION_NAMES) {
+		const description = `one of the ${RECORD_NOUNS[name]}s belongs to no invoice`;
+		for (const { invoiceId } of records[name]) {
+			if (findInvoice(records, invoiceId)) continue;
+
+			onProblem({ recordType: name, repair: 'dropped', description });
+			missingInvoiceIds.add(invoiceId);
 		}
 	}
-	if (hasDuplicates(templates.map(({ stage }) => stage))) {
-		return 'one of its templates appears twice';
+	if (missingInvoiceIds.size === 0) return records;
+	return replaceInvoiceRecords(records, missingInvoiceIds, []);
+};
+
+/** A rule can rely on those before it. */
+const INTEGRITY_RULES = [
+	removeDuplicates,
+	removeOversizedInvoices,
+	addStandInClients,
+	renumberDuplicateInvoices,
+	removeOrphans,
+];
+
+/**
+ * Checks what the record schemas cannot: unique keys, references and rules across records.
+ * Resolves to `records` with the repair of every problem for which `onProblem` returned.
+ */
+export async function enforceIntegrity(
+	records: RecordCollections,
+	onProblem: ProblemHandler,
+	onProgress: ProgressHandler,
+): Promise<RecordCollections> {
+	let validRecords = records;
+	for (const [index, applyRule] of INTEGRITY_RULES.entries()) {
+		await onProgress((0.5 * index) / INTEGRITY_RULES.length);
+		validRecords = applyRule(validRecords, onProblem);
 	}
 
-	const numberKeys = invoices.map(
-		({ clientId, number }) => `${clientId} ${getComparisonKey(number)}`,
+	return updateInvoicesInBatches(
+		validRecords,
+		(invoiceRecords) => enforceInvoiceIntegrity(invoiceRecords, onProblem),
+		scaleProgress(onProgress, 0.5, 1),
 	);
-	return hasDuplicates(numberKeys) ? 'a client has two invoices with the same number' : undefined;
-}
-
-function findOrphanError(records: RecordCollections): string | undefined {
-	for (const name of CHILD_COLLECTION_NAMES) {
-		const hasOrphan = records[name].some(({ invoiceId }) => !findInvoice(records, invoiceId));
-		if (hasOrphan) return `one of its ${describeCollection(name)} belongs to no invoice`;
-	}
-
-	const orphanInvoice = records.invoices.find(({ clientId }) => !findClient(records, clientId));
-	return orphanInvoice && `invoice ${orphanInvoice.number} has no client`;
-}
-
-function isMissing(items: readonly { id: string }[], id: string | undefined): boolean {
-	return id !== undefined && !items.some((item) => item.id === id);
-}
-
-function hasDanglingEvent({ payments, writeOffs, promises, events }: InvoiceRecords): boolean {
-	return events.some(
-		(event) =>
-			(event.kind === 'payment_logged' && isMissing(payments, event.paymentId)) ||
-			(event.kind === 'written_off' && isMissing(writeOffs, event.writeOffId)) ||
-			('promiseId' in event && isMissing(promises, event.promiseId)),
-	);
-}
-
-function findInvariantError(invoiceRecords: InvoiceRecords): string | undefined {
-	const { invoice, promises } = invoiceRecords;
-	if (!isCurrencyCode(invoice.currency)) return 'has an unknown currency';
-	if (invoice.amountMinor > getMaxAmountMinor(invoice.currency)) return 'has too large an amount';
-	if (invoice.dueDate < invoice.issueDate) return 'is due before its issue date';
-
-	if (getOutstandingMinor(invoiceRecords) < 0) return 'has payments above its amount';
-	if (invoice.status !== 'archived' && invoice.status !== getBalanceStatus(invoiceRecords)) {
-		return "has a status that doesn't match its payments";
-	}
-	if (promises.filter(({ state }) => state === 'open').length > 1) {
-		return 'has more than one open promise';
-	}
-	return hasDanglingEvent(invoiceRecords) ? 'is missing a payment or a promise' : undefined;
-}
-
-function findInvoiceError(records: RecordCollections): string | undefined {
-	for (const invoice of records.invoices) {
-		const error = findInvariantError(joinInvoiceRecords(records, invoice));
-		if (error) return `invoice ${invoice.number} ${error}`;
-	}
-	return undefined;
-}
-
-/** Checks what the record schemas cannot: unique keys, references and rules across records. */
-export function findIntegrityError(records: RecordCollections): string | undefined {
-	if (!isCurrencyCode(records.settings.lastCurrency)) return 'its default currency is unknown';
-	return findDuplicateError(records) ?? findOrphanError(records) ?? findInvoiceError(records);
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { isCurrencyCode } from '@/utils/currencies';
+
 /** Maximum lengths of stored text fields, in UTF-16 code units. */
 export const MAX_LENGTH = {
 	name: 80,
@@ -23,8 +25,9 @@ export type IsoDateTime = string;
  * computed from a stored one still has a four-digit year.
  */
 const STORED_YEAR_PATTERN = /^[1-8]/;
+/** Under 1,000 years, for the same reason. */
+const MAX_DAY_COUNT = 365_000;
 const MAX_DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
-const MAX_DAY_COUNT = 300_000;
 
 export const idSchema = z.string().min(1).max(64);
 export const dateSchema = z.iso.date().regex(STORED_YEAR_PATTERN);
@@ -33,7 +36,7 @@ export const derivedDateSchema = z.iso.date();
 export const dateTimeSchema = z.iso.datetime().max(MAX_DATE_TIME_LENGTH).regex(STORED_YEAR_PATTERN);
 export const dayCountSchema = z.int().min(0).max(MAX_DAY_COUNT);
 export const amountMinorSchema = z.int().positive();
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+export const currencySchema = z.string().length(3).refine(isCurrencyCode);
 export const shortNoteSchema = z.string().max(MAX_LENGTH.shortNote);
 export const longNoteSchema = z.string().max(MAX_LENGTH.longNote);
 export const invoiceNumberSchema = z.string().min(1).max(MAX_LENGTH.invoiceNumber);

@@ -1,30 +1,35 @@
 import fc from 'fast-check';
 
+import releasedBackup from '@/__tests__/fixtures/format1/backup.json';
 import backupFormat1 from '@/__tests__/fixtures/format1/minimalBackup.json';
 import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
+import {
+	buildUncheckedBackupText,
+	createBackupText,
+	parseBackupText,
+} from '@/__tests__/support/backupFile';
 import {
 	buildEventBase,
 	buildClient,
 	buildContext,
 	buildEvent,
 	buildInvoice,
+	buildPause,
 	buildPayment,
 	buildPromise,
 	buildRecords,
 	buildTimestamp,
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
+import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import {
-	assertBackupSize,
-	createBackup,
-	decodeBackupFile,
-	parseBackup,
-} from '@/domain/backup/backup';
+import { ignoreProgress } from '@/dev/recordInput';
+import { assertBackupSize, createBackup, parseBackup } from '@/domain/backup/backup';
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
+import { getJsonFields } from '@/utils/json';
 
 const NOW = buildTimestamp('2027-03-12');
-const BACKUP_TEXT = createBackup(MIGRATED_RECORDS, NOW).text;
+const BACKUP_TEXT = buildUncheckedBackupText(MIGRATED_RECORDS);
 
 const textArbitrary = fc.string({ unit: 'binary', minLength: 1, maxLength: 40 });
 const invoiceArbitrary = fc.record({
@@ -49,35 +54,134 @@ const recordsArbitrary = fc
 		return reconcileAllInvoices(records, buildContext());
 	});
 
+const INVALID_RECORDS: [string, RecordOverrides][] = [
+	["some invoices can't be read", { invoices: [buildInvoice({ amountMinor: 0.5 })] }],
+	['one of the clients appears twice', { clients: [buildClient(), buildClient()] }],
+	[
+		'one of the templates appears twice',
+		{
+			templates: [
+				{ stage: 'firm', body: 'a' },
+				{ stage: 'firm', body: 'b' },
+			],
+		},
+	],
+	['two invoices with the same number', { invoices: buildInvoices({}, { number: 'inv-1' }) }],
+	['INV-1 has no client', { clients: [] }],
+	['payments belongs to no invoice', { payments: [buildPayment({ invoiceId: 'x' })] }],
+	['promises belongs to no invoice', { promises: [buildPromise({ invoiceId: 'x' })] }],
+	['history items belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
+	[
+		'is missing a payment',
+		{ events: [{ ...buildEventBase(), kind: 'payment_logged', paymentId: 'x' }] },
+	],
+	['is missing a payment or a promise', { events: [buildEvent({ promiseId: 'x' })] }],
+	["some invoices can't be read", { invoices: [buildInvoice({ currency: 'ZZZ' })] }],
+	["some settings can't be read", { settings: { lastCurrency: 'ZZZ' } }],
+	['too large an amount', { invoices: [buildInvoice({ amountMinor: 100_000_000_000 })] }],
+	['due before its issue date', { invoices: [buildInvoice({ issueDate: '2027-03-02' })] }],
+	['payments above its amount', { payments: [buildPayment({ amountMinor: 100_001 })] }],
+	["status that doesn't match", { invoices: [buildInvoice({ status: 'paid' })] }],
+	['more than one open promise', { promises: [buildPromise(), buildPromise({ id: 'x' })] }],
+
+	["some invoices can't be read", { invoices: [buildInvoice({ dueDate: '9999-12-31' })] }],
+	["some invoices can't be read", { invoices: [buildInvoice({ issueDate: '0001-01-01' })] }],
+	[
+		"some invoices can't be read",
+		{ invoices: [buildInvoice({ pause: buildPause({ earlierDayCount: 1e9 }) })] },
+	],
+	["some promises can't be read", { promises: [buildPromise({ promisedDate: '9999-12-31' })] }],
+	[
+		"some history items can't be read",
+		{ events: [buildEvent({ at: '9999-12-31T23:59:59.000Z' })] },
+	],
+	[
+		"some history items can't be read",
+		{ events: [buildEvent({ at: `2027-01-01T00:00:00.${'0'.repeat(3_000_000)}Z` })] },
+	],
+];
+
+function buildInvalidRecords(overrides: RecordOverrides) {
+	return buildRecords({ invoices: [buildInvoice()], ...overrides });
+}
+
 describe('createBackup', () => {
-	it('should name the file by date', () => {
-		expect(createBackup(MIGRATED_RECORDS, NOW).fileName).toBe('dueward-backup-2027-03-12.json');
+	it('should name the file by date', async () => {
+		const { fileName } = await createBackup(MIGRATED_RECORDS, NOW, ignoreProgress);
+		expect(fileName).toBe('dueward-backup-2027-03-12.json');
 	});
+
+	it('should write the checksum of format 1 across batches', async () => {
+		const backup: unknown = JSON.parse(await createBackupText(buildRecordHistory(1100)));
+		expect(JSON.parse(buildUncheckedBackupText(getJsonFields(backup).records))).toEqual(backup);
+	});
+
+	it('should report progress that never decreases', async () => {
+		const fractions: number[] = [];
+		await createBackup(
+			buildRecordHistory(1100),
+			NOW,
+			async (fraction) => void fractions.push(fraction),
+		);
+		expect(fractions.length).toBeGreaterThan(20);
+		expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
+	});
+
+	it.each(INVALID_RECORDS)(
+		'should refuse records where %s (%#)',
+		async (description, overrides) => {
+			await expect(createBackupText(buildInvalidRecords(overrides))).rejects.toThrow(description);
+		},
+	);
 });
 
 describe('parseBackup', () => {
-	it('should open a format 1 backup whole', () => {
-		expect(parseBackup({ text: JSON.stringify(backupFormat1) })).toEqual({
+	it('should open a format 1 backup whole', async () => {
+		expect(await parseBackupText(JSON.stringify(backupFormat1))).toEqual({
 			createdAt: '2027-03-12T11:00:00.000Z',
 			records: MIGRATED_RECORDS,
+			problems: [],
 		});
 	});
 
-	it('should return any records that were backed up', () => {
-		const property = fc.property(recordsArbitrary, (records) => {
-			expect(parseBackup(createBackup(records, NOW)).records).toEqual(records);
+	it.each(['1970', '2027', '2099', '2999'])(
+		'should find no problem in a format 1 backup whose timestamps are in %s',
+		async (year) => {
+			const recordsJson = JSON.stringify(releasedBackup.records).replace(
+				/\d{4}(?=-\d\d-\d\dT)/g,
+				year,
+			);
+			const backup = await parseBackupText(buildUncheckedBackupText(JSON.parse(recordsJson), 1));
+			expect(backup.problems).toEqual([]);
+		},
+	);
+
+	it('should return any records that were backed up', async () => {
+		const property = fc.asyncProperty(recordsArbitrary, async (records) => {
+			expect((await parseBackupText(await createBackupText(records))).records).toEqual(records);
 		});
 
-		fc.assert(property, { seed: 1, numRuns: 50 });
+		await fc.assert(property, { seed: 1, numRuns: 50 });
 	});
 
 	it.each([
-		['indentation', JSON.stringify(backupFormat1, null, 4)],
-		['CRLF', JSON.stringify(backupFormat1, null, 2).replaceAll('\n', '\r\n')],
-		['a byte order mark', `\ufeff${BACKUP_TEXT}`],
-		['escaped characters', BACKUP_TEXT.replace('ü', '\\u00fc')],
-	])('should accept a copy saved with %s', (_name, text) => {
-		expect(parseBackup({ text }).records).toEqual(MIGRATED_RECORDS);
+		['indentation', Buffer.from(JSON.stringify(backupFormat1, null, 4))],
+		['CRLF', Buffer.from(JSON.stringify(backupFormat1, null, 2).replaceAll('\n', '\r\n'))],
+		['a byte order mark', Buffer.from(`\ufeff${BACKUP_TEXT}`)],
+		['UTF-16', Buffer.from(`\ufeff${BACKUP_TEXT}`, 'utf16le')],
+		['escaped characters', Buffer.from(BACKUP_TEXT.replace('ü', '\\u00fc'))],
+	])('should accept a copy saved with %s', async (_name, bytes) => {
+		expect((await parseBackup(bytes, buildContext(), ignoreProgress)).records).toEqual(
+			MIGRATED_RECORDS,
+		);
+	});
+
+	it('should drop a field that no schema bounds', async () => {
+		const text = buildUncheckedBackupText({
+			...buildRecords(),
+			clients: [{ ...buildClient(), extra: 'x' }],
+		});
+		expect((await parseBackupText(text)).records.clients).toEqual([buildClient()]);
 	});
 
 	it.each([
@@ -89,54 +193,30 @@ describe('parseBackup', () => {
 		['other JSON', '{"invoices":[]}', "isn't a Dueward backup"],
 		['a CSV file', 'number,client', "isn't a Dueward backup"],
 		['an empty file', '', "isn't a Dueward backup"],
-	])('should refuse %s', (_name, text, expectedMessage) => {
-		expect(() => parseBackup({ text })).toThrow(expectedMessage);
+	])('should refuse %s', async (_name, text, expectedMessage) => {
+		await expect(parseBackupText(text)).rejects.toThrow(expectedMessage);
 	});
 
-	it.each<[string, RecordOverrides]>([
-		["some of its invoices can't be read", { invoices: [buildInvoice({ amountMinor: 0.5 })] }],
-		['one of its clients appears twice', { clients: [buildClient(), buildClient()] }],
-		[
-			'one of its templates appears twice',
-			{
-				templates: [
-					{ stage: 'firm', body: 'a' },
-					{ stage: 'firm', body: 'b' },
-				],
-			},
-		],
-		['two invoices with the same number', { invoices: buildInvoices({}, { number: 'inv-1' }) }],
-		['INV-1 has no client', { clients: [] }],
-		['payments belongs to no invoice', { payments: [buildPayment({ invoiceId: 'x' })] }],
-		['promises belongs to no invoice', { promises: [buildPromise({ invoiceId: 'x' })] }],
-		['history entries belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
-		[
-			'is missing a payment',
-			{ events: [{ ...buildEventBase(), kind: 'payment_logged', paymentId: 'x' }] },
-		],
-		['is missing a payment or a promise', { events: [buildEvent({ promiseId: 'x' })] }],
-		['INV-1 has an unknown currency', { invoices: [buildInvoice({ currency: 'ZZZ' })] }],
-		['default currency is unknown', { settings: { lastCurrency: 'ZZZ' } }],
-		['too large an amount', { invoices: [buildInvoice({ amountMinor: 100_000_000_000 })] }],
-		['due before its issue date', { invoices: [buildInvoice({ issueDate: '2027-03-02' })] }],
-		['payments above its amount', { payments: [buildPayment({ amountMinor: 100_001 })] }],
-		["status that doesn't match", { invoices: [buildInvoice({ status: 'paid' })] }],
-		['more than one open promise', { promises: [buildPromise(), buildPromise({ id: 'x' })] }],
-	])('should refuse inconsistent records: %s', (expectedMessage, overrides) => {
-		const backup = createBackup(buildRecords({ invoices: [buildInvoice()], ...overrides }), NOW);
+	describe.each(INVALID_RECORDS)('an unchecked backup where %s (%#)', (description, overrides) => {
+		const text = buildUncheckedBackupText(buildInvalidRecords(overrides));
 
-		expect(() => parseBackup(backup)).toThrow(expectedMessage);
-	});
-});
+		it('should report the problem', async () => {
+			expect((await parseBackupText(text)).problems[0]?.description).toContain(description);
+		});
 
-describe('decodeBackupFile', () => {
-	it('should refuse bytes that are not UTF-8', () => {
-		expect(() => decodeBackupFile(Uint8Array.of(0xff, 0xd8))).toThrow("isn't a Dueward backup");
+		it('should return records that pass every check', async () => {
+			const { records } = await parseBackupText(text);
+			expect((await parseBackupText(buildUncheckedBackupText(records))).problems).toEqual([]);
+		});
 	});
 });
 
 describe('assertBackupSize', () => {
+	it('should accept all that storage holds on Android', () => {
+		expect(() => assertBackupSize(128 * 1024 * 1024)).not.toThrow();
+	});
+
 	it('should name the limit', () => {
-		expect(() => assertBackupSize(104_857_601)).toThrow('100 MB');
+		expect(() => assertBackupSize(209_715_201)).toThrow('200 MB');
 	});
 });

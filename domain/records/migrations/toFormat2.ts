@@ -7,6 +7,8 @@ import {
 import { migrateEvent } from '@/domain/records/migrations/toFormat2Events';
 import { migratePromises } from '@/domain/records/migrations/toFormat2Promises';
 import { migrateTemplate } from '@/domain/records/migrations/toFormat2Templates';
+import { parseCollections, type ParseOptions } from '@/domain/records/parseCollections';
+import { mapInBatches, scaleProgress } from '@/utils/batches';
 import { countDaysBetween, getLaterDate, toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
 
@@ -27,8 +29,14 @@ function migratePayment(payment: Format1Payment): unknown {
 	return { ...payment, createdAt: toLocalInstant(payment.date, '23:59').toISOString() };
 }
 
-export function migrateToFormat2(format1Records: unknown): unknown {
-	const records = format1Schema.parse(format1Records);
+export async function migrateToFormat2(
+	format1Records: unknown,
+	{ onProgress, repairRecord }: ParseOptions,
+): Promise<unknown> {
+	const records = await parseCollections(format1Schema, format1Records, {
+		repairRecord,
+		onProgress: scaleProgress(onProgress, 0, 0.5),
+	});
 	const eventsByInvoiceId = groupByKey(records.events, ({ invoiceId }) => invoiceId);
 	const promisesByInvoiceId = groupByKey(records.promises, ({ invoiceId }) => invoiceId);
 	const getEvents = (invoiceId: string): Format1Event[] => eventsByInvoiceId.get(invoiceId) ?? [];
@@ -36,17 +44,28 @@ export function migrateToFormat2(format1Records: unknown): unknown {
 	return {
 		writeOffs: [],
 		...records,
-		invoices: records.invoices.map((invoice) => migrateInvoice(invoice, getEvents(invoice.id))),
-		payments: records.payments.map(migratePayment),
+		invoices: await mapInBatches(
+			records.invoices,
+			(invoice) => migrateInvoice(invoice, getEvents(invoice.id)),
+			scaleProgress(onProgress, 0.5, 0.55),
+		),
+		payments: await mapInBatches(
+			records.payments,
+			migratePayment,
+			scaleProgress(onProgress, 0.55, 0.6),
+		),
 		promises: migratePromises(records),
 		templates: records.templates.map((template) =>
 			migrateTemplate(template, records.settings.senderName),
 		),
-		events: records.events.map((event) =>
-			migrateEvent(event, {
-				events: getEvents(event.invoiceId),
-				promises: promisesByInvoiceId.get(event.invoiceId) ?? [],
-			}),
+		events: await mapInBatches(
+			records.events,
+			(event) =>
+				migrateEvent(event, {
+					events: getEvents(event.invoiceId),
+					promises: promisesByInvoiceId.get(event.invoiceId) ?? [],
+				}),
+			scaleProgress(onProgress, 0.6, 1),
 		),
 	};
 }

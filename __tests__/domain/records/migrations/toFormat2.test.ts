@@ -1,12 +1,14 @@
 import backup from '@/__tests__/fixtures/format1/backup.json';
-import { parseBackup } from '@/domain/backup/backup';
+import { parseBackupText } from '@/__tests__/support/backupFile';
+import { ignoreProgress } from '@/dev/recordInput';
 import { describeEvent } from '@/domain/history/eventDescriptions';
 import { migrateRecords } from '@/domain/records/migrations/migrations';
 import { getChildRecord, getInvoiceRecords } from '@/domain/records/recordIndex';
+import type { RecordCollections } from '@/types/records';
 import { createFormatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
-const { records } = parseBackup({ text: JSON.stringify(backup) });
+let records: RecordCollections;
 const formatter = createFormatter({ languageTag: 'en-US', today: '2027-03-15', currencies: [] });
 
 /** Returns the event as format 1 showed it: one sentence with the note, of at most 200 characters. */
@@ -19,6 +21,10 @@ function getHistoryLine(invoiceId: string, eventId: string) {
 }
 
 describe('migrateToFormat2', () => {
+	beforeAll(async () => {
+		({ records } = await parseBackupText(JSON.stringify(backup)));
+	});
+
 	it.each(['clients', 'payments', 'promises', 'settings'] as const)(
 		'should keep every value of the %s',
 		(name) => {
@@ -63,13 +69,13 @@ describe('migrateToFormat2', () => {
 		});
 	});
 
-	it('should not modify its argument', () => {
+	it('should not modify its argument', async () => {
 		const format1Records = structuredClone(backup.records);
-		migrateRecords(format1Records, 1);
+		await migrateRecords(format1Records, 1, { onProgress: ignoreProgress });
 		expect(format1Records).toEqual(backup.records);
 	});
 
-	it("should complete a reminder that has only the specification's fields", () => {
+	it("should complete a reminder that has only the specification's fields", async () => {
 		const reminder = {
 			invoiceId: 'included',
 			at: '2027-02-01T09:00:00.000Z',
@@ -80,7 +86,9 @@ describe('migrateToFormat2', () => {
 			{ ...reminder, id: 'a', step: 1 },
 			{ ...reminder, id: 'b', step: 2 },
 		];
-		expect(migrateRecords({ ...backup.records, events }, 1)).toMatchObject({
+		expect(
+			await migrateRecords({ ...backup.records, events }, 1, { onProgress: ignoreProgress }),
+		).toMatchObject({
 			events: [
 				{ stage: 'friendly', previousStep: 0 },
 				{ stage: 'firm', previousStep: 1 },

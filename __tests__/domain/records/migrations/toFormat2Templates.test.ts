@@ -1,8 +1,8 @@
 import backup from '@/__tests__/fixtures/format1/backup.json';
 import releasedMessages from '@/__tests__/fixtures/format1/messages.json';
+import { parseBackupText } from '@/__tests__/support/backupFile';
 import { buildClient, buildContext } from '@/__tests__/support/builders';
 import { type MessageOptions, renderMessage } from '@/__tests__/support/renderMessage';
-import { parseBackup } from '@/domain/backup/backup';
 import { buildMessage } from '@/domain/messages/messages';
 import { migrateTemplate } from '@/domain/records/migrations/toFormat2Templates';
 import { messageStageSchema } from '@/types/records';
@@ -19,8 +19,8 @@ function renderMigratedBody(body: string, options: MessageOptions = {}) {
 describe('migrateTemplate', () => {
 	it.each(releasedMessages)(
 		'should give the released message "$subject"',
-		({ input, subject, text }) => {
-			const { records } = parseBackup({ text: JSON.stringify(backup) });
+		async ({ input, subject, text }) => {
+			const { records } = await parseBackupText(JSON.stringify(backup));
 			const stage = messageStageSchema.parse(input.stage);
 
 			const message = buildMessage(

@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useRestore } from '@/components/Backup/useRestore';
+import { RecoveryReport } from '@/components/Recovery/RecoveryReport';
+import { useInspection } from '@/components/Recovery/useInspection';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TaskProgress } from '@/components/ui/TaskProgress';
+import { useActions, useServices } from '@/context/AppContext';
+import { useShowDialog } from '@/context/DialogContext';
+import { createStorageDump } from '@/domain/recovery/storageDump';
+import { useSavedToast } from '@/hooks/useSavedToast';
+import { useTask } from '@/hooks/useTask';
+import type { StorageInspection } from '@/store/recordWriter';
+
+interface RecoveryScreenProps {
+	onBack: () => void;
+	/** Called once the records have been recovered, restored or erased. */
+	onResolved?: () => void;
+}
+
+export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): ReactNode {
+	const { eraseRecords } = useActions();
+	const { sharing, getNow } = useServices();
+	const showDialog = useShowDialog();
+	const showSavedToast = useSavedToast();
+	const task = useTask();
+	const restore = useRestore(onResolved);
+	const isBusy = task.isBusy || restore.isBusy;
+	const state = useInspection(isBusy);
+	const header = <ScreenHeader title='Recover my records' onBack={onBack} />;
+
+	function shareStoredData({ storedValues }: StorageInspection): void {
+		task.runTask(
+			() => sharing.shareFile(createStorageDump(storedValues, getNow().toISOString())),
+			"Couldn't create the file, try again",
+		);
+	}
+
+	function confirmRecovery({ records, problems }: StorageInspection): void {
+		const handleConfirm = (): void => restore.restoreRecords(records, 'Records recovered');
+		if (problems.length === 0) return handleConfirm();
+
+		showDialog({
+			title: 'Keep what can be read?',
+			message:
+				"What can't be read is then gone from this device. If you might need it, save it to a file first.",
+			choices: [{ label: 'Recover', onPress: handleConfirm }],
+		});
+	}
+
+	async function handleErase(): Promise<void> {
+		await eraseRecords();
+		showSavedToast('All data erased');
+		onResolved?.();
+	}
+
+	function confirmErase(): void {
+		showDialog({
+			title: 'Start again?',
+			message:
+				"This deletes all of Dueward's data from this device, including what can still be read. A subscription isn't cancelled.",
+			choices: [
+				{
+					label: 'Erase and start again',
+					variant: 'danger',
+					onPress: () => task.runTask(handleErase),
+				},
+			],
+		});
+	}
+
+	if (state.status === 'reading') {
+		return (
+			<Screen header={header}>
+				<ScrollContent>
+					<EmptyState
+						icon='database-search-outline'
+						title='Checking your records'
+						message='Nothing on this device changes until you choose.'>
+						<TaskProgress label='Reading' fraction={state.fraction} />
+					</EmptyState>
+				</ScrollContent>
+			</Screen>
+		);
+	}
+
+	const primaryButton =
+		state.status === 'ready' ? (
+			<Button
+				label={state.inspection.problems.length > 0 ? 'Keep what can be read' : 'Open my records'}
+				icon='check'
+				isBusy={isBusy}
+				onPress={() => confirmRecovery(state.inspection)}
+			/>
+		) : (
+			<Button label='Retry' icon='refresh' isBusy={isBusy} onPress={state.retryInspection} />
+		);
+
+	return (
+		<Screen
+			header={header}
+			isFooterGuardedOnMount
+			footer={restore.progress ? <TaskProgress {...restore.progress} /> : primaryButton}>
+			<ScrollContent>
+				{state.status === 'ready' ? (
+					<RecoveryReport inspection={state.inspection} />
+				) : (
+					<Banner
+						icon='database-alert-outline'
+						tone='warning'
+						message="The device's storage didn't respond, and nothing was changed. If Retry doesn't help, restart your device."
+					/>
+				)}
+				<View>
+					<SectionHeader title='Other options' />
+					<RowGroup>
+						{state.status === 'ready' && (
+							<ListRow
+								icon='content-save-outline'
+								title='Save the data to a file'
+								subtitle="Includes what can't be read. It isn't encrypted."
+								onPress={() => shareStoredData(state.inspection)}
+							/>
+						)}
+						<ListRow
+							icon='backup-restore'
+							title='Restore a backup'
+							subtitle='Use a backup file instead'
+							onPress={restore.restoreBackup}
+						/>
+						<ListRow
+							icon='trash-can-outline'
+							tone='danger'
+							title='Start again'
+							subtitle='Erase everything and begin with no invoices'
+							onPress={confirmErase}
+						/>
+					</RowGroup>
+				</View>
+			</ScrollContent>
+		</Screen>
+	);
+}
