@@ -49,7 +49,7 @@ export function ScheduleForm(): ReactNode {
 				))}
 			</RowGroup>
 			<AppText variant='footnote' color='textMuted' className='px-1'>
-				A reminder always waits {MIN_REMINDER_INTERVAL_DAYS} days after your last message or call.
+				Reminders always stay at least {MIN_REMINDER_INTERVAL_DAYS} days apart.
 			</AppText>
 			<RowGroup>
 				<Controller

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import { SHORT_STAGE_LABELS, STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
 import { AppText } from '@/components/ui/AppText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Schedule } from '@/domain/followUp/schedule';
 import { REMINDER_STEPS, STEP_STAGES } from '@/domain/followUp/sequence';
-import { STAGE_LABELS } from '@/domain/followUp/stages';
 import type { ScheduleValues } from '@/domain/forms/scheduleForm';
 import { useLayout } from '@/hooks/useLayout';
 import type { ReminderStep } from '@/types/records';
@@ -26,10 +25,10 @@ export function StepDaysRow({ form, step }: StepDaysRowProps): ReactNode {
 	const nextStep = REMINDER_STEPS.find((candidate) => candidate > step);
 	return (
 		<View className={isTextLarge ? undefined : 'flex-row gap-3'}>
-			<View className='shrink grow'>
+			<View className={isTextLarge ? undefined : 'flex-1'}>
 				<ListRow
 					{...STAGE_APPEARANCES[stage]}
-					title={STAGE_LABELS[stage]}
+					title={SHORT_STAGE_LABELS[stage]}
 					subtitle={`Step ${step}`}
 				/>
 			</View>
