@@ -4,7 +4,7 @@ import { buildEvent, buildInvoice, buildTimestamp } from '@/__tests__/support/bu
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
-import { getButton, getHeading, getQueueRows } from '@/__tests__/support/screenQueries';
+import { getButton, getHeading, getQueueRows, getRadio } from '@/__tests__/support/screenQueries';
 
 /** The final reminder for EUR 1,000.00 was sent on 1 April, 5 days ago. */
 async function openWhatsNext(route?: string) {
@@ -32,6 +32,24 @@ describe("What's next", () => {
 		await pressButton('Save payment');
 
 		expect(getHeading('All paid')).toBeOnTheScreen();
+	});
+
+	it('should open Message Preview on Call', async () => {
+		await openWhatsNext();
+
+		await pressButton('Call the client');
+
+		expect(getRadio('Call')).toBeChecked();
+	});
+
+	it('should share the history as a PDF', async () => {
+		const { services } = await openWhatsNext();
+
+		await pressButton('Share the history');
+
+		expect(services.sharing.getSharedItems()).toMatchObject([
+			{ fileName: 'Invoice history INV-1 2027-04-06.pdf' },
+		]);
 	});
 
 	it('should snooze the invoice for two weeks', async () => {

@@ -12,7 +12,7 @@ import { joinDetails } from '@/utils/text';
 
 function describeSchedule({ stepDays, skipWeekends }: Schedule): string {
 	const days = `${stepDays[1]}, ${stepDays[2]}, ${stepDays[3]} and ${stepDays[4]} days overdue`;
-	return joinDetails(days, skipWeekends ? 'weekdays only' : undefined);
+	return joinDetails(days, skipWeekends ? 'skips weekends' : undefined);
 }
 
 export function MessageSettings(): ReactNode {

@@ -35,21 +35,8 @@ export function appendEvent(
 	return { ...invoiceRecords, events: [...invoiceRecords.events, event] };
 }
 
-export function getSentReminders(events: readonly FollowUpEvent[]): ReminderEvent[] {
-	return events.filter((event) => event.kind === 'reminder_sent');
-}
-
-export function findLastSentReminder(events: readonly FollowUpEvent[]): ReminderEvent | undefined {
-	return findLatest(getSentReminders(events), (event) => event.at);
-}
-
 // Every save rebuilds the queue, and converting to the local date is slow.
 export const getEventDate = memoizeByReference((event: FollowUpEvent) => toIsoDate(event.at));
-
-export function findLastSentDate(events: readonly FollowUpEvent[]): IsoDate | undefined {
-	const reminder = findLastSentReminder(events);
-	return reminder && getEventDate(reminder);
-}
 
 /** Returns the reminders and calls to the invoice's current client, in the order of recording. */
 export function getContacts(events: readonly FollowUpEvent[]): ContactEvent[] {

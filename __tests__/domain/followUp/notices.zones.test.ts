@@ -133,6 +133,16 @@ describe('planNotices', () => {
 			]);
 		});
 
+		it("should plan a payment plan's current instalment", () => {
+			const scenario = createScenario({ today: '2027-03-30' });
+			scenario.savePromise('2027-03-31', { amountMinor: 40_000, interval: 'monthly' });
+			scenario.logPayment(80_000);
+			expect(getSchedule(scenario)).toEqual([
+				'promise 2027-05-31 09:00',
+				'follow_up 2027-06-01 09:00',
+			]);
+		});
+
 		it('should show only the invoice number with the reason', () => {
 			expect(getFirstNotices(createPromisedScenario()).map(({ text }) => text)).toEqual([
 				'INV-1: Payment promised today',
