@@ -59,7 +59,7 @@ export function WhatsNextSheet({
 	const resumeDate = applyWeekendRule(addCalendarDays(today, SNOOZE_DAYS), schedule);
 	const amount = formatter.formatMoney(getOutstandingMinor(invoiceRecords), currency);
 
-	function handleCall(): void {
+	function openCallView(): void {
 		onClose();
 		openMessage(invoiceId, 'call');
 	}
@@ -102,7 +102,7 @@ export function WhatsNextSheet({
 					tone='info'
 					title='Call the client'
 					subtitle='Ask for a date'
-					onPress={handleCall}
+					onPress={openCallView}
 				/>
 				<ListRow
 					icon='clock-outline'

@@ -1,9 +1,13 @@
 import { buildClient, buildPause } from '@/__tests__/support/builders';
-import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import { getOmittedInvoices, isIncludeSuggested } from '@/domain/followUp/combinedMessages';
+import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
+import { getOmittedInvoices, isIncludeOnByDefault } from '@/domain/followUp/combinedMessages';
+
+function getIncludeDefault({ getRecords, getQueue, getInvoice, getContext }: Scenario) {
+	return isIncludeOnByDefault(getRecords(), getQueue(), getInvoice(), getContext().today);
+}
 
 describe('combinedMessages', () => {
-	describe('isIncludeSuggested', () => {
+	describe('isIncludeOnByDefault', () => {
 		const clients = [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })];
 
 		it.each([
@@ -16,8 +20,22 @@ describe('combinedMessages', () => {
 		] as const)('should return %s when the other invoice %s', (expected, _description, fields) => {
 			const invoices = buildInvoices({ dueDate: '2027-02-20' }, fields);
 			const scenario = createScenario({ clients, invoices });
-			expect(isIncludeSuggested(scenario.getQueue(), scenario.getInvoice())).toBe(expected);
+			expect(getIncludeDefault(scenario)).toBe(expected);
 		});
+
+		it.each([
+			[true, 'listed', ['invoice-2']],
+			[false, 'left out', []],
+		])(
+			'should return %s for a final reminder when the firm one %s a waiting invoice',
+			(expected, _description, includedInvoiceIds) => {
+				const invoices = buildInvoices({}, { dueDate: '2027-04-01', sequenceStep: 2 });
+				const scenario = createScenario({ today: '2027-04-10', invoices });
+				scenario.markSent('firm', { includedInvoiceIds });
+				scenario.setToday('2027-04-15');
+				expect(getIncludeDefault(scenario)).toBe(expected);
+			},
+		);
 	});
 
 	describe('getOmittedInvoices', () => {
