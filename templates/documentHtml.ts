@@ -50,7 +50,7 @@ h2 { margin: 22pt 0 4pt; font-size: 12pt; break-after: avoid; overflow-wrap: any
 p { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
 .columns { display: flex; flex-wrap: wrap; gap: 10pt; margin-top: 16pt; }
 .columns:empty { display: none; }
-.columns > div { flex: 1 1 140pt; }
+.columns > div { flex: 1 1 110pt; }
 .label, th { color: ${textMuted}; font-size: 8pt; font-weight: 600; letter-spacing: 0.4pt; text-transform: uppercase; }
 .name { font-size: 12pt; font-weight: 600; }
 .panel { padding: 10pt 12pt; border-radius: 6pt; background: ${background}; break-inside: avoid; }
@@ -62,7 +62,7 @@ tr { break-inside: avoid; }
 th, td { padding: 5pt 0 5pt 8pt; border-bottom: 0.5pt solid ${border}; text-align: left; vertical-align: baseline; }
 th:first-child, td:first-child { padding-left: 0; }
 .invoice { width: 22%; min-width: 54pt; overflow-wrap: anywhere; }
-.amount, .total td { text-align: right; white-space: nowrap; }
+.amount { text-align: right; white-space: nowrap; }
 .total td { border-top: 1pt solid ${text}; border-bottom: 0; font-size: 10pt; font-weight: 700; }
 .total { break-before: avoid; }`;
 
@@ -80,6 +80,7 @@ function renderField(field: DocumentField | undefined, className: string): strin
 }
 
 function renderPanel(panel: DocumentPanel): string {
+	if (!panel.value) return '';
 	return `<div class="panel">${renderField(panel, 'balance')}${renderParagraph('overdue', panel.warning)}</div>`;
 }
 

@@ -54,7 +54,8 @@ export function TemplatesScreen(): ReactNode {
 					))}
 				</RowGroup>
 				<AppText variant='footnote' color='textMuted' className='px-1'>
-					Each message starts from its template. You can still edit it before you send it.
+					Each message starts from its template. You can still edit it before you send it. An edited
+					template also replaces the shorter wording for Text and WhatsApp.
 				</AppText>
 			</ScrollContent>
 		</Screen>

@@ -21,7 +21,7 @@ export function buildHistoryFile(
 	const client = getClient(records, invoice.clientId);
 	const localizer = createLocalizer(records, getClientLanguage(client, context.locale), context);
 	const { labels, history } = localizer.texts;
-	const balance = getBalance(invoiceRecords);
+	const { receivedMinor, writtenOffMinor, outstandingMinor } = getBalance(invoiceRecords);
 	const formatAmount = (amountMinor: number): string =>
 		localizer.formatMoney(amountMinor, invoice.currency);
 
@@ -37,7 +37,7 @@ export function buildHistoryFile(
 			entry.description,
 			entry.amountMinor === undefined ? '' : formatAmount(entry.amountMinor),
 		]),
-		total: { label: labels.balanceDue, amount: formatAmount(balance.outstandingMinor) },
+		total: { label: labels.balanceDue, amount: formatAmount(outstandingMinor) },
 	};
 	const html = renderDocumentHtml({
 		language: localizer.language,
@@ -48,9 +48,13 @@ export function buildHistoryFile(
 			{ label: labels.sender, value: records.settings.senderName },
 		],
 		panels: [
-			{ label: labels.amount, value: formatAmount(balance.amountMinor) },
-			{ label: labels.paid, value: formatAmount(balance.receivedMinor) },
-			{ label: labels.balanceDue, value: formatAmount(balance.outstandingMinor) },
+			{ label: labels.amount, value: formatAmount(invoice.amountMinor) },
+			{ label: labels.paid, value: formatAmount(receivedMinor) },
+			{
+				label: labels.credited,
+				value: writtenOffMinor > 0 ? formatAmount(writtenOffMinor) : undefined,
+			},
+			{ label: labels.balanceDue, value: formatAmount(outstandingMinor) },
 		],
 		tables: [table],
 	});
