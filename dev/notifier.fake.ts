@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { Notifier } from '@/services/notifier';
+import { canSchedule, type Notifier } from '@/services/notifier';
 import type { ScheduledNotice } from '@/types/notices';
 import { compareDates } from '@/utils/calendar';
 
@@ -27,14 +27,16 @@ export interface FakeNotifier extends Notifier {
 }
 
 interface FakeNotifierOptions {
+	getNow: () => Date;
 	initialPermission?: NotificationPermission;
 	onPermissionChange?: (permission: NotificationPermission) => void;
 }
 
 export function createFakeNotifier({
+	getNow,
 	initialPermission = 'undetermined',
 	onPermissionChange,
-}: FakeNotifierOptions = {}): FakeNotifier {
+}: FakeNotifierOptions): FakeNotifier {
 	const noticesByLocalId = new Map<string, ScheduledNotice>();
 	const tapHandlers = new Set<(invoiceId: string) => void>();
 	let deliveredNotices: ScheduledNotice[] = [];
@@ -74,7 +76,7 @@ export function createFakeNotifier({
 		hasPermission: async () => permission === 'granted',
 		getScheduled: async () => getScheduledNotices(),
 		async schedule(notice) {
-			noticesByLocalId.set(notice.localId, notice);
+			if (canSchedule(notice, getNow())) noticesByLocalId.set(notice.localId, notice);
 		},
 		async cancel(localId) {
 			noticesByLocalId.delete(localId);

@@ -60,7 +60,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
 			isPro ? { isPro: true, checkedAt: now.toISOString() } : undefined,
 		),
 		billing,
-		notifier: createFakeNotifier(),
+		notifier: createFakeNotifier({ getNow }),
 		sharing: createFakeSharing(),
 		filePicker: createFakeFilePicker(),
 		appLauncher: createFakeAppLauncher(),

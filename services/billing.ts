@@ -29,7 +29,10 @@ export class StoreUnavailable extends Error {
 	override name = 'StoreUnavailable';
 }
 
-/** Every asynchronous method rejects with `StoreUnavailable` when the store cannot be reached. */
+/**
+ * A method rejects with `StoreUnavailable` when the store cannot be reached. On iOS, `getEntitlement`
+ * then answers from the device instead, and `restore` can report `cancelled`.
+ */
 export interface Billing {
 	/** Returns the monthly product, then the annual product. */
 	getProducts(): Promise<Product[]>;

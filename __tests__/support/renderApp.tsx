@@ -13,6 +13,7 @@ import {
 	type FakeServices,
 	type FakeServicesOptions,
 } from '@/dev/services.fake';
+import type { Services } from '@/services/services';
 import { type AppStore, createAppStore } from '@/store/appStore';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -37,10 +38,11 @@ export interface RenderedApp {
 	relaunchApp: (options?: LaunchOptions) => Promise<RenderedApp>;
 }
 
-async function launchApp(
-	services: FakeServices,
+/** Renders the real routes with a new store, and resolves once the app has loaded. */
+export async function renderRoutes(
+	services: Omit<Services, 'DateTimeDialog'>,
 	options: LaunchOptions = {},
-): Promise<RenderedApp> {
+) {
 	const windowSize = { ...PHONE_WINDOW, ...options.window };
 	Dimensions.set({ window: windowSize, screen: windowSize });
 
@@ -55,7 +57,11 @@ async function launchApp(
 		),
 	});
 	await advanceTime(0);
+	return { store, getPathname };
+}
 
+async function launchApp(services: FakeServices, options?: LaunchOptions): Promise<RenderedApp> {
+	const { store, getPathname } = await renderRoutes(services, options);
 	return {
 		user: userEvent.setup({ advanceTimers: advanceTime }),
 		services,

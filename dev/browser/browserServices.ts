@@ -53,6 +53,7 @@ export function createBrowserServices(): BrowserServices {
 			onAccountChange: storeAccount.writeValue,
 		}),
 		notifier: createFakeNotifier({
+			getNow: clock.getNow,
 			initialPermission: permission.readValue(),
 			onPermissionChange: permission.writeValue,
 		}),

@@ -3,13 +3,10 @@ import { Platform } from 'react-native';
 import * as Notifications from 'expo-notifications';
 import * as z from 'zod';
 
-import type { Notifier } from '@/services/notifier';
+import { canSchedule, type Notifier } from '@/services/notifier';
 import type { ScheduledNotice } from '@/types/notices';
 
 const CHANNEL_ID = 'reminders';
-
-/** iOS truncates the fire time to whole seconds, and it must then still be in the future. */
-const MIN_LEAD_TIME_MS = 2000;
 
 const noticeSchema = z.object({
 	localId: z.string(),
@@ -56,15 +53,18 @@ async function getScheduled(): Promise<ScheduledNotice[]> {
 }
 
 async function scheduleNotice(notice: ScheduledNotice): Promise<void> {
-	const date = new Date(notice.fireAt);
-	if (date.getTime() < Date.now() + MIN_LEAD_TIME_MS) return;
+	if (!canSchedule(notice, new Date())) return;
 
 	// The permission can be granted in system settings, without `requestPermission`.
 	await createChannel();
 	await Notifications.scheduleNotificationAsync({
 		identifier: notice.localId,
 		content: { body: notice.text, sound: true, data: { ...notice } },
-		trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+		trigger: {
+			type: Notifications.SchedulableTriggerInputTypes.DATE,
+			date: new Date(notice.fireAt),
+			channelId: CHANNEL_ID,
+		},
 	});
 }
 

@@ -1,6 +1,5 @@
 import type {
 	PricingPhase,
-	StoreBillingModule,
 	StoreErrorCode,
 	StoreOffer,
 	StoreProduct,
@@ -47,22 +46,12 @@ export function buildStoreError(code: StoreErrorCode): Error {
 	return Object.assign(new Error(`native call rejected with code ${code}`), { code });
 }
 
-/** Creates a store with both base plans and no purchases, in which buying succeeds. */
-export function createStoreMock(introductoryOffers: StoreOffer[]): jest.Mocked<StoreBillingModule> {
+/** Builds both products with their base plans, in another order than the app shows them. */
+export function buildProducts(...introductoryOffers: StoreOffer[]): StoreProduct[] {
 	const annualOffer = { token: 'annual-token', isEligible: true, phases: [ANNUAL_PHASE] };
 	const monthlyOffer = { token: 'monthly-token', isEligible: true, phases: [MONTHLY_PHASE] };
-	const products: StoreProduct[] = [
+	return [
 		{ id: PRODUCT_IDS.annual, offers: [annualOffer] },
 		{ id: PRODUCT_IDS.monthly, offers: [monthlyOffer, ...introductoryOffers] },
 	];
-
-	return {
-		getProducts: jest.fn((ids) => Promise.resolve(products.filter(({ id }) => ids.includes(id)))),
-		getPurchases: jest.fn().mockResolvedValue([]),
-		restorePurchases: jest.fn().mockResolvedValue([]),
-		purchaseProduct: jest.fn().mockResolvedValue([buildPurchase()]),
-		acknowledgePurchase: jest.fn().mockResolvedValue(undefined),
-		openSubscriptionManagement: jest.fn().mockResolvedValue(undefined),
-		addListener: jest.fn(),
-	};
 }
