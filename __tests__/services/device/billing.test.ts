@@ -58,17 +58,6 @@ describe('createDeviceBilling', () => {
 	});
 
 	describe('purchase', () => {
-		it('should buy the trial offer that it displays', async () => {
-			jest
-				.spyOn(nativeModule, 'getProducts')
-				.mockResolvedValue(buildProducts(buildIntroductoryOffer()));
-			const purchaseProduct = jest.spyOn(nativeModule, 'purchaseProduct');
-
-			await billing.purchase(PRODUCT_IDS.monthly);
-
-			expect(purchaseProduct).toHaveBeenCalledWith('dueward.pro.monthly', 'introductory-token');
-		});
-
 		it('should fail when the transaction is unverified', async () => {
 			jest
 				.spyOn(nativeModule, 'purchaseProduct')
@@ -126,6 +115,14 @@ describe('createDeviceBilling', () => {
 			jest.replaceProperty(Platform, 'OS', 'android');
 			device = createMockDevice();
 			({ billing } = device.createServices());
+		});
+
+		it('should buy the trial offer that it displays', async () => {
+			const purchaseProduct = jest.spyOn(device.store.nativeModule, 'purchaseProduct');
+
+			await billing.purchase(PRODUCT_IDS.monthly);
+
+			expect(purchaseProduct).toHaveBeenCalledWith('dueward.pro.monthly', 'introductory-token');
 		});
 
 		it('should acknowledge a new purchase', async () => {

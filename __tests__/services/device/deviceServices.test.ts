@@ -13,6 +13,8 @@ jest.mock('expo-haptics', () => ({
 	notificationAsync: jest.fn().mockResolvedValue(undefined),
 }));
 
+const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
 describe('createDeviceServices', () => {
 	describe('entitlementStorage', () => {
 		it('should restrict the cache to this device', async () => {
@@ -26,7 +28,7 @@ describe('createDeviceServices', () => {
 			expect(secureStore.setItemAsync).toHaveBeenCalledWith(
 				'dueward.entitlement',
 				expect.any(String),
-				{ keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
+				{ keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
 			);
 		});
 

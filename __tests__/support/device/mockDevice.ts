@@ -19,7 +19,10 @@ jest.mock('expo-clipboard', () => ({ __esModule: true }));
 jest.mock('expo-localization', () => ({ __esModule: true }));
 jest.mock('expo-notifications', () => ({ __esModule: true }));
 jest.mock('expo-print', () => ({ __esModule: true }));
-jest.mock('expo-secure-store', () => ({ __esModule: true }));
+jest.mock('expo-secure-store', () => ({
+	__esModule: true,
+	AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+}));
 jest.mock('expo-sharing', () => ({ __esModule: true }));
 jest.mock('expo-sms', () => ({ __esModule: true }));
 
@@ -41,7 +44,6 @@ const DEFAULT_LOCALE = {
 function createSecureStoreMock() {
 	const items = new Map<string, string>();
 	return {
-		AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
 		getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
 		setItemAsync: jest.fn(async (key: string, value: string) => items.set(key, value)),
 	};
