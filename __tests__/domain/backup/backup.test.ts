@@ -75,7 +75,10 @@ const INVALID_RECORDS: [string, RecordOverrides][] = [
 		'is missing a payment',
 		{ events: [{ ...buildEventBase(), kind: 'payment_logged', paymentId: 'x' }] },
 	],
-	['is missing a payment or a promise', { events: [buildEvent({ promiseId: 'x' })] }],
+	[
+		'is missing a payment or a promise',
+		{ events: [{ ...buildEventBase(), kind: 'promise_broken', promiseId: 'x' }] },
+	],
 	["some invoices can't be read", { invoices: [buildInvoice({ currency: 'ZZZ' })] }],
 	["some settings can't be read", { settings: { lastCurrency: 'ZZZ' } }],
 	['too large an amount', { invoices: [buildInvoice({ amountMinor: 100_000_000_000 })] }],
