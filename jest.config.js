@@ -28,6 +28,7 @@ const ES_MODULE_PACKAGES = '@exodus/bytes|ensure-string';
 const COMMONJS_TRANSFORMER = [ESBUILD_TRANSFORMER, { supported: { 'dynamic-import': false } }];
 const ES_MODULE_TRANSFORMS = {
 	[`/node_modules/(${ES_MODULE_PACKAGES})/.+\\.js$`]: COMMONJS_TRANSFORMER,
+	'/domain/clients/phoneNumbers\\.ts$': COMMONJS_TRANSFORMER,
 	'/domain/import/sources/.+\\.ts$': COMMONJS_TRANSFORMER,
 };
 

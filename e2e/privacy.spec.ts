@@ -24,7 +24,7 @@ test.describe('a session that opens every screen', () => {
 		await pressButtons(page, /^Your details/, 'Back', /^Message templates/, 'Back');
 		await pressButtons(page, /^Import invoices/, 'Back', /^Export/, /^Export/, 'Back');
 		await pressButtons(page, /^Back up and restore/, /^Back up/, "Yes, it's saved");
-		await pressButtons(page, 'Back', 'Privacy');
+		await pressButtons(page, 'Back', 'Privacy Policy');
 		await getVisibleText(page, 'No account, no tracking').waitFor();
 
 		expect([...requestedOrigins]).toEqual([baseURL]);

@@ -75,6 +75,15 @@ describe('channels', () => {
 		]);
 	});
 
+	it('should shorten the text for Text', async () => {
+		await renderPreview();
+		const longText = getFieldValue('Message');
+
+		await pressRadio('Text');
+
+		expect(getFieldValue('Message').length).toBeLessThan(longText.length);
+	});
+
 	it('should keep an edited text in another channel', async () => {
 		await renderPreview();
 		const editedText = `${getFieldValue('Message')} See you soon.`;

@@ -89,7 +89,7 @@ describe('language', () => {
 		await pressRadio('German');
 		await pressButton('Discard');
 
-		expect(getFieldValue('Message')).toContain('INV-1');
+		expect(getFieldValue('Message')).toContain('Rechnung INV-1');
 	});
 });
 

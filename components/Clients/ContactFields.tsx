@@ -27,7 +27,7 @@ export function ContactFields({ form, onNext }: ContactFieldsProps): ReactNode {
 				control={control}
 				name='phone'
 				label='Phone (optional)'
-				placeholder='With + and the country code if abroad'
+				placeholder='With the country code if abroad'
 				inputMode='tel'
 				onNext={() => form.setFocus('greetingName')}
 			/>

@@ -32,7 +32,7 @@ export function ContactLink({ channel, address }: ContactLinkProps): ReactNode {
 	}
 
 	async function openApp(): Promise<void> {
-		const url = channel === 'email' ? buildEmailUrl(address) : buildCallUrl(address);
+		const url = channel === 'email' ? buildEmailUrl(address) : await buildCallUrl(address);
 		if (await appLauncher.openUrl(url)) return;
 		showDialog({
 			title: missingAppTitle,

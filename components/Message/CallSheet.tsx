@@ -26,7 +26,7 @@ const OUTCOME_ROWS: OutcomeRow[] = [
 	{
 		outcome: 'promised',
 		title: 'Promised a date',
-		subtitle: 'Record it next, and follow-ups wait',
+		subtitle: 'Reminders wait until then',
 		icon: 'handshake-outline',
 		tone: 'success',
 	},
@@ -61,7 +61,7 @@ export function CallSheet({ invoiceRecords, onSave, onClose }: CallSheetProps): 
 			onClose={() => confirmDiscard(onClose)}>
 			<TextField
 				label='Note (optional)'
-				placeholder='Who you reached, and what they said'
+				placeholder='What was said'
 				returnKeyType='done'
 				value={note}
 				error={validateCall({ invoiceId, outcome: 'spoke', note }).note}

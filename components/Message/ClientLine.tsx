@@ -45,7 +45,7 @@ export const ClientLine = memo(function ClientLine({
 }: ClientLineProps): ReactNode {
 	const context = useQueryContext();
 	const { today, formatter } = context;
-	const { isTextLarge } = useLayout();
+	const { isCompact, isTextLarge } = useLayout();
 	const { invoice } = invoiceRecords;
 	const balance = getInvoiceBalance(invoiceRecords, today);
 	const lastContact = findLastContact(useRecords(), client.id, today);
@@ -58,7 +58,7 @@ export const ClientLine = memo(function ClientLine({
 
 	return (
 		<View className='flex-row items-center gap-3'>
-			{!isTextLarge && <Avatar name={client.name} />}
+			{!isCompact && <Avatar name={client.name} />}
 			<View className='flex-1'>
 				<SpreadRow>
 					<AppText

@@ -50,7 +50,7 @@ export function MessageBanner({ invoiceRecords, draft, onRewrite }: MessageBanne
 			<Banner
 				icon='alert-outline'
 				tone='warning'
-				message="Your wording is kept, so the text doesn't show everything you just saved. Check it before you send it.">
+				message='Your wording is kept, so the text may not match what you just saved. Check its amount and details.'>
 				<TextButton label='Use a new draft' onPress={onRewrite} />
 			</Banner>
 		);

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { QuietActions } from '@/components/ui/QuietActions';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -42,7 +43,9 @@ export function NextMessageScreen({ progress, isAfterPayment }: NextMessageScree
 			footer={
 				<>
 					<Button label='Next message' icon='arrow-right' onPress={handleNext} />
-					<Button label='Done for now' variant='secondary' onPress={closeScreen} />
+					<QuietActions
+						actions={[{ label: 'Done for now', icon: 'check', onPress: closeScreen }]}
+					/>
 				</>
 			}>
 			<ScrollContent>

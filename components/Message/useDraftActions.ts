@@ -66,12 +66,12 @@ export function useDraftActions({
 		const { email, phone } = client;
 		const { text } = message;
 		if (channel === 'text') {
-			return appLauncher.openSmsDraft({ phoneNumber: phone && getDialNumber(phone), text });
+			return appLauncher.openSmsDraft({ phoneNumber: phone && (await getDialNumber(phone)), text });
 		}
 		const url =
 			channel === 'email'
 				? buildEmailDraftUrl(email, message)
-				: buildWhatsAppDraftUrl(phone, text, regionCode);
+				: await buildWhatsAppDraftUrl(phone, text, regionCode);
 		return (await appLauncher.openUrl(url)) ? 'opened' : 'unavailable';
 	}
 
@@ -96,7 +96,8 @@ export function useDraftActions({
 
 	function startCall(phone: string): void {
 		runTask(async () => {
-			if (await appLauncher.openUrl(buildCallUrl(phone))) {
+			const url = await buildCallUrl(phone);
+			if (await appLauncher.openUrl(url)) {
 				onLogCall();
 				return;
 			}

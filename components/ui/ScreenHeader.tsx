@@ -32,7 +32,7 @@ export function ScreenHeader({
 	const sideClassName = children ? 'w-[88px]' : 'w-11';
 	return (
 		<View className='h-14 flex-row items-center px-1.5'>
-			<View className={link ? 'w-[104px] shrink' : sideClassName}>
+			<View className={link ? 'w-11 max-w-[104px] grow' : sideClassName}>
 				<IconButton icon='chevron-left' label='Back' onPress={onBack} />
 			</View>
 			<View className={link ? 'grow' : 'flex-1'}>
@@ -60,7 +60,7 @@ export function ScreenHeader({
 				<Touchable
 					role='button'
 					onPress={link.onPress}
-					className='h-11 min-w-[104px] items-end justify-center pr-2.5 active:opacity-50'>
+					className='min-h-11 min-w-[104px] shrink items-end justify-center pl-2 pr-2.5 active:opacity-50'>
 					<AppText variant='smallLabel' color='info' maxFontSizeMultiplier={MAX_FONT_SCALE}>
 						{link.label}
 					</AppText>

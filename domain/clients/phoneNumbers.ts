@@ -1,12 +1,15 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-
 import { removePhonePunctuation } from '@/domain/clients/contacts';
 
 /**
  * Returns `phone` in E.164 form, such as `+447700900123`. A local number takes the country code of
  * `regionCode`. Returns undefined when the country is unknown or has no number of that length.
  */
-export function findInternationalNumber(phone: string, regionCode?: string): string | undefined {
+export async function findInternationalNumber(
+	phone: string,
+	regionCode?: string,
+): Promise<string | undefined> {
+	// Loaded on first use, because its metadata would delay the opening of a screen.
+	const { isSupportedCountry, parsePhoneNumberFromString } = await import('libphonenumber-js/min');
 	const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
 	// People write `00` for `+` even where the exit code is another one.
 	const digits = removePhonePunctuation(phone).replace(/^00/, '+');
@@ -15,6 +18,6 @@ export function findInternationalNumber(phone: string, regionCode?: string): str
 }
 
 /** A local number stays local, because the carrier's country can differ from the device's region. */
-export function getDialNumber(phone: string): string {
-	return findInternationalNumber(phone) ?? removePhonePunctuation(phone);
+export async function getDialNumber(phone: string): Promise<string> {
+	return (await findInternationalNumber(phone)) ?? removePhonePunctuation(phone);
 }

@@ -29,16 +29,16 @@ export function buildEmailDraftUrl(
 }
 
 /** WhatsApp takes only an international number, without its plus sign. */
-export function buildWhatsAppDraftUrl(
+export async function buildWhatsAppDraftUrl(
 	phone: string | undefined,
 	text: string,
 	regionCode: string | undefined,
-): string {
-	const internationalNumber = phone && findInternationalNumber(phone, regionCode);
+): Promise<string> {
+	const internationalNumber = phone && (await findInternationalNumber(phone, regionCode));
 	const recipient = internationalNumber ? `phone=${internationalNumber.slice(1)}&` : '';
 	return `whatsapp://send?${recipient}text=${encodeText(text)}`;
 }
 
-export function buildCallUrl(phone: string): string {
-	return `tel:${getDialNumber(phone)}`;
+export async function buildCallUrl(phone: string): Promise<string> {
+	return `tel:${await getDialNumber(phone)}`;
 }

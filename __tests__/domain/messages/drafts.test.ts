@@ -41,8 +41,8 @@ describe('buildWhatsAppDraftUrl', () => {
 		['07700 900123', 'GB', '447700900123'],
 		['(202) 555-0143', 'US', '12025550143'],
 		['0171 3920012', 'DE', '491713920012'],
-	])('should address %j in region %s as %s', (phone, regionCode, expectedDigits) => {
-		expect(buildWhatsAppDraftUrl(phone, 'Hi', regionCode)).toBe(
+	])('should address %j in region %s as %s', async (phone, regionCode, expectedDigits) => {
+		expect(await buildWhatsAppDraftUrl(phone, 'Hi', regionCode)).toBe(
 			`whatsapp://send?phone=${expectedDigits}&text=Hi`,
 		);
 	});
@@ -53,22 +53,22 @@ describe('buildWhatsAppDraftUrl', () => {
 		['07700 900123', '419'],
 		['07700 900123', 'US'],
 		['555 0143', 'US'],
-	])('should omit the recipient %j in region %s', (phone, regionCode) => {
-		expect(buildWhatsAppDraftUrl(phone, 'Hi', regionCode)).toBe('whatsapp://send?text=Hi');
+	])('should omit the recipient %j in region %s', async (phone, regionCode) => {
+		expect(await buildWhatsAppDraftUrl(phone, 'Hi', regionCode)).toBe('whatsapp://send?text=Hi');
 	});
 
-	it('should drop an unpaired surrogate', () => {
-		const url = buildWhatsAppDraftUrl(undefined, 'a\ud83cb\udf89🎉', 'US');
+	it('should drop an unpaired surrogate', async () => {
+		const url = await buildWhatsAppDraftUrl(undefined, 'a\ud83cb\udf89🎉', 'US');
 
 		expect(parseQuery(url)).toEqual({ text: 'ab🎉' });
 	});
 
-	it('should carry any text unchanged', () => {
-		const property = fc.property(fc.string({ unit: 'binary' }), (suffix) => {
+	it('should carry any text unchanged', async () => {
+		const property = fc.asyncProperty(fc.string({ unit: 'binary' }), async (suffix) => {
 			const text = `${SPECIAL_TEXT}\n${suffix}`;
-			expect(parseQuery(buildWhatsAppDraftUrl(undefined, text, 'US'))).toEqual({ text });
+			expect(parseQuery(await buildWhatsAppDraftUrl(undefined, text, 'US'))).toEqual({ text });
 		});
-		fc.assert(property, { seed: 1 });
+		await fc.assert(property, { seed: 1 });
 	});
 });
 
@@ -77,7 +77,7 @@ describe('buildCallUrl', () => {
 		['+44 07700 900123', 'tel:+447700900123'],
 		['\u202a+1 202\u2011555\u20110143\u202c', 'tel:+12025550143'],
 		['020 7946 0000', 'tel:02079460000'],
-	])('should dial %j as %s', (phone, expectedUrl) => {
-		expect(buildCallUrl(phone)).toBe(expectedUrl);
+	])('should dial %j as %s', async (phone, expectedUrl) => {
+		expect(await buildCallUrl(phone)).toBe(expectedUrl);
 	});
 });
