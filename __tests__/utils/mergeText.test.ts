@@ -43,6 +43,23 @@ describe('mergeText', () => {
 		});
 	});
 
+	it('should keep two paragraphs that are inserted at one index', () => {
+		const editedText = originalText.replace('Thank', 'See you soon.\n\nThank');
+		const updatedText = originalText.replace('Thank', 'IBAN 1\n\nThank');
+
+		expect(mergeText({ originalText, editedText }, updatedText).text).toMatch(
+			/Friday\.\n\nSee you soon\.\n\nIBAN 1\n\nThank you$/,
+		);
+	});
+
+	it('should not add a second signature', () => {
+		const editedText = `${originalText}\nSam`;
+
+		expect(mergeText({ originalText, editedText }, `${originalText},\nSam Reed`).text).toBe(
+			editedText,
+		);
+	});
+
 	it('should keep inserted text at any index', () => {
 		const property = fc.property(fc.nat(originalText.length), fc.string(), (index, suffix) => {
 			const editedText = `${originalText.slice(0, index)}INSERTED${originalText.slice(index)}`;

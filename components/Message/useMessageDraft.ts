@@ -28,7 +28,7 @@ export interface MessageDraft {
 	channel: Channel | undefined;
 	areOthersIncluded: boolean;
 	isEdited: boolean;
-	/** True when the records changed a sentence that the user had edited. */
+	/** True when the records changed a clause that the user had edited. */
 	hasConflict: boolean;
 	setChannel: (channel: Channel) => void;
 	setSubject: (subject: string) => void;
