@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { isIncludeSuggested } from '@/domain/followUp/combinedMessages';
+import { isIncludeOnByDefault } from '@/domain/followUp/combinedMessages';
 import { findLastChannel } from '@/domain/followUp/lastContact';
 import { getIncludableInvoices, type MessageInput } from '@/domain/followUp/reminders';
 import { findStageStep, getAvailableStages, getDefaultStage } from '@/domain/followUp/stages';
@@ -48,7 +48,7 @@ export function useMessageDraft(
 	const [context, setContext] = useState(currentContext);
 	const [options, setOptions] = useState<DraftOptions>(() => ({
 		stage: getDefaultStage(invoiceRecords, context),
-		areOthersIncluded: isIncludeSuggested(queue, invoiceRecords.invoice),
+		areOthersIncluded: isIncludeOnByDefault(records, queue, invoiceRecords.invoice, context.today),
 	}));
 	const [channel, setChannel] = useState(
 		() => initialChannel ?? findLastChannel(records, invoiceRecords.invoice.clientId),
