@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import type { ProgressHandler } from '@/utils/batches';
+
 export interface CsvRow {
 	/** The line on which the row starts, counted from 1. A quoted cell can span several lines. */
 	lineNumber: number;
@@ -8,6 +10,7 @@ export interface CsvRow {
 	hasQuoteError: boolean;
 }
 
+const BATCH_LENGTH = 200_000;
 const BYTE_ORDER_MARK = '\ufeff';
 /** Leading apostrophes are part of the pattern, so that removing one guard is always lossless. */
 const FORMULA_START = /^'*[=+\-@\t\r]/;
@@ -55,30 +58,62 @@ function escapeLiteralQuotes(text: string): string {
 	);
 }
 
-function parseRows(text: string, delimiter: string): CsvRow[] {
-	const rows: CsvRow[] = [];
+function normalizeText(text: string, delimiter: string): string {
+	const spacesBeforeQuotedCell = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
+	const normalizedText = text
+		.replaceAll(BYTE_ORDER_MARK, '')
+		.replaceAll('\r\n', '\n')
+		.replaceAll('\r', '\n');
+	const trimmedText = text.includes(' "')
+		? normalizedText.replace(spacesBeforeQuotedCell, delimiter)
+		: normalizedText;
+	return delimiter === '\t' ? escapeLiteralQuotes(trimmedText) : trimmedText;
+}
+
+/** Yields the non-empty rows of each `BATCH_LENGTH` characters, with the fraction that is parsed. */
+function* parseBatches(
+	sourceText: string,
+	delimiter: string,
+): Generator<{ rows: CsvRow[]; fraction: number }> {
+	const text = normalizeText(sourceText, delimiter);
 	let lineNumber = 1;
 	let rowStartIndex = 0;
-	Papa.parse<string[]>(text, {
-		delimiter,
-		newline: '\n',
-		step: ({ data, errors, meta }) => {
-			const cells = data.map(normalizeCell);
-			if (cells.some(Boolean)) rows.push({ lineNumber, cells, hasQuoteError: errors.length > 0 });
-			lineNumber += countLineBreaks(text, rowStartIndex, meta.cursor);
-			rowStartIndex = meta.cursor;
-		},
-	});
-	return rows;
+	while (rowStartIndex < text.length) {
+		const batchStartIndex = rowStartIndex;
+		const rows: CsvRow[] = [];
+		Papa.parse<string[]>(text.slice(batchStartIndex), {
+			delimiter,
+			newline: '\n',
+			// Fast mode would split all of the remaining text for each batch.
+			fastMode: false,
+			step: ({ data, errors, meta }, parser) => {
+				const cells = data.map(normalizeCell);
+				if (cells.some(Boolean)) rows.push({ lineNumber, cells, hasQuoteError: errors.length > 0 });
+				const rowEndIndex = batchStartIndex + meta.cursor;
+				lineNumber += countLineBreaks(text, rowStartIndex, rowEndIndex);
+				rowStartIndex = rowEndIndex;
+				if (meta.cursor >= BATCH_LENGTH) parser.abort();
+			},
+		});
+		yield { rows, fraction: rowStartIndex / text.length };
+	}
 }
 
 /** Returns the non-empty rows of `text`, with cells trimmed and formula guards removed. */
 export function parseCsv(text: string, delimiter: string): CsvRow[] {
-	const spacesBeforeQuotedCell = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
-	const normalizedText = text
-		.replace(/^\ufeff+/, '')
-		.replace(/\r\n?/g, '\n')
-		.replace(spacesBeforeQuotedCell, delimiter);
-	const escapedText = delimiter === '\t' ? escapeLiteralQuotes(normalizedText) : normalizedText;
-	return parseRows(escapedText, delimiter);
+	return [...parseBatches(text, delimiter)].flatMap(({ rows }) => rows);
+}
+
+/** Returns the result of `parseCsv`, and awaits `onProgress` between batches. */
+export async function parseCsvInBatches(
+	text: string,
+	delimiter: string,
+	onProgress: ProgressHandler,
+): Promise<CsvRow[]> {
+	const batches: CsvRow[][] = [];
+	for (const { rows, fraction } of parseBatches(text, delimiter)) {
+		batches.push(rows);
+		if (fraction < 1) await onProgress(fraction);
+	}
+	return batches.flat();
 }

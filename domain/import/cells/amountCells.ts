@@ -14,6 +14,8 @@ const NUMBER_PART =
 	/(?:(?<![a-z])[.,])?[\d\u0660-\u0669\u06f0-\u06f9](?:.*[\d\u0660-\u0669\u06f0-\u06f9])?/i;
 /** The ending of `1.200,-`, `1'200.–` and `1,200/-`, which marks the end of the amount. */
 const CLOSING_DASH = /(\d)(?:[.,]| ?\/)[-–—=]+/;
+/** What a spreadsheet's subtraction can leave in place of 0, such as `-2.27E-13`. */
+const ROUNDING_RESIDUE = /\d(?:[.,]\d+)?E-\d+/i;
 const DASH = /[-−–—]/;
 const NEGATIVE_SIGNS = /[-−–—()]|\bCR$/gi;
 
@@ -22,10 +24,11 @@ export function splitAmountCell(cell: string): AmountCell | undefined {
 	if (PLAIN_NUMBER.test(cell)) return { numberText: cell, isNegative: false };
 	if (cell.length > MAX_AMOUNT_CELL_LENGTH) return undefined;
 
-	const text = cell.normalize('NFKC').replace(CLOSING_DASH, '$1');
+	const text = cell.normalize('NFKC').replace(CLOSING_DASH, '$1').replace(ROUNDING_RESIDUE, '0');
 	const numberText = NUMBER_PART.exec(text)?.[0];
 	// Accounting formats write zero as a dash.
 	if (!numberText) return DASH.test(text) ? splitAmountCell(text.replace(DASH, '0')) : undefined;
+	if (/[a-z/:-]/i.test(numberText)) return undefined;
 
 	const affixes = text.replace(numberText, ' ');
 	const unsignedAffixes = affixes.replace(NEGATIVE_SIGNS, '');

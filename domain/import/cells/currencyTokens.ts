@@ -1,5 +1,5 @@
 import { toKeyword } from '@/domain/import/vocabulary/keywords';
-import { CURRENCIES, CURRENCY_SYMBOLS } from '@/utils/currencies';
+import { CURRENCIES, CURRENCY_SYMBOLS, isCurrencyCode } from '@/utils/currencies';
 
 /** A currency as a file writes it: a code, a name or a symbol. */
 export interface CurrencyToken {
@@ -42,4 +42,10 @@ export function parseCurrencyToken(text: string): CurrencyToken | undefined {
 export function canDenoteCurrency(token: CurrencyToken, currency: string): boolean {
 	const { sharedBy = [] } = token;
 	return token.currency === currency || sharedBy.includes(currency);
+}
+
+/** Also reads a code beside a name or symbol: `EUR - Euro`, `US-Dollar (USD)`. */
+export function parseCurrencyCell(cell: string): CurrencyToken | undefined {
+	const [currency, ...otherCodes] = new Set(cell.match(/\b[A-Z]{3}\b/g)?.filter(isCurrencyCode));
+	return parseCurrencyToken(currency && otherCodes.length === 0 ? currency : cell);
 }

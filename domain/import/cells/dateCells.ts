@@ -1,3 +1,4 @@
+import { IGNORED_DATE_WORDS, MONTH_NAMES } from '@/domain/import/vocabulary/dateWords';
 import type { IsoDate } from '@/types/records';
 import { addCalendarDays, isIsoDate } from '@/utils/calendar';
 import { removeAccents } from '@/utils/text';
@@ -5,33 +6,15 @@ import { removeAccents } from '@/utils/text';
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 /** The date that a cell means in each order. An order that gives no valid date is undefined. */
-export type DateCandidates = Partial<Record<DateOrder, IsoDate>>;
+export interface DateCandidates extends Partial<Record<DateOrder, IsoDate>> {
+	/** True for a cell such as `14-Dec`, whose dates are then in `PLACEHOLDER_YEAR`. */
+	isYearMissing?: boolean;
+}
 
-/** English, German, French and Spanish, without accents. */
-const MONTH_NAMES = [
-	'jan january januar janner janv janvier ene enero',
-	'feb february februar fev fevr fevrier febrero',
-	'mar march marz maerz mrz mars marzo',
-	'apr april avr avril abr abril',
-	'may mai mayo',
-	'jun june juni juin junio',
-	'jul july juli juil juill juillet julio',
-	'aug august aou aout ago agosto',
-	'sep sept september septembre septiembre set setiembre',
-	'oct october okt oktober octobre octubre',
-	'nov november novembre noviembre',
-	'dec december dez dezember decembre dic diciembre',
-].map((names) => names.split(' '));
-
-/** Ordinal suffixes, connecting words and weekdays. */
-const IGNORED_WORDS = new Set(
-	`st nd rd th er of the de del le den
-	mon tue tues wed thu thur thurs fri sat sun monday tuesday wednesday thursday friday saturday sunday
-	mo di mi do fr sa so montag dienstag mittwoch donnerstag freitag samstag sonntag
-	lun mer jeu ven sam dim lundi mardi mercredi jeudi vendredi samedi dimanche
-	mie jue vie sab dom lunes martes miercoles jueves viernes sabado domingo`.split(/\s+/),
-);
-
+/** A leap year, so that it has every day. */
+const PLACEHOLDER_YEAR = '2000';
+/** `1/15` or `15.1.`, but not the amount `15.1` or the range `1-15`. */
+const DAY_AND_MONTH = /^\d{1,2}(\/\d{1,2}|\.\d{1,2}\.)$/;
 const MAX_DATE_CELL_LENGTH = 80;
 const TIME_SUFFIX = /(?:t|\s(?:at\s|um\s|a\s)?)\d{1,2}:\d{2}.*$/;
 const PLAIN_NUMBER = /^\d+([.,]\d+)?$/;
@@ -95,12 +78,21 @@ export function parseDateCell(cell: string): DateCandidates {
 
 	const text = removeAccents(cell).toLowerCase().replace(TIME_SUFFIX, '');
 	const numbers = text.match(/\d+/g) ?? [];
-	const words = text.match(/[a-z]+/g)?.filter((word) => !IGNORED_WORDS.has(word)) ?? [];
-	if (words.length === 0) return parseNumericDate(numbers);
-	return toUnambiguousCandidates(parseSpelledDate(words, numbers));
+	const words = text.match(/[a-z]+/g)?.filter((word) => !IGNORED_DATE_WORDS.has(word)) ?? [];
+	const isYearMissing = words.length === 0 ? DAY_AND_MONTH.test(text) : numbers.length === 1;
+	const dateNumbers = isYearMissing ? [...numbers, PLACEHOLDER_YEAR] : numbers;
+	const candidates =
+		words.length === 0
+			? parseNumericDate(dateNumbers)
+			: toUnambiguousCandidates(parseSpelledDate(words, dateNumbers));
+	const isDate = (candidates.dayFirst ?? candidates.monthFirst) !== undefined;
+	return isDate && isYearMissing ? { ...candidates, isYearMissing } : candidates;
 }
 
 /** Returns false for a plain number, which is a date only in a column that is known to hold dates. */
 export function isDateCell(cell: string): boolean {
-	return !PLAIN_NUMBER.test(cell) && Object.values(parseDateCell(cell)).some(Boolean);
+	if (PLAIN_NUMBER.test(cell) || !/\d/.test(cell)) return false;
+
+	const { dayFirst, monthFirst, yearFirst } = parseDateCell(cell);
+	return (dayFirst ?? monthFirst ?? yearFirst) !== undefined;
 }

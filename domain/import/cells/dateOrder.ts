@@ -21,10 +21,14 @@ function countDistinctDates(candidates: DateCandidates, orders: readonly DateOrd
 	return new Set(orders.map((order) => candidates[order]).filter(Boolean)).size;
 }
 
-/** Returns the only order in which every date is valid, or a question if there are several or none. */
+/**
+ * Returns the only order in which every date is valid, or a question if there are several or none.
+ * Of several, an order for which `isPlausible` is false gives way to the others.
+ */
 export function detectDateOrder(
 	candidatesByCell: ReadonlyMap<string, DateCandidates>,
 	today: IsoDate,
+	isPlausible: (order: DateOrder) => boolean,
 ): { value?: DateOrder; question?: DateOrderQuestion } {
 	const dependentCells = [...candidatesByCell].filter(
 		([, { dayFirst, monthFirst, yearFirst }]) => dayFirst !== monthFirst || dayFirst !== yearFirst,
@@ -37,9 +41,12 @@ export function detectDateOrder(
 	const validCells = dependentCells.filter(([, candidates]) =>
 		orders.some((order) => candidates[order]),
 	);
-	const consistentOrders = orders.filter((order) =>
+	const validOrders = orders.filter((order) =>
 		validCells.every(([, candidates]) => candidates[order]),
 	);
+	const plausibleOrders =
+		validCells.length > 0 && validOrders.length > 1 ? validOrders.filter(isPlausible) : [];
+	const consistentOrders = plausibleOrders.length > 0 ? plausibleOrders : validOrders;
 	const hasConflict = consistentOrders.length === 0;
 	const candidateOrders = hasConflict ? orders : consistentOrders;
 	const ambiguousCell = validCells.find(

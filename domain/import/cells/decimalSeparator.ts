@@ -1,11 +1,10 @@
 import type { DecimalSeparator } from '@/types/locale';
+import { isAmbiguousNumber } from '@/utils/parseAmount';
 
 export interface DecimalSeparatorQuestion {
 	/** A number of the file whose value depends on the answer, such as `1,250`. */
 	exampleNumber: string;
 }
-
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** `numberText` must not be ambiguous. A separator that occurs twice groups thousands. */
 function findDecimalSeparator(numberText: string): DecimalSeparator | undefined {
@@ -19,19 +18,20 @@ function findDecimalSeparator(numberText: string): DecimalSeparator | undefined 
 /** Returns the separator that is consistent with all `numberTexts`, or a question if it is ambiguous. */
 export function detectDecimalSeparator(
 	numberTexts: readonly string[],
-	isOwnExport: boolean,
+	sourceSeparator?: DecimalSeparator,
 ): {
 	value?: DecimalSeparator;
 	question?: DecimalSeparatorQuestion;
 } {
-	const exampleNumber = numberTexts.find((text) => AMBIGUOUS_NUMBER.test(text));
+	const exampleNumber = numberTexts.find(isAmbiguousNumber);
 	// `parseAmount` uses the separator for ambiguous numbers only.
 	if (exampleNumber === undefined) return { value: '.' };
-	// Dueward writes `12.435` for three-digit currencies. A comma means that another app saved the file.
-	if (isOwnExport && !numberTexts.some((text) => text.includes(','))) return { value: '.' };
+	// No source writes a comma, so one means that another app has saved the file.
+	if (sourceSeparator && !numberTexts.some((text) => text.includes(',')))
+		return { value: sourceSeparator };
 
 	const separators = numberTexts
-		.filter((text) => !AMBIGUOUS_NUMBER.test(text))
+		.filter((text) => !isAmbiguousNumber(text))
 		.map(findDecimalSeparator)
 		.filter(Boolean);
 	return new Set(separators).size === 1

@@ -1,72 +1,23 @@
+import { isDateCell } from '@/domain/import/cells/dateCells';
 import { parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
+import {
+	NO_WORDS,
+	PAYMENT_DETAIL_WORDS,
+	type RowStatus,
+	STATUS_WORDS,
+	YES_WORDS,
+} from '@/domain/import/vocabulary/statusWords';
 
-/** `sent` implies no payment state. `unknown` is a word that is not in `STATUS_WORDS`. */
-export type RowStatus =
-	| 'unknown'
-	| 'sent'
-	| 'unpaid'
-	| 'partial'
-	| 'paid'
-	| 'archived'
-	| 'draft'
-	| 'void'
-	| 'credit_note'
-	| 'not_invoice';
+export interface StatusCell {
+	status: RowStatus;
+	/** The date in `Paid 1/15/2027`. */
+	dateText?: string;
+}
 
-/** Comma-separated values of a status, type or paid column in English, German, French and Spanish. */
-const STATUS_WORDS: [RowStatus, string][] = [
-	[
-		'sent',
-		`sent, viewed, issued, invoiced, approved, authorised, authorized,
-		versendet, gesendet, envoyé, envoyée, enviado, enviada, emitida`,
-	],
-	[
-		'unpaid',
-		`unpaid, not paid, not yet paid, not paid yet, not yet, not received, open, active,
-		due, not due, overdue, past due, late, pending, outstanding, waiting, awaiting payment,
-		no, n, false, none, ☐, ✗, ✘, ❌,
-		offen, unbezahlt, nicht bezahlt, noch nicht, fällig, überfällig, ausstehend, gemahnt,
-		nein, falsch,
-		impayé, impayée, non payé, non payée, non réglé, non réglée, à payer, en attente, en retard,
-		en cours, pas encore, échue, non, faux,
-		pendiente, pendiente de pago, impagado, impagada, no pagado, no pagada, sin pagar, por cobrar,
-		aún no, vencido, vencida, falso`,
-	],
-	[
-		'partial',
-		`partial, partially paid, partly paid, part paid, partial payment, half paid, deposit paid,
-		teilbezahlt, teilweise bezahlt, teilweise, Teilzahlung,
-		partiel, partielle, partiellement payé, partiellement payée, paiement partiel,
-		parcial, pago parcial, parcialmente pagado, parcialmente pagada`,
-	],
-	[
-		'paid',
-		`paid, fully paid, paid in full, paid late, settled, closed, received, payment received, cleared,
-		yes, y, true, x, ✓, ✔, ☑, ✅,
-		bezahlt, vollständig bezahlt, gezahlt, beglichen, ausgeglichen, ja, j, wahr,
-		payé, payée, réglé, réglée, soldé, soldée, encaissé, encaissée, acquittée, oui, vrai,
-		pagado, pagada, cobrado, cobrada, liquidada, sí, verdadero`,
-	],
-	['archived', 'archived, archiviert, archivé, archivée, archivado, archivada'],
-	['draft', 'draft, awaiting approval, pending approval, Entwurf, brouillon, borrador'],
-	[
-		'void',
-		`void, voided, cancelled, canceled, deleted, reversed, refunded, written off, uncollectible,
-		bad debt, storniert, Storno, annulliert, annulé, annulée, anulado, anulada, cancelado, cancelada`,
-	],
-	[
-		'credit_note',
-		`credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, refund,
-		Gutschrift, Stornorechnung, Rechnungskorrektur, avoir, note de crédit,
-		nota de crédito, abono, factura rectificativa`,
-	],
-	[
-		'not_invoice',
-		`payment, bill, bill credit note, ACCPAY, ACCPAYCREDIT, sales overpayment, sales prepayment,
-		sales receipt, journal entry, expense, estimate, quote, quotation, pro forma,
-		Zahlung, Angebot, Eingangsrechnung, paiement, règlement, devis, pago, presupuesto`,
-	],
-];
+const MAX_STATUS_CELL_LENGTH = 60;
+const WORD_SEPARATORS = /[\s,;:()]+|(?<!\d)[-–—]/;
+const FLAG_KEYWORDS = new Set(parseKeywords(`${YES_WORDS}, ${NO_WORDS}`));
+const DETAIL_KEYWORDS = new Set(parseKeywords(PAYMENT_DETAIL_WORDS));
 
 const statusesByKeyword = new Map(
 	STATUS_WORDS.flatMap(([status, words]) =>
@@ -74,7 +25,41 @@ const statusesByKeyword = new Map(
 	),
 );
 
-export function parseStatusCell(cell: string | undefined): RowStatus | undefined {
-	if (cell === undefined) return undefined;
-	return statusesByKeyword.get(cell.toLowerCase()) ?? statusesByKeyword.get(toKeyword(cell));
+function findStatus(text: string): RowStatus | undefined {
+	return statusesByKeyword.get(toKeyword(text));
+}
+
+/** `Paid by check` is paid in full. `Paid 50%` is not, and `Paid, bounced` is not understood. */
+function parsePaidDetails(words: readonly string[]): StatusCell | undefined {
+	const text = words.filter((word) => !DETAIL_KEYWORDS.has(toKeyword(word))).join(' ');
+	if (text === '') return { status: 'paid' };
+	if (isDateCell(text)) return { status: 'paid', dateText: text };
+
+	const isPartial = /\d/.test(text) || words.some((word) => findStatus(word) === 'partial');
+	return isPartial ? { status: 'partial' } : undefined;
+}
+
+/** Reads the longest known phrase at the start of `cell`, unless the other words contradict it. */
+export function parseStatusCell(cell: string): StatusCell | undefined {
+	if (cell.length > MAX_STATUS_CELL_LENGTH) return undefined;
+
+	const words = cell.split(WORD_SEPARATORS).filter(Boolean);
+	for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
+		const status = findStatus(words.slice(0, wordCount).join(''));
+		if (!status) continue;
+
+		const otherWords = words.slice(wordCount);
+		if (otherWords.length === 0 || status === 'partial') return { status };
+		if (status === 'paid') return parsePaidDetails(otherWords);
+
+		const isDocumentType = status === 'credit_note' || status === 'not_invoice';
+		const hasPaidWord = otherWords.some((word) => findStatus(word) === 'paid');
+		return isDocumentType || hasPaidWord ? undefined : { status };
+	}
+	return undefined;
+}
+
+/** Returns true for a yes or a no, whose meaning depends on the column's name. */
+export function isFlagCell(cell: string): boolean {
+	return FLAG_KEYWORDS.has(toKeyword(cell));
 }

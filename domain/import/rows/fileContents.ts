@@ -1,19 +1,31 @@
+import { partition } from 'es-toolkit/array';
+import { asyncNoop } from 'es-toolkit/function';
+
 import type { QueryContext } from '@/domain/context';
 import { ValidationError } from '@/domain/errors';
+import { getColumnLabel } from '@/domain/import/columns/profiles';
 import type { ImportTable } from '@/domain/import/columns/table';
-import type { ReadContext } from '@/domain/import/rows/cellReaders';
 import { detectFileFormat, type FormatQuestions } from '@/domain/import/rows/fileFormat';
-import { type FileInvoice, readInvoice } from '@/domain/import/rows/invoiceReader';
-import type { MoneyQuestion } from '@/domain/import/rows/moneyQuestion';
+import { findFileNotes, type InvoiceEntry } from '@/domain/import/rows/fileNotes';
+import { findUnreadColumns } from '@/domain/import/rows/interpretations';
+import {
+	type FileInvoice,
+	readInvoice,
+	readValidInvoice,
+} from '@/domain/import/rows/invoiceReader';
+import { hasZeroAmount } from '@/domain/import/rows/layoutRows';
+import { assertNoPostings, assertNoUnappliedPayments } from '@/domain/import/rows/ledger';
+import { findMoneyQuestion, type MoneyQuestion } from '@/domain/import/rows/moneyQuestion';
 import type { ImportOptions } from '@/domain/import/rows/options';
-import { groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
+import { attemptRead, type ReadContext } from '@/domain/import/rows/readContext';
+import { getLineNumbers, groupRows, type RowGroup } from '@/domain/import/rows/rowGroups';
 import {
 	EXCLUDED_STATUS_MESSAGES,
 	isExcludedStatus,
 	type SkippedReason,
 	type SkippedRow,
 } from '@/domain/import/rows/skippedRows';
-import type { TotalCheck } from '@/domain/import/rows/totalCheck';
+import { checkTotals, type TotalCheck } from '@/domain/import/rows/totalCheck';
 import { findWarnings } from '@/domain/import/rows/warnings';
 import { findMissingFields } from '@/domain/import/vocabulary/fields';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
@@ -48,103 +60,161 @@ export interface FileContents {
 	totalChecks: TotalCheck[];
 }
 
-/** The part of the total time that grouping takes, for the progress bar. */
-const GROUPING_FRACTION = 0.3;
+/** What has been read so far. */
+interface ReadResults extends Pick<FileContents, 'skippedRows' | 'warnings'> {
+	entriesByKey: Map<string, InvoiceEntry>;
+	/** Valid rows that are not money owed, which the file's total can include. */
+	excludedGroups: RowGroup[];
+}
 
-function buildSkippedRow(
-	{ rows, values }: RowGroup,
+/** The number of passes over the rows, for the progress bar. */
+const PASS_COUNT = 3;
+
+export const EMPTY_CONTENTS: FileContents = {
+	isComplete: false,
+	questions: { currenciesBySymbol: {}, draftCount: 0 },
+	invoices: [],
+	skippedRows: [],
+	warnings: [],
+	notes: [],
+	unusedColumnNames: [],
+	totalChecks: [],
+};
+
+function skipGroup(
+	results: ReadResults,
+	group: RowGroup,
 	reason: SkippedReason,
 	message: string,
-): SkippedRow {
-	const lineNumbers = rows.map((row) => row.lineNumber);
-	return { lineNumbers, clientName: values.client, number: values.number, reason, message };
+): void {
+	const { client: clientName, number } = group.values;
+	results.skippedRows.push({
+		lineNumbers: getLineNumbers(group),
+		clientName,
+		number,
+		reason,
+		message,
+	});
+	if (reason !== 'invalid' && reason !== 'duplicate') results.excludedGroups.push(group);
 }
 
 function hasRepeatedRows({ rows }: RowGroup, { columns }: ImportOptions): boolean {
 	return rows.length > 1 && columns.lineAmount === undefined;
 }
 
-function addInvoice(contents: FileContents, group: RowGroup, context: ReadContext): void {
-	const invoice = readInvoice(group, context);
-	if (!invoice) {
-		contents.skippedRows.push(buildSkippedRow(group, 'credit_note', 'Its amount is negative'));
-		return;
+function isReceivable({ status }: RowGroup, { shouldIncludeDrafts }: ImportOptions): boolean {
+	return !isExcludedStatus(status) || (status === 'draft' && shouldIncludeDrafts);
+}
+
+function addReceivable(results: ReadResults, group: RowGroup, context: ReadContext): void {
+	if (results.entriesByKey.has(group.invoiceKey)) {
+		return skipGroup(results, group, 'duplicate', 'The file has another invoice with this number');
 	}
 
-	contents.invoices.push(invoice);
-	for (const message of findWarnings(group, invoice, context)) {
-		contents.warnings.push({ invoice, message });
-	}
+	const invoice = attemptRead(() => readInvoice(group, context));
+	if (invoice instanceof ValidationError)
+		return skipGroup(results, group, 'invalid', invoice.userMessage);
+	if (!invoice) return skipGroup(results, group, 'credit_note', 'Its amount is negative');
+
+	results.entriesByKey.set(group.invoiceKey, { invoice, values: group.values });
+	for (const message of findWarnings(group, invoice, context))
+		results.warnings.push({ invoice, message });
 	if (hasRepeatedRows(group, context.options) && !context.options.shouldSumRows) {
-		const repeatedRows = { ...group, rows: group.rows.slice(1) };
 		const message = `Same invoice as line ${invoice.lineNumbers[0]}, so it counts once`;
-		contents.skippedRows.push(buildSkippedRow(repeatedRows, 'duplicate', message));
+		skipGroup(results, { ...group, rows: group.rows.slice(1) }, 'duplicate', message);
 	}
 }
 
-function addGroup(contents: FileContents, group: RowGroup, context: ReadContext): void {
-	const { status } = group;
-	const isIncludedDraft = status === 'draft' && context.options.shouldIncludeDrafts;
-	if (isExcludedStatus(status) && !isIncludedDraft) {
-		contents.skippedRows.push(buildSkippedRow(group, status, EXCLUDED_STATUS_MESSAGES[status]));
-		return;
-	}
+/** A void invoice is kept, so that it can close a stored one, unless its number was used again. */
+function addGroup(results: ReadResults, group: RowGroup, context: ReadContext): void {
+	const { status, invoiceKey, values } = group;
+	if (!isExcludedStatus(status) || isReceivable(group, context.options))
+		return addReceivable(results, group, context);
 
-	try {
-		addInvoice(contents, group, context);
-	} catch (error) {
-		if (!(error instanceof ValidationError)) throw error;
-		contents.skippedRows.push(buildSkippedRow(group, 'invalid', error.userMessage));
-	}
+	const invoice =
+		status === 'void' && !results.entriesByKey.has(invoiceKey)
+			? readValidInvoice(group, context)
+			: undefined;
+	if (!invoice) return skipGroup(results, group, status, EXCLUDED_STATUS_MESSAGES[status]);
+
+	results.entriesByKey.set(invoiceKey, { invoice, values });
+	results.excludedGroups.push(group);
 }
 
-function createEmptyContents(questions: ImportQuestions): FileContents {
-	return {
-		isComplete: false,
-		questions,
-		invoices: [],
-		skippedRows: [],
-		warnings: [],
-		notes: [],
-		unusedColumnNames: [],
-		totalChecks: [],
-	};
+/** Returns true for a draft, void or zero version, which gives way to another with its number. */
+function canBeSuperseded({ status, rows }: RowGroup): boolean {
+	return isExcludedStatus(status) || rows.every(hasZeroAmount);
 }
 
-export const EMPTY_CONTENTS = createEmptyContents({ currenciesBySymbol: {}, draftCount: 0 });
-
-/** Groups the rows, detects the file's format and reads each invoice. Rejects past the size limit. */
+/** Groups the rows, settles the file's format and reads each invoice. Rejects a ledger or too many invoices. */
 export async function readFileContents(
 	table: ImportTable,
 	options: ImportOptions,
-	context: QueryContext,
-	onProgress: ProgressHandler = () => Promise.resolve(),
+	queryContext: QueryContext,
+	onProgress: ProgressHandler = asyncNoop,
 ): Promise<FileContents> {
+	const getPassHandler =
+		(passIndex: number): ProgressHandler =>
+		(fraction) =>
+			onProgress((passIndex + fraction) / PASS_COUNT);
+
+	assertNoPostings(table, options.columns);
 	if (findMissingFields(options.columns).length > 0) return EMPTY_CONTENTS;
 
-	const groups = await groupRows(table, options.columns, (fraction) =>
-		onProgress(fraction * GROUPING_FRACTION),
+	const { groups, layoutRows } = await groupRows(table, options, getPassHandler(0));
+	const layoutContext = { ...queryContext, table, options };
+	const { format, questions: formatQuestions } = await detectFileFormat(
+		groups,
+		layoutContext,
+		getPassHandler(1),
 	);
-	const { format, questions } = detectFileFormat(groups, table.columnNames, options, context.today);
-	const drafts = groups.filter(({ status }) => status === 'draft');
-	const contents = createEmptyContents({
-		...questions,
-		hasMissingDueDates: groups.some(
-			({ values, status }) =>
-				values.issueDate && !values.dueDate && (status === 'draft' || !isExcludedStatus(status)),
-		),
+	const questions: ImportQuestions = {
+		...formatQuestions,
 		hasRepeatedNumbers: groups.some((group) => hasRepeatedRows(group, options)),
-		draftCount: drafts.length,
-	});
-	if (!format) return contents;
+		draftCount: groups.filter(({ status }) => status === 'draft').length,
+	};
+	if (!format) return { ...EMPTY_CONTENTS, questions };
 
-	const readContext = { ...context, format, options };
-	// Drafts come last, so that a sent invoice takes precedence for a number and for the Free limit.
-	const orderedGroups = [...groups.filter(({ status }) => status !== 'draft'), ...drafts];
-	await processInBatches(
-		orderedGroups,
-		(group) => addGroup(contents, group, readContext),
-		(fraction) => onProgress(GROUPING_FRACTION + fraction * (1 - GROUPING_FRACTION)),
+	const context = { ...layoutContext, format };
+	const money = findMoneyQuestion(
+		groups.filter((group) => isReceivable(group, options)),
+		context,
 	);
-	return { ...contents, isComplete: true };
+	if (money) return { ...EMPTY_CONTENTS, questions: { ...questions, money } };
+	assertNoUnappliedPayments(groups, options.columns);
+
+	const results: ReadResults = {
+		entriesByKey: new Map(),
+		excludedGroups: [],
+		skippedRows: [],
+		warnings: [],
+	};
+	const [lastGroups, firstGroups] = partition(groups, canBeSuperseded);
+	await processInBatches(
+		[...firstGroups, ...lastGroups],
+		(group) => addGroup(results, group, context),
+		getPassHandler(2),
+	);
+
+	const { entriesByKey, excludedGroups, skippedRows, warnings } = results;
+	const entries = [...entriesByKey.values()];
+	const invoices = entries.map(({ invoice }) => invoice);
+	return {
+		isComplete: true,
+		questions: {
+			...questions,
+			hasMissingDueDates: invoices.some(
+				({ isDueDateStated, isVoid }) => !isDueDateStated && !isVoid,
+			),
+		},
+		invoices,
+		skippedRows,
+		warnings,
+		notes: findFileNotes(
+			entries.filter(({ invoice }) => !invoice.isVoid),
+			context,
+		),
+		unusedColumnNames: findUnreadColumns(context).map(getColumnLabel),
+		totalChecks: checkTotals({ layoutRows, excludedGroups, invoices }, context),
+	};
 }

@@ -1,6 +1,8 @@
-import { INVOICE_EXPORT_COLUMNS } from '@/domain/export/exports';
+import { memoize } from 'es-toolkit/function';
+
+import { normalizeEmailList, validateEmailList } from '@/domain/clients/contacts';
 import { type AmountCell, splitAmountCell } from '@/domain/import/cells/amountCells';
-import type { CurrencyToken } from '@/domain/import/cells/currencyTokens';
+import { type CurrencyToken, parseCurrencyCell } from '@/domain/import/cells/currencyTokens';
 import {
 	type DateCandidates,
 	type DateOrder,
@@ -11,27 +13,38 @@ import {
 	type DecimalSeparatorQuestion,
 	detectDecimalSeparator,
 } from '@/domain/import/cells/decimalSeparator';
-import { splitColumnName } from '@/domain/import/columns/headerMatching';
+import { findProfile } from '@/domain/import/columns/profiles';
+import type { ImportTable } from '@/domain/import/columns/table';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import {
 	type CurrenciesBySymbol,
-	findCurrencyTokens,
 	findPrimaryToken,
 	suggestCurrencies,
 } from '@/domain/import/rows/rowCurrency';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
-import type { ColumnMapping, ImportField } from '@/domain/import/vocabulary/fields';
+import {
+	type FieldValues,
+	getAmountField,
+	type ImportField,
+} from '@/domain/import/vocabulary/fields';
 import type { DecimalSeparator } from '@/types/locale';
 import type { IsoDate } from '@/types/records';
+import { processInBatches, type ProgressHandler } from '@/utils/batches';
 
-/** How one file writes its values. The maps hold each distinct cell, parsed once. */
-export interface FileFormat {
+/** Each of these parses a distinct cell only once. */
+interface CellParsers {
+	parseDate: (cell: string) => DateCandidates;
+	splitAmount: (cell: string) => AmountCell | undefined;
+	/** Returns undefined for a cell that is not a list of addresses. */
+	parseEmail: (cell: string) => string | undefined;
+	findCurrencyTokens: (values: FieldValues) => CurrencyToken[];
+}
+
+/** How one file writes its values. */
+export interface FileFormat extends CellParsers {
 	dateOrder: DateOrder;
 	decimalSeparator: DecimalSeparator;
 	currenciesBySymbol: CurrenciesBySymbol;
-	headerToken?: CurrencyToken;
-	datesByCell: ReadonlyMap<string, DateCandidates>;
-	amountsByCell: ReadonlyMap<string, AmountCell | undefined>;
 }
 
 /** The ambiguities of the file's format, including those that the user has answered. */
@@ -42,57 +55,93 @@ export interface FormatQuestions {
 	currenciesBySymbol: CurrenciesBySymbol;
 }
 
-const DATE_FIELDS: ImportField[] = ['issueDate', 'dueDate', 'paidDate', 'promisedDate'];
-const AMOUNT_FIELDS: ImportField[] = ['amount', 'lineAmount', 'paid', 'balance'];
-
-function parseDistinctCells<Value>(
-	groups: readonly RowGroup[],
-	fields: readonly ImportField[],
-	parseCell: (cell: string) => Value,
-): Map<string, Value> {
-	const valuesByCell = new Map<string, Value>();
-	const rows = groups.flatMap((group) => group.rows);
-	for (const field of fields) {
-		for (const { values } of rows) {
-			const cell = values[field];
-			if (cell && !valuesByCell.has(cell)) valuesByCell.set(cell, parseCell(cell));
-		}
-	}
-	return valuesByCell;
+interface FormatEvidence {
+	datesByCell: Map<string, DateCandidates>;
+	numberTexts: Set<string>;
+	/** Includes undefined when an invoice has no currency token. */
+	primaryTokens: Set<CurrencyToken | undefined>;
 }
 
-function findHeaderToken(
-	columnNames: readonly string[],
-	columns: ColumnMapping,
-): CurrencyToken | undefined {
-	const amountIndex = columns.amount ?? columns.lineAmount;
-	return amountIndex === undefined
-		? undefined
-		: splitColumnName(columnNames[amountIndex] ?? '').currencyToken;
+const DATE_FIELDS: ImportField[] = ['issueDate', 'dueDate', 'paidDate', 'promisedDate'];
+const AMOUNT_FIELDS: ImportField[] = ['amount', 'lineAmount', 'paid', 'balance', 'credited'];
+
+function createCellParsers({ profiles }: ImportTable, { columns }: ImportOptions): CellParsers {
+	const splitAmount = memoize(splitAmountCell);
+	const parseCurrency = memoize(parseCurrencyCell);
+	const amountField = getAmountField(columns);
+	const headerToken = findProfile(profiles, columns[amountField])?.header.currencyToken;
+	const findToken = (cell = ''): CurrencyToken | undefined => splitAmount(cell)?.currencyToken;
+	return {
+		parseDate: memoize(parseDateCell),
+		splitAmount,
+		parseEmail: memoize((cell: string) =>
+			validateEmailList(cell) ? undefined : normalizeEmailList(cell),
+		),
+		findCurrencyTokens: (values) =>
+			[
+				parseCurrency(values.currency ?? ''),
+				findToken(values[amountField]) ?? headerToken,
+				findToken(values.paid),
+				findToken(values.balance),
+			].filter((token) => token !== undefined),
+	};
+}
+
+function addEvidence(evidence: FormatEvidence, group: RowGroup, parsers: CellParsers): void {
+	evidence.primaryTokens.add(findPrimaryToken(parsers.findCurrencyTokens(group.values)));
+	for (const { values } of group.rows) {
+		for (const field of DATE_FIELDS) {
+			const cell = values[field];
+			if (cell && !evidence.datesByCell.has(cell))
+				evidence.datesByCell.set(cell, parsers.parseDate(cell));
+		}
+		for (const field of AMOUNT_FIELDS) {
+			const cell = values[field];
+			if (cell) evidence.numberTexts.add(parsers.splitAmount(cell)?.numberText ?? '');
+		}
+	}
+}
+
+function isDueBeforeIssue(
+	{ values }: RowGroup,
+	order: DateOrder,
+	{ parseDate }: CellParsers,
+): boolean {
+	const issueDates = parseDate(values.issueDate ?? '');
+	const dueDates = parseDate(values.dueDate ?? '');
+	const issueDate = issueDates[order];
+	const dueDate = dueDates[order];
+	return Boolean(issueDate && dueDate && !dueDates.isYearMissing && dueDate < issueDate);
 }
 
 /** Uses the cells, never the device's locale. `format` is undefined while a question is unanswered. */
-export function detectFileFormat(
+export async function detectFileFormat(
 	groups: readonly RowGroup[],
-	columnNames: readonly string[],
-	options: ImportOptions,
-	today: IsoDate,
-): { format?: FileFormat; questions: FormatQuestions } {
-	const datesByCell = parseDistinctCells(groups, DATE_FIELDS, parseDateCell);
-	const detectedOrder = detectDateOrder(datesByCell, today);
+	{ table, options, today }: { table: ImportTable; options: ImportOptions; today: IsoDate },
+	onProgress: ProgressHandler,
+): Promise<{ format?: FileFormat; questions: FormatQuestions }> {
+	const parsers = createCellParsers(table, options);
+	const evidence: FormatEvidence = {
+		datesByCell: new Map(),
+		numberTexts: new Set(),
+		primaryTokens: new Set(),
+	};
+	await processInBatches(groups, (group) => addEvidence(evidence, group, parsers), onProgress);
+
+	const detectedOrder = detectDateOrder(
+		evidence.datesByCell,
+		today,
+		(order) => !groups.some((group) => isDueBeforeIssue(group, order, parsers)),
+	);
 	const dateOrder = detectedOrder.value ?? options.dateOrder;
 
-	const amountsByCell = parseDistinctCells(groups, AMOUNT_FIELDS, splitAmountCell);
-	const numberTexts = [...amountsByCell.values()].map((amount) => amount?.numberText ?? '');
-	const isOwnExport = columnNames.join() === INVOICE_EXPORT_COLUMNS.join();
-	const detectedSeparator = detectDecimalSeparator(numberTexts, isOwnExport);
+	const detectedSeparator = detectDecimalSeparator(
+		[...evidence.numberTexts],
+		table.decimalSeparator,
+	);
 	const decimalSeparator = detectedSeparator.value ?? options.decimalSeparator;
 
-	const headerToken = findHeaderToken(columnNames, options.columns);
-	const primaryTokens = groups.map(({ values }) =>
-		findPrimaryToken(findCurrencyTokens(values, amountsByCell, headerToken)),
-	);
-	const currenciesBySymbol = suggestCurrencies(primaryTokens, options.lastCurrency);
+	const currenciesBySymbol = suggestCurrencies([...evidence.primaryTokens], options.lastCurrency);
 	for (const [symbol, currency] of Object.entries(options.currenciesBySymbol)) {
 		if (symbol in currenciesBySymbol) currenciesBySymbol[symbol] = currency;
 	}
@@ -103,15 +152,5 @@ export function detectFileFormat(
 		currenciesBySymbol,
 	};
 	if (!dateOrder || !decimalSeparator) return { questions };
-	return {
-		questions,
-		format: {
-			dateOrder,
-			decimalSeparator,
-			currenciesBySymbol,
-			headerToken,
-			datesByCell,
-			amountsByCell,
-		},
-	};
+	return { questions, format: { ...parsers, dateOrder, decimalSeparator, currenciesBySymbol } };
 }

@@ -1,26 +1,32 @@
-import { validateClientName, validateEmail } from '@/domain/clients/clients';
+import { validateClientName } from '@/domain/clients/clients';
 import { ValidationError } from '@/domain/errors';
-import { parsePaymentTermCell } from '@/domain/import/cells/paymentTermCells';
+import { readCurrency } from '@/domain/import/rows/amountReader';
+import { type FileBalance, readBalance, readFigures } from '@/domain/import/rows/balanceReader';
 import {
-	readAmount,
-	type ReadContext,
-	readCurrency,
 	readDate,
+	readDueDate,
+	readInvoiceDates,
 	readOptionalDate,
+} from '@/domain/import/rows/dateReader';
+import {
+	attemptRead,
+	type ReadContext,
 	rejectCell,
 	rejectMissingCell,
-} from '@/domain/import/rows/cellReaders';
-import { readPayment } from '@/domain/import/rows/paymentReader';
-import type { RowGroup } from '@/domain/import/rows/rowGroups';
-import type { FieldValues } from '@/domain/import/vocabulary/fields';
+} from '@/domain/import/rows/readContext';
+import { getLineNumbers, type RowGroup } from '@/domain/import/rows/rowGroups';
+import {
+	type FieldValues,
+	getAmountField,
+	hasPaymentColumn,
+} from '@/domain/import/vocabulary/fields';
 import { type InvoiceFields, validateInvoiceFields } from '@/domain/invoices/invoiceValidation';
 import { assertValid } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH } from '@/types/records';
-import { addCalendarDays, getEarlierDate } from '@/utils/calendar';
 import { truncateText } from '@/utils/text';
 
 /** An invoice as the file describes it. A value that is not stated must not replace a stored one. */
-export interface FileInvoice {
+export interface FileInvoice extends FileBalance {
 	lineNumbers: number[];
 	clientName: string;
 	email?: string;
@@ -36,40 +42,27 @@ export interface FileInvoice {
 	isBalanceStated: boolean;
 	/** False when `paidMinor` is derived from a balance, a status or a paid date. */
 	isPaidAmountStated: boolean;
-	/** Money received. `fields.amountMinor` = `paidMinor` + `creditedMinor` + `outstandingMinor`. */
-	paidMinor: number;
-	/** Credited or written off. */
-	creditedMinor: number;
-	outstandingMinor: number;
 	/** True when the status says paid, but the figures leave `outstandingMinor` above 0. */
 	hasPaidStatusConflict: boolean;
-	paidDate?: IsoDate;
 	promisedDate?: IsoDate;
 	isArchived: boolean;
 	/** A void invoice closes a stored one, and is never added. */
 	isVoid: boolean;
 }
 
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+
 function toSingleLine(cell: string): string {
 	return cell.replaceAll('\n', ' ');
 }
 
-function hasDifferentValues(values: readonly (string | undefined)[]): boolean {
-	return new Set(values.filter(Boolean)).size > 1;
-}
-
-/** A payment term in the due date column counts from the issue date. */
-function readDueDate(values: FieldValues, context: ReadContext): IsoDate | undefined {
-	const termDays = parsePaymentTermCell(values.dueDate ?? '');
-	if (termDays !== undefined) {
-		const issueDate = readDate(values, 'issueDate', context);
-		if (issueDate) return addCalendarDays(issueDate, termDays);
-	}
-	return readDate(values, 'dueDate', context);
+function assertEqualValues(values: readonly (string | undefined)[], pluralName: string): void {
+	if (new Set(values.filter(Boolean)).size <= 1) return;
+	throw new ValidationError('row', `These rows have the same number but different ${pluralName}`);
 }
 
 function assertConsistentRows({ rows }: RowGroup, context: ReadContext): void {
-	if (rows.some((row) => row.hasExtraCells)) {
+	if (rows.some(({ source }) => source.cells.length > context.table.columnNames.length)) {
 		const message =
 			'It has more cells than there are columns. Put quotation marks around a value that contains the separator';
 		throw new ValidationError('row', message);
@@ -77,30 +70,41 @@ function assertConsistentRows({ rows }: RowGroup, context: ReadContext): void {
 	if (rows.length === 1) return;
 
 	const issueDates = rows.map(({ values }) => readDate(values, 'issueDate', context));
-	const dueDates = rows.map(({ values }) => readDueDate(values, context));
-	if (hasDifferentValues(issueDates) || hasDifferentValues(dueDates)) {
-		throw new ValidationError('dueDate', 'These rows have the same number but different dates');
-	}
-	if (hasDifferentValues(rows.map(({ values }) => values.currency?.toUpperCase()))) {
-		throw new ValidationError(
-			'currency',
-			'These rows have the same number but different currencies',
-		);
-	}
-	if (hasDifferentValues(rows.map(({ status }) => (status === 'sent' ? 'unpaid' : status)))) {
-		throw new ValidationError('status', 'These rows have the same number but different statuses');
-	}
+	const dueDates = rows.map(({ values }, index) => readDueDate(values, issueDates[index], context));
+	const currencies = rows.map(({ values }) => values.currency?.toUpperCase());
+	const statuses = rows.map(({ status }) => (status === 'sent' ? 'unpaid' : status));
+	assertEqualValues(issueDates, 'dates');
+	assertEqualValues(dueDates, 'dates');
+	assertEqualValues(currencies, 'currencies');
+	assertEqualValues(statuses, 'statuses');
 }
 
-function readInvoiceDates(
-	values: FieldValues,
-	context: ReadContext,
-): Pick<InvoiceFields, 'issueDate' | 'dueDate'> {
-	const issueDate = readDate(values, 'issueDate', context);
-	const dueDate = readDueDate(values, context);
-	if (dueDate) return { issueDate: issueDate ?? getEarlierDate(dueDate, context.today), dueDate };
-	if (!issueDate) throw new ValidationError('dueDate', 'It has no issue date or due date');
-	return { issueDate, dueDate: addCalendarDays(issueDate, context.options.paymentTermDays) };
+function readClientName({ client }: FieldValues): string {
+	const clientName = toSingleLine(client ?? rejectMissingCell('client'));
+	const message = validateClientName(clientName);
+	return message ? rejectCell('client', clientName, message) : clientName;
+}
+
+function readNumber(values: FieldValues): string {
+	const number = toSingleLine(values.number ?? rejectMissingCell('number'));
+	if (!SCIENTIFIC_NOTATION.test(number)) return number;
+	return rejectCell(
+		'number',
+		number,
+		'The spreadsheet shortened it, so format that column as text',
+	);
+}
+
+function assertValidFields(
+	fields: InvoiceFields,
+	canBeZero: boolean,
+	{ formatter }: ReadContext,
+): void {
+	const fieldErrors = validateInvoiceFields(fields, formatter);
+	if (fieldErrors.number) rejectCell('number', fields.number, fieldErrors.number);
+	assertValid(
+		canBeZero && fields.amountMinor === 0 ? { ...fieldErrors, amount: undefined } : fieldErrors,
+	);
 }
 
 /**
@@ -110,48 +114,58 @@ function readInvoiceDates(
 export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice | undefined {
 	assertConsistentRows(group, context);
 
-	const { values } = group;
-	const clientName = toSingleLine(values.client ?? rejectMissingCell('client'));
-	const clientError = validateClientName(clientName);
-	if (clientError) rejectCell('client', clientName, clientError);
-
-	const number = toSingleLine(values.number ?? rejectMissingCell('number'));
-	if (/^\d([.,]\d+)?E\+\d+$/i.test(number)) {
-		rejectCell('number', number, 'The spreadsheet shortened it, so format that column as text');
-	}
-
-	const currency = readCurrency(values, context);
-	const amountField = context.options.columns.amount === undefined ? 'lineAmount' : 'amount';
-	const amountMinor =
-		readAmount(group, amountField, currency, context) ?? rejectMissingCell('amount');
+	const { values, status } = group;
+	const { columns } = context.options;
+	const clientName = readClientName(values);
+	const number = readNumber(values);
+	const { currency, isCurrencyStated } = readCurrency(values, context);
+	const isVoid = status === 'void';
+	const figures =
+		readFigures(group, currency, context) ??
+		(isVoid ? { currency, amountMinor: 0 } : rejectMissingCell('amount'));
+	const { amountMinor } = figures;
 	if (amountMinor < 0) return undefined;
 
-	const { issueDate, dueDate } = readInvoiceDates(values, context);
+	const { issueDate, dueDate, isIssueDateStated, isDueDateStated } = readInvoiceDates(
+		values,
+		context,
+	);
+	const reference =
+		values.reference && truncateText(toSingleLine(values.reference), MAX_LENGTH.reference);
 	const notes = values.notes && truncateText(values.notes, MAX_LENGTH.longNote);
-	const fields = { number, issueDate, dueDate, amountMinor, currency, notes };
-	const fieldErrors = validateInvoiceFields(fields, context.formatter);
-	if (fieldErrors.number) rejectCell('number', number, fieldErrors.number);
-	assertValid(fieldErrors);
+	const fields = { number, reference, issueDate, dueDate, amountMinor, currency, notes };
+	const isBalanceOnly = getAmountField(columns) === 'balance' && figures.paidMinor === undefined;
+	assertValidFields(fields, isVoid || isBalanceOnly, context);
 
-	const { paidMinor, paidDate } = readPayment(group, fields, context);
+	const { paidMinor, creditedMinor, outstandingMinor, paidDate, isOverpaid } = readBalance(
+		group,
+		figures,
+		context,
+	);
 	return {
-		lineNumbers: group.rows.map((row) => row.lineNumber),
+		lineNumbers: getLineNumbers(group),
 		clientName,
-		email: validateEmail(values.email) ? undefined : values.email,
+		email: values.email && context.format.parseEmail(values.email),
 		fields,
-		isAmountStated: true,
-		isCurrencyStated: values.currency !== undefined,
-		isIssueDateStated: values.issueDate !== undefined,
-		isDueDateStated: values.dueDate !== undefined,
-		isBalanceStated: true,
-		isPaidAmountStated: values.paid !== undefined,
 		paidMinor,
-		creditedMinor: 0,
-		outstandingMinor: amountMinor - paidMinor,
-		hasPaidStatusConflict: false,
-		isVoid: false,
+		creditedMinor,
+		outstandingMinor,
 		paidDate,
+		isOverpaid,
 		promisedDate: readOptionalDate(values, 'promisedDate', context),
-		isArchived: group.status === 'archived',
+		isAmountStated: !isBalanceOnly && amountMinor > 0,
+		isCurrencyStated,
+		isIssueDateStated,
+		isDueDateStated,
+		isBalanceStated: hasPaymentColumn(columns),
+		isPaidAmountStated: figures.paidMinor !== undefined,
+		hasPaidStatusConflict: status === 'paid' && outstandingMinor > 0,
+		isArchived: status === 'archived',
+		isVoid,
 	};
+}
+
+export function readValidInvoice(group: RowGroup, context: ReadContext): FileInvoice | undefined {
+	const invoice = attemptRead(() => readInvoice(group, context));
+	return invoice instanceof ValidationError ? undefined : invoice;
 }

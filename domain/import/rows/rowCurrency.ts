@@ -1,29 +1,9 @@
-import type { AmountCell } from '@/domain/import/cells/amountCells';
-import {
-	canDenoteCurrency,
-	type CurrencyToken,
-	parseCurrencyToken,
-} from '@/domain/import/cells/currencyTokens';
-import type { FieldValues } from '@/domain/import/vocabulary/fields';
+import { canDenoteCurrency, type CurrencyToken } from '@/domain/import/cells/currencyTokens';
 
 /** The currency of each ambiguous symbol, such as `$`. `NO_SYMBOL` is for amounts without a token. */
 export type CurrenciesBySymbol = Record<string, string>;
 
 export const NO_SYMBOL = '';
-
-/** Returns a row's currency tokens. `headerToken` applies when the amount cell has none. */
-export function findCurrencyTokens(
-	{ currency = '', amount, lineAmount = '', paid = '', balance = '' }: FieldValues,
-	amountsByCell: ReadonlyMap<string, AmountCell | undefined>,
-	headerToken: CurrencyToken | undefined,
-): CurrencyToken[] {
-	return [
-		parseCurrencyToken(currency),
-		amountsByCell.get(amount ?? lineAmount)?.currencyToken ?? headerToken,
-		amountsByCell.get(paid)?.currencyToken,
-		amountsByCell.get(balance)?.currencyToken,
-	].filter((token) => token !== undefined);
-}
 
 /** Prefers a token of exactly one currency, then a symbol that needs no confirmation, such as `£`. */
 export function findPrimaryToken(tokens: readonly CurrencyToken[]): CurrencyToken | undefined {
@@ -43,10 +23,9 @@ function suggestCurrency(token: CurrencyToken | undefined, lastCurrency: string)
 
 /** Returns a default for each ambiguous symbol, and for `NO_SYMBOL` if a token is undefined. */
 export function suggestCurrencies(
-	primaryTokens: readonly (CurrencyToken | undefined)[],
+	distinctTokens: readonly (CurrencyToken | undefined)[],
 	lastCurrency: string,
 ): CurrenciesBySymbol {
-	const distinctTokens = [...new Set(primaryTokens)];
 	const suggestions: CurrenciesBySymbol = {};
 	for (const token of distinctTokens) {
 		const symbol = token ? token.ambiguousSymbol : NO_SYMBOL;

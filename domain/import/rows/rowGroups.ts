@@ -1,25 +1,31 @@
-import type { RowStatus } from '@/domain/import/cells/statusCells';
-import {
-	findHeadingClient,
-	hasClientHeadings,
-	isLayoutRow,
-	isUnnumberedLineItem,
-} from '@/domain/import/columns/layoutRows';
+import { findHeading, hasClientHeadings } from '@/domain/import/columns/clientHeadings';
 import type { ImportTable } from '@/domain/import/columns/table';
+import { hasZeroAmount, isLayoutRow, isUnnumberedLineItem } from '@/domain/import/rows/layoutRows';
+import { createProjectSplitter } from '@/domain/import/rows/projects';
 import { createRowMapper, type MappedRow } from '@/domain/import/rows/rowMapping';
 import { isExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { assertInvoiceCount } from '@/domain/import/sources/file';
-import type { ColumnMapping, FieldValues } from '@/domain/import/vocabulary/fields';
+import type { FieldValues } from '@/domain/import/vocabulary/fields';
+import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
+import type { ImportAnswers } from '@/types/records/importAnswers';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
 import type { CsvRow } from '@/utils/csv';
 import { getComparisonKey } from '@/utils/text';
 
 /** The rows of one invoice: a single row, or one per line item. */
 export interface RowGroup {
+	/** Equal for an invoice and its draft or voided version. */
+	invoiceKey: string;
 	rows: MappedRow[];
 	/** The first value that the rows have for each field. */
 	values: FieldValues;
 	status?: RowStatus;
+}
+
+export interface GroupedRows {
+	groups: RowGroup[];
+	/** Headings, totals and other rows that describe no invoice. */
+	layoutRows: MappedRow[];
 }
 
 /** Identifies an invoice in a file and among the stored ones. A file cannot contain the separator. */
@@ -27,53 +33,86 @@ export function getInvoiceKey(clientName: string, number: string): string {
 	return getComparisonKey(`${clientName.trim()}\0${number.trim()}`);
 }
 
-function getGroupKey({ values, status, lineNumber }: MappedRow, previousGroup?: RowGroup): string {
+export function getLineNumbers({ rows }: RowGroup): number[] {
+	return rows.map(({ source }) => source.lineNumber);
+}
+
+function addGroupRow(group: RowGroup, row: MappedRow): void {
+	group.values = group.rows.length === 0 ? row.values : { ...row.values, ...group.values };
+	group.status ??= row.status;
+	group.rows.push(row);
+}
+
+/** Returns `group` as `mapRow` reads its rows, with the same client. */
+export function remapGroup(
+	{ invoiceKey, rows, values }: RowGroup,
+	mapRow: (row: CsvRow) => MappedRow,
+): RowGroup {
+	const group: RowGroup = { invoiceKey, rows: [], values: {} };
+	for (const { source } of rows) addGroupRow(group, mapRow(source));
+	group.values.client = values.client;
+	return group;
+}
+
+function getRowKeys(
+	row: MappedRow,
+	previousGroup?: RowGroup,
+): { invoiceKey: string; groupKey: string } {
+	const { values, status, source } = row;
 	// Some exports name the client on an invoice's first line item only.
 	const isContinuation = values.number === previousGroup?.values.number;
 	const client = values.client ?? (isContinuation ? previousGroup?.values.client : undefined);
-	if (!client || !values.number) return String(lineNumber);
+	const invoiceKey =
+		client && values.number ? getInvoiceKey(client, values.number) : String(source.lineNumber);
 
-	// A payment, a credit note or a voided version can have the number of an invoice.
-	const invoiceKey = getInvoiceKey(client, values.number);
+	// A payment, a credit note or a voided version, which can be just a zero, can have an invoice's number.
 	const inheritedStatus = status ?? (values.client ? undefined : previousGroup?.status);
-	return isExcludedStatus(inheritedStatus) ? `${invoiceKey}\n${inheritedStatus}` : invoiceKey;
+	if (isExcludedStatus(inheritedStatus))
+		return { invoiceKey, groupKey: `${invoiceKey}\n${inheritedStatus}` };
+	const isZeroVersion = hasZeroAmount(row) && values.lineAmount === undefined;
+	return { invoiceKey, groupKey: isZeroVersion ? `${invoiceKey}\n0` : invoiceKey };
 }
 
-/** Groups the rows by client and invoice number, in file order, without the layout rows. */
+/** Groups the rows by client and invoice number, in file order. */
 export async function groupRows(
 	table: ImportTable,
-	columns: ColumnMapping,
+	answers: ImportAnswers,
 	onProgress: ProgressHandler,
-): Promise<RowGroup[]> {
-	const mapRow = createRowMapper(table, columns);
+): Promise<GroupedRows> {
+	const mapRow = createRowMapper(table, answers);
+	const splitProject = createProjectSplitter(table, answers.columns);
+	const isGroupedByClient = hasClientHeadings(table.rows, answers.columns);
 	const groupsByKey = new Map<string, RowGroup>();
-	const isGroupedByClient = hasClientHeadings(table.rows, columns);
+	const layoutRows: MappedRow[] = [];
 	let headingClient: string | undefined;
 	let previousGroup: RowGroup | undefined;
-	/** Undefined after a layout row. */
-	let previousRowKey: string | undefined;
+	let isAfterLayoutRow = false;
 
-	function addRow(csvRow: CsvRow): void {
-		const row = mapRow(csvRow);
-		if (isLayoutRow(csvRow, row.values, table.columnNames)) {
-			if (isGroupedByClient) headingClient = findHeadingClient(csvRow, row.values);
-			previousRowKey = undefined;
+	function resolveGroup(row: MappedRow): RowGroup {
+		if (previousGroup && !isAfterLayoutRow && isUnnumberedLineItem(row)) return previousGroup;
+
+		const { invoiceKey, groupKey } = getRowKeys(row, previousGroup);
+		const group = groupsByKey.get(groupKey) ?? { invoiceKey, rows: [], values: row.values };
+		groupsByKey.set(groupKey, group);
+		assertInvoiceCount(groupsByKey.size);
+		return group;
+	}
+
+	function addRow(source: CsvRow): void {
+		const row = mapRow(source);
+		if (isLayoutRow(row, table.columnNames)) {
+			headingClient = row.values.client && findHeading(source);
+			layoutRows.push(row);
+			isAfterLayoutRow = true;
 			return;
 		}
-		if (headingClient && row.values.number) row.values.client = headingClient;
-
-		const inheritedKey = isUnnumberedLineItem(csvRow, row.values) ? previousRowKey : undefined;
-		const key = inheritedKey ?? getGroupKey(row, previousGroup);
-		const group = groupsByKey.get(key) ?? { rows: [], values: row.values };
-		if (group.rows.length > 0) group.values = { ...row.values, ...group.values };
-		group.status ??= row.status;
-		group.rows.push(row);
-		groupsByKey.set(key, group);
-		previousGroup = group;
-		previousRowKey = key;
-		assertInvoiceCount(groupsByKey.size);
+		if (isGroupedByClient && row.values.number) row.values.client = headingClient;
+		row.values = splitProject(row.values);
+		previousGroup = resolveGroup(row);
+		addGroupRow(previousGroup, row);
+		isAfterLayoutRow = false;
 	}
 
 	await processInBatches(table.rows, addRow, onProgress);
-	return [...groupsByKey.values()];
+	return { groups: [...groupsByKey.values()], layoutRows };
 }

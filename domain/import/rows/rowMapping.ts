@@ -1,26 +1,31 @@
+import { memoize } from 'es-toolkit/function';
+
+import { isPlaceholderCell } from '@/domain/import/cells/cellKinds';
 import { isDateCell } from '@/domain/import/cells/dateCells';
-import { parseStatusCell, type RowStatus } from '@/domain/import/cells/statusCells';
+import { isFlagCell, parseStatusCell, type StatusCell } from '@/domain/import/cells/statusCells';
+import { findProfile, isBinary } from '@/domain/import/columns/profiles';
 import type { ImportTable } from '@/domain/import/columns/table';
 import {
-	type ColumnMapping,
 	type FieldValues,
 	IMPORT_FIELDS,
 	type ImportField,
 } from '@/domain/import/vocabulary/fields';
+import { toKeyword } from '@/domain/import/vocabulary/keywords';
+import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
+import type { ImportAnswers } from '@/types/records/importAnswers';
 import type { CsvRow } from '@/utils/csv';
 
 export interface MappedRow {
-	lineNumber: number;
-	/** A date in the paid column is in `paidDate`. A status word in either column is in `status`. */
+	source: CsvRow;
+	/** A date in any payment column is in `paidDate`. A status word in one is in `status` alone. */
 	values: FieldValues;
 	status?: RowStatus;
-	/** True when one column says paid and another has an unpaid or unknown status. */
+	/** True when one column says paid and another says unpaid or partly paid. */
 	hasStatusConflict: boolean;
-	/** True when an unquoted separator may have shifted the cells. */
-	hasExtraCells: boolean;
 }
 
-type BinaryField = 'paid' | 'balance';
+/** Returns undefined for a cell that is a value of its own field. */
+type PaymentCellParser = (cell: string) => Partial<StatusCell> | undefined;
 
 const DOCUMENT_TYPES: RowStatus[] = ['credit_note', 'not_invoice', 'draft', 'void'];
 /** When a row's columns give several statuses, the earliest one is used. */
@@ -33,113 +38,101 @@ const STATUS_PRECEDENCE: RowStatus[] = [
 	'unknown',
 	'sent',
 ];
-const PLACEHOLDER = /^([-–—?]+|n\/?a|null|none|tb[acd]|0000-00-00)$/i;
 /** In these fields a dash is text, or the accounting format's zero. */
 const LITERAL_FIELDS: ImportField[] = ['client', 'number', 'amount', 'balance'];
+const FIGURE = /^[$€£]?[\d,]*\.?[\d,]+( ?€)?$/;
+const BINARY_FLAGS: Partial<Record<string, string>> = { '0': 'no', '1': 'yes' };
 
-function isPlaceholder(field: ImportField, cell: string): boolean {
-	return PLACEHOLDER.test(cell) && !LITERAL_FIELDS.includes(field);
+function parseDocumentType(cell: string): StatusCell | undefined {
+	const statusCell = parseStatusCell(cell);
+	return statusCell && DOCUMENT_TYPES.includes(statusCell.status) ? statusCell : undefined;
 }
 
-function hasOnlyBinaryDigits(rows: readonly CsvRow[], columnIndex: number): boolean {
-	const digitCells = rows
-		.map(({ cells }) => cells[columnIndex] ?? '')
-		.filter((cell) => /\d/.test(cell));
-	return digitCells.every((cell) => cell === '0' || cell === '1');
+/** Under `Cancelled`, a yes or a date means void. */
+function parseVoidCell(cell: string): StatusCell | undefined {
+	const status = parseStatusCell(cell)?.status;
+	const isYes = status === 'paid' && isFlagCell(cell);
+	return isYes || status === 'void' || isDateCell(cell) ? { status: 'void' } : undefined;
 }
 
-function parsePaidFlag(cell: string | undefined, isBinaryColumn: boolean): RowStatus | undefined {
-	if (cell === undefined || !/\d/.test(cell)) return parseStatusCell(cell);
-	if (!isBinaryColumn) return undefined;
-	return cell === '1' ? 'paid' : 'unpaid';
+function parsePaidCell(cell: string): Partial<StatusCell> | undefined {
+	return isDateCell(cell) ? { dateText: cell } : parseStatusCell(cell);
 }
 
-/** Returns the field whose column holds 1 for yes and 0 for no, instead of amounts. */
-function findBinaryField(
-	rows: readonly CsvRow[],
-	{ paid, balance }: ColumnMapping,
-): BinaryField | undefined {
-	// With both columns, reading 1 as an amount is correct whether it means yes or one unit.
-	if (paid !== undefined && balance !== undefined) return undefined;
-	if (paid !== undefined && hasOnlyBinaryDigits(rows, paid)) return 'paid';
-	if (balance !== undefined && hasOnlyBinaryDigits(rows, balance)) return 'balance';
-	return undefined;
+/** Under `Outstanding?`, a yes means unpaid. */
+function parseBalanceCell(cell: string): StatusCell | undefined {
+	const statusCell = parseStatusCell(cell);
+	if (!isFlagCell(cell)) return statusCell;
+	return { status: statusCell?.status === 'paid' ? 'unpaid' : 'paid' };
 }
 
-/** Separates the flags in the payment columns, such as `yes`, from the amounts and dates. */
-function splitPaymentFlags(
-	{ paid, paidDate, balance, ...otherValues }: FieldValues,
-	binaryField: BinaryField | undefined,
-): { values: FieldValues; flags: RowStatus[] } {
-	const values: FieldValues = otherValues;
-	const flags: RowStatus[] = [];
+function createCellParser(
+	field: ImportField,
+	table: ImportTable,
+	{ columns, paidKeywords }: ImportAnswers,
+): PaymentCellParser | undefined {
+	const profile = findProfile(table.profiles, columns[field]);
+	const parsers: Partial<Record<ImportField, PaymentCellParser>> = {
+		type: profile?.header.concepts.includes('void') ? parseVoidCell : parseDocumentType,
+		paid: parsePaidCell,
+		balance: parseBalanceCell,
+		paidDate: parseStatusCell,
+		status: (cell) =>
+			parsePaidCell(cell) ?? {
+				status: paidKeywords.includes(toKeyword(cell)) ? 'paid' : 'unknown',
+			},
+	};
+	const parser = parsers[field];
+	if (!parser) return undefined;
 
-	const paidDateFlag = parsePaidFlag(paidDate, false);
-	if (paidDateFlag) flags.push(paidDateFlag);
-	else if (paidDate) values.paidDate = paidDate;
-
-	const paidFlag = parsePaidFlag(paid, binaryField === 'paid');
-	if (paidFlag) {
-		flags.push(paidFlag);
-	} else if (paid && isDateCell(paid)) {
-		values.paidDate ??= paid;
-		if (!balance) flags.push('paid');
-	} else if (paid) {
-		values.paid = paid;
+	const parseCell = memoize(parser);
+	if (profile && isBinary(profile) && !table.isOwnExport) {
+		return (cell) => parseCell(FIGURE.test(cell) ? (BINARY_FLAGS[cell] ?? cell) : cell);
 	}
-
-	if (binaryField === 'balance' && balance === '1') flags.push('unpaid');
-	else if (balance) values.balance = balance;
-
-	return { values, flags };
+	// Most cells of a money column are distinct figures, which are not worth parsing as words.
+	return field === 'status'
+		? parseCell
+		: (cell) => (FIGURE.test(cell) ? undefined : parseCell(cell));
 }
 
-function parseStatusColumn(cell: string | undefined): RowStatus | undefined {
-	if (cell === undefined) return undefined;
-	// In a file with "Amount paid", a column named "Paid" is the status column and can hold dates.
-	return parseStatusCell(cell) ?? (isDateCell(cell) ? undefined : 'unknown');
-}
-
-function hasConflict(statuses: readonly (RowStatus | undefined)[]): boolean {
-	return statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('unknown'));
-}
-
-function getRowStatus(
-	values: FieldValues,
-	statuses: readonly (RowStatus | undefined)[],
-): RowStatus | undefined {
-	const documentType = parseStatusCell(values.type);
-	if (documentType && DOCUMENT_TYPES.includes(documentType)) return documentType;
-
-	return STATUS_PRECEDENCE.find((status) => statuses.includes(status));
-}
-
-/** Returns a function that maps a row's cells to the fields in `columns`. */
+/** Returns a function that maps a row's cells to the fields in `answers.columns`. */
 export function createRowMapper(
-	{ rows, columnNames }: ImportTable,
-	columns: ColumnMapping,
+	table: ImportTable,
+	answers: ImportAnswers,
 ): (row: CsvRow) => MappedRow {
 	const mappedColumns = IMPORT_FIELDS.flatMap((field) => {
-		const index = columns[field];
-		return index === undefined ? [] : [{ field, index }];
-	});
-	const binaryField = findBinaryField(rows, columns);
-
-	return ({ lineNumber, cells }) => {
-		const rawValues: FieldValues = {};
-		for (const { field, index } of mappedColumns) {
-			const cell = cells[index];
-			if (cell && !isPlaceholder(field, cell)) rawValues[field] = cell;
-		}
-
-		const { values, flags } = splitPaymentFlags(rawValues, binaryField);
-		const statuses = [parseStatusColumn(values.status), ...flags];
+		const index = answers.columns[field];
+		if (index === undefined) return [];
 		return {
-			lineNumber,
+			field,
+			index,
+			isLiteral: LITERAL_FIELDS.includes(field),
+			parseCell: createCellParser(field, table, answers),
+		};
+	});
+
+	return (source) => {
+		const values: FieldValues = {};
+		const statuses: RowStatus[] = [];
+		for (const { field, index, isLiteral, parseCell } of mappedColumns) {
+			const cell = source.cells[index];
+			if (!cell && field === 'balance' && answers.isBlankBalanceZero) values.balance = '0';
+			if (!cell || (!isLiteral && isPlaceholderCell(cell))) continue;
+
+			const statusCell = parseCell?.(cell);
+			if (!statusCell || field === 'status' || field === 'type') values[field] = cell;
+			if (statusCell?.status) statuses.push(statusCell.status);
+			if (statusCell?.dateText) values.paidDate ??= statusCell.dateText;
+		}
+		return {
+			source,
 			values,
-			status: getRowStatus(values, statuses),
-			hasStatusConflict: hasConflict(statuses),
-			hasExtraCells: cells.length > columnNames.length,
+			status:
+				statuses.length > 1
+					? STATUS_PRECEDENCE.find((status) => statuses.includes(status))
+					: statuses[0],
+			hasStatusConflict:
+				statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('partial')),
 		};
 	};
 }

@@ -1,4 +1,4 @@
-import type { RowStatus } from '@/domain/import/cells/statusCells';
+import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
 
 export const EXCLUDED_STATUS_MESSAGES = {
 	draft: "It hasn't been sent yet",

@@ -1,11 +1,23 @@
 import { ValidationError } from '@/domain/errors';
-import { decodeUtf8 } from '@/utils/utf8';
+import type { DecimalSeparator } from '@/types/locale';
+import type { CsvRow } from '@/utils/csv';
 
-export const MAX_IMPORT_BYTE_COUNT = 20 * 1024 * 1024;
+/** The non-empty rows of a text file, or of one sheet of a workbook. */
+export interface Sheet {
+	name?: string;
+	rows: CsvRow[];
+	/** Set when the source determines how its numbers are written. */
+	decimalSeparator?: DecimalSeparator;
+}
+
+const MAX_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_INVOICE_COUNT = 20_000;
 
-export const NOT_CSV_MESSAGE =
-	"This file isn't CSV UTF-8 text. Open it in your spreadsheet app, choose Save As or Export, and pick CSV UTF-8.";
+export const NO_INVOICES_MESSAGE =
+	'No invoices found. Each row needs a client, an invoice number, an amount and a date, in separate columns.';
+
+export const NOT_SPREADSHEET_MESSAGE =
+	"Dueward can't read this file. Open it in your spreadsheet app, and save it as .xlsx or CSV UTF-8, without a password.";
 
 /** Rejects the whole file, as opposed to skipping one row. */
 export function rejectFile(userMessage: string): never {
@@ -13,7 +25,7 @@ export function rejectFile(userMessage: string): never {
 }
 
 export function assertImportSize(byteCount: number): void {
-	if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
+	if (byteCount <= MAX_BYTE_COUNT) return;
 	rejectFile(
 		'This file is larger than 20 MB, the limit for one import. Split it into smaller files.',
 	);
@@ -24,8 +36,4 @@ export function assertInvoiceCount(invoiceCount: number): void {
 	rejectFile(
 		'This file has more than 20,000 invoices, the limit for one import. Split it into smaller files.',
 	);
-}
-
-export function decodeImportFile(bytes: Uint8Array): string {
-	return decodeUtf8(bytes) ?? rejectFile(NOT_CSV_MESSAGE);
 }

@@ -36,10 +36,21 @@ export function findMissingFields(columns: ColumnMapping): ImportField[] {
 	const missingFields: ImportField[] = [];
 	if (columns.client === undefined) missingFields.push('client');
 	if (columns.number === undefined) missingFields.push('number');
-	if ((columns.amount ?? columns.lineAmount) === undefined) missingFields.push('amount');
+	if ((columns.amount ?? columns.lineAmount ?? columns.balance) === undefined)
+		missingFields.push('amount');
 	if ((columns.issueDate ?? columns.dueDate) === undefined)
 		missingFields.push('issueDate', 'dueDate');
 	return missingFields;
+}
+
+/** Returns the field that gives an invoice's amount. A list of open invoices can have only a balance. */
+export function getAmountField(columns: ColumnMapping): 'amount' | 'lineAmount' | 'balance' {
+	if (columns.amount !== undefined) return 'amount';
+	return columns.lineAmount === undefined ? 'balance' : 'lineAmount';
+}
+
+export function hasPaymentColumn({ paid, balance, paidDate, status }: ColumnMapping): boolean {
+	return (paid ?? balance ?? paidDate ?? status) !== undefined;
 }
 
 /** Maps `field` to `columnIndex`, and unmaps any other field that has that index. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildCsv, importCsv } from '@/__tests__/support/importCsv';
+import { buildCsv } from '@/__tests__/support/importCsv';
+import { readCsv } from '@/__tests__/support/readCsv';
 import { parseDateCell } from '@/domain/import/cells/dateCells';
 import { isIsoDate } from '@/utils/calendar';
 
@@ -22,20 +23,22 @@ describe('import dates', () => {
 		'24. März 2026',
 		'mar. 24 mars 2026',
 		'24 de marzo de 2026',
+		'24 mrt 2026',
+		'24 de março de 2026',
 		'2026-03-24 23:59',
 		'2026-03-24T23:59:00-08:00',
 		'3/24/2026 9:30 PM',
 		'46105',
 	])('should read %s', async (cell) => {
-		expect((await importCsv(buildDatesCsv(cell))).invoices).toMatchObject([
+		expect((await readCsv(buildDatesCsv(cell))).invoices).toMatchObject([
 			{ dueDate: '2026-03-24' },
 		]);
 	});
 
-	it.each(['31/02/2026', '24 March', 'March 2026', '24/03/206', 'Net 30', '30'])(
+	it.each(['31/02/2026', 'March 2026', '24/03/206', 'Net 30', '30'])(
 		'should skip %s as invalid',
 		async (cell) => {
-			expect((await importCsv(buildDatesCsv(cell))).skippedRows).toMatchObject([
+			expect((await readCsv(buildDatesCsv(cell))).skippedRows).toMatchObject([
 				{
 					reason: 'invalid',
 					message: `Due date is “${cell}”. Use a real date with a day, month and year`,
@@ -52,7 +55,7 @@ describe('import dates', () => {
 	])('should count the term %s from the issue date', async (cell, dueDate) => {
 		const text = buildCsv({ 'Issue date': '2027-01-01', 'Due date': cell });
 
-		expect((await importCsv(text)).invoices).toMatchObject([{ dueDate }]);
+		expect((await readCsv(text)).invoices).toMatchObject([{ dueDate }]);
 	});
 
 	it('should return only valid dates for arbitrary text', () => {
@@ -72,13 +75,21 @@ describe('import dates', () => {
 			['24/01/2026', '2026-01-09'],
 			['01/24/2026', '2026-09-01'],
 		])('should be inferred from %s in the same file', async (otherCell, expectedDate) => {
-			const { invoices } = await importCsv(buildDatesCsv('09/01/2026', otherCell));
+			const { invoices } = await readCsv(buildDatesCsv('09/01/2026', otherCell));
 
 			expect(invoices[0]?.dueDate).toBe(expectedDate);
 		});
 
+		it('should be the one in which no invoice is due before it is issued', async () => {
+			const { invoices } = await readCsv(
+				buildCsv({ Date: '10/01/2026', 'Due date': '09/02/2026' }),
+			);
+
+			expect(invoices).toMatchObject([{ dueDate: '2026-02-09' }]);
+		});
+
 		it('should ask when every date is ambiguous', async () => {
-			const { questions } = await importCsv(buildDatesCsv('01/01/2026', '09/01/2026'));
+			const { questions } = await readCsv(buildDatesCsv('01/01/2026', '09/01/2026'));
 
 			expect(questions.dateOrder).toEqual({
 				exampleCell: '09/01/2026',
@@ -94,18 +105,18 @@ describe('import dates', () => {
 			['has both orders', ['24/01/2026', '01/25/2026']],
 			['may start with a two-digit year', ['27-01-15', '26-12-20']],
 		])('should require an answer for a file that %s', async (_name, cells) => {
-			expect(await importCsv(buildDatesCsv(...cells))).toMatchObject({
+			expect(await readCsv(buildDatesCsv(...cells))).toMatchObject({
 				isComplete: false,
 				invoices: [],
 			});
 		});
 
 		it('should not ask when both orders give the same dates', async () => {
-			expect((await importCsv(buildDatesCsv('01/01/2026'))).isComplete).toBe(true);
+			expect((await readCsv(buildDatesCsv('01/01/2026'))).isComplete).toBe(true);
 		});
 
 		it('should apply the answer', async () => {
-			const { invoices } = await importCsv(buildDatesCsv('09/01/2026'), {
+			const { invoices } = await readCsv(buildDatesCsv('09/01/2026'), {
 				dateOrder: 'monthFirst',
 			});
 
@@ -113,7 +124,7 @@ describe('import dates', () => {
 		});
 
 		it('should skip a date that contradicts the answer', async () => {
-			const { skippedRows } = await importCsv(buildDatesCsv('24/01/2026', '01/25/2026'), {
+			const { skippedRows } = await readCsv(buildDatesCsv('24/01/2026', '01/25/2026'), {
 				dateOrder: 'dayFirst',
 			});
 
@@ -126,13 +137,13 @@ describe('import dates', () => {
 			['2027-02-10', '2027-02-10'],
 			['2027-04-10', '2027-03-02'],
 		])('should issue an invoice due %s on %s', async (dueDate, issueDate) => {
-			expect((await importCsv(buildDatesCsv(dueDate))).invoices).toMatchObject([{ issueDate }]);
+			expect((await readCsv(buildDatesCsv(dueDate))).invoices).toMatchObject([{ issueDate }]);
 		});
 
 		it('should add the payment term to the issue date', async () => {
 			const text = buildCsv({ 'Issue date': '2027-01-01', 'Due date': '' });
 
-			expect((await importCsv(text, { paymentTermDays: 14 })).invoices).toMatchObject([
+			expect((await readCsv(text, { paymentTermDays: 14 })).invoices).toMatchObject([
 				{ dueDate: '2027-01-15' },
 			]);
 		});

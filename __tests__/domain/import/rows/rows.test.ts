@@ -1,10 +1,11 @@
-import { buildCsv, importCsv } from '@/__tests__/support/importCsv';
+import { buildCsv } from '@/__tests__/support/importCsv';
+import { readCsv } from '@/__tests__/support/readCsv';
 import { describeLines } from '@/domain/import/rows/skippedRows';
 
 describe('import rows', () => {
 	it.each<[Record<string, string>, string]>([
 		[{ Status: 'Draft' }, 'draft'],
-		[{ Status: 'Storniert' }, 'void'],
+		[{ Status: 'Storniert', 'Due date': '' }, 'void'],
 		[{ Type: 'Credit Memo', Status: 'Paid' }, 'credit_note'],
 		[{ Type: 'Bill' }, 'not_invoice'],
 		[{ 'Issue date': '2027-03-02' }, 'invalid'],
@@ -13,13 +14,13 @@ describe('import rows', () => {
 		[{ Number: '1'.repeat(41) }, 'invalid'],
 		[{ Number: '2.02701E+11' }, 'invalid'],
 	])('should skip %j as %s', async (cells, reason) => {
-		expect((await importCsv(buildCsv(cells))).skippedRows).toMatchObject([
+		expect((await readCsv(buildCsv(cells))).skippedRows).toMatchObject([
 			{ lineNumbers: [2], reason },
 		]);
 	});
 
 	it('should include drafts when shouldIncludeDrafts is set', async () => {
-		const { invoices } = await importCsv(buildCsv({ Status: 'Draft' }), {
+		const { invoices } = await readCsv(buildCsv({ Status: 'Draft' }), {
 			shouldIncludeDrafts: true,
 		});
 
@@ -27,9 +28,16 @@ describe('import rows', () => {
 	});
 
 	it.each<[string, Record<string, string>]>([
-		['Status “betaald” is read as unpaid', { Status: 'betaald' }],
+		['Status “ask Sam about it” is read as unpaid', { Status: 'ask Sam about it' }],
+		["It's marked as partly paid, but not by how much", { Status: 'Partial' }],
+		[
+			"It's marked as paid, but its figures leave €600.00 outstanding",
+			{ Status: 'Paid', Paid: '400' },
+		],
+		['It shows more paid than its amount', { Paid: '1000.01' }],
+		["Its notes say “paid in cash”, but it's listed as unpaid", { Notes: 'paid in cash' }],
 		['It has a paid date, but is listed as unpaid', { Status: 'Open', 'Paid date': '2027-03-01' }],
-		["Email “ask” isn't one address and won't be saved", { Email: 'ask' }],
+		["Email “ask” can't be read and won't be saved", { Email: 'ask' }],
 		['Its notes are too long and will be shortened', { Notes: 'x'.repeat(1001) }],
 		["Status is “Sent”, but it's paid in full", { Status: 'Sent', Paid: '1000' }],
 		["Promised date “next week” can't be read and won't be saved", { Promised: 'next week' }],
@@ -38,26 +46,26 @@ describe('import rows', () => {
 		["Balance “some” can't be read and won't be saved", { Balance: 'some' }],
 		['Its due date is a number, which is read as Nov 21, 2036', { 'Due date': '50000' }],
 	])('should warn: %s', async (message, cells) => {
-		expect((await importCsv(buildCsv(cells))).warnings).toMatchObject([{ message }]);
+		expect((await readCsv(buildCsv(cells))).warnings).toMatchObject([{ message }]);
 	});
 
 	describe('with one number', () => {
 		it('should not merge the invoices of two clients', async () => {
 			expect(
-				(await importCsv(buildCsv({}, { Number: 'INV-1', Client: 'Birch' }))).invoices,
+				(await readCsv(buildCsv({}, { Number: 'INV-1', Client: 'Birch' }))).invoices,
 			).toHaveLength(2);
 		});
 
 		it('should not merge an invoice with its voided version', async () => {
 			const text = buildCsv({ Status: 'Void' }, { Number: 'INV-1', Amount: '900' });
 
-			expect((await importCsv(text)).invoices).toMatchObject([{ amountMinor: 90_000 }]);
+			expect((await readCsv(text)).invoices).toMatchObject([{ amountMinor: 90_000 }]);
 		});
 
 		it('should skip an included draft of a sent invoice', async () => {
 			const text = buildCsv({ Status: 'Draft' }, { Number: 'INV-1', Status: 'Sent' });
 
-			const { skippedRows } = await importCsv(text, { shouldIncludeDrafts: true });
+			const { skippedRows } = await readCsv(text, { shouldIncludeDrafts: true });
 
 			expect(skippedRows).toMatchObject([{ lineNumbers: [2], reason: 'duplicate' }]);
 		});
@@ -65,14 +73,14 @@ describe('import rows', () => {
 		it('should count a total once when line items repeat it', async () => {
 			const text = buildCsv({ 'Item total': '400' }, { Number: 'INV-1', 'Item total': '600' });
 
-			expect(await importCsv(text)).toMatchObject({
+			expect(await readCsv(text)).toMatchObject({
 				invoices: [{ amountMinor: 100_000 }],
 				skippedRows: [],
 			});
 		});
 
 		it('should sum line items without a total', async () => {
-			const { invoices } = await importCsv([
+			const { invoices } = await readCsv([
 				'Client Name,Invoice #,Date Issued,Line Total',
 				'Birch,001,2027-01-24,650.00',
 				'Birch,001,2027-01-24,650.00',
@@ -83,7 +91,7 @@ describe('import rows', () => {
 		});
 
 		it('should skip a repeated row as a duplicate', async () => {
-			const { skippedRows } = await importCsv(buildCsv({}, { Number: 'inv-1' }));
+			const { skippedRows } = await readCsv(buildCsv({}, { Number: 'inv-1' }));
 
 			expect(skippedRows).toMatchObject([{ lineNumbers: [3], reason: 'duplicate' }]);
 		});
@@ -96,7 +104,7 @@ describe('import rows', () => {
 		])('should skip rows with different %s', async (name, cells) => {
 			const text = buildCsv({ Currency: 'EUR', Status: 'Open' }, { Number: 'INV-1', ...cells });
 
-			expect((await importCsv(text)).skippedRows).toMatchObject([
+			expect((await readCsv(text)).skippedRows).toMatchObject([
 				{ lineNumbers: [2, 3], message: `These rows have the same number but different ${name}` },
 			]);
 		});
@@ -104,7 +112,7 @@ describe('import rows', () => {
 		it('should sum different amounts when shouldSumRows is set', async () => {
 			const text = buildCsv({}, { Number: 'INV-1', Amount: '900' });
 
-			expect((await importCsv(text, { shouldSumRows: true })).invoices).toMatchObject([
+			expect((await readCsv(text, { shouldSumRows: true })).invoices).toMatchObject([
 				{ amountMinor: 190_000 },
 			]);
 		});
@@ -117,7 +125,7 @@ describe('import rows', () => {
 		];
 
 		it('should add a line item to the invoice above it', async () => {
-			const { invoices } = await importCsv([
+			const { invoices } = await readCsv([
 				...firstLines,
 				',,,Hosting,200',
 				'B,2,2027-02-01,Design,300',
@@ -128,7 +136,7 @@ describe('import rows', () => {
 		});
 
 		it('should warn about the added line item', async () => {
-			expect((await importCsv([...firstLines, ',,,Hosting,200'])).warnings).toMatchObject([
+			expect((await readCsv([...firstLines, ',,,Hosting,200'])).warnings).toMatchObject([
 				{ message: 'Its amount includes the rows below it that have no invoice number' },
 			]);
 		});
@@ -138,7 +146,7 @@ describe('import rows', () => {
 			['an amount with only a currency', ',,,EUR,200'],
 			['a row below a total', ',,,Total,500\n,,,Outstanding,500'],
 		])('should skip %s without adding it', async (_name, text) => {
-			expect(await importCsv([...firstLines, text])).toMatchObject({
+			expect(await readCsv([...firstLines, text])).toMatchObject({
 				invoices: [{ amountMinor: 50_000 }],
 				skippedRows: [{ message: 'Client is missing' }],
 			});
@@ -147,7 +155,7 @@ describe('import rows', () => {
 		it('should skip a last row with a description under Amount', async () => {
 			const text = buildCsv({}, { Client: '', Number: '', 'Due date': '', Description: 'Hosting' });
 
-			expect((await importCsv(text)).skippedRows).toMatchObject([{ lineNumbers: [3] }]);
+			expect((await readCsv(text)).skippedRows).toMatchObject([{ lineNumbers: [3] }]);
 		});
 	});
 
@@ -161,17 +169,13 @@ describe('import rows', () => {
 		const secondInvoiceLine = ',01/16/2027,Invoice,1002,02/15/2027,80.00';
 
 		it('should read each client from its heading', async () => {
-			const { invoices } = await importCsv([
-				...firstLines,
-				'Total Fitness,,,,,',
-				secondInvoiceLine,
-			]);
+			const { invoices } = await readCsv([...firstLines, 'Total Fitness,,,,,', secondInvoiceLine]);
 
 			expect(invoices).toMatchObject([{ clientName: 'Acme' }, { clientName: 'Total Fitness' }]);
 		});
 
 		it('should not apply a heading below its total', async () => {
-			expect((await importCsv([...firstLines, secondInvoiceLine])).skippedRows).toMatchObject([
+			expect((await readCsv([...firstLines, secondInvoiceLine])).skippedRows).toMatchObject([
 				{ number: '1002', message: 'Client is missing' },
 			]);
 		});
@@ -209,7 +213,7 @@ describe('import rows', () => {
 				],
 			],
 		])('should read %s', async (_name, lines) => {
-			expect((await importCsv(lines, { lastCurrency: 'USD' })).invoices).toEqual([
+			expect((await readCsv(lines, { lastCurrency: 'USD' })).invoices).toMatchObject([
 				{
 					clientName: 'Birch',
 					number: 'A-1',

@@ -1,0 +1,43 @@
+import { splitAmountCell } from '@/domain/import/cells/amountCells';
+import { parseCurrencyCell } from '@/domain/import/cells/currencyTokens';
+import { isDateCell } from '@/domain/import/cells/dateCells';
+import { parsePaymentTermCell } from '@/domain/import/cells/paymentTermCells';
+import { isFlagCell, parseStatusCell } from '@/domain/import/cells/statusCells';
+
+/** An `integer` has only digits, so it can be money or an identifier. A `code` is like `INV-7`. */
+export type CellKind =
+	| 'integer'
+	| 'date'
+	| 'money'
+	| 'email'
+	| 'flag'
+	| 'term'
+	| 'status'
+	| 'currency'
+	| 'code'
+	| 'text';
+
+const PLACEHOLDER = /^([-–—?]+|#?n\/?a|null|none|tb[acd]|0000-00-00)$/i;
+const CODE = /^([A-Z]{1,4} )?\S*\d\S*$/;
+
+/** Returns true for a cell that stands for no value. */
+export function isPlaceholderCell(cell: string): boolean {
+	return PLACEHOLDER.test(cell);
+}
+
+function isMoneyCell(cell: string): boolean {
+	// `R-101` and `FT 2027` are invoice numbers, although `R` and `Ft` are currency symbols.
+	return splitAmountCell(cell) !== undefined && !/^[A-Z]{1,2}[- ]?\d+$/.test(cell);
+}
+
+export function getCellKind(cell: string): CellKind {
+	if (/^\d+$/.test(cell)) return 'integer';
+	if (isDateCell(cell)) return 'date';
+	if (isMoneyCell(cell)) return 'money';
+	if (/^\S+@\S+\.\S/.test(cell)) return 'email';
+	if (isFlagCell(cell)) return 'flag';
+	if (parsePaymentTermCell(cell) !== undefined) return 'term';
+	if (CODE.test(cell)) return 'code';
+	if (parseStatusCell(cell)) return 'status';
+	return parseCurrencyCell(cell) ? 'currency' : 'text';
+}

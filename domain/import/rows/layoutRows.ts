@@ -1,0 +1,69 @@
+import { splitAmountCell } from '@/domain/import/cells/amountCells';
+import { parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
+import { isDateCell } from '@/domain/import/cells/dateCells';
+import { findHeading } from '@/domain/import/columns/clientHeadings';
+import type { MappedRow } from '@/domain/import/rows/rowMapping';
+import { TOTAL_LABEL, TOTAL_PHRASE } from '@/domain/import/vocabulary/totalWords';
+
+/** A whole invoice in one cell has at least this many parts. */
+const MIN_UNSPLIT_PART_COUNT = 4;
+
+function isRepeatedHeader({ source }: MappedRow, columnNames: readonly string[]): boolean {
+	return source.cells.every((cell, index) => cell === (columnNames[index] ?? ''));
+}
+
+/** A section title, a footnote or the watermark: one cell that is not part of an invoice. */
+function isCaption({ source, values: { number } }: MappedRow): boolean {
+	const text = findHeading(source);
+	if (text === undefined) return false;
+
+	const isInvoiceNumber = number !== undefined && /\d/.test(number) && !/\s/.test(number);
+	return !isInvoiceNumber && text.split(/[;\t|]|,(?! )/).length < MIN_UNSPLIT_PART_COUNT;
+}
+
+function isLabeledTotal({ source, values }: MappedRow): boolean {
+	const { client, number, issueDate = '', dueDate = '' } = values;
+	// A client's name can start with a total word, so beside a number only the bare word counts.
+	const labelPattern = client && number && client !== number ? TOTAL_LABEL : TOTAL_PHRASE;
+	const hasLabel = source.cells.some((cell) => labelPattern.test(cell));
+	return hasLabel && !isDateCell(issueDate) && !isDateCell(dueDate);
+}
+
+function hasInvoiceIdentity({
+	values: { client, number, issueDate, dueDate },
+}: MappedRow): boolean {
+	return (client ?? number ?? issueDate ?? dueDate) !== undefined;
+}
+
+function hasDescription({ source }: MappedRow): boolean {
+	return source.cells.some(
+		(cell) => cell !== '' && !splitAmountCell(cell) && !parseCurrencyToken(cell),
+	);
+}
+
+export function hasZeroAmount({ values: { amount } }: MappedRow): boolean {
+	return (
+		amount !== undefined &&
+		!/[1-9]/.test(amount) &&
+		/^[0.,]+$/.test(splitAmountCell(amount)?.numberText ?? '')
+	);
+}
+
+/** Returns true for a row that is part of the sheet's layout and describes no invoice. */
+export function isLayoutRow(row: MappedRow, columnNames: readonly string[]): boolean {
+	const { client, number, issueDate, dueDate, amount, lineAmount } = row.values;
+	if (isRepeatedHeader(row, columnNames)) return true;
+	if (client && number && (issueDate ?? dueDate)) return false;
+	// A template's formulas fill its unused rows with zeros.
+	if (!client && hasZeroAmount(row)) return true;
+
+	// A row with only amounts is a sum, unless it has only `lineAmount` and can be a line item.
+	const hasOnlyAmounts = !hasInvoiceIdentity(row) && !hasDescription(row);
+	if (hasOnlyAmounts) return lineAmount === undefined || amount !== undefined;
+	return isCaption(row) || isLabeledTotal(row);
+}
+
+/** Returns true for a line item that inherits its client, number and dates from the previous row. */
+export function isUnnumberedLineItem(row: MappedRow): boolean {
+	return row.values.lineAmount !== undefined && !hasInvoiceIdentity(row) && hasDescription(row);
+}
