@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent, buildPayment } from '@/__tests__/support/builders';
+import { buildEvent, buildPause, buildPayment, buildPromise } from '@/__tests__/support/builders';
 import {
 	doublePressButton,
 	navigateBack,
@@ -67,6 +67,23 @@ describe('Invoice Detail', () => {
 			await navigateBack();
 
 			expect(getListedNumbers()).toEqual(['INV-2']);
+		});
+
+		it.each([
+			[
+				'Payment promised for Mar 10. Archiving clears this promise.',
+				{ promises: [buildPromise()] },
+			],
+			[
+				'Snoozed until Mar 10. Archiving ends this pause.',
+				{ invoices: buildInvoices({ pause: buildPause() }) },
+			],
+		])('should first say: %s', async (expectedMessage, records) => {
+			await renderInvoiceDetail(records);
+
+			await pressMenuItem('Archive');
+
+			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 		});
 
 		it('should make the invoice active again on Unarchive', async () => {

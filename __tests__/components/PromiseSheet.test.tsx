@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPromise } from '@/__tests__/support/builders';
+import { buildInvoice, buildPause, buildPromise } from '@/__tests__/support/builders';
 import { enterText, navigateBack, pressButton, pressRadio } from '@/__tests__/support/interactions';
 import { renderInvoiceDetail } from '@/__tests__/support/renderApp';
 import { getFieldMessage, getFieldValue, getQueueRows } from '@/__tests__/support/screenQueries';
@@ -14,6 +14,23 @@ describe('Promise Sheet', () => {
 		await pressButton('Save promise');
 
 		expect(store.state.getState().records.promises).toMatchObject([{ promisedDate: '2027-03-31' }]);
+	});
+
+	it('should offer the coming Friday', async () => {
+		await renderInvoiceDetail({ now: '2027-03-02' });
+		await pressButton('Record promise');
+
+		await pressRadio('Friday');
+
+		expect(screen.getByLabelText('Promised date, Mar 5, 2027')).toBeOnTheScreen();
+	});
+
+	it('should say beforehand that it ends a pause', async () => {
+		await renderInvoiceDetail({ invoices: [buildInvoice({ pause: buildPause() })] });
+
+		await pressButton('Record promise');
+
+		expect(screen.getByText(/Saving a promise ends this pause/)).toBeOnTheScreen();
 	});
 
 	it('should reject an amount above the outstanding amount', async () => {

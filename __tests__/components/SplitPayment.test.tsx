@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInvoice, buildPromise } from '@/__tests__/support/builders';
+import { buildInvoice, buildPause, buildPromise } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
@@ -19,16 +19,76 @@ describe('Split Payment', () => {
 		return app;
 	}
 
-	it('should offer to mark a promise that it covers as kept', async () => {
+	it('should keep a promise that it covers', async () => {
 		const promises = [buildPromise({ amountMinor: 40_000, promisedDate: '2027-03-25' })];
 		const { store } = await renderApp({ route, invoices: [buildInvoice()], promises });
 		await pressButton('Log payment');
 		await enterText('Amount received', '400');
+
 		await pressButton('Save payment');
 
-		await pressButton('Mark promise kept');
-
 		expect(store.state.getState().records.promises).toMatchObject([{ state: 'kept' }]);
+	});
+
+	it('should not overwrite typed allocations when the amount is typed', async () => {
+		const invoices = buildInvoices(
+			{},
+			{ amountMinor: 60_000 },
+			{ amountMinor: 80_000 },
+			{ amountMinor: 45_000 },
+		);
+		const { store } = await renderApp({ route, invoices });
+		await pressButton('Log payment');
+		await enterText('Amount for INV-1', '500');
+		await enterText('Amount for INV-4', '');
+
+		await enterText('Amount received', '1900');
+		await pressButton('Save payment');
+
+		expect(store.state.getState().records.payments).toMatchObject([
+			{ invoiceId: 'invoice-1', amountMinor: 50_000 },
+			{ invoiceId: 'invoice-2', amountMinor: 60_000 },
+			{ invoiceId: 'invoice-3', amountMinor: 80_000 },
+		]);
+	});
+
+	it('should show what is left to assign', async () => {
+		await enterReceivedAmount('1200');
+
+		await enterText('Amount for INV-1', '150');
+
+		expect(screen.getByLabelText('Left to assign, €50.00')).toBeOnTheScreen();
+	});
+
+	it('should follow an Undo while it is open', async () => {
+		await enterReceivedAmount('1200');
+		await pressButton('Save payment');
+		await pressButton('Log payment');
+
+		await pressButton('Undo');
+
+		expect(getFieldValue('Amount received')).toBe('2000.00');
+	});
+
+	it('should drop an error that the other currency does not have', async () => {
+		await enterReceivedAmount('3000');
+		await pressButton('Save payment');
+
+		await pressRadio('JPY');
+
+		expect(getFieldMessage('Amount received')).toBe('From Acme Studio');
+	});
+
+	it.each([
+		[
+			'Disputed until Mar 10',
+			{ invoices: buildInvoices({ pause: buildPause({ reason: 'disputed' }) }) },
+		],
+		['Payment promised for Mar 10', { invoices: [buildInvoice()], promises: [buildPromise()] }],
+	])('should show "%s" in its row', async (expectedText, records) => {
+		await renderApp({ route: `${route}/payment`, ...records });
+
+		expect(screen.getByText(expectedText)).toBeOnTheScreen();
 	});
 
 	it('should keep a typed amount when the currency changes', async () => {

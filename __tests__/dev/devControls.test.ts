@@ -51,13 +51,13 @@ describe('createDevControls', () => {
 	});
 
 	describe('loadSampleData', () => {
-		it.each(['2027-01-08', '2028-02-29'])('should load 11 active invoices on %s', async (now) => {
+		it.each(['2027-01-08', '2028-02-29'])('should load 12 active invoices on %s', async (now) => {
 			const { controls, getState } = createControls(now);
 
 			await controls.loadSampleData();
 
 			expect(getState().records.invoices.filter(({ status }) => status === 'active')).toHaveLength(
-				11,
+				12,
 			);
 		});
 	});

@@ -100,12 +100,12 @@ describe('createAppStore', () => {
 			},
 		);
 
-		it('should keep the promise broken when the clock moves back', async () => {
+		it('should reopen the promise when the clock moves back', async () => {
 			const { services, actions } = await createStoreAfterPromisedDate();
 			await actions.refreshApp();
 			services.setNow('2027-03-05');
 			expect((await launchStore(services)).getRecords().promises).toMatchObject([
-				{ state: 'broken' },
+				{ state: 'open' },
 			]);
 		});
 

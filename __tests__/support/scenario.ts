@@ -15,11 +15,17 @@ import { saveInvoice } from '@/domain/invoices/invoices';
 import type { InvoiceInput } from '@/domain/invoices/invoiceValidation';
 import {
 	deletePayment,
+	editPayment,
 	logPayment,
 	type PaymentDeletion,
+	type PaymentEdit,
 	type PaymentInput,
 } from '@/domain/payments/payments';
+import { type WriteOffInput, writeOffInvoice } from '@/domain/payments/writeOffs';
+import { getInstalments } from '@/domain/promises/instalments';
+import { getPromiseProgress } from '@/domain/promises/promiseProgress';
 import { type PromiseInput, savePromise } from '@/domain/promises/promises';
+import { describeRemainingPromise } from '@/domain/promises/promiseState';
 import { getInvoiceRecords } from '@/domain/records/recordIndex';
 import { reconcileAllInvoices, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
@@ -34,6 +40,12 @@ export type Scenario = ReturnType<typeof createScenario>;
 
 const INVOICE_ID = 'invoice-1';
 const SECTIONS = ['needsAction', 'promised', 'upcoming'] as const;
+
+function getLastItem<Item>(items: readonly Item[]): Item {
+	const item = items.at(-1);
+	if (item === undefined) throw new RangeError('items is empty');
+	return item;
+}
 
 /** Returns one invoice per argument, with ids `invoice-1`, … and numbers `INV-1`, …. */
 export function buildInvoices(...overrides: Partial<Invoice>[]): Invoice[] {
@@ -86,6 +98,10 @@ export function createScenario({
 	}
 
 	const readInvoiceRecords = (invoiceId = INVOICE_ID) => getInvoiceRecords(records, invoiceId);
+	const getLastPayment = () => getLastItem(readInvoiceRecords().payments);
+	const getLatestPromise = () => getLastItem(readInvoiceRecords().promises);
+	const deleteLastPayment = (fields: Partial<PaymentDeletion> = {}) =>
+		runCommand(deletePayment, { invoiceId: INVOICE_ID, paymentId: getLastPayment().id, ...fields });
 
 	return {
 		runCommand,
@@ -105,10 +121,19 @@ export function createScenario({
 				amountMinor,
 				...fields,
 			}),
-		deleteLastPayment(fields: Partial<PaymentDeletion> = {}) {
-			const paymentId = readInvoiceRecords().payments.at(-1)?.id ?? '';
-			return runCommand(deletePayment, { invoiceId: INVOICE_ID, paymentId, ...fields });
+		editLastPayment(fields: Partial<PaymentEdit>) {
+			const payment = getLastPayment();
+			return runCommand(editPayment, { ...payment, paymentId: payment.id, ...fields });
 		},
+		deleteLastPayment,
+		/** Deletes the last payment and logs it again with `fields`. */
+		replaceLastPayment(fields: Partial<PaymentInput>) {
+			const payment = getLastPayment();
+			deleteLastPayment();
+			return runCommand(logPayment, { ...payment, ...fields });
+		},
+		writeOff: (reason: WriteOffInput['reason'], amountMinor?: number) =>
+			runCommand(writeOffInvoice, { invoiceId: INVOICE_ID, reason, amountMinor }),
 		savePromise: (promisedDate: IsoDate, fields: Partial<PromiseInput> = {}) =>
 			runCommand(savePromise, { invoiceId: INVOICE_ID, promisedDate, ...fields }),
 		pauseInvoice: (resumeDate: IsoDate, fields: Partial<PauseInput> = {}) =>
@@ -123,6 +148,11 @@ export function createScenario({
 		getInvoiceRecords: readInvoiceRecords,
 		getInvoice: (invoiceId?: string) => readInvoiceRecords(invoiceId).invoice,
 		getPromiseStates: () => readInvoiceRecords().promises.map(({ state }) => state),
+		getLatestPromise,
+		getInstalments: () =>
+			getInstalments(getPromiseProgress(readInvoiceRecords(), getLatestPromise())),
+		describeLatestPromise: () =>
+			describeRemainingPromise(readInvoiceRecords(), getLatestPromise(), context),
 		getEventKinds: (invoiceId?: string) =>
 			readInvoiceRecords(invoiceId).events.map(({ kind }) => kind),
 		getEventDescriptions(invoiceId?: string) {

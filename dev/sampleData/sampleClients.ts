@@ -14,7 +14,7 @@ export const SAMPLE_CLIENTS: ClientInput[] = [
 		email: 'billing@northfield.example.com',
 		contactNote: 'Runs payments on Fridays. Quote the purchase order number.',
 	},
-	{ id: 'lumen', name: 'Atelier Lumen', email: 'compta@lumen.example.com' },
+	{ id: 'lumen', name: 'Atelier Lumen', email: 'compta@lumen.example.com', language: 'fr' },
 	{ id: 'pine', name: 'Pine & Post', phone: '+1 503 555 0118' },
 	{
 		id: 'brightwater',
@@ -24,5 +24,11 @@ export const SAMPLE_CLIENTS: ClientInput[] = [
 		phone: '+1 415 555 0172',
 	},
 	{ id: 'oakline', name: 'Oakline Architects', email: 'office@oakline.example.com' },
+	{
+		id: 'little-oak',
+		name: 'Little Oak Nursery',
+		email: 'office@littleoak.example.com',
+		phone: '+1 503 555 0164',
+	},
 	{ id: 'juniper', name: 'Juniper Books' },
 ];

@@ -1,10 +1,19 @@
-import type { MessageStage } from '@/types/records';
+import type { WriteOffInput } from '@/domain/payments/writeOffs';
+import type { CallEvent, MessageStage, PlanInterval } from '@/types/records';
 
 /** Every `day` field is an offset from today: -3 is three days ago. */
 export type SampleActivity = { day: number } & (
 	| { kind: 'reminder'; stage: MessageStage }
 	| { kind: 'payment'; amountMinor?: number; note: string }
-	| { kind: 'promise'; promisedDay: number; note?: string }
+	| {
+			kind: 'promise';
+			promisedDay: number;
+			amountMinor?: number;
+			interval?: PlanInterval;
+			note?: string;
+	  }
+	| { kind: 'call'; outcome: CallEvent['outcome']; note?: string }
+	| { kind: 'writeOff'; reason: WriteOffInput['reason']; note: string }
 	| { kind: 'dispute'; resumeDay: number; note: string }
 	| { kind: 'note'; text: string }
 	| { kind: 'archive' }
@@ -13,6 +22,7 @@ export type SampleActivity = { day: number } & (
 export interface SampleInvoice {
 	/** The invoice's id is its number in lower case. */
 	number: string;
+	reference?: string;
 	clientId: string;
 	dueDay: number;
 	amountMinor: number;
@@ -37,6 +47,7 @@ const ACTIVE_INVOICES: SampleInvoice[] = [
 	},
 	{
 		number: 'INV-0142',
+		reference: 'PO 7731',
 		clientId: 'northfield',
 		dueDay: -20,
 		amountMinor: 320_000,
@@ -55,6 +66,19 @@ const ACTIVE_INVOICES: SampleInvoice[] = [
 		activities: [
 			{ day: -10, kind: 'reminder', stage: 'friendly' },
 			{ day: -3, kind: 'promise', promisedDay: 4, note: 'In the next payment run' },
+		],
+	},
+	{
+		number: 'INV-0127',
+		reference: 'Website',
+		clientId: 'little-oak',
+		dueDay: -44,
+		amountMinor: 180_000,
+		activities: [
+			{ day: -43, kind: 'reminder', stage: 'friendly' },
+			{ day: -35, kind: 'call', outcome: 'promised', note: 'Waiting for the term fees' },
+			{ day: -35, kind: 'promise', promisedDay: -24, amountMinor: 60_000, interval: 'monthly' },
+			{ day: -25, kind: 'payment', amountMinor: 60_000, note: 'Bank transfer' },
 		],
 	},
 	{
@@ -96,8 +120,20 @@ const ACTIVE_INVOICES: SampleInvoice[] = [
 			{ day: -5, kind: 'dispute', resumeDay: 9, note: 'Questions the second revision round' },
 		],
 	},
-	{ number: 'INV-0149', clientId: 'oakline', dueDay: 2, amountMinor: 290_000 },
-	{ number: 'INV-0150', clientId: 'northfield', dueDay: 18, amountMinor: 150_000 },
+	{
+		number: 'INV-0149',
+		reference: 'Library signage',
+		clientId: 'oakline',
+		dueDay: 2,
+		amountMinor: 290_000,
+	},
+	{
+		number: 'INV-0150',
+		reference: 'PO 7802',
+		clientId: 'northfield',
+		dueDay: 18,
+		amountMinor: 150_000,
+	},
 ];
 
 const PAID_INVOICES = [
@@ -125,7 +161,8 @@ const KEPT_PROMISE_INVOICE: SampleInvoice = {
 	activities: [
 		{ day: -71, kind: 'reminder', stage: 'friendly' },
 		{ day: -68, kind: 'promise', promisedDay: -61 },
-		{ day: -62, kind: 'payment', note: 'SEPA transfer' },
+		{ day: -62, kind: 'payment', amountMinor: 96_500, note: 'Wire transfer' },
+		{ day: -62, kind: 'writeOff', reason: 'discount', note: 'Bank fee' },
 	],
 };
 
@@ -141,9 +178,22 @@ const ARCHIVED_INVOICE: SampleInvoice = {
 	],
 };
 
+const BAD_DEBT_INVOICE: SampleInvoice = {
+	number: 'INV-0126',
+	clientId: 'pine',
+	dueDay: -176,
+	amountMinor: 30_000,
+	activities: [
+		{ day: -175, kind: 'reminder', stage: 'friendly' },
+		{ day: -168, kind: 'call', outcome: 'no_answer' },
+		{ day: -110, kind: 'writeOff', reason: 'bad_debt', note: 'Ordered by the previous owner' },
+	],
+};
+
 export const SAMPLE_INVOICES = [
 	...ACTIVE_INVOICES,
 	...PAID_INVOICES,
 	KEPT_PROMISE_INVOICE,
 	ARCHIVED_INVOICE,
+	BAD_DEBT_INVOICE,
 ];

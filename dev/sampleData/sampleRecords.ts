@@ -7,12 +7,14 @@ import {
 } from '@/dev/sampleData/sampleInvoices';
 import { saveClient } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
+import { logCall } from '@/domain/followUp/calls';
 import { pauseInvoice } from '@/domain/followUp/pauses';
 import { markMessageSent } from '@/domain/followUp/reminders';
 import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
 import { addNote } from '@/domain/history/notes';
 import { archiveInvoice, saveInvoice } from '@/domain/invoices/invoices';
 import { logPayment } from '@/domain/payments/payments';
+import { writeOffInvoice } from '@/domain/payments/writeOffs';
 import { savePromise } from '@/domain/promises/promises';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import type { DeviceLocale } from '@/types/locale';
@@ -47,13 +49,17 @@ function applyActivity(
 			);
 		case 'promise': {
 			const promisedDate = getContext(activity.promisedDay).today;
-			return savePromise(records, { invoiceId, promisedDate, note: activity.note }, context);
+			return savePromise(records, { invoiceId, promisedDate, ...activity }, context);
 		}
 		case 'dispute': {
 			const resumeDate = getContext(activity.resumeDay).today;
 			const { note } = activity;
 			return pauseInvoice(records, { invoiceId, reason: 'disputed', resumeDate, note }, context);
 		}
+		case 'call':
+			return logCall(records, { invoiceId, ...activity }, context);
+		case 'writeOff':
+			return writeOffInvoice(records, { invoiceId, ...activity }, context);
 		case 'note':
 			return addNote(records, { invoiceId, text: activity.text }, context);
 		case 'archive':

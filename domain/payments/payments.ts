@@ -8,6 +8,7 @@ import {
 	applyBalanceCorrection,
 	type BalanceCorrection,
 } from '@/domain/payments/balanceCorrection';
+import { insertPayment, storeDeletedPaymentTime } from '@/domain/payments/replacedPayments';
 import { appendWriteOff } from '@/domain/payments/writeOffs';
 import {
 	getChildRecord,
@@ -81,10 +82,9 @@ export function appendPayment(
 	fields: PaymentFields,
 	context: CommandContext,
 ): InvoiceRecords {
-	const { invoice, payments } = invoiceRecords;
 	const payment: Payment = {
 		id: context.createId(),
-		invoiceId: invoice.id,
+		invoiceId: invoiceRecords.invoice.id,
 		date: fields.date,
 		amountMinor: fields.amountMinor,
 		note: trimToUndefined(fields.note),
@@ -94,7 +94,7 @@ export function appendPayment(
 		createdAt: context.now,
 	};
 	return appendEvent(
-		{ ...invoiceRecords, payments: [...payments, payment] },
+		insertPayment(invoiceRecords, payment),
 		{ kind: 'payment_logged', paymentId: payment.id },
 		context,
 	);
@@ -163,10 +163,10 @@ export function deletePayment(
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, input.invoiceId);
-	return applyBalanceCorrection(
-		records,
-		removePayment(invoiceRecords, input.paymentId),
-		input,
-		context,
+	const payment = getChildRecord(invoiceRecords.payments, input.paymentId);
+	const remainingRecords = storeDeletedPaymentTime(
+		removePayment(invoiceRecords, payment.id),
+		payment,
 	);
+	return applyBalanceCorrection(records, remainingRecords, input, context);
 }

@@ -19,7 +19,7 @@ export interface PromiseProgress {
 	payments: Payment[];
 }
 
-const getRecordedDate = memoizeByReference((promise: PaymentPromise) =>
+export const getRecordedDate = memoizeByReference((promise: PaymentPromise) =>
 	toIsoDate(promise.createdAt),
 );
 
@@ -28,7 +28,7 @@ function isClearedByUser({ state, isSuspended }: PaymentPromise): boolean {
 }
 
 /** On the day that `promise` was recorded, only a payment logged after it is later. */
-function isAfterRecording(payment: Payment, promise: PaymentPromise): boolean {
+export function isAfterRecording(payment: Payment, promise: PaymentPromise): boolean {
 	const recordedDate = getRecordedDate(promise);
 	if (payment.date === recordedDate) return payment.createdAt >= promise.createdAt;
 	return payment.date > recordedDate;

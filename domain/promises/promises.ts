@@ -12,7 +12,7 @@ import { endAfterPaidInstalments, setPromiseCleared } from '@/domain/promises/pr
 import { allocatePayments } from '@/domain/promises/promiseProgress';
 import { findLatestPromise, findOpenPromise } from '@/domain/promises/promiseState';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
-import { applyInvoiceUpdates, refreshDerivedFields } from '@/domain/records/recordUpdates';
+import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import {
 	assertValid,
 	validateAmountWithinBalance,
@@ -209,5 +209,3 @@ export function clearPromise(
 	const updatedInvoice = setPromiseCleared(invoiceRecords, promise, undefined, context);
 	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
-
-export const resolveExpiredPromises = refreshDerivedFields;

@@ -1,8 +1,8 @@
 import { findActiveDispute } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import { getInstalments } from '@/domain/promises/instalments';
+import { getInstalments, type Instalment } from '@/domain/promises/instalments';
 import { getPromiseProgress } from '@/domain/promises/promiseProgress';
-import { findOpenPromise } from '@/domain/promises/promiseState';
+import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate } from '@/types/records';
 import { addCalendarDays, getLaterDate } from '@/utils/calendar';
@@ -32,22 +32,29 @@ function getUsualPaymentDate(dueDate: IsoDate, medianDaysLate: number, today: Is
 	return date < today ? getLaterDate(date, dueDate) : date;
 }
 
+/** A plan's later dates still hold after a missed instalment. A single broken promise predicts nothing. */
+function getExpectedInstalments(invoiceRecords: InvoiceRecords): Instalment[] {
+	const promise = findUnpaidPromise(invoiceRecords);
+	if (!promise || (promise.state === 'broken' && !promise.plan)) return [];
+	return getInstalments(getPromiseProgress(invoiceRecords, promise));
+}
+
 /** Each promised instalment is expected on its date, and the rest when the client usually pays. */
 function getExpectedPayments(
 	invoiceRecords: InvoiceRecords,
 	medianDaysLate: number,
 	today: IsoDate,
 ): ExpectedPayment[] {
-	const { invoice, promises } = invoiceRecords;
-	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	const usualDate = getUsualPaymentDate(invoice.dueDate, medianDaysLate, today);
-	const promise = findOpenPromise(promises);
-	if (!promise) return [{ date: usualDate, amountMinor: outstandingMinor }];
+	const usualDate = getUsualPaymentDate(invoiceRecords.invoice.dueDate, medianDaysLate, today);
 
-	const promisedPayments = getInstalments(getPromiseProgress(invoiceRecords, promise)).map(
-		({ date, remainingMinor }) => ({ date, amountMinor: remainingMinor }),
+	let unpromisedMinor = getOutstandingMinor(invoiceRecords);
+	const promisedPayments = getExpectedInstalments(invoiceRecords).map(
+		({ date, remainingMinor }) => {
+			const amountMinor = Math.min(remainingMinor, unpromisedMinor);
+			unpromisedMinor -= amountMinor;
+			return { date, amountMinor };
+		},
 	);
-	const unpromisedMinor = outstandingMinor - sumAmounts(promisedPayments);
 	return [...promisedPayments, { date: usualDate, amountMinor: unpromisedMinor }];
 }
 

@@ -24,6 +24,8 @@ export const promiseRecordSchema = z.object({
 	 * has ended, so that a higher balance cannot break it afterwards.
 	 */
 	receivedLimitMinor: z.int().nonnegative().optional(),
+	/** The `createdAt` of each deleted payment that preceded the promise on the day it was recorded. */
+	deletedPaymentTimes: z.array(dateTimeSchema).optional(),
 	note: shortNoteSchema.optional(),
 	/** Derived, except for `cleared` without `isSuspended`, which is the user's choice. */
 	state: z.enum(['open', 'kept', 'broken', 'cleared']),

@@ -50,7 +50,7 @@ describe('a broken promise', () => {
 			},
 		);
 
-		it('should count a later reminder without promiseId as its follow-up', () => {
+		it('should count a reminder just after midnight as its follow-up', () => {
 			const scenario = createScenario({
 				today: '2027-03-12',
 				promises: [buildPromise({ promisedDate: '2027-03-10' })],

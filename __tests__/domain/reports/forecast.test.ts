@@ -41,7 +41,8 @@ describe('buildForecast', () => {
 			['2027-04-18', 0, 'later'],
 			['2027-03-16', 12, '2027-03-28'],
 			['2027-04-01', -5, '2027-03-21'],
-			['2027-03-25', -5, 'past'],
+			['2027-03-25', -5, '2027-03-21'],
+			['2027-03-30', -20, '2027-03-28'],
 		])(
 			'should assign due date %s with median %i to period %s',
 			(dueDate, medianDaysLate, expectedPeriod) => {
@@ -94,6 +95,19 @@ describe('buildForecast', () => {
 			const promises = [buildPromise({ promisedDate: '2027-03-10' })];
 
 			expect(getAmountsByPeriod({ promises }, 60)).toEqual({ later: 100_000 });
+		});
+	});
+
+	describe('with a plan', () => {
+		it.each([
+			['2027-03-22', { '2027-03-21': 40_000, '2027-04-04': 40_000, later: 20_000 }],
+			['2027-03-15', { past: 40_000, '2027-03-28': 40_000, '2027-04-11': 20_000 }],
+		])('should expect each instalment from %s on its date', (startDate, expectedAmounts) => {
+			const promises = [
+				buildPromise({ amountMinor: 40_000, plan: { interval: 'biweekly', startDate } }),
+			];
+
+			expect(getAmountsByPeriod({ promises })).toEqual(expectedAmounts);
 		});
 	});
 

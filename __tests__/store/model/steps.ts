@@ -4,8 +4,10 @@ import { PAYMENT_STEPS } from '@/__tests__/store/model/paymentSteps';
 import { SETTINGS_STEPS } from '@/__tests__/store/model/settingsSteps';
 import { buildNewInput, type RunStep } from '@/__tests__/store/model/stepContext';
 import { STORAGE_STEPS } from '@/__tests__/store/model/storageSteps';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import type { RecordActions } from '@/store/recordActions';
-import { getEarlierDate } from '@/utils/calendar';
+import { PLAN_INTERVALS } from '@/types/records';
+import { addCalendarDays, getEarlierDate } from '@/utils/calendar';
 
 const ACTION_STEPS: Record<keyof RecordActions, RunStep> = {
 	...INVOICE_STEPS,
@@ -26,6 +28,20 @@ export const STEPS: Record<string, RunStep> = {
 			currency: step.isAlternative ? input.currency : currency,
 		});
 	},
+	savePlan: ({ actions, pickInvoice, pickItem, date }) =>
+		actions.savePromise({
+			invoiceId: pickInvoice().id,
+			promisedDate: date,
+			amountMinor: 100,
+			interval: pickItem(PLAN_INTERVALS),
+		}),
+	payAllButFee: ({ actions, pickInvoice, today }) =>
+		actions.logPayment({
+			invoiceId: pickInvoice().id,
+			amountMinor: getOutstandingMinor(pickInvoice()) - 5,
+			date: today,
+			shouldWriteOffRemainder: true,
+		}),
 	payPromisedAmount({ actions, records, pickItem, today }) {
 		const partialPromises = records.promises.filter(({ amountMinor }) => amountMinor !== undefined);
 		const { invoiceId, promisedDate, amountMinor = 0 } = pickItem(partialPromises.slice(-1));
@@ -35,7 +51,8 @@ export const STEPS: Record<string, RunStep> = {
 			date: getEarlierDate(promisedDate, today),
 		});
 	},
-	changeDay({ services, actions, date, isAlternative }) {
+	changeDay({ services, actions, today, dayOffset, pickItem, isAlternative }) {
+		const date = addCalendarDays(today, dayOffset * pickItem([1, 1, 1, 3, -3]));
 		services.setNow(`${date}T${isAlternative ? '00:00' : '15:30'}`);
 		return actions.refreshApp();
 	},
@@ -54,6 +71,7 @@ export const STEP_WEIGHTS: Record<string, number> = {
 	savePromise: 12,
 	markMessageSent: 12,
 	changeDay: 12,
+	savePlan: 8,
 	payPromisedAmount: 8,
 	eraseRecords: 1,
 	restoreRecords: 2,

@@ -1,0 +1,39 @@
+import { getRecordedDate, isAfterRecording } from '@/domain/promises/promiseProgress';
+import { findLatestPromise } from '@/domain/promises/promiseState';
+import type { InvoiceRecords } from '@/domain/records/recordIndex';
+import type { Payment } from '@/types/records';
+import { replaceItem } from '@/utils/collections';
+
+// On the day that a promise is recorded, `createdAt` alone separates earlier payments from later ones.
+// A payment that is deleted and logged again therefore needs the `createdAt` of the one it replaces.
+
+/** Stores the `createdAt` of a deleted `payment` that preceded the latest promise on the same day. */
+export function storeDeletedPaymentTime(
+	invoiceRecords: InvoiceRecords,
+	payment: Payment,
+): InvoiceRecords {
+	const promise = findLatestPromise(invoiceRecords.promises);
+	if (!promise || payment.date !== getRecordedDate(promise) || isAfterRecording(payment, promise)) {
+		return invoiceRecords;
+	}
+
+	const deletedPaymentTimes = [...(promise.deletedPaymentTimes ?? []), payment.createdAt];
+	const promises = replaceItem(invoiceRecords.promises, { ...promise, deletedPaymentTimes });
+	return { ...invoiceRecords, promises };
+}
+
+/** Adds `payment`, with the `createdAt` of a deleted payment of its date if one is stored. */
+export function insertPayment(invoiceRecords: InvoiceRecords, payment: Payment): InvoiceRecords {
+	const { payments, promises } = invoiceRecords;
+	const promise = findLatestPromise(promises);
+	const [createdAt, ...deletedPaymentTimes] = promise?.deletedPaymentTimes ?? [];
+	if (!promise || !createdAt || payment.date !== getRecordedDate(promise)) {
+		return { ...invoiceRecords, payments: [...payments, payment] };
+	}
+
+	return {
+		...invoiceRecords,
+		payments: [...payments, { ...payment, createdAt }],
+		promises: replaceItem(promises, { ...promise, deletedPaymentTimes }),
+	};
+}
