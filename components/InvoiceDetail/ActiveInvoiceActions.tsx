@@ -1,45 +1,60 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { without } from 'es-toolkit/array';
+
+import type { InvoiceSheetRequest } from '@/components/InvoiceSheets/invoiceSheet';
 import { Button } from '@/components/ui/Button';
+import { type QuietAction, QuietActions } from '@/components/ui/QuietActions';
+import { getNextAction, type NextAction } from '@/domain/followUp/nextAction';
 import { findOpenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openMessage } from '@/hooks/navigation';
+import { useQueryContext } from '@/hooks/useAppState';
 
 interface ActiveInvoiceActionsProps {
 	invoiceRecords: InvoiceRecords;
-	onRecordPromise: () => void;
-	onLogPayment: () => void;
+	onOpenSheet: (request: InvoiceSheetRequest) => void;
 }
 
 export function ActiveInvoiceActions({
-	invoiceRecords: { invoice, promises },
-	onRecordPromise,
-	onLogPayment,
+	invoiceRecords,
+	onOpenSheet,
 }: ActiveInvoiceActionsProps): ReactNode {
+	const { invoice, promises } = invoiceRecords;
+	const nextAction = getNextAction(invoiceRecords, useQueryContext());
+
+	const messageAction: QuietAction = {
+		label: 'Prepare follow-up',
+		icon: 'email-edit-outline',
+		onPress: () => openMessage(invoice.id),
+	};
+	const promiseAction: QuietAction = {
+		label: findOpenPromise(promises) ? 'Edit promise' : 'Record promise',
+		icon: 'handshake-outline',
+		onPress: () => onOpenSheet({ name: 'promise' }),
+	};
+	const paymentAction: QuietAction = {
+		label: 'Log payment',
+		icon: 'cash-plus',
+		onPress: () => onOpenSheet({ name: 'payment' }),
+	};
+	const primaryActions: Partial<Record<NextAction['kind'], QuietAction>> = {
+		check_promise: paymentAction,
+		log_payment: paymentAction,
+		decide: {
+			label: "Decide what's next",
+			icon: 'sign-direction',
+			onPress: () => onOpenSheet({ name: 'whatsNext' }),
+		},
+	};
+	const primaryAction = primaryActions[nextAction.kind] ?? messageAction;
+
 	return (
 		<>
-			<Button
-				label='Prepare follow-up'
-				icon='email-edit-outline'
-				onPress={() => openMessage(invoice.id)}
+			<Button {...primaryAction} />
+			<QuietActions
+				actions={without([messageAction, promiseAction, paymentAction], primaryAction)}
 			/>
-			<View className='flex-row gap-2'>
-				<Button
-					label={findOpenPromise(promises) ? 'Edit promise' : 'Record promise'}
-					icon='handshake-outline'
-					variant='secondary'
-					className='flex-1'
-					onPress={onRecordPromise}
-				/>
-				<Button
-					label='Log payment'
-					icon='cash-plus'
-					variant='secondary'
-					className='flex-1'
-					onPress={onLogPayment}
-				/>
-			</View>
 		</>
 	);
 }

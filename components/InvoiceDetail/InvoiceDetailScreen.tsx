@@ -31,13 +31,7 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 
 	const { number, status } = invoiceRecords.invoice;
 	const footers: Record<InvoiceStatus, ReactNode> = {
-		active: (
-			<ActiveInvoiceActions
-				invoiceRecords={invoiceRecords}
-				onRecordPromise={() => setSheet({ name: 'promise' })}
-				onLogPayment={() => setSheet({ name: 'payment' })}
-			/>
-		),
+		active: <ActiveInvoiceActions invoiceRecords={invoiceRecords} onOpenSheet={setSheet} />,
 		archived: <UnarchiveButton invoiceRecords={invoiceRecords} />,
 		paid: null,
 	};

@@ -7,6 +7,7 @@ import { PauseSheet } from '@/components/InvoiceSheets/PauseSheet';
 import { PaymentSheet } from '@/components/InvoiceSheets/PaymentSheet';
 import { PromiseSheet } from '@/components/InvoiceSheets/PromiseSheet';
 import { WriteOffSheet } from '@/components/InvoiceSheets/WriteOffSheet';
+import { WhatsNextSheet } from '@/components/WhatsNext/WhatsNextSheet';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 
 interface InvoiceDetailSheetProps {
@@ -31,6 +32,8 @@ export function InvoiceDetailSheet({
 			return <PromiseSheet {...sheetProps} isCorrection={request.isCorrection} />;
 		case 'writeOff':
 			return <WriteOffSheet {...sheetProps} />;
+		case 'whatsNext':
+			return <WhatsNextSheet {...sheetProps} onLogPayment={() => onChange({ name: 'payment' })} />;
 		case 'pause':
 			return <PauseSheet {...sheetProps} />;
 		case 'note':

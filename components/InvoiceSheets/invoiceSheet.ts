@@ -5,7 +5,7 @@ import { joinDetails } from '@/utils/text';
 
 /** A sheet of Invoice Detail, with the record that it edits. */
 export type InvoiceSheetRequest =
-	| { name: 'menu' | 'pause' | 'writeOff' }
+	| { name: 'menu' | 'pause' | 'writeOff' | 'whatsNext' }
 	| { name: 'payment'; paymentId?: string }
 	| { name: 'promise'; isCorrection?: boolean }
 	| { name: 'note'; eventId?: string };

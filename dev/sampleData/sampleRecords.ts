@@ -17,6 +17,7 @@ import { logPayment } from '@/domain/payments/payments';
 import { writeOffInvoice } from '@/domain/payments/writeOffs';
 import { savePromise } from '@/domain/promises/promises';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
+import { getClient } from '@/domain/records/recordIndex';
 import type { DeviceLocale } from '@/types/locale';
 import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { addCalendarDays, toLocalInstant } from '@/utils/calendar';
@@ -33,14 +34,16 @@ type GetContext = (day: number) => CommandContext;
 
 function applyActivity(
 	records: RecordCollections,
-	{ id: invoiceId, amountMinor }: Pick<Invoice, 'id' | 'amountMinor'>,
+	{ id: invoiceId, clientId, amountMinor }: Pick<Invoice, 'id' | 'clientId' | 'amountMinor'>,
 	activity: SampleActivity,
 	getContext: GetContext,
 ): RecordCollections {
 	const context = getContext(activity.day);
 	switch (activity.kind) {
-		case 'reminder':
-			return markMessageSent(records, { invoiceId, stage: activity.stage }, context);
+		case 'reminder': {
+			const channel = getClient(records, clientId).email ? 'email' : 'text';
+			return markMessageSent(records, { invoiceId, stage: activity.stage, channel }, context);
+		}
 		case 'payment':
 			return logPayment(
 				records,
@@ -69,13 +72,13 @@ function applyActivity(
 
 function addSampleInvoice(
 	records: RecordCollections,
-	{ clientId, dueDay, activities = [], ...fields }: SampleInvoice,
+	{ dueDay, activities = [], ...fields }: SampleInvoice,
 	getContext: GetContext,
 ): RecordCollections {
 	const issueContext = getContext(dueDay - PAYMENT_TERM_DAYS);
 	const invoice = {
 		id: fields.number.toLowerCase(),
-		client: { id: clientId },
+		client: { id: fields.clientId },
 		issueDate: issueContext.today,
 		dueDate: getContext(dueDay).today,
 		currency: MAIN_CURRENCY,

@@ -60,10 +60,10 @@ function setOutcome(
 /** Returns the dates that the client missed after having paid every earlier instalment. */
 function getMissedDates(instalments: readonly Instalment[], today: IsoDate): IsoDate[] {
 	return instalments
-		.filter((instalment, index) => {
-			if (today <= instalment.date || isPaidOnTime(instalment)) return false;
+		.filter(({ date, paidDate }, index) => {
+			if ((paidDate ?? today) <= date) return false;
 			const previousPaidDate = instalments[index - 1]?.paidDate;
-			return index === 0 || (previousPaidDate !== undefined && previousPaidDate <= instalment.date);
+			return index === 0 || (previousPaidDate !== undefined && previousPaidDate <= date);
 		})
 		.map(({ date }) => date);
 }

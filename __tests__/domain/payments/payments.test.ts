@@ -101,7 +101,9 @@ describe('payments', () => {
 		});
 
 		it('should reject an unknown payment', () => {
-			expect(() => createScenario().deleteLastPayment({ paymentId: 'unknown' })).toThrow(
+			const scenario = createScenario();
+			scenario.logPayment(100);
+			expect(() => scenario.deleteLastPayment({ paymentId: 'unknown' })).toThrow(
 				RecordNotFoundError,
 			);
 		});

@@ -3,6 +3,7 @@ import { buildContext } from '@/__tests__/support/builders';
 import type { TestStore } from '@/__tests__/support/testStore';
 import { createChunkedRepository } from '@/db/chunkedRepository';
 import { getQueueItems } from '@/domain/followUp/queue';
+import { createEmptyRecords } from '@/domain/records/emptyRecords';
 import { reconcileAllInvoices, refreshDerivedFields } from '@/domain/records/recordUpdates';
 import { selectQueue } from '@/store/appState';
 import { type IsoDate, type RecordCollections, recordCollectionsSchema } from '@/types/records';
@@ -28,8 +29,7 @@ function expectValidPromises(records: RecordCollections, today: IsoDate): void {
 			(event) => event.kind === 'promise_broken' && event.promiseId === id,
 		);
 		if (state === 'open') expect(promisedDate >= today).toBe(true);
-		if (!plan)
-			expect(brokenEvents).toHaveLength(state === 'broken' && promisedDate < today ? 1 : 0);
+		if (!plan) expect(brokenEvents).toHaveLength(state === 'broken' ? 1 : 0);
 	}
 }
 
@@ -79,6 +79,7 @@ function expectNoTraceOfFutureDates(store: TestStore): void {
 		const futureContext = buildContext({
 			...context,
 			today: addCalendarDays(context.today, dayCount),
+			createId: store.services.createId,
 		});
 		const futureRecords = refreshDerivedFields(records, futureContext);
 		expect(refreshDerivedFields(futureRecords, buildContext(context))).toEqual(records);
@@ -90,7 +91,8 @@ async function expectStorageToEqualMemory({ services, getRecords }: TestStore): 
 		services.storage,
 		services.logger,
 	).loadRecords();
-	expect(JSON.stringify(storedRecords)).toBe(JSON.stringify(getRecords()));
+	const emptyRecords = createEmptyRecords(services.getLocale().currency);
+	expect(JSON.stringify(storedRecords ?? emptyRecords)).toBe(JSON.stringify(getRecords()));
 }
 
 export async function expectInvariants(store: TestStore): Promise<void> {
