@@ -31,8 +31,6 @@ const reminderEventSchema = baseEventSchema.extend({
 	step: sequenceStepSchema.optional(),
 	/** The invoice's `sequenceStep` before the message. */
 	previousStep: sequenceStepSchema,
-	/** The broken promise that the message followed up. */
-	promiseId: idSchema.optional(),
 	/** Set when the invoice was only listed in the message for this other invoice. */
 	mainInvoiceNumber: invoiceNumberSchema.optional(),
 });
@@ -40,7 +38,7 @@ const reminderEventSchema = baseEventSchema.extend({
 const callEventSchema = baseEventSchema.extend({
 	kind: z.literal('call_logged'),
 	outcome: z.enum(['promised', 'spoke', 'no_answer']),
-	...reminderEventSchema.pick({ step: true, previousStep: true, promiseId: true }).shape,
+	...reminderEventSchema.pick({ step: true, previousStep: true }).shape,
 });
 
 /** The changes that an import made to a stored invoice. */
