@@ -164,7 +164,7 @@ export async function readFileContents(
 	const { groups, layoutRows } = await groupRows(table, options, getPassHandler(0));
 	const layoutContext = { ...queryContext, table, options };
 	const { format, questions: formatQuestions } = await detectFileFormat(
-		groups,
+		{ groups, layoutRows },
 		layoutContext,
 		getPassHandler(1),
 	);

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
 import { normalizeEmailList, validateEmailList } from '@/domain/clients/contacts';
@@ -21,7 +22,8 @@ import {
 	findPrimaryToken,
 	suggestCurrencies,
 } from '@/domain/import/rows/rowCurrency';
-import type { RowGroup } from '@/domain/import/rows/rowGroups';
+import type { GroupedRows, RowGroup } from '@/domain/import/rows/rowGroups';
+import type { MappedRow } from '@/domain/import/rows/rowMapping';
 import {
 	type FieldValues,
 	getAmountField,
@@ -65,25 +67,35 @@ interface FormatEvidence {
 const DATE_FIELDS: ImportField[] = ['issueDate', 'dueDate', 'paidDate', 'promisedDate'];
 const AMOUNT_FIELDS: ImportField[] = ['amount', 'lineAmount', 'paid', 'balance', 'credited'];
 
-function createCellParsers({ profiles }: ImportTable, { columns }: ImportOptions): CellParsers {
+function createCellParsers(
+	{ profiles }: ImportTable,
+	{ columns }: ImportOptions,
+	layoutRows: readonly MappedRow[],
+): CellParsers {
 	const splitAmount = memoize(splitAmountCell);
 	const parseCurrency = memoize(parseCurrencyCell);
 	const amountField = getAmountField(columns);
 	const headerToken = findProfile(profiles, columns[amountField])?.header.currencyToken;
 	const findToken = (cell = ''): CurrencyToken | undefined => splitAmount(cell)?.currencyToken;
+	// Some reports write the currency's symbol only in their totals.
+	const totalTokens = uniq(
+		layoutRows.flatMap(({ values }) => findToken(values[amountField]) ?? []),
+	);
 	return {
 		parseDate: memoize(parseDateCell),
 		splitAmount,
 		parseEmail: memoize((cell: string) =>
 			validateEmailList(cell) ? undefined : normalizeEmailList(cell),
 		),
-		findCurrencyTokens: (values) =>
-			[
+		findCurrencyTokens: (values) => {
+			const tokens = [
 				parseCurrency(values.currency ?? ''),
 				findToken(values[amountField]) ?? headerToken,
 				findToken(values.paid),
 				findToken(values.balance),
-			].filter((token) => token !== undefined),
+			].filter((token) => token !== undefined);
+			return tokens.length === 0 && totalTokens.length === 1 ? totalTokens : tokens;
+		},
 	};
 }
 
@@ -116,11 +128,11 @@ function isDueBeforeIssue(
 
 /** Uses the cells, never the device's locale. `format` is undefined while a question is unanswered. */
 export async function detectFileFormat(
-	groups: readonly RowGroup[],
+	{ groups, layoutRows }: GroupedRows,
 	{ table, options, today }: { table: ImportTable; options: ImportOptions; today: IsoDate },
 	onProgress: ProgressHandler,
 ): Promise<{ format?: FileFormat; questions: FormatQuestions }> {
-	const parsers = createCellParsers(table, options);
+	const parsers = createCellParsers(table, options, layoutRows);
 	const evidence: FormatEvidence = {
 		datesByCell: new Map(),
 		numberTexts: new Set(),

@@ -101,6 +101,22 @@ describe('import columns', () => {
 		expect(suggestedColumns).toEqual({ number: 0, dueDate: 1, issueDate: 2, amount: 3, client: 4 });
 	});
 
+	it('should infer the sum of the other figures as the amount', async () => {
+		const { suggestedColumns } = await readTextTable(
+			'F-101,2027-01-14,1000,50,160,1210,Aceros Aliso\nF-102,2027-01-21,2000,50,320,2370,Aceros Aliso',
+		);
+
+		expect(suggestedColumns).toEqual({ number: 0, amount: 5, client: 6 });
+	});
+
+	it('should give a layout the same key whatever its title, case, delimiter and rows', async () => {
+		const { layoutKey } = await readTextTable(
+			`March\n${HEADER.toUpperCase()},\n${FIRST_ROW},`.replaceAll(',', ';'),
+		);
+
+		expect(layoutKey).toBe((await readTextTable(CLEAN_TEXT)).layoutKey);
+	});
+
 	it('should not infer the field of a single unnamed date column', async () => {
 		expect((await readCsv('Birch\tA-1\t2027-02-23\t500')).isComplete).toBe(false);
 	});
