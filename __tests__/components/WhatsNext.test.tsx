@@ -25,6 +25,12 @@ describe("What's next", () => {
 		expect(screen.getByText('INV-1 · final reminder sent Apr 1')).toBeOnTheScreen();
 	});
 
+	it('should open from Invoice Detail', async () => {
+		await openWhatsNext('/invoices/invoice-1');
+
+		expect(getHeading("What's next?")).toBeOnTheScreen();
+	});
+
 	it('should log a payment', async () => {
 		await openWhatsNext();
 

@@ -64,7 +64,7 @@ export function CallSheet({ invoiceRecords, onSave, onClose }: CallSheetProps): 
 				placeholder='What was said'
 				returnKeyType='done'
 				value={note}
-				error={validateCall({ invoiceId, outcome: 'spoke', note }).note}
+				error={validateCall({ note }).note}
 				onChangeText={setNote}
 			/>
 			<RowGroup>

@@ -19,7 +19,7 @@ export interface CallInput {
 	note?: string;
 }
 
-export function validateCall({ note }: CallInput): FieldErrors {
+export function validateCall({ note }: Pick<CallInput, 'note'>): FieldErrors {
 	return { note: validateLength(note, MAX_LENGTH.shortNote) };
 }
 

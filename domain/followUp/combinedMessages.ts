@@ -7,14 +7,6 @@ import { type InvoiceBalance } from '@/domain/invoices/balance';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 
-/** Returns true for the client's first item that needs action, if another needs a message. */
-export function isIncludeSuggested(queue: Queue, invoice: Invoice): boolean {
-	const [firstItem, ...otherItems] = queue.needsAction.filter(
-		({ client }) => client.id === invoice.clientId,
-	);
-	return firstItem?.invoice.id === invoice.id && otherItems.some(isMessageDue);
-}
-
 function isListedInLastFollowUp(
 	records: RecordCollections,
 	invoice: Invoice,
