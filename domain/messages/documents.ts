@@ -1,6 +1,7 @@
 import type { Localizer } from '@/domain/messages/localizer';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { Payment, WriteOff } from '@/types/records';
+import type { PrintedDocument } from '@/templates/documentHtml';
+import type { Client, IsoDate, Payment, Settings, WriteOff } from '@/types/records';
 
 // What the statement and the invoice history share. Notes are private, so neither contains one.
 
@@ -10,6 +11,22 @@ export interface PdfFile {
 }
 
 export const EMPTY_CELL = '–';
+
+export function buildDocumentHeader(
+	client: Client,
+	{ senderName }: Settings,
+	today: IsoDate,
+	{ language, texts, formatDate }: Localizer,
+): Pick<PrintedDocument, 'language' | 'date' | 'parties'> {
+	return {
+		language,
+		date: formatDate(today, 'long'),
+		parties: [
+			{ label: texts.labels.client, value: client.name },
+			{ label: texts.labels.sender, value: senderName },
+		],
+	};
+}
 
 /** A bad debt is the user's own bookkeeping: the client still owes it. */
 export function omitBadDebt(invoiceRecords: InvoiceRecords): InvoiceRecords {

@@ -1,6 +1,6 @@
 import type { QueryContext } from '@/domain/context';
 import { getBalance } from '@/domain/invoices/balance';
-import { omitBadDebt, type PdfFile } from '@/domain/messages/documents';
+import { buildDocumentHeader, omitBadDebt, type PdfFile } from '@/domain/messages/documents';
 import { getHistoryEntries } from '@/domain/messages/historyEntries';
 import { getInvoiceLabel } from '@/domain/messages/invoiceList';
 import { getClientLanguage } from '@/domain/messages/languages';
@@ -40,13 +40,8 @@ export function buildHistoryFile(
 		total: { label: labels.balanceDue, amount: formatAmount(outstandingMinor) },
 	};
 	const html = renderDocumentHtml({
-		language: localizer.language,
+		...buildDocumentHeader(client, records.settings, today, localizer),
 		title: history.title,
-		date: localizer.formatDate(today, 'long'),
-		parties: [
-			{ label: labels.client, value: client.name },
-			{ label: labels.sender, value: records.settings.senderName },
-		],
 		panels: [
 			{ label: labels.amount, value: formatAmount(invoice.amountMinor) },
 			{ label: labels.paid, value: formatAmount(receivedMinor) },

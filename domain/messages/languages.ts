@@ -13,7 +13,7 @@ export const LANGUAGE_LABELS: Record<MessageLanguage, string> = {
 	pt: 'Portuguese',
 };
 
-/** The language, script and region subtags of BCP 47. Hermes has no `Intl.Locale` to parse them. */
+/** The language, script and region subtags of BCP 47. Hermes has no built-in parser for them. */
 const LANGUAGE_TAG_PATTERN = /^([a-z]{2,3})(?:-[A-Z][a-z]{3})?(?:-([A-Z]{2}|\d{3}))?(?:-|$)/;
 
 function parseLanguageTag(languageTag: string): { language?: string; region?: string } {

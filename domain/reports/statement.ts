@@ -12,6 +12,7 @@ import {
 	EMPTY_CELL,
 	formatPaymentDate,
 	getWriteOffLabel,
+	buildDocumentHeader,
 	omitBadDebt,
 	type PdfFile,
 } from '@/domain/messages/documents';
@@ -195,13 +196,8 @@ export function buildStatementFile(
 	});
 
 	const html = renderDocumentHtml({
-		language: localizer.language,
+		...buildDocumentHeader(client, records.settings, today, localizer),
 		title: statement.title,
-		date: localizer.formatDate(today, 'long'),
-		parties: [
-			{ label: labels.client, value: client.name },
-			{ label: labels.sender, value: records.settings.senderName },
-		],
 		panels: accounts.map((account) => buildPanel(account, localizer)),
 		instructions: {
 			label: statement.paymentInstructions,

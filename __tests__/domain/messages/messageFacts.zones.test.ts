@@ -95,6 +95,18 @@ describe('the facts of a draft', () => {
 	});
 
 	describe('a broken promise', () => {
+		it('should not ask for more than is outstanding after a credit', () => {
+			const { text } = renderMessage(
+				{
+					today: '2027-03-12',
+					promises: [buildPromise({ amountMinor: 80_000 })],
+					writeOffs: [buildWriteOff({ date: '2027-03-11', amountMinor: 50_000 })],
+				},
+				{ stage: 'promise_follow_up' },
+			);
+			expect(text).toContain('send €500.00 by March 17?');
+		});
+
 		it('should ask for what is left of the promised amount', () => {
 			const { text } = renderMessage(
 				{
