@@ -188,7 +188,7 @@ export function buildStatementFile(
 	const { today } = context;
 	const client = getClient(records, clientId);
 	const localizer = createLocalizer(records, getClientLanguage(client, context.locale), context);
-	const { labels, statement } = localizer.texts;
+	const { statement } = localizer.texts;
 	const startDate = addCalendarDays(today, -PAYMENT_PERIOD_DAYS);
 	const accounts = getAccounts(records, clientId, startDate, today);
 	const footnote = fillPlaceholders(statement.footnote, {

@@ -17,6 +17,11 @@ function searchNumbers(overrides: RecordOverrides, query: string) {
 }
 
 describe('searchInvoices', () => {
+	it('should find the reference', () => {
+		const invoices = buildInvoices({ reference: 'Water heater' }, {});
+		expect(searchNumbers({ invoices }, 'heater')).toEqual(['INV-1']);
+	});
+
 	it('should find the note of an earlier pause', () => {
 		const { events } = createScenario().pauseInvoice('2027-03-09', { note: 'Overtime' }).after;
 		expect(searchNumbers({ events }, 'overtime')).toEqual(['INV-1']);
