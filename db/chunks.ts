@@ -18,7 +18,7 @@ interface Segment {
 
 /**
  * Android cannot read a value above about 2 MB. With every text at `MAX_LENGTH` and every character
- * escaped to six bytes of JSON, these counts keep a chunk near 500 KB.
+ * escaped to six bytes of JSON, these counts keep a chunk under 1 MB.
  */
 const MAX_RECORD_COUNTS: Record<CollectionName, number> = {
 	clients: 50,

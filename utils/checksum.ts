@@ -1,11 +1,15 @@
 import type { ProgressHandler } from '@/utils/batches';
 
-/** 0x9e3779b9 as a signed 32-bit integer, which `Math.imul` takes without a conversion. */
-const FX_HASH_MULTIPLIER = 0x9e3779b9 | 0;
 const BATCH_WORD_COUNT = 65_536;
 
-function mixWord(hash: number, word: number): number {
-	return Math.imul(((hash << 5) | (hash >>> 27)) ^ word, FX_HASH_MULTIPLIER);
+function mixWords(words: Int32Array, initialHash: number): number {
+	// Without a JIT compiler, a global lookup or a multiplier outside int32 costs at every word.
+	const { imul } = Math;
+	const multiplier = 0x9e3779b9 | 0;
+	return words.reduce(
+		(hash, word) => imul(((hash << 5) | (hash >>> 27)) ^ word, multiplier),
+		initialHash,
+	);
 }
 
 function toWords(bytes: Uint8Array): Int32Array {
@@ -24,7 +28,7 @@ function formatHash(hash: number): string {
  */
 export function computeChecksum(text: string): string {
 	const bytes = new TextEncoder().encode(text);
-	return formatHash(toWords(bytes).reduce(mixWord, bytes.length));
+	return formatHash(mixWords(toWords(bytes), bytes.length));
 }
 
 /** As `computeChecksum`, for the UTF-8 bytes of a text of many megabytes. */
@@ -36,7 +40,7 @@ export async function computeChecksumInBatches(
 	let hash = bytes.length;
 	for (let startIndex = 0; startIndex < words.length; startIndex += BATCH_WORD_COUNT) {
 		await onProgress(startIndex / words.length);
-		hash = words.subarray(startIndex, startIndex + BATCH_WORD_COUNT).reduce(mixWord, hash);
+		hash = mixWords(words.subarray(startIndex, startIndex + BATCH_WORD_COUNT), hash);
 	}
 	return formatHash(hash);
 }

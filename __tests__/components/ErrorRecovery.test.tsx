@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUncheckedBackupText } from '@/__tests__/support/backupFile';
 import { buildInvoice, buildPayment, buildRecords } from '@/__tests__/support/builders';
-import { navigateBack, pressButton } from '@/__tests__/support/interactions';
+import { navigateBack, pressButton, runAction } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
 	getHeading,
@@ -28,6 +28,18 @@ describe('loading the records', () => {
 		await renderApp({ services });
 
 		expect(screen.queryByText('No invoices yet')).toBeNull();
+	});
+
+	it('should show the progress of a long migration', async () => {
+		const services = createFakeServices();
+		jest.spyOn(services.storage, 'getItem').mockReturnValue(new Promise(() => undefined));
+		const { store } = await renderApp({ services });
+
+		await runAction(() => store.state.setState({ migrationFraction: 0.4 }));
+
+		expect(screen.getByRole('progressbar', { name: 'Updating' })).toHaveAccessibilityValue({
+			now: 40,
+		});
 	});
 
 	it('should show an error instead of an empty app after a failed read', async () => {

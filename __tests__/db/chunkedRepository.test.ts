@@ -42,6 +42,17 @@ function buildLargestRecords(): RecordCollections {
 		resumeDate: '2027-03-09',
 		note,
 	} as const;
+	const fileValues = {
+		sourceId: 1,
+		clientName: fillText('name'),
+		email: fillText('email'),
+		number: fillText('invoiceNumber'),
+		reference: fillText('reference'),
+		currency: 'USD',
+		amountMinor: 1,
+		paidMinor: 0,
+		creditedMinor: 0,
+	};
 	return buildRecords({
 		clients: repeatRecord(
 			buildClient({
@@ -53,7 +64,14 @@ function buildLargestRecords(): RecordCollections {
 			}),
 		),
 		invoices: repeatRecord(
-			buildInvoice({ number: fillText('invoiceNumber'), notes: fillText('longNote'), pause }),
+			buildInvoice({
+				number: fillText('invoiceNumber'),
+				notes: fillText('longNote'),
+				reference: fillText('reference'),
+				pause,
+				importedValues: fileValues,
+				declinedValues: fileValues,
+			}),
 		),
 		payments: repeatRecord(buildPayment({ note })),
 		promises: repeatRecord(buildPromise({ note })),
@@ -147,10 +165,10 @@ describe('createChunkedRepository', () => {
 	});
 
 	describe('commit', () => {
-		it('should keep every value under 600 KB with the largest records', async () => {
+		it('should keep every value under 1 MB with the largest records', async () => {
 			const { storage } = await createLoadedRepository(buildLargestRecords());
 			expect(Math.max(...Object.values(storage.getEntries()).map(getUtf8ByteCount))).toBeLessThan(
-				600_000,
+				1_000_000,
 			);
 		});
 

@@ -180,6 +180,15 @@ describe('recovery of several chunks', () => {
 		]);
 	});
 
+	it('should count a lost client once', async () => {
+		const { services } = await createTestStore(buildRecordHistory(150));
+		await services.storage.multiRemove(['dueward:1:clients:0']);
+
+		expect(
+			summarizeRecovery(await inspectEntries(services.storage.getEntries())).problemGroups,
+		).toEqual([{ recordType: 'clients', repair: 'replaced', recordCount: 1 }]);
+	});
+
 	it('should keep the record order of several revisions without a manifest', async () => {
 		const { services, actions, getRecords } = await createTestStore(buildRecordHistory(150));
 		await actions.archiveInvoice('invoice-1');

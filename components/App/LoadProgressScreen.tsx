@@ -15,7 +15,7 @@ export function LoadProgressScreen(): ReactNode {
 				<EmptyState
 					icon='database-sync-outline'
 					title='Getting your records ready'
-					message='This happens once after an update.'>
+					message='This can take a moment after an update.'>
 					<TaskProgress label='Updating' fraction={fraction} />
 				</EmptyState>
 			</ScrollContent>

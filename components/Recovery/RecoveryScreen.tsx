@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { QuietActions } from '@/components/ui/QuietActions';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -93,14 +94,25 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 		);
 	}
 
-	const primaryButton =
+	const footerButtons =
 		state.status === 'ready' ? (
-			<Button
-				label={state.inspection.problems.length > 0 ? 'Keep what can be read' : 'Open my records'}
-				icon='check'
-				isBusy={isBusy}
-				onPress={() => confirmRecovery(state.inspection)}
-			/>
+			<>
+				<Button
+					label={state.inspection.problems.length > 0 ? 'Keep what can be read' : 'Open my records'}
+					icon='check'
+					isBusy={isBusy}
+					onPress={() => confirmRecovery(state.inspection)}
+				/>
+				<QuietActions
+					actions={[
+						{
+							label: 'Save the data to a file first',
+							icon: 'content-save-outline',
+							onPress: () => shareStoredData(state.inspection),
+						},
+					]}
+				/>
+			</>
 		) : (
 			<Button label='Retry' icon='refresh' isBusy={isBusy} onPress={state.retryInspection} />
 		);
@@ -109,7 +121,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 		<Screen
 			header={header}
 			isFooterGuardedOnMount
-			footer={restore.progress ? <TaskProgress {...restore.progress} /> : primaryButton}>
+			footer={restore.progress ? <TaskProgress {...restore.progress} /> : footerButtons}>
 			<ScrollContent>
 				{state.status === 'ready' ? (
 					<RecoveryReport inspection={state.inspection} />
@@ -123,14 +135,6 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 				<View>
 					<SectionHeader title='Other options' />
 					<RowGroup>
-						{state.status === 'ready' && (
-							<ListRow
-								icon='content-save-outline'
-								title='Save the data to a file'
-								subtitle="Includes what can't be read. It isn't encrypted."
-								onPress={() => shareStoredData(state.inspection)}
-							/>
-						)}
 						<ListRow
 							icon='backup-restore'
 							title='Restore a backup'
@@ -141,7 +145,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 							icon='trash-can-outline'
 							tone='danger'
 							title='Start again'
-							subtitle='Erase everything and begin with no invoices'
+							subtitle='Erase everything in Dueward'
 							onPress={confirmErase}
 						/>
 					</RowGroup>

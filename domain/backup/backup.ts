@@ -73,12 +73,13 @@ export async function createBackup(
 	now: IsoDateTime,
 	onProgress: ProgressHandler,
 ): Promise<TextFile> {
-	const checkedRecords = await checkRecords(records, FORMAT_VERSION, {
+	await checkRecords(records, FORMAT_VERSION, {
+		shouldKeepUnknownFields: true,
 		onProgress: scaleProgress(onProgress, 0, 0.5),
 	});
 	const { recordsJson, checksum, byteCount } = await serializeContents(
 		now,
-		checkedRecords,
+		records,
 		scaleProgress(onProgress, 0.5, 1),
 	);
 	if (MAX_HEADER_BYTES + byteCount > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);

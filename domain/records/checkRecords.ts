@@ -17,15 +17,15 @@ interface CheckOptions extends ParseOptions {
 export async function checkRecords(
 	value: unknown,
 	formatVersion: number,
-	{ onProgress, repairRecord, onProblem = throwProblem }: CheckOptions,
+	{ onProgress, onProblem = throwProblem, ...parseOptions }: CheckOptions,
 ): Promise<RecordCollections> {
 	const migratedFraction = formatVersion < FORMAT_VERSION ? 0.5 : 0;
 	const migratedRecords = await migrateRecords(value, formatVersion, {
-		repairRecord,
+		...parseOptions,
 		onProgress: scaleProgress(onProgress, 0, migratedFraction),
 	});
 	const records = await parseCollections(recordCollectionsSchema, migratedRecords, {
-		repairRecord,
+		...parseOptions,
 		onProgress: scaleProgress(onProgress, migratedFraction, 0.7),
 	});
 	return enforceIntegrity(records, onProblem, scaleProgress(onProgress, 0.7, 1));

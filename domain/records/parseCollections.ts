@@ -21,6 +21,8 @@ export interface ParseOptions {
 	onProgress: ProgressHandler;
 	/** Returns a valid replacement, or undefined to drop the record. */
 	repairRecord?: (invalidRecord: InvalidRecord) => unknown;
+	/** Saves copying valid records, which is what removes the fields that their schema lacks. */
+	shouldKeepUnknownFields?: boolean;
 }
 
 /** Without a JIT compiler, a compiled schema parses about eight times as fast. */
@@ -40,7 +42,10 @@ async function parseCollection(
 	options: ParseOptions,
 ): Promise<unknown[]> {
 	function parseBatch(batch: unknown[]): unknown[] {
-		const result = compileSchema(schema).safeParse(batch);
+		const compiledSchema = compileSchema(schema);
+		if (options.shouldKeepUnknownFields && z.validate(compiledSchema, batch)) return batch;
+
+		const result = compiledSchema.safeParse(batch);
 		if (result.success) return result.data;
 		return batch
 			.map((record) => parseRecord({ recordType, record, schema: schema.element }, options))

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { RecordProblem, RecordType } from '@/domain/records/recordProblems';
 import type { Recovery } from '@/domain/recovery/recoverRecords';
 import { COLLECTION_NAMES, type Invoice } from '@/types/records';
@@ -18,22 +20,29 @@ const REPAIRS = ['dropped', 'replaced', 'corrected'] as const;
 const RECORD_TYPES: RecordType[] = [...COLLECTION_NAMES, 'settings'];
 const BALANCE_RECORD_TYPES: RecordType[] = ['invoices', 'payments', 'writeOffs'];
 
-/** One invoice can need several corrections. Any other problem stands for one record. */
-function countRecords(problems: readonly RecordProblem[]): number {
-	const recordKeys = problems.map((problem) =>
-		problem.recordType === 'invoices' ? (problem.invoiceId ?? problem) : problem,
+function countRecords(
+	problems: readonly RecordProblem[],
+	recordType: RecordType,
+	repair: RecordProblem['repair'],
+): number {
+	const matches = problems.filter(
+		(problem) => problem.recordType === recordType && problem.repair === repair,
 	);
-	return new Set(recordKeys).size;
+	// One invoice can need several corrections.
+	if (recordType === 'invoices') return uniqBy(matches, (match) => match.invoiceId ?? match).length;
+	if (repair !== 'dropped') return matches.length;
+
+	// A dropped record that then got a stand-in counts only as replaced.
+	return matches.length - countRecords(problems, recordType, 'replaced');
 }
 
 export function summarizeRecovery({ records, problems }: Recovery): RecoverySummary {
 	const problemGroups = REPAIRS.flatMap((repair) =>
-		RECORD_TYPES.map((recordType) => {
-			const groupProblems = problems.filter(
-				(problem) => problem.repair === repair && problem.recordType === recordType,
-			);
-			return { recordType, repair, recordCount: countRecords(groupProblems) };
-		}),
+		RECORD_TYPES.map((recordType) => ({
+			recordType,
+			repair,
+			recordCount: countRecords(problems, recordType, repair),
+		})),
 	);
 	const affectedIds = new Set(problems.map(({ invoiceId }) => invoiceId));
 	return {
