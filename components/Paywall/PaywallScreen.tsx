@@ -15,8 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { closeScreen } from '@/hooks/navigation';
-import { useQueryContext } from '@/hooks/useAppState';
-import { useLayout } from '@/hooks/useLayout';
+import { useAppState, useQueryContext } from '@/hooks/useAppState';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { STORE_UNAVAILABLE_MESSAGE } from '@/hooks/useTask';
 
@@ -26,11 +25,15 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 	const { isPro } = useQueryContext();
-	const { isCompact } = useLayout();
 	const { status, products, reloadProducts } = useProducts();
 	const { isRestoring, restorePurchases } = useRestorePurchases();
 	const [selectedId, setSelectedId] = useState<string>();
 	const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
+
+	// The App Store does not report a declined request, so the user can return to the plans.
+	const pendingAt = useAppState((state) => state.entitlement?.pendingAt);
+	const [declinedPendingAt, setDeclinedPendingAt] = useState<string>();
+	const isPending = pendingAt !== undefined && pendingAt !== declinedPendingAt;
 
 	// Closes after a purchase, a restore, or the approval of a pending purchase.
 	const [wasPro] = useState(isPro);
@@ -42,6 +45,15 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 
 	function renderMainAction(): ReactNode {
 		if (isPro) return <Button label='Done' onPress={closeScreen} />;
+		if (isPending) {
+			return (
+				<Banner
+					icon='timer-sand'
+					message='Your purchase is pending. Pro unlocks as soon as the store approves it.'>
+					<TextButton label='Declined? Try again' onPress={() => setDeclinedPendingAt(pendingAt)} />
+				</Banner>
+			);
+		}
 		if (selectedProduct) return <PurchaseButton product={selectedProduct} />;
 		if (status === 'loading') {
 			return <Button label='Loading prices…' variant='secondary' isBusy onPress={reloadProducts} />;
@@ -78,16 +90,15 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 			}>
 			<ScrollContent>
 				<PaywallHero reason={reason} />
-				{!isCompact && <ProFeatureList />}
-				{selectedProduct && !isPro && (
+				{/* The plans come first, so that both prices show without scrolling. */}
+				{selectedProduct && !isPro && !isPending && (
 					<PlanPicker
 						products={products}
 						selectedId={selectedProduct.id}
 						onSelect={setSelectedId}
 					/>
 				)}
-				{/* On a small screen the prices come first, so that they show without scrolling. */}
-				{isCompact && <ProFeatureList />}
+				<ProFeatureList />
 			</ScrollContent>
 		</Screen>
 	);

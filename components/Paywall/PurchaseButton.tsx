@@ -1,14 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeRenewal, PLAN_NAMES } from '@/components/Paywall/planTexts';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { type Toast, useToast } from '@/context/ToastContext';
-import { useAppState, useFormatter } from '@/hooks/useAppState';
+import { useFormatter } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
 import type { Product, PurchaseResult } from '@/services/billing';
 
@@ -27,24 +25,10 @@ export function PurchaseButton({ product }: PurchaseButtonProps): ReactNode {
 	const formatter = useFormatter();
 	const { showToast } = useToast();
 	const { isBusy, runTask } = useTask();
-	const isPending = useAppState((state) => state.entitlement?.pendingAt !== undefined);
-	// The App Store does not report a declined request, so the user must be able to buy again.
-	const [isRetrying, setIsRetrying] = useState(false);
 
 	async function handlePurchase(): Promise<void> {
 		const result = await purchasePro(product.id);
-		if (result === 'pending') setIsRetrying(false);
-		else showToast(RESULT_TOASTS[result]);
-	}
-
-	if (isPending && !isRetrying) {
-		return (
-			<Banner
-				icon='timer-sand'
-				message='Your purchase is pending. Pro unlocks as soon as the store approves it.'>
-				<TextButton label='Declined? Try again' onPress={() => setIsRetrying(true)} />
-			</Banner>
-		);
+		if (result !== 'pending') showToast(RESULT_TOASTS[result]);
 	}
 
 	return (
