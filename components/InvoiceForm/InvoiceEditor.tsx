@@ -66,6 +66,7 @@ export function InvoiceEditor({
 				onCurrencyChange={(currency) => applyChoices({ currency })}
 			/>
 			<DateFields form={form} onDateChange={applyChoices} onTermChange={applyPaymentTerm} />
+			{isNewInvoice && <FirstReminderHint form={form} />}
 			<FormTextField
 				control={form.control}
 				name='reference'
@@ -81,7 +82,6 @@ export function InvoiceEditor({
 				placeholder='Only you see these'
 				multiline
 			/>
-			{isNewInvoice && <FirstReminderHint form={form} />}
 		</FormScreen>
 	);
 }

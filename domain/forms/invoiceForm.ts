@@ -10,7 +10,6 @@ import { isCurrencyCode } from '@/utils/currencies';
 import { toDecimalText } from '@/utils/money';
 
 export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
-export { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceTerms';
 
 const valuesSchema = z.object({
 	isNewClient: z.boolean(),
