@@ -27,7 +27,7 @@ describe('purchases on the production services', () => {
 	it('should keep Pro on an offline launch', async () => {
 		const device = await startTrial();
 		await terminateApp();
-		device.store.disconnect();
+		device.store.disconnectNetwork();
 
 		await renderOnDevice({ device, route });
 
@@ -78,7 +78,7 @@ describe('purchases on the production services', () => {
 		it.each([
 			['Pro restored', 'setRestorablePurchase'],
 			['Restore cancelled', 'cancelNextRestore'],
-			['Store unavailable, try later', 'disconnect'],
+			['Store unavailable, try later', 'disconnectNetwork'],
 		] as const)('should report %p after %s', async (expectedText, storeControl) => {
 			const { device } = await renderOnDevice({ route });
 			device.store[storeControl]();
@@ -92,7 +92,7 @@ describe('purchases on the production services', () => {
 	describe('the day after the period ends', () => {
 		it.each([
 			['Free plan', 'expireSubscription'],
-			['Dueward Pro', 'disconnect'],
+			['Dueward Pro', 'disconnectNetwork'],
 		] as const)('should show %p after %s', async (expectedPlan, storeControl) => {
 			const { store } = await startTrial();
 			store[storeControl]();

@@ -4,9 +4,6 @@ import { File } from 'expo-file-system';
 
 import type { FilePicker, PickedFile } from '@/services/services';
 
-/** Above any import or backup. Keeps a video that was picked by mistake out of memory. */
-const MAX_BYTE_COUNT = 128 * 1024 * 1024;
-
 /** An Android URI ends in a document id, such as `primary:invoices.csv` or `msf:42`. */
 function getDisplayName({ name }: File): string {
 	if (Platform.OS === 'ios') return name;
@@ -15,9 +12,6 @@ function getDisplayName({ name }: File): string {
 
 async function readAndReleaseFile(file: File): Promise<Uint8Array> {
 	try {
-		if (file.size > MAX_BYTE_COUNT) {
-			throw new RangeError(`file size ${file.size} exceeds MAX_BYTE_COUNT ${MAX_BYTE_COUNT}`);
-		}
 		return await file.bytes();
 	} finally {
 		// iOS returns a temporary copy. Android returns the user's own document, which must stay.
@@ -30,12 +24,11 @@ async function pickFile(): Promise<PickedFile | undefined> {
 	const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
 	if (!file) return undefined;
 
-	const fileName = getDisplayName(file);
-	const byteCount = file.size;
-	// Reads now, so that no copy remains if the caller never calls `readBytes`.
-	const bytesPromise = readAndReleaseFile(file);
-	await Promise.allSettled([bytesPromise]);
-	return { fileName, byteCount, readBytes: () => bytesPromise };
+	return {
+		fileName: getDisplayName(file),
+		byteCount: file.size,
+		readBytes: () => readAndReleaseFile(file),
+	};
 }
 
 export const deviceFilePicker: FilePicker = { pickFile };

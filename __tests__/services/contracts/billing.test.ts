@@ -7,7 +7,7 @@ interface StoreControls extends Pick<
 	FakeBilling,
 	'setNextPurchaseResult' | 'approvePendingPurchase' | 'setRestorablePurchase' | 'cancelNextRestore'
 > {
-	disconnect: () => void;
+	disconnectNetwork: () => void;
 	expireSubscription: () => void;
 }
 
@@ -18,9 +18,9 @@ interface Fixture {
 
 function createFakeFixture(): Fixture {
 	const { billing } = createFakeServices({ isPro: false });
-	const disconnect = () => billing.setConnection('unreachable');
+	const disconnectNetwork = () => billing.setConnection('unreachable');
 	const expireSubscription = () => billing.setProEntitlement(false);
-	return { billing, store: { ...billing, disconnect, expireSubscription } };
+	return { billing, store: { ...billing, disconnectNetwork, expireSubscription } };
 }
 
 function createDeviceFixture(): Fixture {
@@ -152,7 +152,7 @@ describe.each([
 	);
 
 	it.each(['getProducts', 'purchase'] as const)('should reject %s offline', async (method) => {
-		store.disconnect();
+		store.disconnectNetwork();
 		await expect(billing[method](PRODUCT_IDS.monthly)).rejects.toThrow(StoreUnavailable);
 	});
 });

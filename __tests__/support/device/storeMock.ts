@@ -127,7 +127,7 @@ export function createStoreMock() {
 	return {
 		nativeModule,
 		getSubscription: () => subscription,
-		disconnect() {
+		disconnectNetwork() {
 			isOnline = false;
 		},
 		setNextPurchaseResult(result: PurchaseResult) {
