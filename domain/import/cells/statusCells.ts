@@ -16,6 +16,7 @@ export interface StatusCell {
 
 const MAX_STATUS_CELL_LENGTH = 60;
 const WORD_SEPARATORS = /[\s,;:()]+|(?<!\d)[-–—]/;
+const LEADING_EMOJI = /^[\u{1f300}-\u{1faff}]+/u;
 const FLAG_KEYWORDS = new Set(parseKeywords(`${YES_WORDS}, ${NO_WORDS}`));
 const DETAIL_KEYWORDS = new Set(parseKeywords(PAYMENT_DETAIL_WORDS));
 
@@ -31,7 +32,9 @@ function findStatus(text: string): RowStatus | undefined {
 
 /** `Paid by check` is paid in full. `Paid 50%` is not, and `Paid, bounced` is not understood. */
 function parsePaidDetails(words: readonly string[]): StatusCell | undefined {
-	const text = words.filter((word) => !DETAIL_KEYWORDS.has(toKeyword(word))).join(' ');
+	const text = words
+		.filter((word) => !DETAIL_KEYWORDS.has(toKeyword(word)) && findStatus(word) !== 'paid')
+		.join(' ');
 	if (text === '') return { status: 'paid' };
 	if (isDateCell(text)) return { status: 'paid', dateText: text };
 
@@ -43,7 +46,7 @@ function parsePaidDetails(words: readonly string[]): StatusCell | undefined {
 export function parseStatusCell(cell: string): StatusCell | undefined {
 	if (cell.length > MAX_STATUS_CELL_LENGTH) return undefined;
 
-	const words = cell.split(WORD_SEPARATORS).filter(Boolean);
+	const words = cell.replace(LEADING_EMOJI, '').split(WORD_SEPARATORS).filter(Boolean);
 	for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
 		const status = findStatus(words.slice(0, wordCount).join(''));
 		if (!status) continue;

@@ -1,10 +1,10 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq, zip } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 
 import { getCellKind } from '@/domain/import/cells/cellKinds';
 import { isDateCell, parseDateCell } from '@/domain/import/cells/dateCells';
-import { getHeaderRank, parseHeader } from '@/domain/import/columns/headers';
-import { hasMinCellCount } from '@/domain/import/columns/profiles';
+import { getHeaderRank, isUnknownHeader, parseHeader } from '@/domain/import/columns/headers';
+import { getShare, hasMinCellCount } from '@/domain/import/columns/profiles';
 import type { ImportField } from '@/domain/import/vocabulary/fields';
 import type { CsvRow } from '@/utils/csv';
 
@@ -43,7 +43,7 @@ function hasFigures({ cells }: CsvRow): boolean {
 }
 
 /** Finds the header by its words, or else as the widest row of text above the first invoice. */
-export function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
+function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
 	const candidates = rows.slice(0, SEARCHED_ROW_COUNT).filter(hasMinCellCount);
 	const namedRow = candidates.find(hasRequiredNames);
 	if (namedRow) return namedRow;
@@ -54,6 +54,28 @@ export function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
 	const rowsAbove =
 		invoiceIndex === -1 ? candidates.slice(0, 1) : candidates.slice(0, invoiceIndex);
 	return maxBy(rowsAbove.filter((row) => !hasFigures(row)).reverse(), countCells);
+}
+
+function isHeaderContinuation(row: CsvRow): boolean {
+	const names = row.cells.filter(Boolean);
+	return (
+		names.length > 1 &&
+		!hasFigures(row) &&
+		getShare(names, (name) => isUnknownHeader(parseHeader(name))) < 0.5
+	);
+}
+
+/** Separates the header, which can span two rows, from the rows below it. */
+export function splitHeader(allRows: CsvRow[]): { header?: CsvRow; rows: CsvRow[] } {
+	const header = findHeaderRow(allRows);
+	if (!header) return { rows: allRows };
+
+	const rows = allRows.slice(allRows.indexOf(header) + 1);
+	const [nextRow] = rows;
+	if (!nextRow || !isHeaderContinuation(nextRow)) return { header, rows };
+
+	const cells = zip(header.cells, nextRow.cells).map((names) => uniq(names).join(' ').trim());
+	return { header: { ...header, cells }, rows: rows.slice(1) };
 }
 
 /**

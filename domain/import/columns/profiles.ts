@@ -85,7 +85,9 @@ export function buildColumnProfiles(
 			.map((row) => row.cells[index] ?? '')
 			.map((cell) => (isPlaceholderCell(cell) ? '' : cell));
 		const kinds = cells.map((cell) => (cell === '' ? undefined : getKind(cell)));
-		return { index, name, header: parseHeader(name), cells, kinds, amounts: parseAmounts(cells) };
+		// A second `Date` or `Amount` means something that its name does not say.
+		const header = parseHeader(columnNames.indexOf(name) === index ? name : '');
+		return { index, name, header, cells, kinds, amounts: parseAmounts(cells) };
 	});
 }
 

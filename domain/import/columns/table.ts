@@ -3,7 +3,7 @@ import { asyncNoop } from 'es-toolkit/function';
 import { INVOICE_EXPORT_COLUMNS, PAYMENT_EXPORT_COLUMNS } from '@/domain/export/exports';
 import { findHeadingColumn } from '@/domain/import/columns/clientHeadings';
 import { resolveDittoMarks } from '@/domain/import/columns/dittoMarks';
-import { findHeaderRow, getColumnNames } from '@/domain/import/columns/headerRow';
+import { getColumnNames, splitHeader } from '@/domain/import/columns/headerRow';
 import { inferColumns } from '@/domain/import/columns/inferredColumns';
 import { type ColumnLayout, resolveMoneyColumns } from '@/domain/import/columns/moneyColumns';
 import { mapNamedColumns } from '@/domain/import/columns/namedColumns';
@@ -52,8 +52,7 @@ function getColumnKind(column: ColumnProfile): string {
 }
 
 function buildTable(sheet: Sheet): ImportTable {
-	const header = findHeaderRow(sheet.rows);
-	const sourceRows = header ? sheet.rows.slice(sheet.rows.indexOf(header) + 1) : sheet.rows;
+	const { header, rows: sourceRows } = splitHeader(sheet.rows);
 	const columnNames = getColumnNames(header, sourceRows, sheet.name === undefined);
 	const isOwnExport =
 		columnNames.includes('days_overdue') &&

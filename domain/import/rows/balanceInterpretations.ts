@@ -6,20 +6,23 @@ import {
 	getRatios,
 	hasAmounts,
 	isSum,
+	isSumInSomeRow,
 } from '@/domain/import/columns/arithmetic';
 import { canNameField, isUnknownHeader } from '@/domain/import/columns/headers';
-import { isAmountDueColumn } from '@/domain/import/columns/moneyColumns';
+import { isAgingColumn, isAmountDueColumn } from '@/domain/import/columns/moneyColumns';
 import {
 	type ColumnProfile,
 	getShare,
 	hasKind,
 	isBinary,
+	isFilled,
 	isNumeric,
 } from '@/domain/import/columns/profiles';
 import {
 	findCandidates,
 	findColumn,
 	findUnreadColumns,
+	interpretAnyValueAsPaid,
 	interpretAsField,
 	interpretAsAddition,
 	interpretBlankAsZero,
@@ -48,6 +51,54 @@ function isKnownPart(
 	);
 }
 
+/** `Overdue` holds a number of days, unless it equals an invoice's amount. */
+function isOverdueAmount(column: ColumnProfile, amount: ColumnProfile): boolean {
+	return (
+		column.header.concepts.includes('period') &&
+		!isAgingColumn(column) &&
+		isSumInSomeRow(amount, [column], column)
+	);
+}
+
+/** Returns the other meanings of mapped columns whose names have two. */
+function findNameInterpretations(amount: ColumnProfile, context: LayoutContext): Interpretation[] {
+	const { columns } = context.options;
+	const interpretations: Interpretation[] = [];
+	// Beside a payment, a lone `Amount due` or `Owed` can be what was due before it or after it.
+	if (amount.index === columns.balance)
+		interpretations.push(interpretAsField('amount', amount, context));
+	else if (
+		columns.balance === undefined &&
+		columns.paid !== undefined &&
+		isAmountDueColumn(amount)
+	) {
+		interpretations.push(interpretAsField('balance', amount, context));
+	}
+
+	// A `Payment date` that always follows the issue date by a common term can be the due date.
+	const issueDate = findColumn('issueDate', context);
+	const paidDate = findColumn('paidDate', context);
+	const canBeDueDate =
+		issueDate &&
+		paidDate &&
+		columns.dueDate === undefined &&
+		isFilled(paidDate) &&
+		getCommonTermShare(issueDate, paidDate) > 0.5;
+	if (canBeDueDate) interpretations.push(interpretAsField('dueDate', paidDate, context));
+	return interpretations;
+}
+
+/** A sheet can show a payment only by its `Payment method` or `Check no`. */
+function findDetailInterpretations(context: LayoutContext): Interpretation[] {
+	if (hasPaymentColumn(context.options.columns)) return [];
+	return findUnreadColumns(context)
+		.filter(
+			({ header: { concepts }, cells }) =>
+				concepts.includes('paid') || (concepts.includes('payment') && cells.includes('')),
+		)
+		.map((column) => interpretAnyValueAsPaid(column, context));
+}
+
 function findFigureInterpretations(
 	amount: ColumnProfile,
 	context: LayoutContext,
@@ -65,6 +116,7 @@ function findFigureInterpretations(
 			paid ? interpretAsAddition(column, paid, context) : interpretAsField('paid', column, context),
 		);
 	const balances = findCandidates('balance', context)
+		.concat(findUnreadColumns(context).filter((column) => isOverdueAmount(column, amount)))
 		.filter(canBePart)
 		// An answer about a half-paid invoice does not tell a paid amount from a balance.
 		.concat(paid && isUnknownHeader(paid.header) ? paid : [])
@@ -72,15 +124,11 @@ function findFigureInterpretations(
 			interpretAsField('balance', column, context),
 			interpretBlankAsZero(column, context),
 		]);
-	// Beside a paid amount, a lone `Amount due` can be what was due before or after that payment.
-	if (paid && hasAmounts(paid) && isAmountDueColumn(amount))
-		balances.push(interpretAsField('balance', amount, context));
 	return [...payments, ...balances];
 }
 
-/** Returns true when the column's name or one of its values says paid, whatever else the name says. */
-function hasPaidWord({ header, cells, kinds }: ColumnProfile): boolean {
-	if (header.concepts.includes('paid')) return true;
+/** Returns true when one of the column's values says paid, whatever its name says. */
+function hasPaidWord({ cells, kinds }: ColumnProfile): boolean {
 	return cells.some(
 		(cell, index) => kinds[index] === 'status' && parseStatusCell(cell)?.status === 'paid',
 	);
@@ -128,18 +176,21 @@ export function findBalanceInterpretations(
 	if (!amount) return [];
 
 	const balance = findColumn('balance', context);
-	const blanks = balance && !hasPaidInvoice ? [interpretBlankAsZero(balance, context)] : [];
+	const mappedInterpretations = findNameInterpretations(amount, context);
+	if (balance && !hasPaidInvoice)
+		mappedInterpretations.push(interpretBlankAsZero(balance, context));
 	// Some tools repeat the amount under `Amount due`, whatever has been paid.
 	const isBalanceKnown =
 		balance && isNumeric(balance) && !(isAmountDueColumn(balance) && isSum(amount, [balance]));
-	if (isBalanceKnown) return blanks;
+	if (isBalanceKnown) return mappedInterpretations;
 
 	const status = findColumn('status', context);
 	const hasUnknownStatuses = !hasPaidInvoice || context.options.paidKeywords.length > 0;
 	return [
-		...blanks,
+		...mappedInterpretations,
 		...findFigureInterpretations(amount, context),
 		...(status && hasUnknownStatuses ? interpretWordsAsPaid(status, context) : []),
 		...(hasPaidInvoice ? [] : findMarkerInterpretations(context)),
+		...findDetailInterpretations(context),
 	];
 }

@@ -14,7 +14,7 @@ import {
 } from '@/domain/import/columns/profiles';
 import { quoteCell, type ReadContext } from '@/domain/import/rows/readContext';
 import { assignColumn, type ImportField } from '@/domain/import/vocabulary/fields';
-import { toKeyword } from '@/domain/import/vocabulary/keywords';
+import { ANY_KEYWORD, toKeyword } from '@/domain/import/vocabulary/keywords';
 import { type ImportAnswers, MAX_ANSWER_KEY_LENGTH } from '@/types/records/importAnswers';
 
 /** Another way to read the file, which its names and values do not rule out. */
@@ -33,6 +33,7 @@ const FIELD_DETAILS = {
 	paid: 'shows what has been paid',
 	balance: 'shows what is still owed',
 	paidDate: 'is the day it was paid',
+	dueDate: 'is the day it is due',
 	status: "says whether it's paid",
 };
 /** A column with more distinct values, or with longer ones, holds descriptions rather than statuses. */
@@ -128,4 +129,18 @@ export function interpretWordsAsPaid(
 		detail: `${quoteCell(word)} means paid`,
 		answers: { columns, paidKeywords: [...options.paidKeywords, toKeyword(word)] },
 	}));
+}
+
+export function interpretAnyValueAsPaid(
+	column: ColumnProfile,
+	{ options }: LayoutContext,
+): Interpretation {
+	return {
+		key: `any:${column.index}`,
+		detail: `${quoteCell(getColumnLabel(column))} is filled in once it's paid`,
+		answers: {
+			columns: assignColumn(options.columns, 'status', column.index),
+			paidKeywords: [ANY_KEYWORD],
+		},
+	};
 }

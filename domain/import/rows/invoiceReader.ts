@@ -50,6 +50,8 @@ export interface FileInvoice extends FileBalance {
 	isVoid: boolean;
 }
 
+/** `101.0`, as a program writes a number that it holds in floating point. */
+const DECIMAL_INTEGER = /^\d+\.0$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 
 function toSingleLine(cell: string): string {
@@ -87,6 +89,7 @@ function readClientName({ client }: FieldValues): string {
 
 function readNumber(values: FieldValues): string {
 	const number = toSingleLine(values.number ?? rejectMissingCell('number'));
+	if (DECIMAL_INTEGER.test(number)) return number.slice(0, -2);
 	if (!SCIENTIFIC_NOTATION.test(number)) return number;
 	return rejectCell(
 		'number',
@@ -157,7 +160,7 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 		isCurrencyStated,
 		isIssueDateStated,
 		isDueDateStated,
-		isBalanceStated: hasPaymentColumn(columns),
+		isBalanceStated: hasPaymentColumn(columns) || status === 'paid',
 		isPaidAmountStated: figures.paidMinor !== undefined,
 		hasPaidStatusConflict: status === 'paid' && outstandingMinor > 0,
 		isArchived: status === 'archived',

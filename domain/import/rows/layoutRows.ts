@@ -1,8 +1,10 @@
 import { splitAmountCell } from '@/domain/import/cells/amountCells';
 import { parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import { isDateCell } from '@/domain/import/cells/dateCells';
+import { isFlagCell, parseStatusCell } from '@/domain/import/cells/statusCells';
 import { findHeading } from '@/domain/import/columns/clientHeadings';
 import type { MappedRow } from '@/domain/import/rows/rowMapping';
+import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
 import { TOTAL_LABEL, TOTAL_PHRASE } from '@/domain/import/vocabulary/totalWords';
 
 /** A whole invoice in one cell has at least this many parts. */
@@ -66,4 +68,10 @@ export function isLayoutRow(row: MappedRow, columnNames: readonly string[]): boo
 /** Returns true for a line item that inherits its client, number and dates from the previous row. */
 export function isUnnumberedLineItem(row: MappedRow): boolean {
 	return row.values.lineAmount !== undefined && !hasInvoiceIdentity(row) && hasDescription(row);
+}
+
+/** Returns the status of a heading such as `Paid invoices`, under which nothing is owed. */
+export function parseSectionStatus(heading = ''): RowStatus | undefined {
+	const status = isFlagCell(heading) ? undefined : parseStatusCell(heading)?.status;
+	return (status === 'paid' || status === 'void') && !/\d/.test(heading) ? status : undefined;
 }

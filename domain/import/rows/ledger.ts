@@ -5,7 +5,7 @@ import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import { rejectFile } from '@/domain/import/sources/file';
 import { type ColumnMapping, hasPaymentColumn } from '@/domain/import/vocabulary/fields';
 import { parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
-import { PAYMENT_TYPE_WORDS } from '@/domain/import/vocabulary/statusWords';
+import { PAYMENT_TYPE_WORDS, TYPE_CODES } from '@/domain/import/vocabulary/statusWords';
 
 // A ledger spreads an invoice over postings and payments, so that no row says what is owed.
 
@@ -13,7 +13,10 @@ const LEDGER_MESSAGE =
 	"This is a ledger of transactions, which doesn't say what each invoice still owes. Export a list of invoices or an open invoices report instead.";
 const RECEIVABLE_ACCOUNT =
 	/receivable|debtors|forderungen|debiteuren|^(crediti v\S+ )?client(s|es|i)$/i;
-const PAYMENT_TYPE_KEYWORDS = parseKeywords(PAYMENT_TYPE_WORDS);
+const PAYMENT_TYPE_KEYWORDS = [
+	...parseKeywords(PAYMENT_TYPE_WORDS),
+	...[...TYPE_CODES.keys()].map(toKeyword),
+];
 
 /** Rejects a file with debits and credits, or with postings to receivables and to other accounts. */
 export function assertNoPostings({ profiles }: ImportTable, columns: ColumnMapping): void {

@@ -62,7 +62,8 @@ function findOutcome(
 	let contradictionCount = 0;
 	for (const sample of samples) {
 		const invoice = readValidInvoice(remapGroup(sample.group, mapRow), interpretedContext);
-		const isConsistent = invoice !== undefined && !invoice.hasPaidStatusConflict;
+		const isConsistent =
+			invoice !== undefined && !invoice.hasPaidStatusConflict && !invoice.isOverpaid;
 		const value = getSubjectMinor(isConsistent ? invoice : sample.invoice, subject);
 		values.push(value);
 		if (value !== getSubjectMinor(sample.invoice, subject)) changeCount += 1;

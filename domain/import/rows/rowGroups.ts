@@ -1,11 +1,16 @@
 import { findHeading, hasClientHeadings } from '@/domain/import/columns/clientHeadings';
 import type { ImportTable } from '@/domain/import/columns/table';
-import { hasZeroAmount, isLayoutRow, isUnnumberedLineItem } from '@/domain/import/rows/layoutRows';
+import {
+	hasZeroAmount,
+	isLayoutRow,
+	isUnnumberedLineItem,
+	parseSectionStatus,
+} from '@/domain/import/rows/layoutRows';
 import { createProjectSplitter } from '@/domain/import/rows/projects';
 import { createRowMapper, type MappedRow } from '@/domain/import/rows/rowMapping';
 import { isExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { assertInvoiceCount } from '@/domain/import/sources/file';
-import type { FieldValues } from '@/domain/import/vocabulary/fields';
+import { type FieldValues, hasPaymentColumn } from '@/domain/import/vocabulary/fields';
 import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
 import type { ImportAnswers } from '@/types/records/importAnswers';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
@@ -20,6 +25,8 @@ export interface RowGroup {
 	/** The first value that the rows have for each field. */
 	values: FieldValues;
 	status?: RowStatus;
+	/** The status that a heading above the rows gives, such as `Paid`. Their own takes precedence. */
+	sectionStatus?: RowStatus;
 }
 
 export interface GroupedRows {
@@ -39,16 +46,16 @@ export function getLineNumbers({ rows }: RowGroup): number[] {
 
 function addGroupRow(group: RowGroup, row: MappedRow): void {
 	group.values = group.rows.length === 0 ? row.values : { ...row.values, ...group.values };
-	group.status ??= row.status;
+	group.status ??= row.status ?? group.sectionStatus;
 	group.rows.push(row);
 }
 
 /** Returns `group` as `mapRow` reads its rows, with the same client. */
 export function remapGroup(
-	{ invoiceKey, rows, values }: RowGroup,
+	{ invoiceKey, sectionStatus, rows, values }: RowGroup,
 	mapRow: (row: CsvRow) => MappedRow,
 ): RowGroup {
-	const group: RowGroup = { invoiceKey, rows: [], values: {} };
+	const group: RowGroup = { invoiceKey, sectionStatus, rows: [], values: {} };
 	for (const { source } of rows) addGroupRow(group, mapRow(source));
 	group.values.client = values.client;
 	return group;
@@ -85,6 +92,7 @@ export async function groupRows(
 	const groupsByKey = new Map<string, RowGroup>();
 	const layoutRows: MappedRow[] = [];
 	let headingClient: string | undefined;
+	let sectionStatus: RowStatus | undefined;
 	let previousGroup: RowGroup | undefined;
 	let isAfterLayoutRow = false;
 
@@ -92,7 +100,12 @@ export async function groupRows(
 		if (previousGroup && !isAfterLayoutRow && isUnnumberedLineItem(row)) return previousGroup;
 
 		const { invoiceKey, groupKey } = getRowKeys(row, previousGroup);
-		const group = groupsByKey.get(groupKey) ?? { invoiceKey, rows: [], values: row.values };
+		const group = groupsByKey.get(groupKey) ?? {
+			invoiceKey,
+			sectionStatus,
+			rows: [],
+			values: row.values,
+		};
 		groupsByKey.set(groupKey, group);
 		assertInvoiceCount(groupsByKey.size);
 		return group;
@@ -101,7 +114,9 @@ export async function groupRows(
 	function addRow(source: CsvRow): void {
 		const row = mapRow(source);
 		if (isLayoutRow(row, table.columnNames)) {
-			headingClient = row.values.client && findHeading(source);
+			const heading = findHeading(source);
+			headingClient = row.values.client && heading;
+			sectionStatus = hasPaymentColumn(answers.columns) ? undefined : parseSectionStatus(heading);
 			layoutRows.push(row);
 			isAfterLayoutRow = true;
 			return;

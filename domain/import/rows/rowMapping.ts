@@ -10,8 +10,8 @@ import {
 	IMPORT_FIELDS,
 	type ImportField,
 } from '@/domain/import/vocabulary/fields';
-import { toKeyword } from '@/domain/import/vocabulary/keywords';
-import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
+import { ANY_KEYWORD, toKeyword } from '@/domain/import/vocabulary/keywords';
+import { type RowStatus, TYPE_CODES } from '@/domain/import/vocabulary/statusWords';
 import type { ImportAnswers } from '@/types/records/importAnswers';
 import type { CsvRow } from '@/utils/csv';
 
@@ -44,8 +44,8 @@ const FIGURE = /^[$€£]?[\d,]*\.?[\d,]+( ?€)?$/;
 const BINARY_FLAGS: Partial<Record<string, string>> = { '0': 'no', '1': 'yes' };
 
 function parseDocumentType(cell: string): StatusCell | undefined {
-	const statusCell = parseStatusCell(cell);
-	return statusCell && DOCUMENT_TYPES.includes(statusCell.status) ? statusCell : undefined;
+	const status = TYPE_CODES.get(cell) ?? parseStatusCell(cell)?.status;
+	return status && DOCUMENT_TYPES.includes(status) ? { status } : undefined;
 }
 
 /** Under `Cancelled`, a yes or a date means void. */
@@ -53,6 +53,10 @@ function parseVoidCell(cell: string): StatusCell | undefined {
 	const status = parseStatusCell(cell)?.status;
 	const isYes = status === 'paid' && isFlagCell(cell);
 	return isYes || status === 'void' || isDateCell(cell) ? { status: 'void' } : undefined;
+}
+
+function isPaidWord(cell: string, paidKeywords: readonly string[]): boolean {
+	return paidKeywords.includes(ANY_KEYWORD) || paidKeywords.includes(toKeyword(cell));
 }
 
 function parsePaidCell(cell: string): Partial<StatusCell> | undefined {
@@ -79,7 +83,7 @@ function createCellParser(
 		paidDate: parseStatusCell,
 		status: (cell) =>
 			parsePaidCell(cell) ?? {
-				status: paidKeywords.includes(toKeyword(cell)) ? 'paid' : 'unknown',
+				status: isPaidWord(cell, paidKeywords) ? 'paid' : 'unknown',
 			},
 	};
 	const parser = parsers[field];

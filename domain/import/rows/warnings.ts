@@ -1,4 +1,3 @@
-import { parseStatusCell } from '@/domain/import/cells/statusCells';
 import { findProfile } from '@/domain/import/columns/profiles';
 import { isUnreadableAmount } from '@/domain/import/rows/amountReader';
 import { readOptionalDate } from '@/domain/import/rows/dateReader';
@@ -7,6 +6,7 @@ import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { quoteCell, type ReadContext } from '@/domain/import/rows/readContext';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import { FIELD_LABELS, type ImportField } from '@/domain/import/vocabulary/fields';
+import { PAID_NOTE } from '@/domain/import/vocabulary/statusWords';
 import { countDaysBetween } from '@/utils/calendar';
 
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
@@ -20,12 +20,6 @@ function isDistantSerialDate(
 ): boolean {
 	if (!SERIAL_NUMBER.test(cell ?? '')) return false;
 	return Math.abs(countDaysBetween(today, fields.dueDate)) > MAX_SERIAL_DISTANCE_DAYS;
-}
-
-function isPaymentNote(notes: string): boolean {
-	const [firstWord = ''] = notes.split(' ', 1);
-	const status = parseStatusCell(firstWord)?.status;
-	return status === 'paid' || status === 'void';
 }
 
 function isDepositColumn({ table, options }: ReadContext): boolean {
@@ -87,6 +81,8 @@ export function findWarnings(
 	const { rows, values } = group;
 	const statusWarning = findStatusWarning(group, invoice, context);
 	const warnings = statusWarning ? [statusWarning] : [];
+	if (group.sectionStatus === 'paid')
+		warnings.push("It's under a heading that says paid, so it's listed as paid");
 	if (!values.amount && rows.some((row) => !row.values.number)) {
 		warnings.push('Its amount includes the rows below it that have no invoice number');
 	}
@@ -99,7 +95,7 @@ export function findWarnings(
 			`${FIELD_LABELS[field]} ${quoteCell(values[field] ?? '')} can't be read and won't be saved`,
 		);
 	}
-	if (values.notes && !invoice.isBalanceStated && isPaymentNote(values.notes)) {
+	if (values.notes && !invoice.isBalanceStated && PAID_NOTE.test(values.notes)) {
 		warnings.push(`Its notes say ${quoteCell(values.notes)}, but it's listed as unpaid`);
 	}
 	if (values.notes !== invoice.fields.notes)

@@ -98,7 +98,7 @@ export const HEADER_PATTERNS: Record<ImportField, FieldPatterns> = {
 	},
 	status: {
 		names: [['payment', 'status'], ['paid', 'status'], ['invoice', 'status'], ['status']],
-		hints: [['paid'], ['payment']],
+		hints: [['payment', 'state'], ['state'], ['paid'], ['payment']],
 		optional: ['invoice'],
 	},
 	terms: {

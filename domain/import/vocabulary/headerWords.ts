@@ -43,6 +43,7 @@ export type Concept =
 	| 'debit'
 	| 'void'
 	| 'status'
+	| 'state'
 	| 'type'
 	| 'email'
 	| 'address'
@@ -149,7 +150,7 @@ export const HEADER_WORDS: [Concept, string][] = [
 	],
 	[
 		'payment',
-		`payment pmt receipt settlement zahlung zahlungen zahl paiement reglement encaissement cobro pagamento pagamenti incasso
+		`payment pmt check cheque chq receipt settlement zahlung zahlungen zahl paiement reglement encaissement cobro pagamento pagamenti incasso
 		betaling betalingen betaal recebimento`,
 	],
 	[
@@ -172,7 +173,8 @@ export const HEADER_WORDS: [Concept, string][] = [
 		'void',
 		'void voided cancelled canceled storniert annule annulee anulado anulada annullata geannuleerd',
 	],
-	['status', 'status state statut etat estado estatus situacion stato situacao'],
+	['status', 'status statut etat estado estatus situacion stato situacao'],
+	['state', 'state'],
 	['type', 'type kind typ art tipo soort'],
 	['email', 'email mail e courriel correo electronico'],
 	['address', 'address adresse direccion indirizzo adres endereco morada'],

@@ -1,5 +1,8 @@
 import { removeAccents } from '@/utils/text';
 
+/** Stands for every text. `toKeyword` never returns it. */
+export const ANY_KEYWORD = '*';
+
 const IGNORED_CHARACTERS = /[\s_.,:;*?!'’"/()[\]°\ufe0f\ufeff–—-]/g;
 
 /** Returns a key that is equal for `Invoice #`, `invoice_no` and `INVOICE NO.`. */

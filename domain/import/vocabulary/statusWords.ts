@@ -19,7 +19,7 @@ export const YES_WORDS =
 export const NO_WORDS =
 	'no, n, false, ☐, ✗, ✘, ❌, nein, falsch, non, faux, falso, nee, onwaar, não';
 
-export const PAYMENT_TYPE_WORDS = `payment, receipt, customer payment, customer receipt, invoice payment, SR, SA,
+export const PAYMENT_TYPE_WORDS = `payment, receipt, customer payment, customer receipt, invoice payment,
 	Zahlung, Zahlungseingang, paiement, règlement, cobro, pagamento, incasso, betaling, recibo`;
 
 export const STATUS_WORDS: [RowStatus, string][] = [
@@ -69,7 +69,7 @@ export const STATUS_WORDS: [RowStatus, string][] = [
 	],
 	[
 		'credit_note',
-		`credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, SC, refund,
+		`credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, refund,
 		Gutschrift, Stornorechnung, Rechnungskorrektur, avoir, note de crédit,
 		nota de crédito, abono, factura rectificativa, nota di credito, creditnota, creditfactuur`,
 	],
@@ -82,7 +82,17 @@ export const STATUS_WORDS: [RowStatus, string][] = [
 ];
 
 /** Words after "paid" that say how or when, and leave no doubt that the whole amount was paid. */
-export const PAYMENT_DETAIL_WORDS = `by, via, on, in, with, full, late, early, time, thanks, cash, check, cheque, card, credit,
+export const PAYMENT_DETAIL_WORDS = `by, via, on, in, with, full, late, early, time, thanks, invoices, cash, check, cheque, card, credit,
 	debit, direct, bank, transfer, wire, ACH, BACS, EFT, SEPA, online, PayPal, Stripe, Venmo, Zelle, Wise,
 	am, per, bar, Überweisung, le, par, en, virement, espèces, carte, el, por, transferencia, efectivo, tarjeta, Bizum,
 	il, con, bonifico, contanti, op, contant, iDEAL, em, dinheiro, Pix, boleto`;
+
+/** Sage's transaction types, which are too short to be recognized outside a type column. */
+export const TYPE_CODES = new Map<string, RowStatus>([
+	['SC', 'credit_note'],
+	['SR', 'not_invoice'],
+	['SA', 'not_invoice'],
+]);
+
+export const PAID_NOTE =
+	/(?<!(not|nicht|non|no|niet|não) )\b(paid|bezahlt|payé|réglé|pagad[oa]|cobrad[oa]|pagat[oa]|betaald)/i;

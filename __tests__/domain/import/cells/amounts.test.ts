@@ -181,6 +181,8 @@ describe('import amounts', () => {
 			[{ Paid: '400', 'Date paid': '2027-02-24' }, 40_000],
 			[{ Balance: '1000', 'Date paid': '2027-02-24' }, 0],
 			[{ Status: 'Partial' }, 0],
+			[{ Status: '✅ Paid' }, 100_000],
+			[{ Status: '🟢 Paid' }, 100_000],
 			[{ Status: 'PAID' }, 100_000],
 			[{ Status: 'Not paid' }, 0],
 			[{ Status: 'bezahlt' }, 100_000],

@@ -52,6 +52,10 @@ describe('import layouts', () => {
 		['an unlabeled sum', [CLEAN_TEXT, ',,,,1330.50']],
 		['a repeated header', [HEADER, FIRST_ROW, HEADER, SECOND_ROW]],
 		['trailing separators', [HEADER, `${FIRST_ROW},`, `${SECOND_ROW},`]],
+		[
+			'a header on two rows',
+			[',Invoice,Invoice,Due,Total', 'Client,number,date,date,amount', ...ROWS],
+		],
 		['upper-case headers', [HEADER.toUpperCase(), ...ROWS]],
 		['German headers', ['Kunde,Rechnungs-Nr.,Rechnungsdatum,Fällig am,Betrag in €', ...ROWS]],
 		['French headers', ['Client,N° de facture,Date d’émission,Échéance,Montant TTC', ...ROWS]],

@@ -45,6 +45,24 @@ describe('a file invoice', () => {
 		]);
 	});
 
+	it('should be paid under a heading that says so', async () => {
+		const { invoices } = await readCsv([
+			'Client,Invoice,Date,Amount',
+			'Paid invoices',
+			'Alder,1,2027-01-14,60',
+			'Waiting',
+			'Alder,2,2027-01-14,40',
+		]);
+
+		expect(invoices).toMatchObject([{ outstandingMinor: 0 }, { outstandingMinor: 4000 }]);
+	});
+
+	it('should have a whole number without a decimal point', async () => {
+		expect((await readCsv(buildCsv({ Number: '101.0' }))).invoices).toMatchObject([
+			{ number: '101' },
+		]);
+	});
+
 	it('should not come from a list whose payments are separate rows', async () => {
 		await expect(readCsv(buildCsv({ Type: 'Invoice' }, { Type: 'Payment' }))).rejects.toThrow(
 			'This is a ledger',

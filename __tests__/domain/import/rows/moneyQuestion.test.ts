@@ -35,9 +35,13 @@ describe('the money question', () => {
 		['Done', 'x', '', 'Nothing', 240_000],
 		['Banked', '2027-02-01', '', 'Nothing', 240_000],
 		['Paid by', 'Cash', '', 'Nothing', 240_000],
+		['Check no', '5521', '', 'Nothing', 240_000],
+		['Date,Amount', '2027-02-01,1800', '2027-02-02,1000', '$1,400.00', 140_000],
+		['Payment date', '2027-02-13', '2027-02-14', '$1,800.00', 420_000],
+		['Overdue', '0', '2400', 'Nothing', 240_000],
 		['Overdue?', 'Paid', 'Overdue', 'Nothing', 240_000],
 		['Outstanding', '', '2400', 'Nothing', 240_000],
-		['Client paid', '1800', '1000', 'Nothing', 140_000],
+		['Client paid', '1800', '1000', '$1,400.00', 140_000],
 		['Payment 1,Payment 2', '900,900', '1000,', 'Nothing', 140_000],
 		['VAT', '360', '480', '$2,160.00', 504_000],
 		['Total', '$1800', '$4200', '$2,400.00', 420_000],
@@ -63,6 +67,21 @@ describe('the money question', () => {
 	])('should not be asked about %s', async (columnNames, firstCells, secondCells) => {
 		expect((await readCsv(buildLines(columnNames, firstCells, secondCells))).isComplete).toBe(true);
 	});
+
+	it.each(['Amount due', 'Amount owed'])(
+		'should be asked about a lone %s beside a payment',
+		async (name) => {
+			const { questions } = await readCsv([
+				`Client,Invoice,Date,${name},Paid`,
+				'Alder,1,2027-01-14,600,200',
+			]);
+
+			expect(questions.money?.choices).toMatchObject([
+				{ amountMinor: 60_000 },
+				{ amountMinor: 40_000 },
+			]);
+		},
+	);
 
 	it('should be asked about the only payment of a long file', async () => {
 		const unpaidRows = Array.from({ length: 500 }, () => ({ Paid: '0', Maksettu: '0' }));
