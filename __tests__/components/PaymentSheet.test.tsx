@@ -61,6 +61,14 @@ describe('Payment Sheet', () => {
 		expect(getFieldValue('Amount')).toBe('1000.00');
 	});
 
+	it('should confirm that a promised part is kept', async () => {
+		await renderInvoiceDetail({ promises: [buildPromise({ amountMinor: 50_000 })] });
+
+		await submitPayment('500');
+
+		expect(screen.getByText(/^Promise kept/)).toBeOnTheScreen();
+	});
+
 	it('should leave Undo reachable after a promised part is paid', async () => {
 		const { store } = await renderInvoiceDetail({
 			promises: [buildPromise({ amountMinor: 50_000 })],

@@ -74,12 +74,8 @@ export function PaymentsSection({
 			<View key={id} className='-mr-2'>
 				<ListRow
 					icon='cash-minus'
-					title={amount}
-					subtitle={joinDetails(
-						formatter.formatShortDate(date),
-						WRITE_OFF_REASON_LABELS[reason],
-						note,
-					)}
+					title={joinDetails(amount, WRITE_OFF_REASON_LABELS[reason])}
+					subtitle={joinDetails(formatter.formatShortDate(date), note)}
 					trailing={
 						<IconButton
 							icon='trash-can-outline'

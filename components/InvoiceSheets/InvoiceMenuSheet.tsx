@@ -93,7 +93,7 @@ export function InvoiceMenuSheet({
 					<ListRow
 						icon='cash-minus'
 						title='Write off'
-						subtitle="A fee, a discount, or money that won't come"
+						subtitle='A fee, a discount or a bad debt'
 						onPress={() => onOpenSheet({ name: 'writeOff' })}
 					/>
 				)}

@@ -21,7 +21,8 @@ import { parseAmountField } from '@/domain/forms/formSchema';
 import { createPaymentFormSchema, getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
 import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import { isBeforeIssueDate, type PaymentEdit, removePayment } from '@/domain/payments/payments';
-import { getInvoiceRecords } from '@/domain/records/recordIndex';
+import { findLatestPromise, findUnpaidPromise } from '@/domain/promises/promiseState';
+import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';
 import { useSavedToast } from '@/hooks/useSavedToast';
@@ -34,6 +35,13 @@ interface PaymentSheetProps extends InvoiceSheetProps {
 }
 
 type SheetInput = Omit<PaymentEdit, 'paymentId'>;
+
+function describeLoggedPayment(before: InvoiceRecords, after: InvoiceRecords): string {
+	if (after.invoice.status === 'paid') return 'Invoice paid';
+	const isPromiseKept =
+		findUnpaidPromise(before) && findLatestPromise(after.promises)?.state === 'kept';
+	return isPromiseKept ? 'Promise kept' : 'Payment logged';
+}
 
 export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentSheetProps): ReactNode {
 	const { logPayment, editPayment } = useActions();
@@ -92,8 +100,8 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 			return;
 		}
 		const change = await logPayment(input);
-		const isPaid = getInvoiceRecords(change.after, invoice.id).invoice.status === 'paid';
-		showSavedToast(isPaid ? 'Invoice paid' : 'Payment logged', change);
+		const nextRecords = getInvoiceRecords(change.after, invoice.id);
+		showSavedToast(describeLoggedPayment(invoiceRecords, nextRecords), change);
 	}
 
 	return (

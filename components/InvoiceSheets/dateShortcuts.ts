@@ -1,4 +1,5 @@
 import { nextFriday } from 'date-fns/nextFriday';
+import { uniqBy } from 'es-toolkit/array';
 
 import type { Choice } from '@/components/ui/ChoiceChips';
 import type { IsoDate } from '@/types/records';
@@ -23,11 +24,9 @@ export function getDateShortcuts(today: IsoDate): Choice<IsoDate>[] {
 	].filter(({ value }) => value > today);
 }
 
-/** Adds the first Friday after `today`, which replaces any other shortcut to that date. */
+/** Adds the first Friday after `today`, unless another shortcut has that date. */
 export function getPromiseDateShortcuts(today: IsoDate): Choice<IsoDate>[] {
 	const friday = { label: 'Friday', value: toIsoDate(nextFriday(toLocalInstant(today))) };
-	const otherShortcuts = getDateShortcuts(today).filter(({ value }) => value !== friday.value);
-	return [...otherShortcuts, friday].sort((first, second) =>
-		compareDates(first.value, second.value),
-	);
+	const shortcuts = uniqBy([...getDateShortcuts(today), friday], ({ value }) => value);
+	return shortcuts.sort((first, second) => compareDates(first.value, second.value));
 }

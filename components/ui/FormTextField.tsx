@@ -35,11 +35,7 @@ export function FormTextField<Values extends FieldValues, Input>({
 					inputRef={field.ref}
 					value={field.value}
 					error={fieldState.error?.message}
-					onChangeText={(text) => {
-						// First, so that validation sees any other fields that the caller derives.
-						fieldProps.onChangeText?.(text);
-						field.onChange(text);
-					}}
+					onChangeText={field.onChange}
 				/>
 			)}
 		/>

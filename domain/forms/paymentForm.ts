@@ -18,13 +18,9 @@ const valuesSchema = z.object({
 
 /** Returns what the client said that they would pay next, or else the whole balance. */
 export function getExpectedPaymentMinor(invoiceRecords: InvoiceRecords, today: IsoDate): number {
-	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 	const promise = findUnpaidPromise(invoiceRecords);
-	if (!promise) return outstandingMinor;
-	return Math.min(
-		getPromisedAmounts(invoiceRecords, promise, today).remainingMinor,
-		outstandingMinor,
-	);
+	if (!promise) return getOutstandingMinor(invoiceRecords);
+	return getPromisedAmounts(invoiceRecords, promise, today).remainingMinor;
 }
 
 export function createPaymentFormSchema(

@@ -1,6 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
+import { memoize } from 'es-toolkit/function';
 import { clamp, range, sumBy } from 'es-toolkit/math';
 
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { getPromiseProgress, type PromiseProgress } from '@/domain/promises/promiseProgress';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, Payment, PaymentPromise, PlanInterval } from '@/types/records';
@@ -28,8 +30,16 @@ interface PromisedAmounts {
 	remainingMinor: number;
 	/** What is left of the instalments dated before today. */
 	overdueMinor: number;
-	overdueCount: number;
 }
+
+/**
+ * Counts from `startDate`, so the 31st returns after a shorter month. Cached, because date-fns is
+ * slow without a JIT compiler.
+ */
+const getMonthlySeries = memoize((startDate: IsoDate) => {
+	const startInstant = toLocalInstant(startDate);
+	return memoize((index: number): IsoDate => toIsoDate(addMonths(startInstant, index)));
+});
 
 function getInstalmentDate({ plan, promisedDate }: PaymentPromise, index: number): IsoDate {
 	switch (plan?.interval) {
@@ -40,8 +50,7 @@ function getInstalmentDate({ plan, promisedDate }: PaymentPromise, index: number
 		case 'biweekly':
 			return addCalendarDays(plan.startDate, index * 14);
 		case 'monthly':
-			// Counted from `startDate`, so the 31st returns after a shorter month.
-			return toIsoDate(addMonths(toLocalInstant(plan.startDate), index));
+			return getMonthlySeries(plan.startDate)(index);
 	}
 }
 
@@ -95,9 +104,11 @@ export function getPromisedAmounts(
 		isUnpaid,
 	);
 	const overdueInstalments = unpaidInstalments.filter(({ date }) => date < today);
+	const overdueMinor = sumBy(overdueInstalments, ({ remainingMinor }) => remainingMinor);
+	// A write-off after the promised date can leave less outstanding than was promised.
+	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 	return {
-		remainingMinor: unpaidInstalments[0]?.remainingMinor ?? 0,
-		overdueMinor: sumBy(overdueInstalments, ({ remainingMinor }) => remainingMinor),
-		overdueCount: overdueInstalments.length,
+		remainingMinor: Math.min(unpaidInstalments[0]?.remainingMinor ?? 0, outstandingMinor),
+		overdueMinor: Math.min(overdueMinor, outstandingMinor),
 	};
 }

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 
 import type { CommandContext } from '@/domain/context';
 import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
@@ -78,24 +78,32 @@ export function reconcileAllInvoices(
 }
 
 /**
- * Brings the derived fields up to `context`, whose date can have moved in either direction.
- * Returns `records` itself when they are current.
+ * Reconciles the invoices with a promise whose date `context.today` has crossed, in either direction.
+ * The queue needs nothing else to be current. Returns `records` itself when there is none.
  */
+export function refreshPromiseStates(
+	records: RecordCollections,
+	context: CommandContext,
+): RecordCollections {
+	const stalePromises = records.promises.filter((promise) => isStateStale(promise, context.today));
+	const invoiceIds = uniq(stalePromises.map(({ invoiceId }) => invoiceId));
+	const staleInvoices = invoiceIds.map((invoiceId) => getInvoiceRecords(records, invoiceId));
+	return reconcileInvoices(records, staleInvoices, context);
+}
+
+/** As `refreshPromiseStates`, and also checks the `nextFollowUpDate` of every active invoice. */
 export function refreshDerivedFields(
 	records: RecordCollections,
 	context: CommandContext,
 ): RecordCollections {
-	const invoicesWithStalePromise = records.promises
-		.filter((promise) => isStateStale(promise, context.today))
-		.map(({ invoiceId }) => getInvoiceRecords(records, invoiceId).invoice);
-	const invoicesWithStaleDate = getActiveInvoices(records.invoices).filter((invoice) => {
-		const date = findNextFollowUpDate(joinInvoiceRecords(records, invoice), context);
-		return invoice.nextFollowUpDate !== date;
-	});
-
-	const staleInvoices = union(invoicesWithStalePromise, invoicesWithStaleDate);
-	const updatedInvoices = staleInvoices.map((invoice) => joinInvoiceRecords(records, invoice));
-	return reconcileInvoices(records, updatedInvoices, context);
+	const refreshedRecords = refreshPromiseStates(records, context);
+	const staleInvoices = getActiveInvoices(refreshedRecords.invoices)
+		.map((invoice) => joinInvoiceRecords(refreshedRecords, invoice))
+		.filter(
+			(invoiceRecords) =>
+				invoiceRecords.invoice.nextFollowUpDate !== findNextFollowUpDate(invoiceRecords, context),
+		);
+	return reconcileInvoices(refreshedRecords, staleInvoices, context);
 }
 
 /**

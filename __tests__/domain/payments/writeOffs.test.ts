@@ -97,6 +97,14 @@ describe('write-offs', () => {
 			expect(scenario.getPromiseStates()).toEqual([expectedState]);
 		});
 
+		it('should limit what is left of a broken promise to the balance', () => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-10', { amountMinor: 80_000 });
+			scenario.setToday('2027-03-12');
+			scenario.writeOff('discount', 50_000);
+			expect(scenario.describeLatestPromise()).toBe('€500.00 promised for Mar 10');
+		});
+
 		it('should shorten a plan from its end', () => {
 			const scenario = createScenario();
 			scenario.savePromise('2027-03-31', { amountMinor: 40_000, interval: 'monthly' });

@@ -102,6 +102,12 @@ describe('buildReports', () => {
 			expect(getCollectedAmounts({ invoices, payments })).toEqual([0, 0, 0, 0, 0, 100_500]);
 		});
 
+		it('should count a payment with an approximate date', () => {
+			const payments = [buildPayment({ isDateApproximate: true })];
+
+			expect(getCollectedAmounts({ payments })).toEqual([0, 0, 0, 0, 0, 40_000]);
+		});
+
 		it('should skip a payment with an estimated date', () => {
 			const payments = [buildPayment({ isDateEstimated: true })];
 

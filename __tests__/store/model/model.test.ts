@@ -20,6 +20,9 @@ const TIMEOUT_MS = STEP_COUNT * 40;
 const EXPECTED_REJECTION =
 	/^(Validation|Conflict|FreeLimit|ProRequired|NoCandidate)Error|simulated storage write failure/;
 
+/** These publish their derived fields even if the write fails. The next save stores them. */
+const REFRESH_STEP_NAMES = ['changeDay', 'changeTier'];
+
 interface Step {
 	definition: { name: string; runStep: RunStep };
 	values: StepValues;
@@ -46,8 +49,9 @@ async function runCheckedStep(
 	const { services, getRecords, getState } = store;
 	const before = getRecords();
 	services.setNow(new Date(services.getNow().getTime() + 1000));
-	// A day change shows an expired promise even if its write fails; the next save stores it.
-	if (step.isWriteFailing && step.definition.name !== 'changeDay') services.storage.failNextWrite();
+	if (step.isWriteFailing && !REFRESH_STEP_NAMES.includes(step.definition.name)) {
+		services.storage.failNextWrite();
+	}
 
 	let isAccepted = true;
 	try {
