@@ -37,6 +37,7 @@ function describeEarlySend(
 		case 'send_reminder':
 		case 'send_pre_due_note':
 		case 'follow_up_promise':
+		case 'decide':
 			return undefined;
 	}
 }

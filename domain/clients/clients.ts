@@ -23,10 +23,6 @@ export function validateClientName(name: string): string | undefined {
 	return validateRequiredText(name, MAX_LENGTH.name, "Enter the client's name");
 }
 
-export function validateEmail(email: string | undefined): string | undefined {
-	return validateEmailList(email) ?? validateLength(email, MAX_LENGTH.email);
-}
-
 /** Checks a new or changed name only, because restored records can already repeat one. */
 function validateUniqueName(
 	records: RecordCollections,
