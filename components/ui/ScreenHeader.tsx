@@ -31,7 +31,7 @@ export function ScreenHeader({
 	// Both sides have one width, which keeps the title centered while there is room.
 	const sideClassName = children ? 'w-[88px]' : 'w-11';
 	return (
-		<View className='h-14 flex-row items-center px-1.5'>
+		<View className='min-h-14 flex-row items-center px-1.5'>
 			<View className={link ? 'w-11 max-w-[104px] grow' : sideClassName}>
 				<IconButton icon='chevron-left' label='Back' onPress={onBack} />
 			</View>
