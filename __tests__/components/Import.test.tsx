@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildCsvWorkbook } from '@/__tests__/support/csvWorkbook';
 import { buildCsv, buildLongCsv } from '@/__tests__/support/importCsv';
 import {
 	enterText,
@@ -70,11 +71,26 @@ describe('Import', () => {
 
 	describe('source', () => {
 		it.each([
+			['a PDF', '%PDF-1.7', /PDF/],
 			['a file above the size limit', new Uint8Array(21 * 1024 * 1024), /larger than 20 MB/],
 		])('should show an error for %s', async (_name, bytes, expectedMessage) => {
 			await renderPreview(bytes);
 
 			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+		});
+
+		it('should preview the chosen sheet of a workbook', async () => {
+			const header = 'Client,Number,Amount,Due date';
+			await renderPreview(
+				buildCsvWorkbook({
+					Studio: [header, 'Acme,S-1,80.00,2027-03-01'],
+					Workshops: [header, 'Birch,W-1,90.00,2027-03-01'],
+				}),
+			);
+
+			await chooseAnswer(/^Workshops/);
+
+			expect(getCheckbox(/W-1/)).toBeChecked();
 		});
 
 		it('should preview pasted rows without a header', async () => {
@@ -104,6 +120,29 @@ describe('Import', () => {
 
 			expect(screen.getByText('INV-2 · Line 3')).toBeOnTheScreen();
 			expect(screen.getByText('Amount is missing')).toBeOnTheScreen();
+		});
+
+		it.each([
+			['1000', 'Matches the total in invoices.csv'],
+			['1300', 'The rows add up to €300.00 less than the total in invoices.csv: €1,300.00 owed'],
+		])('should compare the rows with a total of %s', async (total, expectedText) => {
+			const totalCells = {
+				Client: 'Total',
+				Number: '',
+				'Due date': '',
+				Amount: total,
+				Balance: total,
+			};
+
+			await renderPreview(buildCsv({ Balance: '1000' }, totalCells));
+
+			expect(screen.getByText(expectedText)).toBeOnTheScreen();
+		});
+
+		it('should name the unused columns', async () => {
+			await renderPreview(buildCsv({ City: 'Leeds' }));
+
+			expect(screen.getByText('Not used: City')).toBeOnTheScreen();
 		});
 
 		it('should mount only a part of a long list', async () => {
@@ -201,6 +240,15 @@ describe('Import', () => {
 			await pressButton('Import 1 invoice');
 
 			expect(getRecords().invoices).toMatchObject([expectedInvoice]);
+		});
+
+		it('should import the balance that the user confirms', async () => {
+			const { getRecords } = await renderPreview(buildCsv({ Maksettu: '400.00' }));
+
+			await chooseAnswer(/^€600.00/);
+			await pressButton('Import 1 invoice');
+
+			expect(getRecords().payments).toMatchObject([{ amountMinor: 40_000 }]);
 		});
 
 		it('should apply a corrected column', async () => {

@@ -12,8 +12,6 @@ interface ColumnsRowProps {
 
 function describeColumns({ table, options, areOptionsRemembered }: ImportDraft): string {
 	if (areOptionsRemembered) return 'As last time';
-	if (table.isMappingInferred && options.columns === table.suggestedColumns)
-		return 'Guessed, so check them';
 
 	const mappedCount = Object.values(options.columns).filter(Number.isInteger).length;
 	return `${mappedCount + options.addedColumns.length} of ${table.columnNames.length} in use`;

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { FreeLimitBanner } from '@/components/Import/FreeLimitBanner';
 import { ImportChoices } from '@/components/Import/ImportChoices';
-import type { ImportDraft } from '@/components/Import/importSource';
+import { areColumnsGuessed, type ImportDraft } from '@/components/Import/importSource';
 import { ImportTotalsCard } from '@/components/Import/ImportTotalsCard';
 import { MissingValuesCard } from '@/components/Import/MissingValuesCard';
 import type { ImportReview } from '@/components/Import/useImportReview';
 import { Banner } from '@/components/ui/Banner';
+import { TextButton } from '@/components/ui/TextButton';
 import { findRememberedLayout } from '@/domain/import/plan/importMemory';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import type { ImportSelection } from '@/domain/import/plan/selection';
@@ -19,6 +20,7 @@ interface PreviewHeaderProps {
 	review: ImportReview;
 	selection: ImportSelection;
 	onChangeOptions: (changes: Partial<ImportOptions>) => void;
+	onOpenColumns: () => void;
 }
 
 function isUpToDate({ changeItems, unchangedItems, skippedRows }: ImportPlan): boolean {
@@ -42,6 +44,7 @@ export function PreviewHeader({
 	review,
 	selection,
 	onChangeOptions,
+	onOpenColumns,
 }: PreviewHeaderProps): ReactNode {
 	const { plan, contents } = review;
 	const totals = useMemo(() => getImportTotals(plan.records, selection.items), [plan, selection]);
@@ -59,6 +62,14 @@ export function PreviewHeader({
 					tone='success'
 					message='Dueward is up to date with this file.'
 				/>
+			)}
+			{areColumnsGuessed(draft) && (
+				<Banner
+					icon='view-column-outline'
+					tone='warning'
+					message='Some columns were guessed from their values.'>
+					<TextButton label='Check them' onPress={onOpenColumns} />
+				</Banner>
 			)}
 			{selection.excessCount > 0 && <FreeLimitBanner selection={selection} />}
 			{contents.notes.length > 0 && (

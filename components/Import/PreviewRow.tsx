@@ -30,7 +30,7 @@ export function PreviewRow({
 	const content = (
 		<View className='flex-1 gap-1'>
 			<SpreadRow className='gap-y-1'>
-				<View className={isTextLarge ? 'w-full' : 'grow basis-32'}>
+				<View className={isTextLarge ? 'w-full' : 'grow basis-24'}>
 					<AppText variant='label' numberOfLines={1}>
 						{title}
 					</AppText>

@@ -112,6 +112,7 @@ export function PreviewStep({
 						review={review}
 						selection={selection}
 						onChangeOptions={onChangeOptions}
+						onOpenColumns={onOpenColumns}
 					/>
 				}
 				lastRow={

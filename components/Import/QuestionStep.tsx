@@ -13,6 +13,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 interface QuestionStepProps<Answer> {
 	question: Question<Answer>;
 	initialAnswer?: Answer;
+	/** Shown below the choices. */
+	children?: ReactNode;
 	onAnswer: (answer: Answer) => void;
 	onBack: () => void;
 }
@@ -20,6 +22,7 @@ interface QuestionStepProps<Answer> {
 export function QuestionStep<Answer>({
 	question: { icon, text, explanation, choices },
 	initialAnswer,
+	children,
 	onAnswer,
 	onBack,
 }: QuestionStepProps<Answer>): ReactNode {
@@ -59,6 +62,7 @@ export function QuestionStep<Answer>({
 						/>
 					))}
 				</View>
+				{children}
 			</ScrollContent>
 		</StepScreen>
 	);

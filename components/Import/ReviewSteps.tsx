@@ -7,6 +7,7 @@ import { findOpenQuestion } from '@/components/Import/questions';
 import { QuestionStep } from '@/components/Import/QuestionStep';
 import { ReadingStep } from '@/components/Import/ReadingStep';
 import { useImportReview } from '@/components/Import/useImportReview';
+import { TextButton } from '@/components/ui/TextButton';
 import { useAppStore } from '@/context/AppContext';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import { findMissingFields } from '@/domain/import/vocabulary/fields';
@@ -58,10 +59,20 @@ export function ReviewSteps({ draft, onChange, onBack, onError }: ReviewStepsPro
 		return <ReadingStep rowCount={table.rows.length} fraction={fraction} onBack={onBack} />;
 	}
 
+	const openColumns = (): void => setIsEditingColumns(true);
 	const { isComplete, questions } = review.contents;
 	const question = !isComplete && findOpenQuestion(questions, options, context.formatter);
-	if (question)
-		return <QuestionStep question={question} onAnswer={updateOptions} onBack={onBack} />;
+	if (question) {
+		return (
+			<QuestionStep question={question} onAnswer={updateOptions} onBack={onBack}>
+				<TextButton
+					label='None of these? Check the columns'
+					className='self-start'
+					onPress={openColumns}
+				/>
+			</QuestionStep>
+		);
+	}
 
 	return (
 		<PreviewStep
@@ -73,7 +84,7 @@ export function ReviewSteps({ draft, onChange, onBack, onError }: ReviewStepsPro
 			onChangeSaving={(isSaving) =>
 				setStateBeforeImport(isSaving ? store.state.getState() : undefined)
 			}
-			onOpenColumns={() => setIsEditingColumns(true)}
+			onOpenColumns={openColumns}
 			onBack={onBack}
 		/>
 	);

@@ -20,6 +20,11 @@ export interface ImportDraft {
 	choices: ItemChoices;
 }
 
+/** True while the columns are a guess from the values that the user has not confirmed. */
+export function areColumnsGuessed({ table, options }: ImportDraft): boolean {
+	return table.isMappingInferred && options.columns === table.suggestedColumns;
+}
+
 export function describeSourceError(error: unknown): string {
 	return error instanceof ValidationError ? error.userMessage : "Couldn't read the file, try again";
 }

@@ -35,7 +35,6 @@ const SKIPPED_BADGES: Record<SkippedReason, ItemBadge> = {
 	draft: { label: 'Draft' },
 	void: { label: 'Void' },
 	credit_note: { label: 'Credit note' },
-	free_limit: { label: 'Free limit' },
 	not_invoice: { label: 'Not an invoice' },
 };
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { buildCsvWorkbook } from '@/__tests__/support/csvWorkbook';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { setPickedFile } from '@/e2e/support/devControls';
 import { fillField, getVisibleText, pressButton } from '@/e2e/support/interactions';
@@ -54,6 +55,13 @@ const CONFLICTING_LINES = [
 	'Total,,,,"$10,940.00","$2,000.00","$8,940.00",',
 ];
 
+const UNKNOWN_COLUMN_LINES = [
+	'Client,Number,Due date,Amount,Maksettu',
+	'Alder & Finch,101,2026-12-20,"$1,800.00","$1,800.00"',
+	'Copperline Films,102,2026-12-31,"$2,400.00","$1,000.00"',
+	'Studio Marée,103,2027-01-13,$650.00,',
+];
+
 const EXTREME_LINES = [
 	'Client,Number,Due date,Currency,Amount,Paid',
 	...['USD', 'EUR', 'GBP', 'CAD', 'CHF'].map(
@@ -87,9 +95,9 @@ export const IMPORT_STATES: ScreenState[] = [
 	{
 		name: 'import-rejected',
 		route,
-		setUp: (page) => setPickedFile(page, 'invoices.xlsx', Buffer.from([0x50, 0x4b, 0xff])),
+		setUp: (page) => setPickedFile(page, 'invoice.pdf', Buffer.from('%PDF-1.7')),
 		buttons: ['Choose file'],
-		expectedText: 'CSV UTF-8',
+		expectedText: 'PDF',
 	},
 	{ name: 'import-paste', route, buttons: ['Paste rows'], expectedText: 'Preview rows' },
 	{
@@ -121,12 +129,31 @@ export const IMPORT_STATES: ScreenState[] = [
 		expectedText: 'Which date is',
 	},
 	{
+		name: 'import-money-question',
+		route,
+		isMain: true,
+		setUp: (page) => chooseCsv(page, UNKNOWN_COLUMN_LINES),
+		expectedText: 'How much is still owed?',
+	},
+	{
+		name: 'import-sheets',
+		route,
+		setUp: (page) =>
+			setPickedFile(
+				page,
+				'invoices.xlsx',
+				buildCsvWorkbook({ Studio: CLEAN_LINES, Workshops: CLEAN_LINES.slice(0, 3) }),
+			),
+		buttons: ['Choose file'],
+		expectedText: 'Which sheet',
+	},
+	{
 		name: 'import-columns',
 		route,
 		isMain: true,
-		setUp: (page) => pasteRows(page, 'Alder & Finch\t2041\t2026-12-20\t2,400.00'),
-		buttons: ['Preview rows'],
-		expectedText: 'Choose the columns that are missing',
+		setUp: (page) => chooseCsv(page, CLEAN_LINES.slice(0, 2)),
+		buttons: [/^Columns/],
+		expectedText: 'Invoice number',
 	},
 	{
 		name: 'import-choices',
@@ -153,6 +180,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		route,
 		isMain: true,
 		records: {},
+		isPro: true,
 		setUp: (page) => chooseUpdate(page, SECOND_WEEK_LINES),
 		expectedText: 'changes',
 	},
@@ -161,6 +189,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		route,
 		isMain: true,
 		records: {},
+		isPro: true,
 		setUp: (page) => chooseUpdate(page, CONFLICTING_LINES),
 		expectedText: 'Needs a look',
 	},
@@ -168,6 +197,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		name: 'import-unchanged',
 		route,
 		records: {},
+		isPro: true,
 		setUp: (page) => chooseUpdate(page, FIRST_WEEK_LINES),
 		expectedText: 'Dueward is up to date',
 	},
@@ -176,6 +206,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		route,
 		isMain: true,
 		records: {},
+		isPro: true,
 		setUp: (page) => chooseCsv(page, EXTREME_LINES),
 		expectedText: 'Import 5 invoices',
 	},

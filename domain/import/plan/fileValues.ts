@@ -66,8 +66,6 @@ function getFigures(fileInvoice: FileInvoice, invoice: Invoice | undefined): Fig
 	if (fileInvoice.isVoid) return { amountMinor, paidMinor, creditedMinor };
 	if (!fileInvoice.isAmountStated)
 		return deriveFigures(invoice, getFileOutstandingMinor(rowFigures));
-	if (rowFigures.amountMinor === 0)
-		return { amountMinor, paidMinor, creditedMinor: amountMinor - paidMinor };
 	return fileInvoice.isBalanceStated ? rowFigures : { ...rowFigures, paidMinor, creditedMinor };
 }
 

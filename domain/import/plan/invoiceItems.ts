@@ -96,6 +96,8 @@ export function buildStoredItem(
 
 	const values = getFileValues(fileInvoice, invoice, sourceId);
 	const rowWarnings = invoice.status === 'active' ? getRowWarnings(fileInvoice) : [];
+	if (fileInvoice.isArchived && invoice.status === 'active')
+		rowWarnings.push('The file lists it as archived, but it stays active here');
 	if (hasSameValues(values, invoice.importedValues)) {
 		return { kind: 'unchanged', key, warnings: rowWarnings, invoice };
 	}

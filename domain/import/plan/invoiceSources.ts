@@ -48,14 +48,17 @@ export function getNextSourceId({ invoices, settings }: RecordCollections): numb
 	return lastSourceId + 1;
 }
 
-/** Offers the source's active invoices that have left the file. A skipped row is still in it. */
+/** Offers the source's active invoices that have left the file. An invalid or draft row is still in it. */
 export function buildMissingItems(
 	records: RecordCollections,
 	unmatchedInvoices: readonly Invoice[],
 	skippedRows: readonly SkippedRow[],
 	sourceId: number | undefined,
 ): UpdateItem[] {
-	const skippedNumbers = new Set(skippedRows.map(({ number = '' }) => getComparisonKey(number)));
+	const invoiceRows = skippedRows.filter(
+		({ reason }) => reason === 'invalid' || reason === 'draft',
+	);
+	const skippedNumbers = new Set(invoiceRows.map(({ number = '' }) => getComparisonKey(number)));
 	return unmatchedInvoices.flatMap((invoice) => {
 		const values = invoice.importedValues;
 		if (!values || values.sourceId !== sourceId || invoice.status !== 'active') return [];

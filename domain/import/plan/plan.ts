@@ -10,7 +10,7 @@ import {
 import { type InvoiceMatch, matchInvoices } from '@/domain/import/plan/matching';
 import type { ChangeItem, UnchangedItem } from '@/domain/import/plan/planItems';
 import type { FileContents } from '@/domain/import/rows/fileContents';
-import type { SkippedRow } from '@/domain/import/rows/skippedRows';
+import { EXCLUDED_STATUS_MESSAGES, type SkippedRow } from '@/domain/import/rows/skippedRows';
 import type { IsoDate, RecordCollections } from '@/types/records';
 import { processInBatches, type ProgressHandler, scaleProgress } from '@/utils/batches';
 import { groupByKey } from '@/utils/collections';
@@ -39,7 +39,7 @@ function findSkipReason({
 	isDuplicate,
 }: InvoiceMatch): Pick<SkippedRow, 'reason' | 'message'> | undefined {
 	if (storedInvoice) return undefined;
-	if (fileInvoice.isVoid) return { reason: 'void', message: 'It was cancelled' };
+	if (fileInvoice.isVoid) return { reason: 'void', message: EXCLUDED_STATUS_MESSAGES.void };
 	if (fileInvoice.fields.amountMinor === 0)
 		return { reason: 'not_invoice', message: 'It has no amount' };
 	return isDuplicate

@@ -9,7 +9,7 @@ export const EXCLUDED_STATUS_MESSAGES = {
 
 type ExcludedStatus = keyof typeof EXCLUDED_STATUS_MESSAGES;
 
-export type SkippedReason = ExcludedStatus | 'invalid' | 'duplicate' | 'free_limit';
+export type SkippedReason = ExcludedStatus | 'invalid' | 'duplicate';
 
 /** A row that is not imported, or all rows of such an invoice. */
 export interface SkippedRow {

@@ -79,6 +79,17 @@ describe('invoices that are not in the file', () => {
 		expect(getMissingNumbers(await scenario.planFile([{ Number: 'INV-2' }]))).toEqual([]);
 	});
 
+	it('should include one whose number only a credit note has', async () => {
+		const scenario = await importFiles([{ Type: 'Invoice' }, { Type: 'Invoice' }]);
+
+		const plan = await scenario.planFile([
+			{ Type: 'Invoice' },
+			{ Client: 'Birch', Type: 'Credit note' },
+		]);
+
+		expect(getMissingNumbers(plan)).toEqual(['INV-2']);
+	});
+
 	it('should not include a paid one', async () => {
 		const scenario = await importFiles([{ Paid: '0' }, { Paid: '1000' }]);
 
