@@ -46,7 +46,7 @@ export function PreviewList({
 		[groups, expandedTitles],
 	);
 
-	function toggleGroup({ title }: PreviewGroup): void {
+	function toggleExpansion({ title }: PreviewGroup): void {
 		setExpandedTitles(xor(expandedTitles, [title]));
 	}
 
@@ -71,12 +71,12 @@ export function PreviewList({
 		const { group } = row;
 		const count = formatter.formatNumber(group.items.length);
 		if (row.type === 'more')
-			return <TextButton label={`Show all ${count}`} onPress={() => toggleGroup(group)} />;
+			return <TextButton label={`Show all ${count}`} onPress={() => toggleExpansion(group)} />;
 		return (
 			<DisclosureRow
 				title={`${count} ${group.title}`}
 				isExpanded={expandedTitles.includes(group.title)}
-				onPress={() => toggleGroup(group)}
+				onPress={() => toggleExpansion(group)}
 			/>
 		);
 	}

@@ -1,6 +1,9 @@
+import { clamp } from 'es-toolkit/math';
+
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { fileValuesSchema, type FileValues, type Invoice } from '@/types/records';
 import { getCurrencyExponent } from '@/utils/currencies';
+import { getMaxAmountMinor } from '@/utils/money';
 
 type Figures = Pick<FileValues, 'amountMinor' | 'paidMinor' | 'creditedMinor'>;
 
@@ -87,7 +90,8 @@ export function getFileValues(
 		issueDate: fileInvoice.isIssueDateStated ? fields.issueDate : previousValues?.issueDate,
 		dueDate: fileInvoice.isDueDateStated ? fields.dueDate : previousValues?.dueDate,
 		currency: fileInvoice.isCurrencyStated ? fields.currency : (previousValues ?? fields).currency,
-		amountMinor,
+		// Deriving an amount, or reading it in another currency, can take it out of range.
+		amountMinor: clamp(amountMinor, 1, getMaxAmountMinor((storedInvoice ?? fields).currency)),
 		paidMinor,
 		creditedMinor,
 		isVoid: fileInvoice.isVoid ? true : undefined,
