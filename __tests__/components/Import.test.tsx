@@ -124,7 +124,7 @@ describe('Import', () => {
 
 		it.each([
 			['1000', 'Matches the total in invoices.csv'],
-			['1300', 'The rows add up to €300.00 less than the total in invoices.csv: €1,300.00 owed'],
+			['1300', 'The rows add up to $300.00 less than the total in invoices.csv: $1,300.00 owed'],
 		])('should compare the rows with a total of %s', async (total, expectedText) => {
 			const totalCells = {
 				Client: 'Total',
@@ -245,7 +245,7 @@ describe('Import', () => {
 		it('should import the balance that the user confirms', async () => {
 			const { getRecords } = await renderPreview(buildCsv({ Maksettu: '400.00' }));
 
-			await chooseAnswer(/^€600.00/);
+			await chooseAnswer(/^\$600.00/);
 			await pressButton('Import 1 invoice');
 
 			expect(getRecords().payments).toMatchObject([{ amountMinor: 40_000 }]);
