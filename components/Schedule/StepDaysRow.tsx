@@ -19,13 +19,13 @@ interface StepDaysRowProps {
 }
 
 export function StepDaysRow({ form, step }: StepDaysRowProps): ReactNode {
-	const { isTextLarge } = useLayout();
+	const { isCompact } = useLayout();
 	const dayCountText = useWatch({ control: form.control, name: `step${step}` });
 	const stage = STEP_STAGES[step];
 	const nextStep = REMINDER_STEPS.find((candidate) => candidate > step);
 	return (
-		<View className={isTextLarge ? undefined : 'flex-row gap-3'}>
-			<View className={isTextLarge ? undefined : 'flex-1'}>
+		<View className={isCompact ? undefined : 'flex-row gap-3'}>
+			<View className={isCompact ? undefined : 'flex-1'}>
 				<ListRow
 					{...STAGE_APPEARANCES[stage]}
 					title={SHORT_STAGE_LABELS[stage]}
@@ -46,7 +46,7 @@ export function StepDaysRow({ form, step }: StepDaysRowProps): ReactNode {
 					</AppText>
 				}
 				onNext={nextStep && (() => form.setFocus(`step${nextStep}`))}
-				className={isTextLarge ? 'pb-3' : 'w-28 py-2'}
+				className={isCompact ? 'pb-3' : 'w-36 py-2'}
 			/>
 		</View>
 	);
