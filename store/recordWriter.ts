@@ -5,7 +5,7 @@ import { readStoredValues, salvageRecords } from '@/db/salvage';
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { reconcileInBatches } from '@/domain/records/batchUpdates';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import { refreshDerivedFields } from '@/domain/records/recordUpdates';
+import { refreshDerivedFields, refreshPromiseStates } from '@/domain/records/recordUpdates';
 import type { RecordChange } from '@/domain/records/undo';
 import { type Recovery, recoverRecords } from '@/domain/recovery/recoverRecords';
 import type { StoredValues } from '@/domain/recovery/storageDump';
@@ -79,13 +79,14 @@ export function createRecordWriter({
 
 	async function publishResolvedRecords(
 		records: RecordCollections,
+		refreshRecords: typeof refreshDerivedFields,
 		onProgress = createProgressHandler(),
 	): Promise<void> {
 		const context = createCommandContext(records);
 		const isMigrated = repository.hasPendingMigration();
 		const resolvedRecords = isMigrated
 			? await reconcileInBatches(records, context, scaleProgress(onProgress, 0, 0.5))
-			: refreshDerivedFields(records, context);
+			: refreshRecords(records, context);
 		if (isMigrated || resolvedRecords !== records) {
 			// Both follow from what is stored, so after a failed write they are shown and stored next time.
 			await repository
@@ -103,6 +104,8 @@ export function createRecordWriter({
 			const storedRecords = await repository.loadRecords(scaleProgress(onProgress, 0, 0.7));
 			await publishResolvedRecords(
 				storedRecords ?? createEmptyRecords(services.getLocale().currency),
+				// The `refreshDate` that follows a launch updates the other derived fields.
+				refreshPromiseStates,
 				scaleProgress(onProgress, 0.7, 1),
 			);
 		} catch (error) {
@@ -164,7 +167,7 @@ export function createRecordWriter({
 
 	async function refreshDate(): Promise<void> {
 		const { loadStatus, records } = state.getState();
-		if (loadStatus === 'ready') await publishResolvedRecords(records);
+		if (loadStatus === 'ready') await publishResolvedRecords(records, refreshDerivedFields);
 	}
 
 	return {
