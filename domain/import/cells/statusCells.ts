@@ -16,7 +16,8 @@ export interface StatusCell {
 
 const MAX_STATUS_CELL_LENGTH = 60;
 const WORD_SEPARATORS = /[\s,;:()]+|(?<!\d)[-–—]/;
-const LEADING_EMOJI = /^[\u{1f300}-\u{1faff}]+/u;
+/** A leading emoji, or the number of a check, which is not an amount. */
+const IGNORED_TEXT = /^[\u{1f300}-\u{1faff}]+|\b(check|cheque|chq|ref)\W*(no\W*)?\d+/giu;
 const FLAG_KEYWORDS = new Set(parseKeywords(`${YES_WORDS}, ${NO_WORDS}`));
 const DETAIL_KEYWORDS = new Set(parseKeywords(PAYMENT_DETAIL_WORDS));
 
@@ -46,7 +47,7 @@ function parsePaidDetails(words: readonly string[]): StatusCell | undefined {
 export function parseStatusCell(cell: string): StatusCell | undefined {
 	if (cell.length > MAX_STATUS_CELL_LENGTH) return undefined;
 
-	const words = cell.replace(LEADING_EMOJI, '').split(WORD_SEPARATORS).filter(Boolean);
+	const words = cell.replace(IGNORED_TEXT, '').split(WORD_SEPARATORS).filter(Boolean);
 	for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
 		const status = findStatus(words.slice(0, wordCount).join(''));
 		if (!status) continue;

@@ -54,7 +54,7 @@ function findOtherAmounts(amount: ColumnProfile, context: LayoutContext): Column
 		if (isPart || !isFilled(column) || column.cells.includes('0')) return false;
 		if (isUnknownHeader(amount.header)) return true;
 
-		// A figure a little above the amount can be gross. A second amount far below it can be what it accumulates.
+		// A figure a little above `amount` can be gross. If one is far below, `amount` can be a running total.
 		const ratios = getRatios(column, amount);
 		if (isUnknownHeader(column.header))
 			return ratios.every((ratio) => ratio >= 1 && ratio <= MAX_GROSS_RATIO);

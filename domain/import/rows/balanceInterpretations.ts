@@ -51,12 +51,12 @@ function isKnownPart(
 	);
 }
 
-/** `Overdue` holds a number of days, unless it equals an invoice's amount. */
+/** `Overdue` holds a number of days, unless it is written as money or equals an invoice's amount. */
 function isOverdueAmount(column: ColumnProfile, amount: ColumnProfile): boolean {
 	return (
 		column.header.concepts.includes('period') &&
 		!isAgingColumn(column) &&
-		isSumInSomeRow(amount, [column], column)
+		(hasKind(column, 'money') || isSumInSomeRow(amount, [column], column))
 	);
 }
 
@@ -106,8 +106,10 @@ function findFigureInterpretations(
 	const canBePart = (column: ColumnProfile): boolean =>
 		isNumeric(column) &&
 		getShare(getRatios(column, amount), (ratio) => ratio > MAX_GROSS_RATIO) <= 0.5 &&
-		(hasAmounts(column) || !hasPaymentColumn(context.options.columns)) &&
-		!isKnownPart(column, amount, context);
+		// A column of zeros can be the balance of a file in which everything is paid.
+		(hasAmounts(column)
+			? !isKnownPart(column, amount, context)
+			: !hasPaymentColumn(context.options.columns));
 
 	const paid = findColumn('paid', context);
 	const payments = findCandidates('paid', context)

@@ -183,6 +183,7 @@ describe('import amounts', () => {
 			[{ Status: 'Partial' }, 0],
 			[{ Status: '✅ Paid' }, 100_000],
 			[{ Status: '🟢 Paid' }, 100_000],
+			[{ Status: 'Paid (chq 1043)' }, 100_000],
 			[{ Status: 'PAID' }, 100_000],
 			[{ Status: 'Not paid' }, 0],
 			[{ Status: 'bezahlt' }, 100_000],

@@ -97,7 +97,7 @@ export const layoutArbitrary: fc.Arbitrary<Layout> = fc
 		});
 	});
 
-function translate(texts: string, column: Column, layout: Layout): string {
+function selectText(texts: string, column: Column, layout: Layout): string {
 	const index = layout.unknownColumns.includes(column)
 		? layout.unknownLanguageIndex
 		: layout.languageIndex;
@@ -105,7 +105,7 @@ function translate(texts: string, column: Column, layout: Layout): string {
 }
 
 function formatName(column: Column, layout: Layout): string {
-	const name = translate(COLUMN_NAMES[column], column, layout);
+	const name = selectText(COLUMN_NAMES[column], column, layout);
 	if (layout.nameStyle === 'words') return name;
 	if (layout.nameStyle === 'snake_case') return name.toLowerCase().replaceAll(' ', '_');
 	return name.replace(/ (.)/g, (_match, letter: string) => letter.toUpperCase());
@@ -143,8 +143,8 @@ function formatCells(invoice: LedgerInvoice, layout: Layout): Record<Column, str
 		tax: formatAmount(amountMinor - netMinor, layout),
 		paid: formatAmount(paidMinor, layout),
 		balance: formatAmount(amountMinor - paidMinor, layout),
-		status: translate(isPaid ? STATUSES.paid : openStatus, 'status', layout),
-		paidFlag: translate(isPaid ? STATUSES.yes : STATUSES.no, 'paidFlag', layout),
+		status: selectText(isPaid ? STATUSES.paid : openStatus, 'status', layout),
+		paidFlag: selectText(isPaid ? STATUSES.yes : STATUSES.no, 'paidFlag', layout),
 		paidDate: paidMinor > 0 ? formatDate(invoice.paidDate, layout) : '',
 		hours: String(Math.ceil(netMinor / 9000)),
 		project: netMinor % 2 === 0 ? 'Logo and stationery' : 'Website',

@@ -83,6 +83,12 @@ describe('the money question', () => {
 		},
 	);
 
+	it('should be asked about a column of zeros', async () => {
+		const { questions } = await readCsv(buildLines('Net,Avoinna', '1800,0', '2400,0'));
+
+		expect(questions.money?.choices).toMatchObject([{ label: '$1,800.00' }, { label: 'Nothing' }]);
+	});
+
 	it('should be asked about the only payment of a long file', async () => {
 		const unpaidRows = Array.from({ length: 500 }, () => ({ Paid: '0', Maksettu: '0' }));
 
