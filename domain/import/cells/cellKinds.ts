@@ -17,6 +17,8 @@ export type CellKind =
 	| 'code'
 	| 'text';
 
+/** The length of the longest email address. Anything longer is text. */
+const MAX_VALUE_LENGTH = 254;
 const PLACEHOLDER = /^([-–—?]+|#?n\/?a|null|none|tb[acd]|0000-00-00)$/i;
 const CODE = /^([A-Z]{1,4} )?\S*\d\S*$/;
 
@@ -31,6 +33,7 @@ function isMoneyCell(cell: string): boolean {
 }
 
 export function getCellKind(cell: string): CellKind {
+	if (cell.length > MAX_VALUE_LENGTH) return 'text';
 	if (/^\d+$/.test(cell)) return 'integer';
 	if (isDateCell(cell)) return 'date';
 	if (isMoneyCell(cell)) return 'money';

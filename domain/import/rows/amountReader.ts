@@ -59,7 +59,7 @@ function readAmountCell(
 }
 
 /** Returns the signed amount of `field` in minor units, with the columns that add to it. */
-export function readRowAmount(
+function readRowAmount(
 	{ source, values }: MappedRow,
 	field: ImportField,
 	currency: string,

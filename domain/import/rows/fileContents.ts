@@ -70,7 +70,7 @@ interface ReadResults extends Pick<FileContents, 'skippedRows' | 'warnings'> {
 /** The number of passes over the rows, for the progress bar. */
 const PASS_COUNT = 3;
 
-export const EMPTY_CONTENTS: FileContents = {
+const EMPTY_CONTENTS: FileContents = {
 	isComplete: false,
 	questions: { currenciesBySymbol: {}, draftCount: 0 },
 	invoices: [],

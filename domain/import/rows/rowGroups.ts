@@ -35,8 +35,8 @@ export interface GroupedRows {
 	layoutRows: MappedRow[];
 }
 
-/** Identifies an invoice in a file and among the stored ones. A file cannot contain the separator. */
-export function getInvoiceKey(clientName: string, number: string): string {
+/** Identifies an invoice in a file, which cannot contain the separator. */
+function getInvoiceKey(clientName: string, number: string): string {
 	return getComparisonKey(`${clientName.trim()}\0${number.trim()}`);
 }
 

@@ -40,7 +40,7 @@ const STATUS_PRECEDENCE: RowStatus[] = [
 ];
 /** In these fields a dash is text, or the accounting format's zero. */
 const LITERAL_FIELDS: ImportField[] = ['client', 'number', 'amount', 'balance'];
-const FIGURE = /^[$€£]?[\d,]*\.?[\d,]+( ?€)?$/;
+const FIGURE = /^[$€£]?[\d,]+(\.[\d,]+)?( ?€)?$/;
 const BINARY_FLAGS: Partial<Record<string, string>> = { '0': 'no', '1': 'yes' };
 
 function parseDocumentType(cell: string): StatusCell | undefined {
