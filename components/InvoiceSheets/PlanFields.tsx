@@ -64,7 +64,7 @@ export function PlanFields({ control, invoiceRecords }: PlanFieldsProps): ReactN
 			{instalments.length > 0 && (
 				<Card className='gap-1 px-4 pb-2 pt-3'>
 					<AppText variant='caption' color='textMuted'>
-						{context.formatter.formatCount(instalments.length, 'payment')} until it's paid
+						{context.formatter.formatCount(instalments.length, 'payment')} in all
 					</AppText>
 					<InstalmentList instalments={instalments} currency={currency} />
 				</Card>

@@ -18,7 +18,7 @@ const valuesSchema = z.object({
 	note: z.string(),
 });
 
-export type SplitPaymentValues = z.infer<typeof valuesSchema>;
+type SplitPaymentValues = z.infer<typeof valuesSchema>;
 
 interface AmountField {
 	text: string;
@@ -26,12 +26,12 @@ interface AmountField {
 	error?: string;
 }
 
-export interface AllocationField extends AmountField {
+interface AllocationField extends AmountField {
 	balance: InvoiceBalance;
 }
 
 /** What the form shows, and what it saves. */
-export interface Split {
+interface Split {
 	total: AmountField;
 	/** One per balance, in the same order. */
 	allocations: AllocationField[];

@@ -2,11 +2,7 @@ import type { QueryContext } from '@/domain/context';
 import { getIncludedInvoices, type MessageInput } from '@/domain/followUp/reminders';
 import { findStageStep } from '@/domain/followUp/stages';
 import { getEventDate, getFollowUps } from '@/domain/history/events';
-import {
-	getInvoiceBalance,
-	getOutstandingMinor,
-	type InvoiceBalance,
-} from '@/domain/invoices/balance';
+import { getInvoiceBalance, type InvoiceBalance } from '@/domain/invoices/balance';
 import { getPromisedAmounts } from '@/domain/promises/instalments';
 import { findLatestPromise } from '@/domain/promises/promiseState';
 import { getClient, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
@@ -54,8 +50,7 @@ function findPromiseFacts(
 	const { overdueMinor } = getPromisedAmounts(invoiceRecords, promise, today);
 	return {
 		promisedDate: promise.promisedDate,
-		// A later credit can leave less outstanding than was promised.
-		overdueMinor: Math.min(overdueMinor, getOutstandingMinor(invoiceRecords)),
+		overdueMinor,
 		isPlan: promise.plan !== undefined,
 	};
 }

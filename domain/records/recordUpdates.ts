@@ -54,7 +54,7 @@ export function replaceInvoiceRecords(
 }
 
 /** Reconciles each of `updatedInvoices` and writes it into `records`. */
-export function reconcileInvoices(
+function reconcileInvoices(
 	records: RecordCollections,
 	updatedInvoices: readonly InvoiceRecords[],
 	context: CommandContext,

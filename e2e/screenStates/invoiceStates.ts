@@ -120,7 +120,7 @@ const SHEET_STATES: ScreenState[] = [
 		isMain: true,
 		route,
 		setUp: (page) => enterPlan(page, '800', 'Monthly'),
-		expectedText: "3 payments until it's paid",
+		expectedText: '3 payments in all',
 	},
 	{
 		name: 'sheet-promise-paused',
