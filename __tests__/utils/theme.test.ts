@@ -22,7 +22,7 @@ const TEXT_PAIRS: ColorPair[] = [
 	// The message and the buttons of a banner.
 	...buildPairs(['text', 'textMuted', 'info'], ['infoSurface', 'warningSurface', 'successSurface']),
 	// The totals card and the Paywall's headline.
-	...buildPairs(['onSummary', 'accent'], ['summary']),
+	...buildPairs(['onSummary', 'successOnSummary', 'accent'], ['summary']),
 	// Toasts.
 	...buildPairs(['background'], ['text', 'danger']),
 	// The danger button.

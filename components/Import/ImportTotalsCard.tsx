@@ -20,6 +20,8 @@ interface ImportTotalsCardProps {
 }
 
 const MAX_FILE_NAME_LENGTH = 40;
+/** Keeps the largest amount on one line of a 320-point screen. */
+const MAX_AMOUNT_FONT_SCALE = 1.4;
 
 export function ImportTotalsCard({ totals, checks, fileName }: ImportTotalsCardProps): ReactNode {
 	const formatter = useFormatter();
@@ -33,12 +35,15 @@ export function ImportTotalsCard({ totals, checks, fileName }: ImportTotalsCardP
 				{index === 0 ? (
 					<LargeAmount text={amount} color='onSummary' />
 				) : (
-					<AppText variant='amount' color='onSummary'>
+					<AppText variant='amount' color='onSummary' maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
 						{amount}
 					</AppText>
 				)}
 				{previousOutstandingMinor > 0 && previousOutstandingMinor !== outstandingMinor && (
-					<AppText variant='caption' color='onSummary'>
+					<AppText
+						variant='caption'
+						color='onSummary'
+						maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
 						now {formatter.formatMoney(previousOutstandingMinor, currency)}
 					</AppText>
 				)}

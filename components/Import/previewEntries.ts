@@ -11,7 +11,7 @@ export interface PreviewGroup {
 	items: readonly PreviewItem[];
 }
 
-export interface PreviewGroups {
+interface PreviewGroups {
 	sections: PreviewGroup[];
 	/** Each is one line until the user unfolds it. */
 	folds: PreviewGroup[];

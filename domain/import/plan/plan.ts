@@ -15,7 +15,7 @@ import type { IsoDate, RecordCollections } from '@/types/records';
 import { processInBatches, type ProgressHandler, scaleProgress } from '@/utils/batches';
 import { groupByKey } from '@/utils/collections';
 
-export interface PlanInput {
+interface PlanInput {
 	contents: Pick<FileContents, 'invoices' | 'warnings' | 'skippedRows'>;
 	layoutKey: string;
 }
