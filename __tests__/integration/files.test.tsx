@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInvoice } from '@/__tests__/support/builders';
+import { buildCsvWorkbook } from '@/__tests__/support/csvWorkbook';
 import {
 	createCacheFile,
 	listFileNames,
@@ -85,11 +86,13 @@ describe('files on the production services', () => {
 	});
 
 	describe('picking', () => {
-		it.each(['utf8'] as const)('should import a CSV file in %s', async (encoding) => {
+		it.each([
+			['utf-8.csv', Buffer.from(CSV_TEXT)],
+			['windows-1252.csv', Buffer.from(CSV_TEXT, 'latin1')],
+			['workbook.xlsx', buildCsvWorkbook({ Invoices: CSV_TEXT.split('\n') })],
+		])('should import %s', async (fileName, bytes) => {
 			await renderOnDevice({ route: '/import' });
-			setPickerResult(
-				createCacheFile('invoices.csv', Uint8Array.from(Buffer.from(CSV_TEXT, encoding))),
-			);
+			setPickerResult(createCacheFile(fileName, Uint8Array.from(bytes)));
 
 			await pressButton('Choose file');
 			await pressButton('Import 1 invoice');
