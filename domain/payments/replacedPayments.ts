@@ -1,7 +1,7 @@
 import { getRecordedDate, isAfterRecording } from '@/domain/promises/promiseProgress';
 import { findLatestPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { Payment } from '@/types/records';
+import { MAX_DELETED_PAYMENT_COUNT, type Payment } from '@/types/records';
 import { replaceItem } from '@/utils/collections';
 
 // On the day that a promise is recorded, `createdAt` alone separates earlier payments from later ones.
@@ -17,7 +17,8 @@ export function storeDeletedPaymentTime(
 		return invoiceRecords;
 	}
 
-	const deletedPaymentTimes = [...(promise.deletedPaymentTimes ?? []), payment.createdAt];
+	const allTimes = [...(promise.deletedPaymentTimes ?? []), payment.createdAt];
+	const deletedPaymentTimes = allTimes.slice(-MAX_DELETED_PAYMENT_COUNT);
 	const promises = replaceItem(invoiceRecords.promises, { ...promise, deletedPaymentTimes });
 	return { ...invoiceRecords, promises };
 }

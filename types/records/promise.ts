@@ -8,6 +8,8 @@ import {
 	shortNoteSchema,
 } from '@/types/records/fields';
 
+export const MAX_DELETED_PAYMENT_COUNT = 20;
+
 export const planIntervalSchema = z.enum(['weekly', 'biweekly', 'monthly']);
 
 export const promiseRecordSchema = z.object({
@@ -25,7 +27,7 @@ export const promiseRecordSchema = z.object({
 	 */
 	receivedLimitMinor: z.int().nonnegative().optional(),
 	/** The `createdAt` of each deleted payment that preceded the promise on the day it was recorded. */
-	deletedPaymentTimes: z.array(dateTimeSchema).optional(),
+	deletedPaymentTimes: z.array(dateTimeSchema).max(MAX_DELETED_PAYMENT_COUNT).optional(),
 	note: shortNoteSchema.optional(),
 	/** Derived, except for `cleared` without `isSuspended`, which is the user's choice. */
 	state: z.enum(['open', 'kept', 'broken', 'cleared']),
