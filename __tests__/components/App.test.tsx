@@ -26,7 +26,7 @@ describe('App', () => {
 			services.setNow('2027-03-02T00:00:01');
 			await advanceTime(61_000);
 
-			expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
+			expect(screen.getByRole('button', { name: /, 1 day overdue$/ })).toBeOnTheScreen();
 		});
 
 		it('should break an expired promise on return to the foreground', async () => {

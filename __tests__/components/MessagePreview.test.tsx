@@ -76,7 +76,7 @@ describe('Message Preview', () => {
 			await pressRadio('Friendly');
 			await pressButton('Mark as sent');
 
-			expect(getButton('Firm reminder · Mar 26')).toBeOnTheScreen();
+			expect(getButton('Firm · Mar 26')).toBeOnTheScreen();
 		});
 
 		it('should replace an edited text only after a confirmation', async () => {

@@ -24,7 +24,7 @@ describe('Follow-up schedule', () => {
 		await pressButton('Save schedule');
 		await navigateBack();
 
-		expect(getButton('Friendly reminder · Mar 8')).toBeOnTheScreen();
+		expect(getButton('Friendly · Mar 8')).toBeOnTheScreen();
 	});
 
 	it('should reject days that do not increase', async () => {

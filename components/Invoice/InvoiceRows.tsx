@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
 import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
@@ -27,10 +28,12 @@ export function InvoiceRows({
 			items={invoices}
 			getKey={(invoice) => invoice.id}
 			renderRow={(invoice) => (
-				<InvoiceRow
-					balance={getInvoiceBalance(joinInvoiceRecords(records, invoice), today)}
-					clientName={isClientHidden ? undefined : getClient(records, invoice.clientId).name}
-				/>
+				<GroupedRow isFirst={invoice === invoices[0]} isLast={invoice === invoices.at(-1)}>
+					<InvoiceRow
+						balance={getInvoiceBalance(joinInvoiceRecords(records, invoice), today)}
+						clientName={isClientHidden ? undefined : getClient(records, invoice.clientId).name}
+					/>
+				</GroupedRow>
 			)}
 			{...listProps}
 		/>

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { CurrencyTotal } from '@/domain/invoices/balance';
-import { useQueryContext } from '@/hooks/useAppState';
+import { useFormatter } from '@/hooks/useAppState';
 
 interface TotalsCardProps {
 	/** The first one is the headline. */
@@ -15,60 +15,61 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
-	const { today, formatter } = useQueryContext();
-	const { formatMoney } = formatter;
+	const { formatMoney } = useFormatter();
 	const [mainTotal, ...otherTotals] = totals;
 	if (!mainTotal) return null;
 
-	const notDueMinor = mainTotal.outstandingMinor - mainTotal.overdueMinor;
-
-	function renderOverdue({ overdueMinor, currency }: CurrencyTotal): ReactNode {
+	function renderOtherTotal({
+		outstandingMinor,
+		overdueMinor,
+		currency,
+	}: CurrencyTotal): ReactNode {
 		return (
-			<AppText variant='caption' color={overdueMinor > 0 ? 'accent' : 'onSummary'}>
-				{overdueMinor > 0 ? `${formatMoney(overdueMinor, currency)} overdue` : 'Nothing overdue'}
-			</AppText>
+			<SpreadRow key={currency} className='mt-1.5'>
+				<AppText variant='amount' color='onSummary'>
+					{formatMoney(outstandingMinor, currency)}
+				</AppText>
+				<AppText variant='caption' color={overdueMinor > 0 ? 'accent' : 'onSummary'}>
+					{overdueMinor > 0 ? `${formatMoney(overdueMinor, currency)} overdue` : 'Nothing overdue'}
+				</AppText>
+			</SpreadRow>
 		);
 	}
 
+	const hasOverdueAmount = mainTotal.overdueMinor > 0;
 	return (
 		<SummaryCard>
-			<SpreadRow>
-				<AppText variant='caption' color='onSummary'>
-					Outstanding
-				</AppText>
-				<AppText variant='caption' color='onSummary'>
-					{formatter.formatWeekdayDate(today)}
-				</AppText>
-			</SpreadRow>
-			<LargeAmount
-				text={formatMoney(mainTotal.outstandingMinor, mainTotal.currency)}
-				color='onSummary'
-			/>
-			<View className='mb-1.5 mt-2'>
+			<View className='flex-row flex-wrap items-end justify-between gap-x-3'>
+				<View>
+					<AppText variant='footnote' color='onSummary' className='-mb-0.5'>
+						Outstanding
+					</AppText>
+					<LargeAmount
+						text={formatMoney(mainTotal.outstandingMinor, mainTotal.currency)}
+						color='onSummary'
+					/>
+				</View>
+				<View className='grow items-end pb-1'>
+					<AppText variant='footnote' color='onSummary'>
+						{hasOverdueAmount ? 'Overdue' : 'Nothing overdue'}
+					</AppText>
+					{hasOverdueAmount && (
+						<AppText variant='amount' color='accent'>
+							{formatMoney(mainTotal.overdueMinor, mainTotal.currency)}
+						</AppText>
+					)}
+				</View>
+			</View>
+			{hasOverdueAmount && (
 				<ProgressBar
 					value={mainTotal.overdueMinor}
 					total={mainTotal.outstandingMinor}
 					color='accent'
+					className='mt-0.5'
 					trackClassName='bg-onSummary opacity-20'
 				/>
-			</View>
-			<SpreadRow>
-				{renderOverdue(mainTotal)}
-				{mainTotal.overdueMinor > 0 && notDueMinor > 0 && (
-					<AppText variant='caption' color='onSummary'>
-						{formatMoney(notDueMinor, mainTotal.currency)} not due yet
-					</AppText>
-				)}
-			</SpreadRow>
-			{otherTotals.length > 0 && <View className='mb-1 mt-3 h-px bg-onSummary opacity-20' />}
-			{otherTotals.map((total) => (
-				<SpreadRow key={total.currency} className='mt-1.5'>
-					<AppText variant='amount' color='onSummary'>
-						{formatMoney(total.outstandingMinor, total.currency)}
-					</AppText>
-					{renderOverdue(total)}
-				</SpreadRow>
-			))}
+			)}
+			{otherTotals.map(renderOtherTotal)}
 		</SummaryCard>
 	);
 }

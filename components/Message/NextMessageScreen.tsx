@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { router } from 'expo-router';
 
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { RowChip } from '@/components/Invoice/RowChip';
 import { getActionChip } from '@/components/Queue/actionChip';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QuietActions } from '@/components/ui/QuietActions';
@@ -61,9 +62,16 @@ export function NextMessageScreen({ progress, isAfterPayment }: NextMessageScree
 						title='Up next'
 						badge={<Badge label={describePosition(progress, context.formatter)} />}
 					/>
-					<InvoiceRow balance={nextItem} clientName={nextItem.client.name}>
-						<Chip {...getActionChip(nextItem.action, context)} onPress={handleNext} />
-					</InvoiceRow>
+					<Card className='px-3.5'>
+						<InvoiceRow balance={nextItem} clientName={nextItem.client.name} isProminent>
+							<RowChip
+								{...getActionChip(nextItem.action, context)}
+								invoiceNumber={nextItem.invoice.number}
+								isProminent
+								onPress={handleNext}
+							/>
+						</InvoiceRow>
+					</Card>
 				</View>
 			</ScrollContent>
 		</Screen>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { QueueSheet } from '@/components/Queue/actionChip';
 import { QueueRow } from '@/components/Queue/QueueRow';
 import { Badge } from '@/components/ui/Badge';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { Queue, QueueItem, QueueSection } from '@/domain/followUp/queue';
@@ -36,8 +37,22 @@ export function QueueList({
 		.filter((section) => queue[section].length > 0)
 		.flatMap((section): QueueListRow[] => [section, ...queue[section]]);
 
+	function renderItem(item: QueueItem): ReactElement {
+		return (
+			<GroupedRow
+				isFirst={sections.some((section) => queue[section][0] === item)}
+				isLast={sections.some((section) => queue[section].at(-1) === item)}>
+				<QueueRow
+					item={item}
+					isProminent={queue.needsAction.includes(item)}
+					onOpenSheet={onOpenSheet}
+				/>
+			</GroupedRow>
+		);
+	}
+
 	function renderRow(row: QueueListRow): ReactElement {
-		if (typeof row !== 'string') return <QueueRow item={row} onOpenSheet={onOpenSheet} />;
+		if (typeof row !== 'string') return renderItem(row);
 
 		const tone = row === 'needsAction' ? 'primary' : 'neutral';
 		const badge = <Badge label={formatNumber(queue[row].length)} tone={tone} />;

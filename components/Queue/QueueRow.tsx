@@ -3,8 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { RowChip } from '@/components/Invoice/RowChip';
 import { getActionChip, type QueueSheet } from '@/components/Queue/actionChip';
-import { Chip } from '@/components/ui/Chip';
 import { findPromisedPartMinor, type QueueItem } from '@/domain/followUp/queue';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { openInvoice, openMessage } from '@/hooks/navigation';
@@ -12,6 +12,7 @@ import { useAppState, useQueryContext } from '@/hooks/useAppState';
 
 interface QueueRowProps {
 	item: QueueItem;
+	isProminent: boolean;
 	onOpenSheet: (sheet: QueueSheet) => void;
 }
 
@@ -20,13 +21,18 @@ function hasEqualProps(previous: QueueRowProps, next: QueueRowProps): boolean {
 	const { action: previousAction, ...previousFields } = previous.item;
 	const { action: nextAction, ...nextFields } = next.item;
 	return (
+		previous.isProminent === next.isProminent &&
 		previous.onOpenSheet === next.onOpenSheet &&
 		shallow(previousFields, nextFields) &&
 		shallow(previousAction, nextAction)
 	);
 }
 
-export const QueueRow = memo(function QueueRow({ item, onOpenSheet }: QueueRowProps): ReactNode {
+export const QueueRow = memo(function QueueRow({
+	item,
+	isProminent,
+	onOpenSheet,
+}: QueueRowProps): ReactNode {
 	const { invoice } = item;
 	const context = useQueryContext();
 	const promisedMinor = useAppState(({ records }) =>
@@ -44,8 +50,13 @@ export const QueueRow = memo(function QueueRow({ item, onOpenSheet }: QueueRowPr
 	}
 
 	return (
-		<InvoiceRow balance={item} clientName={item.client.name}>
-			<Chip {...chipProps} hint={`For invoice ${invoice.number}`} onPress={handleChipPress} />
+		<InvoiceRow balance={item} clientName={item.client.name} isProminent={isProminent}>
+			<RowChip
+				{...chipProps}
+				invoiceNumber={invoice.number}
+				isProminent={isProminent}
+				onPress={handleChipPress}
+			/>
 		</InvoiceRow>
 	);
 }, hasEqualProps);

@@ -17,7 +17,7 @@ export function QueueSummary({ queue }: QueueSummaryProps): ReactNode {
 	const formatter = useFormatter();
 	const nextDate = queue.needsAction.length === 0 ? findNextActionDate(queue) : undefined;
 	return (
-		<View className='mb-1.5 gap-3'>
+		<View className='gap-2.5'>
 			<TotalsCard totals={queue.totals} />
 			{nextDate !== undefined && (
 				<Card className='px-4'>

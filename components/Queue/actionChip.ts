@@ -1,8 +1,9 @@
 import {
-	type Appearance,
+	SHORT_STAGE_LABELS,
 	PAUSE_ICONS,
 	STAGE_APPEARANCES,
 } from '@/components/Invoice/invoiceAppearance';
+import type { BadgeProps } from '@/components/ui/Badge';
 import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/followUp/nextAction';
 import { describePause } from '@/domain/followUp/pauseState';
@@ -15,8 +16,7 @@ export interface QueueSheet {
 	invoiceId: string;
 }
 
-interface ActionChip extends Appearance {
-	label: string;
+interface ActionChip extends BadgeProps {
 	destination: 'message' | 'detail' | QueueSheet['name'];
 }
 
@@ -45,10 +45,10 @@ export function getActionChip(
 				'Check promise',
 				promisedAmount ? `${promisedAmount} by ${date}` : date,
 			);
-			return { label, icon: 'handshake-outline', tone: 'success', destination: 'detail' };
+			return { label, tone: 'success', destination: 'detail' };
 		}
 		case 'wait_for_step': {
-			const stageLabel = STAGE_LABELS[STEP_STAGES[action.step]];
+			const stageLabel = SHORT_STAGE_LABELS[STEP_STAGES[action.step]];
 			const label = joinDetails(stageLabel, formatShortDate(action.date));
 			return { label, icon: 'clock-outline', tone: 'neutral', destination: 'detail' };
 		}

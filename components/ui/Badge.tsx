@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { usePalette } from '@/context/ThemeContext';
 import { type Tone, TONE_COLORS } from '@/utils/theme';
 
-interface BadgeProps {
+export interface BadgeProps {
 	label: string;
 	tone?: Tone;
 	icon?: IconName;

@@ -15,7 +15,7 @@ export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNo
 			role='button'
 			aria-label={label}
 			onPress={onPress}
-			className='mb-4 h-14 w-14 items-center justify-center self-end rounded-[20px] bg-accent active:opacity-80'
+			className='mb-3 h-14 w-14 items-center justify-center self-center rounded-full bg-accent active:opacity-80'
 			style={{ boxShadow: SHADOWS.floating }}>
 			<Icon name='plus' size={28} color='onAccent' />
 		</Touchable>

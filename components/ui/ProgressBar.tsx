@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { clsx } from 'clsx';
+import Animated, { type CSSStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '@/context/ThemeContext';
 import type { ColorToken } from '@/utils/theme';
@@ -10,27 +11,41 @@ interface ProgressBarProps {
 	value: number;
 	total: number;
 	color: ColorToken;
+	className?: string;
 	trackClassName?: string;
 }
 
 /** Keeps a small non-zero value visible. */
 const MIN_FILLED_PERCENT = 2.5;
+const GROWTH_DURATION_MS = 400;
 
-/** Decorative: the values are always in the text beside it. */
+const GROWTH_STYLE: CSSStyle<ViewStyle> = {
+	animationName: { from: { width: '0%' } },
+	animationDuration: GROWTH_DURATION_MS,
+	animationTimingFunction: 'ease-out',
+	transitionProperty: 'width',
+	transitionDuration: GROWTH_DURATION_MS,
+};
+
+/** Grows when it mounts and when `value` changes. Decorative: the text beside it has the values. */
 export function ProgressBar({
 	value,
 	total,
 	color,
+	className,
 	trackClassName = 'bg-surfaceMuted',
 }: ProgressBarProps): ReactNode {
 	const palette = usePalette();
+	const isMotionReduced = useReducedMotion();
 	const filledPercent = value > 0 ? Math.max(MIN_FILLED_PERCENT, (100 * value) / total) : 0;
 	return (
-		<View aria-hidden className='h-2 overflow-hidden rounded-full'>
+		<View aria-hidden className={clsx('h-2 overflow-hidden rounded-full', className)}>
 			<View className={clsx('absolute inset-0', trackClassName)} />
-			<View
-				className='h-2 rounded-full'
-				style={{ width: `${filledPercent}%`, backgroundColor: palette[color] }}
+			<Animated.View
+				style={[
+					{ flex: 1, width: `${filledPercent}%`, borderRadius: 4, backgroundColor: palette[color] },
+					!isMotionReduced && GROWTH_STYLE,
+				]}
 			/>
 		</View>
 	);
