@@ -3,8 +3,8 @@ import { type PauseInput, pauseInvoice, resumeInvoice } from '@/domain/followUp/
 import {
 	markMessageSent,
 	type MessageInput,
-	type ReminderRemoval,
-	removeLastReminder,
+	type ContactRemoval,
+	removeLastContact,
 } from '@/domain/followUp/reminders';
 import type { Schedule } from '@/domain/followUp/schedule';
 import { saveSchedule } from '@/domain/settings/scheduleSettings';
@@ -15,7 +15,7 @@ import type { Invoice } from '@/types/records';
 export interface FollowUpActions {
 	markMessageSent: RecordAction<MessageInput>;
 	logCall: RecordAction<CallInput>;
-	removeLastReminder: RecordAction<ReminderRemoval>;
+	removeLastContact: RecordAction<ContactRemoval>;
 	pauseInvoice: RecordAction<PauseInput>;
 	resumeInvoice: RecordAction<Invoice['id']>;
 	saveSchedule: RecordAction<Schedule>;
@@ -25,7 +25,7 @@ export function createFollowUpActions(writer: RecordWriter): FollowUpActions {
 	return {
 		markMessageSent: bindCommand(writer, markMessageSent),
 		logCall: bindCommand(writer, logCall),
-		removeLastReminder: bindCommand(writer, removeLastReminder),
+		removeLastContact: bindCommand(writer, removeLastContact),
 		pauseInvoice: bindCommand(writer, pauseInvoice),
 		resumeInvoice: bindCommand(writer, resumeInvoice),
 		saveSchedule: bindCommand(writer, saveSchedule),

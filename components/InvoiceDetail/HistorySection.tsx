@@ -53,7 +53,7 @@ const EVENT_APPEARANCES: Record<FollowUpEvent['kind'], Appearance> = {
 
 export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionProps): ReactNode {
 	const { invoice, events } = invoiceRecords;
-	const { removeLastReminder } = useActions();
+	const { removeLastContact } = useActions();
 	const formatter = useFormatter();
 	const { formatDateTime, formatShortDate } = formatter;
 	const showDialog = useShowDialog();
@@ -65,7 +65,7 @@ export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionPro
 	async function handleRemove(eventId: string): Promise<void> {
 		showSavedToast(
 			`${upperFirst(removableNoun)} removed`,
-			await removeLastReminder({ invoiceId: invoice.id, eventId }),
+			await removeLastContact({ invoiceId: invoice.id, eventId }),
 		);
 	}
 

@@ -78,7 +78,7 @@ function getUnpausedFollowUpDate(invoiceRecords: InvoiceRecords, context: QueryC
 }
 
 /** Returns the date from which an active invoice needs a message or a decision, on either tier. */
-export function findNextFollowUpDate(
+export function getNextFollowUpDate(
 	invoiceRecords: InvoiceRecords,
 	context: QueryContext,
 ): IsoDate {

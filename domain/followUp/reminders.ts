@@ -38,7 +38,7 @@ export interface MessageInput {
 	includedInvoiceIds?: readonly string[];
 }
 
-export interface ReminderRemoval {
+export interface ContactRemoval {
 	invoiceId: string;
 	eventId: string;
 }
@@ -107,9 +107,9 @@ export function markMessageSent(
 }
 
 /** Removes the latest reminder or call from the history and restores the step before it. */
-export function removeLastReminder(
+export function removeLastContact(
 	records: RecordCollections,
-	{ invoiceId, eventId }: ReminderRemoval,
+	{ invoiceId, eventId }: ContactRemoval,
 	context: CommandContext,
 ): RecordCollections {
 	const invoiceRecords = getInvoiceRecords(records, invoiceId);

@@ -1,5 +1,5 @@
 import type { QueryContext } from '@/domain/context';
-import { findNextFollowUpDate, findPendingPromise } from '@/domain/followUp/nextAction';
+import { getNextFollowUpDate, findPendingPromise } from '@/domain/followUp/nextAction';
 import {
 	getEffectiveStep,
 	findNextStep,
@@ -45,7 +45,7 @@ function buildRemainingSteps(
 	if (!nextStep) return [];
 
 	const firstStep = nextStep.isFirst ? getEffectiveStep(nextStep.step, isPro) : nextStep.step;
-	const nextMessageDate = getLaterDate(findNextFollowUpDate(invoiceRecords, context), today);
+	const nextMessageDate = getLaterDate(getNextFollowUpDate(invoiceRecords, context), today);
 	const promise = findPendingPromise(invoiceRecords, today);
 
 	const steps: TimelineStep[] = [];

@@ -1,5 +1,5 @@
 import type { CommandContext } from '@/domain/context';
-import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
+import { getNextFollowUpDate } from '@/domain/followUp/nextAction';
 import { getBalanceStatus } from '@/domain/invoices/balance';
 import { reconcilePromises } from '@/domain/promises/promiseOutcomes';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -25,7 +25,7 @@ export function reconcileInvoice(
 	const { invoice } = updatedRecords;
 	const { status, archivedFromStatus } = getStatusFields(updatedRecords);
 	const nextFollowUpDate =
-		status === 'active' ? findNextFollowUpDate(updatedRecords, context) : null;
+		status === 'active' ? getNextFollowUpDate(updatedRecords, context) : null;
 
 	const isCurrent =
 		invoice.status === status &&

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 
 import type { CommandContext } from '@/domain/context';
-import { findNextFollowUpDate } from '@/domain/followUp/nextAction';
+import { getNextFollowUpDate } from '@/domain/followUp/nextAction';
 import { assertWithinFreeLimit } from '@/domain/invoices/limits';
 import { isStateStale } from '@/domain/promises/promiseOutcomes';
 import { reconcileInvoice } from '@/domain/records/reconcile';
@@ -101,7 +101,7 @@ export function refreshDerivedFields(
 		.map((invoice) => joinInvoiceRecords(refreshedRecords, invoice))
 		.filter(
 			(invoiceRecords) =>
-				invoiceRecords.invoice.nextFollowUpDate !== findNextFollowUpDate(invoiceRecords, context),
+				invoiceRecords.invoice.nextFollowUpDate !== getNextFollowUpDate(invoiceRecords, context),
 		);
 	return reconcileInvoices(refreshedRecords, staleInvoices, context);
 }

@@ -2,7 +2,7 @@ import { buildInvoices, createScenario, type Scenario } from '@/__tests__/suppor
 import { ValidationError } from '@/domain/errors';
 import { type CallInput, logCall } from '@/domain/followUp/calls';
 import { findDailyProgress } from '@/domain/followUp/dailyProgress';
-import { removeLastReminder } from '@/domain/followUp/reminders';
+import { removeLastContact } from '@/domain/followUp/reminders';
 import { buildTimeline } from '@/domain/followUp/timeline';
 
 function runLogCall(scenario: Scenario, outcome: CallInput['outcome'], note?: string) {
@@ -102,7 +102,7 @@ describe('logCall', () => {
 		const scenario = createScenario();
 		runLogCall(scenario, 'spoke');
 		const eventId = scenario.getRecords().events[0]?.id ?? '';
-		scenario.runCommand(removeLastReminder, { invoiceId: 'invoice-1', eventId });
+		scenario.runCommand(removeLastContact, { invoiceId: 'invoice-1', eventId });
 		expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 1 });
 	});
 });

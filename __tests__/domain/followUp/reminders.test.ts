@@ -1,11 +1,11 @@
 import { buildClient, buildInvoice } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
 import { ConflictError } from '@/domain/errors';
-import { getIncludableInvoices, removeLastReminder } from '@/domain/followUp/reminders';
+import { getIncludableInvoices, removeLastContact } from '@/domain/followUp/reminders';
 
 function removeEvent(scenario: Scenario, eventIndex: number) {
 	const eventId = scenario.getInvoiceRecords().events.at(eventIndex)?.id ?? '';
-	scenario.runCommand(removeLastReminder, { invoiceId: 'invoice-1', eventId });
+	scenario.runCommand(removeLastContact, { invoiceId: 'invoice-1', eventId });
 }
 
 function getIncludableNumbers(scenario: Scenario) {
@@ -209,7 +209,7 @@ describe('reminders', () => {
 		});
 	});
 
-	describe('removeLastReminder', () => {
+	describe('removeLastContact', () => {
 		it('should restore the schedule before the reminder', () => {
 			const scenario = createScenario();
 			scenario.markSent('friendly');

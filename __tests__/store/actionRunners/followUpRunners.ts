@@ -9,8 +9,8 @@ export const FOLLOW_UP_RUNNERS: Record<keyof FollowUpActions, RunAction> = {
 			includedInvoiceIds: ['invoice-2'],
 		}),
 	logCall: (actions) => actions.logCall({ invoiceId: 'invoice-1', outcome: 'spoke' }),
-	removeLastReminder: (actions) =>
-		actions.removeLastReminder({ invoiceId: 'invoice-1', eventId: 'event-1' }),
+	removeLastContact: (actions) =>
+		actions.removeLastContact({ invoiceId: 'invoice-1', eventId: 'event-1' }),
 	pauseInvoice: (actions) =>
 		actions.pauseInvoice({ invoiceId: 'invoice-1', reason: 'disputed', resumeDate: '2027-03-20' }),
 	resumeInvoice: (actions) => actions.resumeInvoice('invoice-4'),

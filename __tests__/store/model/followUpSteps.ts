@@ -15,9 +15,9 @@ export const FOLLOW_UP_STEPS: Record<keyof FollowUpActions, RunStep> = {
 			invoiceId: pickInvoice().id,
 			outcome: isAlternative ? 'no_answer' : 'spoke',
 		}),
-	removeLastReminder({ actions, pickInvoice }) {
+	removeLastContact({ actions, pickInvoice }) {
 		const { id, events } = pickInvoice(({ invoice }) => invoice.sequenceStep > 0);
-		return actions.removeLastReminder({
+		return actions.removeLastContact({
 			invoiceId: id,
 			eventId: getContacts(events).at(-1)?.id ?? '',
 		});
