@@ -31,10 +31,10 @@ function appendSettlements(
 	let updatedRecords = invoiceRecords;
 	if (paymentMinor > 0) {
 		const payment = {
-			...paymentDate,
 			amountMinor: paymentMinor,
 			note: IMPORTED_PAYMENT_NOTE,
 			isImported: true,
+			...paymentDate,
 		};
 		updatedRecords = appendPayment(updatedRecords, payment, context);
 	}
@@ -71,10 +71,11 @@ export function buildAddedInvoice(
 	context: ImportContext,
 ): InvoiceRecords {
 	const { fields, promisedDate, isArchived } = fileInvoice;
-	const newRecords = setInvoiceFields(
-		buildNewInvoice({ ...fields, id: context.createId(), clientId }, context),
-		{ importedValues: values, status: isArchived ? 'archived' : 'active' },
-	);
+	const newRecords = buildNewInvoice({ id: context.createId(), clientId, ...fields }, context);
+	// Nothing else refers to the new invoice yet, so it needs no copy.
+	newRecords.invoice.importedValues = values;
+	if (isArchived) newRecords.invoice.status = 'archived';
+
 	const settledRecords = appendSettlements(
 		newRecords,
 		{ paymentMinor: values.paidMinor, creditMinor: values.creditedMinor },
