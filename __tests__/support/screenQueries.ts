@@ -5,8 +5,14 @@ import { screen } from '@testing-library/react-native';
 export type ElementName = string | RegExp;
 type ScreenElement = ReturnType<typeof screen.getByText>;
 
+interface ListedText {
+	element: ScreenElement;
+	text: string;
+}
+
 const SECTION_TITLE = /^(Needs action today|Promised|Upcoming)$/;
-const INVOICE_NUMBER = /^INV-\d+$/;
+/** Within the label of an invoice row. */
+const INVOICE_NUMBER = /, (INV-\d+), /;
 
 export function getButton(name: ElementName) {
 	return screen.getByRole('button', { name });
@@ -45,20 +51,28 @@ function getRowIndex(element: ScreenElement | null): number {
 	return typeof index === 'number' ? index : getRowIndex(element.parent);
 }
 
-function getMatchingTexts(...patterns: RegExp[]): string[] {
-	const anyPattern = new RegExp(patterns.map(({ source }) => source).join('|'));
-	return screen
-		.queryAllByText(anyPattern)
-		.sort((first, second) => getRowIndex(first) - getRowIndex(second))
-		.map(({ props }) => String(props.children));
+function findInvoiceRows(): ListedText[] {
+	return screen.queryAllByLabelText(INVOICE_NUMBER).map((element) => ({
+		element,
+		text: String(INVOICE_NUMBER.exec(String(element.props.accessibilityLabel))?.[1]),
+	}));
+}
+
+function getOrderedTexts(rows: ListedText[]): string[] {
+	return rows
+		.sort((first, second) => getRowIndex(first.element) - getRowIndex(second.element))
+		.map(({ text }) => text);
 }
 
 /** Returns the visible invoice numbers of the form `INV-1`, from top to bottom. */
 export function getListedNumbers(): string[] {
-	return getMatchingTexts(INVOICE_NUMBER);
+	return getOrderedTexts(findInvoiceRows());
 }
 
 /** Returns the Queue's section titles and invoice numbers, from top to bottom. */
 export function getQueueRows(): string[] {
-	return getMatchingTexts(SECTION_TITLE, INVOICE_NUMBER);
+	const titles = screen
+		.queryAllByText(SECTION_TITLE)
+		.map((element) => ({ element, text: String(element.props.children) }));
+	return getOrderedTexts([...titles, ...findInvoiceRows()]);
 }

@@ -1,10 +1,17 @@
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import {
+	type ReactElement,
+	type ReactNode,
+	type RefObject,
+	useCallback,
+	useEffect,
+	useRef,
+} from 'react';
 import { View } from 'react-native';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HasRowContext, ListCell } from '@/components/ui/ListCell';
+import { HasRowContext, ListCell, RowTransitionContext } from '@/components/ui/ListCell';
 
 interface VirtualListProps<Item> {
 	items: readonly Item[];
@@ -13,7 +20,13 @@ interface VirtualListProps<Item> {
 	getType?: (item: Item) => string;
 	renderRow: (item: Item) => ReactElement;
 	header?: ReactElement;
+	footer?: ReactElement;
 	emptyState?: ReactElement;
+	/** The list returns to its top when this changes. */
+	scrollResetKey?: string;
+	/** While it is true, rows slide to a new position and fade when they are removed. */
+	isTransitioning?: boolean;
+	ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** Lets the last row scroll clear of the floating button and a toast. */
@@ -25,33 +38,46 @@ export function VirtualList<Item>({
 	getType,
 	renderRow,
 	header,
+	footer,
 	emptyState,
+	scrollResetKey,
+	isTransitioning = false,
+	ref,
 }: VirtualListProps<Item>): ReactNode {
 	const insets = useSafeAreaInsets();
-	const listRef = useRef<FlashListRef<Item>>(null);
-	const hasRow = useCallback((index: number) => !!listRef.current?.getLayout(index), []);
+	const defaultRef = useRef<FlashListRef<Item>>(null);
+	const listRef = ref ?? defaultRef;
+	const hasRow = useCallback((index: number) => !!listRef.current?.getLayout(index), [listRef]);
+
+	useEffect(() => {
+		listRef.current?.scrollToTop({ animated: false });
+	}, [scrollResetKey, listRef]);
+
 	return (
 		<View className='mx-auto w-full max-w-column flex-1'>
 			<HasRowContext value={hasRow}>
-				<FlashList
-					ref={listRef}
-					data={items}
-					keyExtractor={getKey}
-					getItemType={getType}
-					renderItem={({ item }) => renderRow(item)}
-					CellRendererComponent={ListCell}
-					ListHeaderComponent={header}
-					ListEmptyComponent={emptyState}
-					// By default the list would follow a row that a save moves to another section.
-					maintainVisibleContentPosition={{ disabled: true }}
-					keyboardShouldPersistTaps='handled'
-					keyboardDismissMode='on-drag'
-					contentContainerStyle={{
-						paddingHorizontal: 16,
-						paddingTop: 4,
-						paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
-					}}
-				/>
+				<RowTransitionContext value={isTransitioning}>
+					<FlashList
+						ref={listRef}
+						data={items}
+						keyExtractor={getKey}
+						getItemType={getType}
+						renderItem={({ item }) => renderRow(item)}
+						CellRendererComponent={ListCell}
+						ListHeaderComponent={header}
+						ListFooterComponent={footer}
+						ListEmptyComponent={emptyState}
+						// By default the list would follow a row that a save moves to another section.
+						maintainVisibleContentPosition={{ disabled: true }}
+						keyboardShouldPersistTaps='handled'
+						keyboardDismissMode='on-drag'
+						contentContainerStyle={{
+							paddingHorizontal: 16,
+							paddingTop: 4,
+							paddingBottom: insets.bottom + BOTTOM_CLEARANCE,
+						}}
+					/>
+				</RowTransitionContext>
 			</HasRowContext>
 		</View>
 	);
