@@ -163,7 +163,7 @@ describe('Check 7: broken promise', () => {
 	it('should show the promise as broken', async () => {
 		await launchOnDayAfterPromise();
 
-		await pressButton('INV-1');
+		await pressButton(/, INV-1, /);
 
 		expect(screen.getByText('Promise broken')).toBeOnTheScreen();
 	});

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildInvoice, buildPromise } from '@/__tests__/support/builders';
 import { advanceTime, returnToForeground } from '@/__tests__/support/deviceEvents';
 import { pressButton } from '@/__tests__/support/interactions';
@@ -15,18 +13,18 @@ describe('App', () => {
 
 		await relaunchApp();
 
-		expect(screen.getByText('INV-7')).toBeOnTheScreen();
+		expect(getButton(/, INV-7, /)).toBeOnTheScreen();
 	});
 
 	describe('date change', () => {
 		it('should recompute the days overdue at midnight', async () => {
 			const { services } = await renderApp({ invoices, now: '2027-03-01T23:59' });
-			expect(screen.getByText('Due today')).toBeOnTheScreen();
+			expect(getButton(/, Due today$/)).toBeOnTheScreen();
 
 			services.setNow('2027-03-02T00:00:01');
 			await advanceTime(61_000);
 
-			expect(screen.getByRole('button', { name: /, 1 day overdue$/ })).toBeOnTheScreen();
+			expect(getButton(/, 1 day overdue$/)).toBeOnTheScreen();
 		});
 
 		it('should break an expired promise on return to the foreground', async () => {

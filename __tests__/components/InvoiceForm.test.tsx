@@ -237,7 +237,7 @@ describe('Invoice Form', () => {
 			await selectOption('Currency', 'JPY');
 			await pressButton('Save invoice');
 
-			expect(getButton('INV-1')).toHaveTextContent(/¥250/);
+			expect(getButton(/, INV-1, /)).toHaveAccessibleName(/¥250/);
 		});
 	});
 

@@ -54,13 +54,17 @@ describe('Queue', () => {
 
 			await renderQueue({ invoices, payments: [buildPayment({ amountMinor: 100_000 })] });
 
-			expect(getButton('INV-1')).toHaveTextContent(/Acme Studio.*€1,000\.00.*5 days overdue/);
+			expect(getButton(/, INV-1, /)).toHaveAccessibleName(
+				/Acme Studio.*€1,000\.00.*5 days overdue/,
+			);
 		});
 
 		it('should total each currency separately', async () => {
 			const dollarInvoice = { currency: 'USD', amountMinor: 1_226_518 };
 
-			await renderQueue({ invoices: buildInvoices({}, {}, dollarInvoice, dollarInvoice) });
+			await renderQueue({
+				invoices: buildInvoices({}, { dueDate: '2027-04-15' }, dollarInvoice, dollarInvoice),
+			});
 
 			expect(screen.getByText('€2,000.00')).toBeOnTheScreen();
 			expect(screen.getByText('$24,530.36')).toBeOnTheScreen();
@@ -151,7 +155,7 @@ describe('Queue', () => {
 		it('should log a full payment in 3 taps', async () => {
 			await renderQueue({ invoices: [buildInvoice()] });
 
-			await pressButton('INV-1');
+			await pressButton(/, INV-1, /);
 			await pressButton('Log payment');
 			await pressButton('Save payment');
 

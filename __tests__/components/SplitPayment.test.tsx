@@ -113,8 +113,8 @@ describe('Split Payment', () => {
 		await enterText('Amount for INV-1', '500');
 		await pressButton('Save payment');
 
-		expect(getButton('INV-2')).toHaveTextContent(/€300\.00/);
-		expect(getButton('INV-1')).toHaveTextContent(/€500\.00/);
+		expect(getButton(/, INV-2, /)).toHaveAccessibleName(/€300\.00/);
+		expect(getButton(/, INV-1, /)).toHaveAccessibleName(/€500\.00/);
 	});
 
 	it('should reject allocations that differ from the amount', async () => {

@@ -104,7 +104,7 @@ describe('notifications on the production services', () => {
 		const { notifications } = await turnNotificationsOn();
 		notifications.deliverNotice();
 
-		await pressButton('INV-1');
+		await pressButton(/, INV-1, /);
 		await submitPayment('1000');
 
 		expect(notifications.getDeliveredIds()).toEqual([]);
