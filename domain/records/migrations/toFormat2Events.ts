@@ -1,5 +1,4 @@
 import type { Format1Event, Format1Promise } from '@/domain/records/migrations/format1';
-import { findLatest } from '@/utils/collections';
 
 /** The records of the event's invoice, in the order in which they were stored. */
 interface InvoiceHistory {
@@ -42,19 +41,15 @@ function getReminderFields(event: Format1Event, history: InvoiceHistory): EventF
 	};
 }
 
-/** An edit overwrote the promise, so only one that was recorded once still has the event's values. */
+/** An edit overwrote the promise, so it has the event's values only if no edit follows the event. */
 function getPromiseFields(event: Format1Event, { events, promises }: InvoiceHistory): EventFields {
-	const findPromise = ({ at }: Format1Event): Format1Promise | undefined =>
-		findLatest(
-			promises.filter(({ createdAt }) => createdAt <= at),
-			({ createdAt }) => createdAt,
-		);
+	const findCreatedPromise = ({ at }: Format1Event): Format1Promise | undefined =>
+		promises.findLast(({ createdAt }) => createdAt === at);
 
-	const promise = findPromise(event);
-	const recordings = events.filter(
-		(other) => other.kind === event.kind && findPromise(other) === promise,
-	);
-	if (!promise || recordings.length > 1) return getUntypedFields(event);
+	const promise = findCreatedPromise(event);
+	const nextEvent = events.slice(events.indexOf(event) + 1).find(({ kind }) => kind === event.kind);
+	const isEdited = nextEvent && (findCreatedPromise(nextEvent) ?? promise) === promise;
+	if (!promise || isEdited) return getUntypedFields(event);
 
 	const { promisedDate, amountMinor, note = '' } = promise;
 	return { kind: event.kind, promisedDate, amountMinor, summary: note };
