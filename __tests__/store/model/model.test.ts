@@ -14,8 +14,10 @@ import type { RecordChange } from '@/domain/records/undo';
 // For a long run: MODEL_STEP_COUNT=100000 MODEL_SEED=2 npx jest model.test
 const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 2000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
+// Shrinking a failing run takes minutes, so it needs MODEL_SHRINK=1.
+const SHOULD_SHRINK = process.env.MODEL_SHRINK === '1';
 const STEPS_PER_RUN = 100;
-const TIMEOUT_MS = STEP_COUNT * 40;
+const TIMEOUT_MS = STEP_COUNT * (SHOULD_SHRINK ? 1000 : 40);
 
 const EXPECTED_REJECTION =
 	/^(Validation|Conflict|FreeLimit|ProRequired|NoCandidate)Error|simulated storage write failure/;
@@ -95,6 +97,7 @@ describe('the store under random actions, day changes and tier changes', () => {
 				seed: SEED,
 				numRuns: Math.ceil(STEP_COUNT / STEPS_PER_RUN),
 				unbiased: true,
+				endOnFailure: !SHOULD_SHRINK,
 			});
 			expect([...unexercisedNames]).toEqual([]);
 		},
