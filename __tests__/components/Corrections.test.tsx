@@ -9,7 +9,7 @@ import {
 	runAction,
 } from '@/__tests__/support/interactions';
 import { type RenderAppOptions, renderInvoiceDetail } from '@/__tests__/support/renderApp';
-import { buildInvoices } from '@/__tests__/support/scenario';
+import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
 
 describe('correcting', () => {
 	describe('a payment', () => {
@@ -32,6 +32,17 @@ describe('correcting', () => {
 			await pressButton('Undo');
 
 			expect(screen.getByText('Paid in full')).toBeOnTheScreen();
+		});
+
+		it('should keep its written-off remainder when only the method changes', async () => {
+			const { after } = createScenario().logPayment(98_500, { shouldWriteOffRemainder: true });
+			await renderInvoiceDetail(after);
+
+			await pressButton(/^Edit payment of €985\.00/);
+			await enterText('Method (optional)', 'Wire');
+			await pressButton('Save payment');
+
+			expect(screen.getByText('Paid · €15.00 written off')).toBeOnTheScreen();
 		});
 
 		it('should offer to archive the invoice at the Free limit', async () => {

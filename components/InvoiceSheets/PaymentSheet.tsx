@@ -21,6 +21,7 @@ import { parseAmountField } from '@/domain/forms/formSchema';
 import { createPaymentFormSchema, getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
 import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import { isBeforeIssueDate, type PaymentEdit, removePayment } from '@/domain/payments/payments';
+import { findRemainderWriteOff } from '@/domain/payments/writeOffs';
 import { findLatestPromise, findUnpaidPromise } from '@/domain/promises/promiseState';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext } from '@/hooks/useAppState';
@@ -52,6 +53,7 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 	const { invoice } = invoiceRecords;
 	const { currency } = invoice;
 	const payment = invoiceRecords.payments.find(({ id }) => id === paymentId);
+	const remainderWriteOff = payment && findRemainderWriteOff(invoiceRecords, payment.id);
 	const otherRecords = payment ? removePayment(invoiceRecords, payment.id) : invoiceRecords;
 	const payableMinor = getOutstandingMinor(otherRecords);
 	const initialMinor = payment?.amountMinor ?? getExpectedPaymentMinor(invoiceRecords, today);
@@ -62,7 +64,7 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 			amount: toDecimalText(initialMinor, currency, locale.decimalSeparator),
 			date: payment?.date ?? today,
 			note: payment?.note ?? '',
-			shouldWriteOffRemainder: false,
+			shouldWriteOffRemainder: remainderWriteOff !== undefined,
 		},
 	});
 	const { control } = form;

@@ -16,11 +16,13 @@ const valuesSchema = z.object({
 	shouldWriteOffRemainder: z.boolean().optional(),
 });
 
-/** Returns what the client said that they would pay next, or else the whole balance. */
+/** Returns what is overdue of a promise, else its next instalment, else the whole balance. */
 export function getExpectedPaymentMinor(invoiceRecords: InvoiceRecords, today: IsoDate): number {
 	const promise = findUnpaidPromise(invoiceRecords);
 	if (!promise) return getOutstandingMinor(invoiceRecords);
-	return getPromisedAmounts(invoiceRecords, promise, today).remainingMinor;
+
+	const { overdueMinor, remainingMinor } = getPromisedAmounts(invoiceRecords, promise, today);
+	return Math.max(overdueMinor, remainingMinor);
 }
 
 export function createPaymentFormSchema(

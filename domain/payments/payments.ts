@@ -9,7 +9,8 @@ import {
 	type BalanceCorrection,
 } from '@/domain/payments/balanceCorrection';
 import { insertPayment, storeDeletedPaymentTime } from '@/domain/payments/replacedPayments';
-import { appendWriteOff } from '@/domain/payments/writeOffs';
+import { appendWriteOff, removeRemainderWriteOff } from '@/domain/payments/writeOffs';
+import { correctRecordingTime } from '@/domain/promises/recordingTime';
 import {
 	getChildRecord,
 	getInvoiceRecords,
@@ -29,6 +30,7 @@ import {
 	MAX_LENGTH,
 	type Payment,
 	type RecordCollections,
+	type WriteOff,
 } from '@/types/records';
 import { replaceItem } from '@/utils/collections';
 import { trimToUndefined } from '@/utils/text';
@@ -94,17 +96,18 @@ export function appendPayment(
 		createdAt: context.now,
 	};
 	return appendEvent(
-		insertPayment(invoiceRecords, payment),
+		insertPayment(correctRecordingTime(invoiceRecords, context.now), payment),
 		{ kind: 'payment_logged', paymentId: payment.id },
 		context,
 	);
 }
 
-/** Removes a payment and its history event. */
+/** Removes a payment, the remainder that was written off with it, and their history events. */
 export function removePayment(invoiceRecords: InvoiceRecords, paymentId: string): InvoiceRecords {
-	const { payments, events } = invoiceRecords;
+	const remainingRecords = removeRemainderWriteOff(invoiceRecords, paymentId);
+	const { payments, events } = remainingRecords;
 	return {
-		...invoiceRecords,
+		...remainingRecords,
 		payments: without(payments, getChildRecord(payments, paymentId)),
 		events: events.filter(
 			(event) => event.kind !== 'payment_logged' || event.paymentId !== paymentId,
@@ -114,14 +117,18 @@ export function removePayment(invoiceRecords: InvoiceRecords, paymentId: string)
 
 function applyRemainderChoice(
 	invoiceRecords: InvoiceRecords,
-	{ date, shouldWriteOffRemainder }: PaymentInput,
+	{ date, paymentId, shouldWriteOffRemainder }: PaymentInput & Pick<WriteOff, 'paymentId'>,
 	context: CommandContext,
 ): InvoiceRecords {
 	const amountMinor = getOutstandingMinor(invoiceRecords);
 	if (!shouldWriteOffRemainder || !isSmallRemainder(amountMinor, invoiceRecords.invoice)) {
 		return invoiceRecords;
 	}
-	return appendWriteOff(invoiceRecords, { date, amountMinor, reason: 'discount' }, context);
+	return appendWriteOff(
+		invoiceRecords,
+		{ date, amountMinor, reason: 'discount', paymentId },
+		context,
+	);
 }
 
 export function logPayment(
@@ -133,7 +140,9 @@ export function logPayment(
 	assertValid(validatePayment(invoiceRecords, input, context));
 
 	const paidRecords = appendPayment(invoiceRecords, input, context);
-	return applyInvoiceUpdates(records, [applyRemainderChoice(paidRecords, input, context)], context);
+	const paymentId = paidRecords.payments.at(-1)?.id;
+	const updatedInvoice = applyRemainderChoice(paidRecords, { ...input, paymentId }, context);
+	return applyInvoiceUpdates(records, [updatedInvoice], context);
 }
 
 function buildEditedPayment(payment: Payment, { date, amountMinor, note }: PaymentEdit): Payment {
@@ -153,8 +162,9 @@ export function editPayment(
 
 	const payment = getChildRecord(invoiceRecords.payments, input.paymentId);
 	const payments = replaceItem(invoiceRecords.payments, buildEditedPayment(payment, input));
-	const editedRecords = applyRemainderChoice({ ...invoiceRecords, payments }, input, context);
-	return applyBalanceCorrection(records, editedRecords, input, context);
+	const editedRecords = removeRemainderWriteOff({ ...invoiceRecords, payments }, payment.id);
+	const updatedInvoice = applyRemainderChoice(editedRecords, input, context);
+	return applyBalanceCorrection(records, updatedInvoice, input, context);
 }
 
 export function deletePayment(

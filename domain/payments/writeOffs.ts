@@ -19,7 +19,7 @@ import { assertValid, validateAmountWithinBalance, validateLength } from '@/doma
 import { MAX_LENGTH, type RecordCollections, type WriteOff } from '@/types/records';
 import { trimToUndefined } from '@/utils/text';
 
-type WriteOffFields = Pick<WriteOff, 'date' | 'amountMinor' | 'reason' | 'note'>;
+type WriteOffFields = Pick<WriteOff, 'date' | 'amountMinor' | 'reason' | 'paymentId' | 'note'>;
 
 export interface WriteOffInput extends Pick<WriteOff, 'invoiceId' | 'note'> {
 	reason: 'discount' | 'bad_debt';
@@ -74,6 +74,7 @@ export function appendWriteOff(
 		date: fields.date,
 		amountMinor: fields.amountMinor,
 		reason: fields.reason,
+		paymentId: fields.paymentId,
 		note: trimToUndefined(fields.note),
 		createdAt: context.now,
 	};
@@ -94,6 +95,21 @@ export function removeWriteOff(invoiceRecords: InvoiceRecords, writeOffId: strin
 			(event) => event.kind !== 'written_off' || event.writeOffId !== writeOffId,
 		),
 	};
+}
+
+export function findRemainderWriteOff(
+	{ writeOffs }: InvoiceRecords,
+	paymentId: string,
+): WriteOff | undefined {
+	return writeOffs.find((writeOff) => writeOff.paymentId === paymentId);
+}
+
+export function removeRemainderWriteOff(
+	invoiceRecords: InvoiceRecords,
+	paymentId: string,
+): InvoiceRecords {
+	const writeOff = findRemainderWriteOff(invoiceRecords, paymentId);
+	return writeOff ? removeWriteOff(invoiceRecords, writeOff.id) : invoiceRecords;
 }
 
 /** A `bad_debt` also archives the invoice. */

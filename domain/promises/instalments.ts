@@ -1,15 +1,10 @@
-import { addMonths } from 'date-fns/addMonths';
-import { memoize } from 'es-toolkit/function';
 import { clamp, range, sumBy } from 'es-toolkit/math';
 
 import { getOutstandingMinor } from '@/domain/invoices/balance';
+import { getInstalmentDate, MAX_INSTALMENT_COUNT } from '@/domain/promises/instalmentDates';
 import { getPromiseProgress, type PromiseProgress } from '@/domain/promises/promiseProgress';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, Payment, PaymentPromise, PlanInterval } from '@/types/records';
-import { addCalendarDays, toIsoDate, toLocalInstant } from '@/utils/calendar';
-
-/** Ten years of weekly payments. */
-export const MAX_INSTALMENT_COUNT = 520;
 
 export const PLAN_INTERVAL_LABELS: Record<PlanInterval, string> = {
 	weekly: 'Weekly',
@@ -30,28 +25,6 @@ interface PromisedAmounts {
 	remainingMinor: number;
 	/** What is left of the instalments dated before today. */
 	overdueMinor: number;
-}
-
-/**
- * Counts from `startDate`, so the 31st returns after a shorter month. Cached, because date-fns is
- * slow without a JIT compiler.
- */
-const getMonthlySeries = memoize((startDate: IsoDate) => {
-	const startInstant = toLocalInstant(startDate);
-	return memoize((index: number): IsoDate => toIsoDate(addMonths(startInstant, index)));
-});
-
-function getInstalmentDate({ plan, promisedDate }: PaymentPromise, index: number): IsoDate {
-	switch (plan?.interval) {
-		case undefined:
-			return promisedDate;
-		case 'weekly':
-			return addCalendarDays(plan.startDate, index * 7);
-		case 'biweekly':
-			return addCalendarDays(plan.startDate, index * 14);
-		case 'monthly':
-			return getMonthlySeries(plan.startDate)(index);
-	}
 }
 
 /** Returns the date on which the running total of `payments` reaches `totalMinor`. */
@@ -91,8 +64,31 @@ export function isUnpaid({ remainingMinor }: Instalment): boolean {
 	return remainingMinor > 0;
 }
 
+/** Returns the first unpaid instalment, or the last one when all are paid. */
+export function findCurrentInstalment(instalments: readonly Instalment[]): Instalment | undefined {
+	return instalments.find(isUnpaid) ?? instalments.at(-1);
+}
+
 export function isPaidOnTime({ date, paidDate }: Instalment): boolean {
 	return paidDate !== undefined && paidDate <= date;
+}
+
+/**
+ * Returns the instalments of `promise` up to the invoice's balance, which a write-off can lower below
+ * what is overdue.
+ */
+export function getPayableInstalments(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+): Instalment[] {
+	let balanceMinor = getOutstandingMinor(invoiceRecords);
+	return getInstalments(getPromiseProgress(invoiceRecords, promise))
+		.map((instalment) => {
+			const remainingMinor = Math.min(instalment.remainingMinor, balanceMinor);
+			balanceMinor -= remainingMinor;
+			return { ...instalment, remainingMinor };
+		})
+		.filter((instalment) => isUnpaid(instalment) || instalment.paidDate !== undefined);
 }
 
 export function getPromisedAmounts(
@@ -100,15 +96,10 @@ export function getPromisedAmounts(
 	promise: PaymentPromise,
 	today: IsoDate,
 ): PromisedAmounts {
-	const unpaidInstalments = getInstalments(getPromiseProgress(invoiceRecords, promise)).filter(
-		isUnpaid,
-	);
+	const unpaidInstalments = getPayableInstalments(invoiceRecords, promise).filter(isUnpaid);
 	const overdueInstalments = unpaidInstalments.filter(({ date }) => date < today);
-	const overdueMinor = sumBy(overdueInstalments, ({ remainingMinor }) => remainingMinor);
-	// A write-off after the promised date can leave less outstanding than was promised.
-	const outstandingMinor = getOutstandingMinor(invoiceRecords);
 	return {
-		remainingMinor: Math.min(unpaidInstalments[0]?.remainingMinor ?? 0, outstandingMinor),
-		overdueMinor: Math.min(overdueMinor, outstandingMinor),
+		remainingMinor: unpaidInstalments[0]?.remainingMinor ?? 0,
+		overdueMinor: sumBy(overdueInstalments, ({ remainingMinor }) => remainingMinor),
 	};
 }

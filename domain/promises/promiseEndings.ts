@@ -1,6 +1,8 @@
+import { takeWhile } from 'es-toolkit/array';
+
 import type { CommandContext } from '@/domain/context';
 import { appendEvent, getEventDate } from '@/domain/history/events';
-import { getInstalments, isUnpaid } from '@/domain/promises/instalments';
+import { findCurrentInstalment, getInstalments } from '@/domain/promises/instalments';
 import { getPromiseProgress } from '@/domain/promises/promiseProgress';
 import { findOpenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -18,17 +20,49 @@ function isCurrentBrokenEvent(event: FollowUpEvent, promise: PaymentPromise): bo
 	);
 }
 
-/** Clears `promise` permanently. The history then says that it was cleared, not that it broke. */
+/**
+ * Returns `promise` limited to the instalments before its current one, so that they keep their
+ * outcomes when the rest is replaced or cleared. Returns undefined when there are none.
+ */
+export function endBeforeCurrentInstalment(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+): PaymentPromise | undefined {
+	const progress = getPromiseProgress(invoiceRecords, promise);
+	const instalments = getInstalments(progress);
+	const currentInstalment = findCurrentInstalment(instalments);
+	const earlierMinor = sumAmounts(takeWhile(instalments, (item) => item !== currentInstalment));
+	if (earlierMinor === 0) return undefined;
+	return { ...promise, receivedLimitMinor: progress.startMinor + earlierMinor };
+}
+
+function getClearedPromises(
+	invoiceRecords: InvoiceRecords,
+	promise: PaymentPromise,
+	{ now, createId }: CommandContext,
+): PaymentPromise[] {
+	const { promises } = invoiceRecords;
+	const endedPlan = endBeforeCurrentInstalment(invoiceRecords, promise);
+	if (!endedPlan) return replaceItem<PaymentPromise>(promises, { ...promise, state: 'cleared' });
+
+	const { invoiceId, promisedDate } = promise;
+	return [
+		...replaceItem(promises, endedPlan),
+		{ id: createId(), invoiceId, promisedDate, state: 'cleared', createdAt: now },
+	];
+}
+
+/**
+ * Clears `promise` permanently, from its current instalment on. The history then says that it was
+ * cleared, not that it broke.
+ */
 export function setPromiseCleared(
 	invoiceRecords: InvoiceRecords,
 	promise: PaymentPromise,
 	cause: ClearingCause | undefined,
 	context: CommandContext,
 ): InvoiceRecords {
-	const promises = replaceItem<PaymentPromise>(invoiceRecords.promises, {
-		...promise,
-		state: 'cleared',
-	});
+	const promises = getClearedPromises(invoiceRecords, promise, context);
 	const events = invoiceRecords.events.filter((event) => !isCurrentBrokenEvent(event, promise));
 	return appendEvent(
 		{ ...invoiceRecords, promises, events },
@@ -54,15 +88,4 @@ export function limitKeptPromises(invoiceRecords: InvoiceRecords): InvoiceRecord
 		return { ...promise, receivedLimitMinor: startMinor + totalMinor };
 	});
 	return { ...invoiceRecords, promises };
-}
-
-/** Returns `promise` limited to its paid instalments, or undefined unless it is a plan with some. */
-export function endAfterPaidInstalments(
-	invoiceRecords: InvoiceRecords,
-	promise: PaymentPromise,
-): PaymentPromise | undefined {
-	const progress = getPromiseProgress(invoiceRecords, promise);
-	const paidInstalments = getInstalments(progress).filter((instalment) => !isUnpaid(instalment));
-	if (!promise.plan || paidInstalments.length === 0) return undefined;
-	return { ...promise, receivedLimitMinor: progress.startMinor + sumAmounts(paidInstalments) };
 }

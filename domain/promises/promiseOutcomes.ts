@@ -4,6 +4,7 @@ import type { CommandContext } from '@/domain/context';
 import { appendEvent, getEventDate } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import {
+	findCurrentInstalment,
 	getInstalments,
 	type Instalment,
 	isPaidOnTime,
@@ -35,7 +36,7 @@ function getOutcome(
 	instalments: readonly Instalment[],
 	today: IsoDate,
 ): Outcome {
-	const instalment = instalments.find(isUnpaid) ?? instalments.at(-1);
+	const instalment = findCurrentInstalment(instalments);
 	const promisedDate = instalment?.date ?? promise.promisedDate;
 	if (!instalment || isPaidOnTime(instalment)) return { state: 'kept', promisedDate };
 	if (today > promisedDate || !isUnpaid(instalment)) return { state: 'broken', promisedDate };

@@ -1,9 +1,9 @@
-import { clamp } from 'es-toolkit/math';
-
 import { isSmallRemainder } from '@/domain/invoices/balance';
+import { countInstalmentsBefore, getInstalmentDate } from '@/domain/promises/instalmentDates';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { Payment, PaymentPromise } from '@/types/records';
+import type { Payment, PaymentPromise, WriteOff } from '@/types/records';
 import { compareDates, toIsoDate } from '@/utils/calendar';
+import { replaceItem } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
 import { sumAmounts } from '@/utils/money';
 
@@ -17,6 +17,13 @@ export interface PromiseProgress {
 	paidMinor: number;
 	/** Oldest first, each reduced to the amount that counts toward this promise. Includes late ones. */
 	payments: Payment[];
+}
+
+/** What has lowered an invoice's balance, as a promise counts it. A bad debt does not count. */
+interface Reductions {
+	/** Oldest first, each with the fees that were deducted from it added back. */
+	grossPayments: Payment[];
+	discounts: WriteOff[];
 }
 
 export const getRecordedDate = memoizeByReference((promise: PaymentPromise) =>
@@ -34,23 +41,38 @@ export function isAfterRecording(payment: Payment, promise: PaymentPromise): boo
 	return payment.date > recordedDate;
 }
 
-/** Returns the sum of payments at which the invoice has nothing left for `promise` to cover. */
-function getReceivableMinor(
-	{ invoice, writeOffs }: InvoiceRecords,
+/** A small write-off that follows a payment is taken as a fee on that payment. */
+function getReductions({ invoice, payments, writeOffs }: InvoiceRecords): Reductions {
+	let grossPayments = [...payments].sort(
+		(first, second) =>
+			compareDates(first.date, second.date) || compareDates(first.createdAt, second.createdAt),
+	);
+	const discounts: WriteOff[] = [];
+	for (const writeOff of writeOffs.filter(({ reason }) => reason !== 'bad_debt')) {
+		const payment = grossPayments.findLast(({ date }) => date <= writeOff.date);
+		if (payment && isSmallRemainder(writeOff.amountMinor, invoice)) {
+			const amountMinor = payment.amountMinor + writeOff.amountMinor;
+			grossPayments = replaceItem(grossPayments, { ...payment, amountMinor });
+		} else {
+			discounts.push(writeOff);
+		}
+	}
+	return { grossPayments, discounts };
+}
+
+/** A discount shortens `promise` from its end, but cannot remove what was already overdue. */
+function getTotalMinor(
 	promise: PaymentPromise,
+	balanceMinor: number,
+	discounts: readonly WriteOff[],
 ): number {
-	// Giving up on an amount after a promise broke does not keep that promise. Absorbing a fee does.
-	const reductions = writeOffs.filter(
-		({ reason, date, amountMinor }) =>
-			reason !== 'bad_debt' &&
-			(promise.plan !== undefined ||
-				date <= promise.promisedDate ||
-				isSmallRemainder(amountMinor, invoice)),
-	);
-	return Math.min(
-		invoice.amountMinor - sumAmounts(reductions),
-		promise.receivedLimitMinor ?? Infinity,
-	);
+	const instalmentMinor = promise.amountMinor ?? balanceMinor;
+	let totalMinor = balanceMinor;
+	for (const { date, amountMinor } of discounts) {
+		const dueMinor = Math.min(countInstalmentsBefore(promise, date) * instalmentMinor, totalMinor);
+		totalMinor = Math.max(totalMinor - amountMinor, dueMinor);
+	}
+	return promise.plan ? totalMinor : Math.min(totalMinor, instalmentMinor);
 }
 
 /** Returns the parts of `payments` between two offsets in their running total. */
@@ -75,28 +97,25 @@ function slicePayments(
  * one range of the payments' running total, so each minor unit counts toward one promise, the earliest.
  */
 export function allocatePayments(invoiceRecords: InvoiceRecords): PromiseProgress[] {
-	const promises = invoiceRecords.promises.filter((promise) => !isClearedByUser(promise));
+	const { invoice, promises } = invoiceRecords;
 	if (promises.length === 0) return [];
 
-	const sortedPayments = [...invoiceRecords.payments].sort(
-		(first, second) =>
-			compareDates(first.date, second.date) || compareDates(first.createdAt, second.createdAt),
-	);
+	const { grossPayments, discounts } = getReductions(invoiceRecords);
 	let allocatedMinor = 0;
-	return promises.map((promise, index) => {
-		const earlierPayments = sortedPayments.filter((payment) => !isAfterRecording(payment, promise));
+	return promises.flatMap((promise, index) => {
+		if (isClearedByUser(promise)) return [];
+
+		const earlierPayments = grossPayments.filter((payment) => !isAfterRecording(payment, promise));
 		const startMinor = Math.max(allocatedMinor, sumAmounts(earlierPayments));
-		const limitMinor = promise.plan ? Infinity : (promise.amountMinor ?? Infinity);
-		const totalMinor = clamp(
-			getReceivableMinor(invoiceRecords, promise) - startMinor,
-			0,
-			limitMinor,
+		const totalMinor = Math.min(
+			getTotalMinor(promise, invoice.amountMinor - startMinor, discounts),
+			Math.max(0, (promise.receivedLimitMinor ?? Infinity) - startMinor),
 		);
 
 		// A late payment belongs to this promise only until the next one is recorded.
 		const nextPromise = promises[index + 1];
-		const firstDate = promise.plan?.startDate ?? promise.promisedDate;
-		const eligiblePayments = sortedPayments.filter(
+		const firstDate = getInstalmentDate(promise, 0);
+		const eligiblePayments = grossPayments.filter(
 			(payment) =>
 				payment.date <= firstDate || !nextPromise || !isAfterRecording(payment, nextPromise),
 		);

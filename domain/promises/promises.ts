@@ -3,14 +3,12 @@ import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { endPause } from '@/domain/followUp/pauses';
 import { appendEvent } from '@/domain/history/events';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import {
-	getInstalments,
-	type Instalment,
-	MAX_INSTALMENT_COUNT,
-} from '@/domain/promises/instalments';
-import { endAfterPaidInstalments, setPromiseCleared } from '@/domain/promises/promiseEndings';
-import { allocatePayments } from '@/domain/promises/promiseProgress';
+import { MAX_INSTALMENT_COUNT } from '@/domain/promises/instalmentDates';
+import { getInstalments, type Instalment } from '@/domain/promises/instalments';
+import { endBeforeCurrentInstalment, setPromiseCleared } from '@/domain/promises/promiseEndings';
+import { allocatePayments, getRecordedDate } from '@/domain/promises/promiseProgress';
 import { findLatestPromise, findOpenPromise } from '@/domain/promises/promiseState';
+import { getRecordingTime } from '@/domain/promises/recordingTime';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import {
@@ -27,7 +25,7 @@ import {
 	type PaymentPromise,
 	type RecordCollections,
 } from '@/types/records';
-import { addCalendarDays, getEarlierDate, getStartOfDay, toIsoDate } from '@/utils/calendar';
+import { addCalendarDays, getEarlierDate, getStartOfDay } from '@/utils/calendar';
 import { replaceItem } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
 import { trimToUndefined } from '@/utils/text';
@@ -64,7 +62,7 @@ export function getMinimumPromisedDate(
 	today: IsoDate,
 ): IsoDate {
 	if (editedPromise?.state !== 'broken') return today;
-	return getEarlierDate(toIsoDate(editedPromise.createdAt), editedPromise.promisedDate);
+	return getEarlierDate(getRecordedDate(editedPromise), editedPromise.promisedDate);
 }
 
 function validatePromisedAmount(
@@ -146,8 +144,8 @@ function applyPromiseInput(
 		return replaceItem(promises, { ...promise, note: trimToUndefined(input.note) });
 	}
 
-	// New terms apply to the rest of a plan. The instalments that are paid keep their outcomes.
-	const endedPlan = endAfterPaidInstalments(invoiceRecords, promise);
+	// New terms apply to the rest of a plan.
+	const endedPlan = endBeforeCurrentInstalment(invoiceRecords, promise);
 	if (endedPlan) return [...replaceItem(promises, endedPlan), buildPromise(input, createId(), now)];
 
 	// Payments count from `createdAt`, so a new amount for an open promise starts a new count.
@@ -186,7 +184,8 @@ export function savePromise(
 	assertValid(validatePromise(invoiceRecords, input, context));
 
 	const { promisedDate, amountMinor, interval, note } = input;
-	const promises = applyPromiseInput(invoiceRecords, input, context);
+	const now = getRecordingTime(invoiceRecords, promisedDate, context.now);
+	const promises = applyPromiseInput(invoiceRecords, input, { ...context, now });
 	const updatedInvoice = appendEvent(
 		endPause({ ...invoiceRecords, promises }, 'promise', context),
 		{ kind: 'promise_recorded', promisedDate, amountMinor, interval, summary: note?.trim() },

@@ -1,7 +1,6 @@
 import { findActiveDispute } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
-import { getInstalments, type Instalment } from '@/domain/promises/instalments';
-import { getPromiseProgress } from '@/domain/promises/promiseProgress';
+import { getPayableInstalments, type Instalment } from '@/domain/promises/instalments';
 import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate } from '@/types/records';
@@ -36,7 +35,7 @@ function getUsualPaymentDate(dueDate: IsoDate, medianDaysLate: number, today: Is
 function getExpectedInstalments(invoiceRecords: InvoiceRecords): Instalment[] {
 	const promise = findUnpaidPromise(invoiceRecords);
 	if (!promise || (promise.state === 'broken' && !promise.plan)) return [];
-	return getInstalments(getPromiseProgress(invoiceRecords, promise));
+	return getPayableInstalments(invoiceRecords, promise);
 }
 
 /** Each promised instalment is expected on its date, and the rest when the client usually pays. */
@@ -46,15 +45,10 @@ function getExpectedPayments(
 	today: IsoDate,
 ): ExpectedPayment[] {
 	const usualDate = getUsualPaymentDate(invoiceRecords.invoice.dueDate, medianDaysLate, today);
-
-	let unpromisedMinor = getOutstandingMinor(invoiceRecords);
 	const promisedPayments = getExpectedInstalments(invoiceRecords).map(
-		({ date, remainingMinor }) => {
-			const amountMinor = Math.min(remainingMinor, unpromisedMinor);
-			unpromisedMinor -= amountMinor;
-			return { date, amountMinor };
-		},
+		({ date, remainingMinor }) => ({ date, amountMinor: remainingMinor }),
 	);
+	const unpromisedMinor = getOutstandingMinor(invoiceRecords) - sumAmounts(promisedPayments);
 	return [...promisedPayments, { date: usualDate, amountMinor: unpromisedMinor }];
 }
 

@@ -16,6 +16,8 @@ export const writeOffRecordSchema = z.object({
 	amountMinor: amountMinorSchema,
 	/** `discount` includes bank fees. `credit` comes from an imported file. */
 	reason: z.enum(['discount', 'credit', 'bad_debt']),
+	/** The payment whose remainder this is. Editing or deleting that payment also removes this. */
+	paymentId: idSchema.optional(),
 	note: shortNoteSchema.optional(),
 	createdAt: dateTimeSchema,
 });

@@ -45,6 +45,22 @@ describe('write-offs', () => {
 			expect(text.trim().split('\r\n').slice(1)).toEqual([expectedRow]);
 		});
 
+		it('should be deleted with its payment', () => {
+			const scenario = createShortPaidScenario();
+			scenario.deleteLastPayment();
+			expect(scenario.getInvoiceRecords()).toMatchObject({ writeOffs: [], events: [] });
+		});
+
+		it.each([
+			[0, 100_000],
+			[2000, 98_000],
+			[0, 89_500],
+		])('should be %i after its payment is edited to %i', (expectedMinor, amountMinor) => {
+			const scenario = createShortPaidScenario();
+			scenario.editLastPayment({ amountMinor, shouldWriteOffRemainder: true });
+			expect(getBalance(scenario.getInvoiceRecords()).writtenOffMinor).toBe(expectedMinor);
+		});
+
 		it.each([undefined, 100_000])('should keep a promise for amountMinor %s', (amountMinor) => {
 			const scenario = createScenario();
 			scenario.savePromise('2027-03-10', { amountMinor });
@@ -95,6 +111,14 @@ describe('write-offs', () => {
 			scenario.setToday('2027-03-12');
 			scenario.writeOff('discount');
 			expect(scenario.getPromiseStates()).toEqual([expectedState]);
+		});
+
+		it('should keep a promise for a part that arrived less a fee', () => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-10', { amountMinor: 60_000 });
+			scenario.logPayment(58_500);
+			scenario.writeOff('discount', 1500);
+			expect(scenario.getPromiseStates()).toEqual(['kept']);
 		});
 
 		it('should limit what is left of a broken promise to the balance', () => {

@@ -1,9 +1,11 @@
 import { createScenario } from '@/__tests__/support/scenario';
 import { createExport } from '@/domain/export/exports';
 import { planNotices } from '@/domain/followUp/notices';
-import { getPromisedAmounts } from '@/domain/promises/instalments';
+import { getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
+import { archiveInvoice } from '@/domain/invoices/invoices';
+import { getPayableInstalments, getPromisedAmounts } from '@/domain/promises/instalments';
 import { countPromiseOutcomes } from '@/domain/promises/promiseOutcomes';
-import { previewInstalments } from '@/domain/promises/promises';
+import { clearPromise, previewInstalments } from '@/domain/promises/promises';
 import { toIsoDate } from '@/utils/calendar';
 
 /** 1,000.00 is promised as 400.00 monthly from 31 March. */
@@ -128,6 +130,33 @@ describe('a payment plan', () => {
 			expect(amounts.overdueMinor).toBe(expectedMinor);
 		});
 
+		it('should start a payment at the overdue instalments', () => {
+			const scenario = createPlanScenario('2027-05-01');
+			expect(getExpectedPaymentMinor(scenario.getInvoiceRecords(), '2027-05-01')).toBe(80_000);
+		});
+
+		it('should stay broken when the balance is written off as a discount', () => {
+			const scenario = createPlanScenario('2027-04-05');
+			scenario.writeOff('discount');
+			expect(scenario.getPromiseStates()).toEqual(['broken']);
+		});
+
+		it('should list no more than a later discount leaves outstanding', () => {
+			const scenario = createPlanScenario('2027-06-05');
+			scenario.writeOff('discount', 30_000);
+			expect(
+				getPayableInstalments(scenario.getInvoiceRecords(), scenario.getLatestPromise()),
+			).toMatchObject([{ remainingMinor: 40_000 }, { remainingMinor: 30_000 }]);
+		});
+
+		it('should count no further instalment after a later promise is cleared', () => {
+			const scenario = createPlanScenario('2027-05-05');
+			scenario.savePromise('2027-05-20');
+			scenario.runCommand(clearPromise, 'invoice-1');
+			scenario.logPayment(40_000);
+			expect(countPromiseOutcomes([scenario.getInvoiceRecords()]).brokenCount).toBe(1);
+		});
+
 		it('should reopen when the client catches up', () => {
 			const scenario = createPlanScenario('2027-04-05');
 			scenario.logPayment(40_000);
@@ -154,6 +183,61 @@ describe('a payment plan', () => {
 				'Payment of €400.00 logged',
 				'Payment for Apr 30 missed',
 			]);
+		});
+	});
+
+	describe('with a fee of 15.00 written off after its first instalment', () => {
+		function createFeeScenario() {
+			const scenario = createPlanScenario();
+			scenario.logPayment(38_500);
+			scenario.setToday('2027-04-02');
+			scenario.writeOff('discount', 1500);
+			return scenario;
+		}
+
+		it('should continue with the second instalment', () => {
+			expect(createFeeScenario().describeLatestPromise()).toBe('€400.00 promised for Apr 30');
+		});
+
+		it('should have no missed payment in the history', () => {
+			expect(createFeeScenario().getEventKinds()).not.toContain('promise_broken');
+		});
+	});
+
+	describe('with one instalment paid on time, then one paid late', () => {
+		function createMixedScenario() {
+			const scenario = createPlanScenario();
+			scenario.logPayment(40_000);
+			scenario.setToday('2027-05-05');
+			scenario.logPayment(40_000);
+			return scenario;
+		}
+
+		it.each([clearPromise, archiveInvoice])('should still count both after %p', (command) => {
+			const scenario = createMixedScenario();
+			scenario.runCommand(command, 'invoice-1');
+			expect(countPromiseOutcomes([scenario.getInvoiceRecords()])).toEqual({
+				keptCount: 1,
+				brokenCount: 1,
+			});
+		});
+
+		it('should stay cleared when a payment is deleted', () => {
+			const scenario = createMixedScenario();
+			scenario.runCommand(clearPromise, 'invoice-1');
+			scenario.deleteLastPayment();
+			expect(scenario.getNextAction().kind).toBe('send_reminder');
+		});
+
+		it('should count a late last instalment as kept once its date is corrected', () => {
+			const scenario = createMixedScenario();
+			scenario.setToday('2027-06-03');
+			scenario.logPayment(20_000);
+			scenario.savePromise('2027-06-03', { isCorrection: true });
+			expect(countPromiseOutcomes([scenario.getInvoiceRecords()])).toEqual({
+				keptCount: 2,
+				brokenCount: 1,
+			});
 		});
 	});
 

@@ -50,7 +50,26 @@ describe('a clock that was a year ahead', () => {
 	});
 });
 
+describe('a clock that was a week ahead', () => {
+	it('should count a payment of that week toward a promise recorded then', () => {
+		const scenario = createScenario({ today: '2027-03-09' });
+		scenario.savePromise('2027-03-20', { amountMinor: 25_000 });
+		scenario.setToday('2027-03-05');
+		scenario.logPayment(25_000);
+		expect(scenario.getPromiseStates()).toEqual(['kept']);
+	});
+});
+
 describe('a clock that was a year behind', () => {
+	it('should not count an earlier payment toward a promise recorded then', () => {
+		const scenario = createScenario();
+		scenario.logPayment(30_000);
+		scenario.setToday('2026-03-02');
+		scenario.savePromise('2027-03-20', { amountMinor: 25_000 });
+		scenario.setToday('2027-03-02');
+		expect(scenario.getPromiseStates()).toEqual(['open']);
+	});
+
 	it('should restore the interval after the last reminder', () => {
 		const scenario = createScenario({ today: '2027-03-08' });
 		scenario.markSent('friendly');
