@@ -14,6 +14,8 @@ interface ToastControls {
 	/** Replaces the visible toast, announces it, and plays the haptic for its kind. */
 	showToast: (toast: Toast) => void;
 	hideToast: () => void;
+	/** Leaves a toast of any other kind, which can offer Undo. */
+	hideErrorToast: () => void;
 }
 
 export const ToastContext = createContext<ToastControls | undefined>(undefined);

@@ -43,7 +43,7 @@ export function describeUnexpectedError(
 /** Runs one task per double tap, and shows its failure as a toast or the Paywall. */
 export function useTask(): TaskRunner {
 	const { logger } = useServices();
-	const { showToast } = useToast();
+	const { showToast, hideErrorToast } = useToast();
 	const [pendingTask, setPendingTask] = useState<Promise<void>>();
 	// Both taps of a double tap can arrive before `pendingTask` is rendered.
 	const isLockedRef = useRef(false);
@@ -74,6 +74,8 @@ export function useTask(): TaskRunner {
 	function runTask(task: () => Promise<unknown>, failureMessage?: string): void {
 		if (isLockedRef.current) return;
 		isLockedRef.current = true;
+		// A retry that succeeds may show no toast that would replace the error.
+		hideErrorToast();
 		setPendingTask(executeTask(task, failureMessage));
 	}
 

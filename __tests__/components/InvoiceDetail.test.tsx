@@ -26,6 +26,38 @@ describe('Invoice Detail', () => {
 			expect(screen.getByText('€600.00')).toBeOnTheScreen();
 		});
 
+		it('should show no paid amount before the first payment', async () => {
+			await renderInvoiceDetail();
+
+			expect(screen.queryByText('€0.00 paid')).toBeNull();
+		});
+
+		it('should show when a paid invoice was received', async () => {
+			await renderInvoiceDetail({ payments: [buildPayment({ amountMinor: 100_000 })] });
+
+			expect(screen.getByText('Received Mar 1 · on time')).toBeOnTheScreen();
+		});
+
+		it('should show no zero balance on a paid invoice', async () => {
+			await renderInvoiceDetail({ payments: [buildPayment({ amountMinor: 100_000 })] });
+
+			expect(screen.queryByText('€0.00')).toBeNull();
+		});
+
+		it('should show the reference', async () => {
+			await renderInvoiceDetail({ invoices: buildInvoices({ reference: 'PO 7731' }) });
+
+			expect(screen.getByText('PO 7731')).toBeOnTheScreen();
+		});
+
+		it('should link to the client', async () => {
+			const { getPathname } = await renderInvoiceDetail();
+
+			await pressButton(/^Acme Studio/);
+
+			expect(getPathname()).toBe('/clients/client-1');
+		});
+
 		it('should show earlier steps as skipped at 20 days overdue', async () => {
 			await renderInvoiceDetail({ now: '2027-03-21' });
 
@@ -112,6 +144,18 @@ describe('Invoice Detail', () => {
 			await pressButton('Delete');
 
 			expect(getQueueRows()).toEqual(['Needs action today', 'INV-2']);
+		});
+
+		it('should also close its screen below the client', async () => {
+			const { getPathname } = await renderInvoiceDetail();
+			await pressButton(/^Acme Studio/);
+			await pressButton(/, INV-1, /);
+			await pressMenuItem('Delete');
+			await pressButton('Delete');
+
+			await navigateBack();
+
+			expect(getPathname()).toBe('/');
 		});
 
 		it('should keep it on Cancel', async () => {

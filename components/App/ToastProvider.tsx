@@ -18,7 +18,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 			if (toast.kind === 'success') haptics.notifySuccess();
 			if (toast.kind === 'error') haptics.notifyError();
 		}
-		return { showToast, hideToast: (): void => setVisibleToast(undefined) };
+		function hideErrorToast(): void {
+			setVisibleToast((toast) => (toast?.kind === 'error' ? undefined : toast));
+		}
+		return { showToast, hideErrorToast, hideToast: (): void => setVisibleToast(undefined) };
 	}, [haptics]);
 
 	useEffect(() => {

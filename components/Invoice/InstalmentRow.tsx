@@ -3,14 +3,12 @@ import { View } from 'react-native';
 
 import type { Appearance } from '@/components/Invoice/invoiceAppearance';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { SpreadRow } from '@/components/ui/SpreadRow';
-import { usePalette } from '@/context/ThemeContext';
 import type { QueryContext } from '@/domain/context';
 import type { Instalment } from '@/domain/promises/instalments';
 import { useQueryContext } from '@/hooks/useAppState';
 import { countDaysBetween } from '@/utils/calendar';
-import { TONE_COLORS } from '@/utils/theme';
 
 interface InstalmentRowProps {
 	instalment: Instalment;
@@ -52,12 +50,10 @@ function getInstalmentStatus(
 }
 
 export function InstalmentRow({ instalment, currency, isCurrent }: InstalmentRowProps): ReactNode {
-	const palette = usePalette();
 	const context = useQueryContext();
 	const { formatMoney, formatShortDate } = context.formatter;
 	const { amountMinor, remainingMinor } = instalment;
 	const { icon, tone, label } = getInstalmentStatus(instalment, isCurrent, context);
-	const { foreground, background } = TONE_COLORS[tone];
 	const dateText = formatShortDate(instalment.date);
 	const isPartlyPaid = remainingMinor > 0 && remainingMinor < amountMinor;
 	const amountText = isPartlyPaid
@@ -70,11 +66,7 @@ export function InstalmentRow({ instalment, currency, isCurrent }: InstalmentRow
 			role='group'
 			aria-label={[dateText, amountText, label].filter(Boolean).join(', ')}
 			className='flex-row items-center gap-2.5 py-1'>
-			<View
-				className='h-7 w-7 items-center justify-center rounded-full'
-				style={{ backgroundColor: palette[background] }}>
-				<Icon name={icon} size={16} color={foreground} />
-			</View>
+			<IconCircle icon={icon} tone={tone} />
 			<SpreadRow className='flex-1'>
 				<AppText variant='smallLabel' className='min-w-14'>
 					{dateText}

@@ -39,15 +39,17 @@ export function ActiveInvoiceActions({
 		onPress: () => onOpenSheet({ name: 'payment' }),
 	};
 	const primaryActions: Partial<Record<NextAction['kind'], QuietAction>> = {
-		check_promise: paymentAction,
-		log_payment: paymentAction,
+		send_pre_due_note: messageAction,
+		send_reminder: messageAction,
+		follow_up_promise: messageAction,
 		decide: {
 			label: "Decide what's next",
 			icon: 'sign-direction',
 			onPress: () => onOpenSheet({ name: 'whatsNext' }),
 		},
 	};
-	const primaryAction = primaryActions[nextAction.kind] ?? messageAction;
+	// While no message or decision is due, the invoice waits for its payment.
+	const primaryAction = primaryActions[nextAction.kind] ?? paymentAction;
 
 	return (
 		<>

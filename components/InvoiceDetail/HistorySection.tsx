@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { upperFirst } from 'es-toolkit/string';
 
 import { type Appearance, STAGE_APPEARANCES } from '@/components/Invoice/invoiceAppearance';
+import { HistoryRow } from '@/components/InvoiceDetail/HistoryRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
@@ -18,7 +18,7 @@ import { useFormatter } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { FollowUpEvent } from '@/types/records';
-import { joinDetails } from '@/utils/text';
+import { toIsoDate } from '@/utils/calendar';
 
 interface HistorySectionProps {
 	invoiceRecords: InvoiceRecords;
@@ -55,7 +55,7 @@ export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionPro
 	const { invoice, events } = invoiceRecords;
 	const { removeLastContact } = useActions();
 	const formatter = useFormatter();
-	const { formatDateTime, formatShortDate } = formatter;
+	const { formatShortDate } = formatter;
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
@@ -80,31 +80,33 @@ export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionPro
 	}
 
 	function renderEvent(event: FollowUpEvent): ReactNode {
+		const rowProps = {
+			...EVENT_APPEARANCES[event.kind],
+			dateText: formatShortDate(getEventDate(event)),
+		};
 		if (event.kind === 'note') {
 			return (
-				<ListRow
+				<HistoryRow
 					key={event.id}
-					{...EVENT_APPEARANCES.note}
+					{...rowProps}
 					title={event.summary}
-					subtitle={formatDateTime(event.at)}
-					onPress={() => onOpenNote(event.id)}
+					onEdit={() => onOpenNote(event.id)}
 				/>
 			);
 		}
 
-		// A promise breaks on a date, at no particular time.
-		const hasTime = event.kind !== 'promise_broken';
 		return (
-			<ListRow
+			<HistoryRow
 				key={event.id}
-				{...EVENT_APPEARANCES[event.kind]}
-				title={joinDetails(describeEvent(event, invoiceRecords, formatter), event.summary)}
-				subtitle={hasTime ? formatDateTime(event.at) : formatShortDate(getEventDate(event))}
-				trailing={
+				{...rowProps}
+				title={describeEvent(event, invoiceRecords, formatter)}
+				detail={event.summary}
+				action={
 					event === removableEvent && (
 						<IconButton
 							icon='undo-variant'
 							label={`Remove ${removableNoun}`}
+							isSmall
 							onPress={() => confirmRemoval(event.id)}
 						/>
 					)
@@ -119,12 +121,14 @@ export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionPro
 				title='History'
 				action={<TextButton label='Add note' onPress={() => onOpenNote()} />}
 			/>
-			<RowGroup>
+			<RowGroup isDivided={false}>
 				{sortEventsNewestFirst(events).map(renderEvent)}
-				<ListRow
+				<HistoryRow
 					icon='file-plus-outline'
+					tone='neutral'
 					title='Invoice added'
-					subtitle={formatDateTime(invoice.createdAt)}
+					dateText={formatShortDate(toIsoDate(invoice.createdAt))}
+					isLast
 				/>
 			</RowGroup>
 		</View>

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { ActiveInvoiceActions } from '@/components/InvoiceDetail/ActiveInvoiceActions';
-import { BalanceCard } from '@/components/InvoiceDetail/BalanceCard';
 import { HistorySection } from '@/components/InvoiceDetail/HistorySection';
+import { InvoiceCard } from '@/components/InvoiceDetail/InvoiceCard';
 import { InvoiceDetailSheet } from '@/components/InvoiceDetail/InvoiceDetailSheet';
 import { NextStepCard } from '@/components/InvoiceDetail/NextStepCard';
 import { PaidCard } from '@/components/InvoiceDetail/PaidCard';
@@ -17,7 +17,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TouchGuard } from '@/components/ui/TouchGuard';
+import { getInvoiceBalance } from '@/domain/invoices/balance';
+import { useQueryContext } from '@/hooks/useAppState';
 import { useInvoiceRecords } from '@/hooks/useInvoiceRecords';
+import { useLayout } from '@/hooks/useLayout';
 import type { InvoiceStatus } from '@/types/records';
 
 interface InvoiceDetailScreenProps {
@@ -27,10 +31,16 @@ interface InvoiceDetailScreenProps {
 export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): ReactNode {
 	const invoiceRecords = useInvoiceRecords(invoiceId);
 	const [sheet, setSheet] = useState<InvoiceSheetRequest>();
+	const [initialStatus] = useState(invoiceRecords?.invoice.status);
+	const { today } = useQueryContext();
+	const { isTablet } = useLayout();
 	if (!invoiceRecords) return <NotFoundScreen subject='invoice' />;
 
 	const { number, status } = invoiceRecords.invoice;
-	const footers: Record<InvoiceStatus, ReactNode> = {
+	const balance = getInvoiceBalance(invoiceRecords, today);
+	const isCollected =
+		balance.outstandingMinor === 0 && balance.receivedMinor > 0 && !balance.isBadDebt;
+	const actions: Record<InvoiceStatus, ReactNode> = {
 		active: <ActiveInvoiceActions invoiceRecords={invoiceRecords} onOpenSheet={setSheet} />,
 		archived: <UnarchiveButton invoiceRecords={invoiceRecords} />,
 		paid: null,
@@ -53,7 +63,7 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 				</ScreenHeader>
 			}
 			footerKey={status}
-			footer={footers[status]}
+			footer={!isTablet && actions[status]}
 			sheet={
 				sheet && (
 					<InvoiceDetailSheet invoiceRecords={invoiceRecords} request={sheet} onChange={setSheet} />
@@ -72,8 +82,10 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 						/>
 					</>
 				}>
-				{status === 'paid' && <PaidCard invoiceRecords={invoiceRecords} />}
-				<BalanceCard invoiceRecords={invoiceRecords} />
+				{isCollected && (
+					<PaidCard invoiceRecords={invoiceRecords} isNewlyPaid={initialStatus === 'active'} />
+				)}
+				<InvoiceCard balance={balance} hasAmounts={!isCollected} />
 				{status === 'active' && (
 					<NextStepCard invoiceRecords={invoiceRecords} onOpenSheet={setSheet} />
 				)}
@@ -83,6 +95,14 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 						tone='neutral'
 						message="An archived invoice has no follow-ups and isn't in your totals."
 					/>
+				)}
+				{isTablet && status !== 'paid' && (
+					<TouchGuard
+						contentKey={sheet ? 'covered' : status}
+						isBlockingOnMount={false}
+						className='mt-1 gap-2'>
+						{actions[status]}
+					</TouchGuard>
 				)}
 			</ScrollContent>
 		</Screen>

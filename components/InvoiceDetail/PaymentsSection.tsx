@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useConfirmDeletion } from '@/components/InvoiceDetail/useConfirmDeletion';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
@@ -27,6 +28,17 @@ function describePaymentDate(payment: Payment, { formatShortDate }: Formatter): 
 	return payment.isDateApproximate ? `About ${dateText}` : dateText;
 }
 
+function renderTexts(title: string, details: string): ReactNode {
+	return (
+		<View className='flex-1'>
+			<AppText variant='smallLabel'>{title}</AppText>
+			<AppText variant='footnote' color='textMuted'>
+				{details}
+			</AppText>
+		</View>
+	);
+}
+
 /** Lists payments and write-offs, newest first. Renders nothing when there are none. */
 export function PaymentsSection({
 	invoiceRecords,
@@ -44,23 +56,20 @@ export function PaymentsSection({
 		const amount = formatter.formatMoney(payment.amountMinor, invoice.currency);
 		const details = joinDetails(describePaymentDate(payment, formatter), payment.note);
 		return (
-			<View key={payment.id} className='-mr-2 flex-row items-center gap-2'>
+			<View key={payment.id} className='-mr-3 flex-row items-center gap-2'>
 				<Touchable
 					role='button'
 					aria-label={`Edit payment of ${amount}, ${details}`}
 					onPress={() => onEditPayment(payment)}
-					className='flex-1 active:opacity-60'>
-					<ListRow
-						icon='cash-check'
-						tone='success'
-						title={amount}
-						subtitle={details}
-						trailing={<Icon name='pencil-outline' size={22} color='primary' />}
-					/>
+					className='flex-1 flex-row items-center gap-2.5 py-2 active:opacity-60'>
+					<IconCircle icon='cash-check' tone='success' />
+					{renderTexts(amount, details)}
+					<Icon name='pencil-outline' color='primary' />
 				</Touchable>
 				<IconButton
 					icon='trash-can-outline'
 					label={`Delete payment of ${amount}`}
+					isSmall
 					onPress={() => confirmPaymentDeletion(payment)}
 				/>
 			</View>
@@ -71,18 +80,17 @@ export function PaymentsSection({
 		const { id, amountMinor, date, reason, note } = writeOff;
 		const amount = formatter.formatMoney(amountMinor, invoice.currency);
 		return (
-			<View key={id} className='-mr-2'>
-				<ListRow
-					icon='cash-minus'
-					title={joinDetails(amount, WRITE_OFF_REASON_LABELS[reason])}
-					subtitle={joinDetails(formatter.formatShortDate(date), note)}
-					trailing={
-						<IconButton
-							icon='trash-can-outline'
-							label={`Delete write-off of ${amount}`}
-							onPress={() => confirmWriteOffDeletion(writeOff)}
-						/>
-					}
+			<View key={id} className='-mr-3 flex-row items-center gap-2.5 py-1.5'>
+				<IconCircle icon='cash-minus' />
+				{renderTexts(
+					joinDetails(amount, WRITE_OFF_REASON_LABELS[reason]),
+					joinDetails(formatter.formatShortDate(date), note),
+				)}
+				<IconButton
+					icon='trash-can-outline'
+					label={`Delete write-off of ${amount}`}
+					isSmall
+					onPress={() => confirmWriteOffDeletion(writeOff)}
 				/>
 			</View>
 		);

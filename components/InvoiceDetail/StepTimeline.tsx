@@ -58,9 +58,9 @@ export function StepTimeline({ steps }: StepTimelineProps): ReactNode {
 				role='group'
 				aria-label={`Step ${step.step}, ${label}, ${stateParts.join('')}${isLocked ? ', part of Pro' : ''}`}
 				className={clsx('grow', isCompact ? 'basis-2/5' : 'basis-0')}>
-				<View className={clsx('mb-1.5 h-1.5 rounded-full', BAR_CLASSES[step.state])} />
+				<View className={clsx('mb-1 h-1 rounded-full', BAR_CLASSES[step.state])} />
 				<View className='flex-row items-center gap-1'>
-					<AppText variant='caption'>{label}</AppText>
+					<AppText variant='badge'>{label}</AppText>
 					{isLocked && <Icon name='lock-outline' size={13} color='textMuted' />}
 				</View>
 				<View className='flex-row flex-wrap'>

@@ -13,8 +13,9 @@ import { useShowDialog } from '@/context/DialogContext';
 import { findActivePause } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { findLatestPromise } from '@/domain/promises/promiseState';
-import { closeScreen, openClient } from '@/hooks/navigation';
+import { openClient } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
+import { useCloseRecordScreens } from '@/hooks/useCloseRecordScreens';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 
@@ -33,6 +34,7 @@ export function InvoiceMenuSheet({
 	const { runTask } = useTask();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
+	const closeRecordScreens = useCloseRecordScreens();
 
 	function handleViewClient(): void {
 		onClose();
@@ -59,7 +61,7 @@ export function InvoiceMenuSheet({
 	async function handleDelete(): Promise<void> {
 		await deleteInvoice(invoice.id);
 		showSavedToast('Invoice deleted');
-		closeScreen();
+		closeRecordScreens(invoice.id);
 	}
 
 	function confirmDelete(): void {

@@ -79,6 +79,7 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 				</View>
 			}
 			isFooterGuardedOnMount
+			isToastAtTop
 			footer={
 				<>
 					{renderMainAction()}

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import type { QueueSheet } from '@/components/Queue/actionChip';
 import { QueueList } from '@/components/Queue/QueueList';
+import { QueuePrompt } from '@/components/Queue/QueuePrompt';
 import { QueueSummary } from '@/components/Queue/QueueSummary';
+import { usePrompt } from '@/components/Queue/usePrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Queue } from '@/domain/followUp/queue';
 import { useLayout } from '@/hooks/useLayout';
@@ -15,16 +17,29 @@ interface ActiveQueueProps {
 
 export function ActiveQueue(props: ActiveQueueProps): ReactNode {
 	const { isTablet } = useLayout();
-	const summary = <QueueSummary queue={props.queue} />;
+	// The notification offer concerns a later day, so it yields to the rows that are due today.
+	const isPromptLast = usePrompt()?.kind === 'notifications' && props.queue.needsAction.length > 0;
+	const header = <QueueSummary queue={props.queue} hasPrompt={!isPromptLast} />;
+	const footer = isPromptLast ? (
+		<View className='mt-4'>
+			<QueuePrompt />
+		</View>
+	) : undefined;
+
 	if (!isTablet) {
 		return (
-			<QueueList {...props} sections={['needsAction', 'promised', 'upcoming']} header={summary} />
+			<QueueList
+				{...props}
+				sections={['needsAction', 'promised', 'upcoming']}
+				header={header}
+				footer={footer}
+			/>
 		);
 	}
 
 	return (
 		<View className='flex-1 flex-row'>
-			<QueueList {...props} sections={['needsAction']} header={summary} />
+			<QueueList {...props} sections={['needsAction']} header={header} footer={footer} />
 			<QueueList
 				{...props}
 				sections={['promised', 'upcoming']}

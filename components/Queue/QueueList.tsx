@@ -1,18 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+
+import type { FlashListRef } from '@shopify/flash-list';
 
 import type { QueueSheet } from '@/components/Queue/actionChip';
 import { QueueRow } from '@/components/Queue/QueueRow';
+import { useQueueTransition } from '@/components/Queue/useQueueTransition';
 import { Badge } from '@/components/ui/Badge';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { VirtualList } from '@/components/ui/VirtualList';
-import type { Queue, QueueItem, QueueSection } from '@/domain/followUp/queue';
+import {
+	getDueMessageItems,
+	type Queue,
+	type QueueItem,
+	type QueueSection,
+} from '@/domain/followUp/queue';
 import { useFormatter } from '@/hooks/useAppState';
 
 interface QueueListProps {
 	queue: Queue;
 	sections: QueueSection[];
 	header?: ReactElement;
+	footer?: ReactElement;
 	emptyState?: ReactElement;
 	onOpenSheet: (sheet: QueueSheet) => void;
 }
@@ -27,12 +36,14 @@ const SECTION_TITLES: Record<QueueSection, string> = {
 };
 
 export function QueueList({
-	queue,
+	queue: latestQueue,
 	sections,
 	onOpenSheet,
 	...listProps
 }: QueueListProps): ReactNode {
 	const { formatNumber } = useFormatter();
+	const listRef = useRef<FlashListRef<QueueListRow>>(null);
+	const { displayedQueue: queue, isTransitioning } = useQueueTransition(latestQueue, listRef);
 	const rows = sections
 		.filter((section) => queue[section].length > 0)
 		.flatMap((section): QueueListRow[] => [section, ...queue[section]]);
@@ -61,7 +72,11 @@ export function QueueList({
 
 	return (
 		<VirtualList
+			ref={listRef}
 			items={rows}
+			isTransitioning={isTransitioning}
+			// After the day's last message, the top of the list says that nothing is due.
+			scrollResetKey={getDueMessageItems(queue).length > 0 ? 'messagesDue' : 'messagesSent'}
 			getKey={(row) => (typeof row === 'string' ? row : row.invoice.id)}
 			getType={(row) => (typeof row === 'string' ? 'header' : 'invoice')}
 			renderRow={renderRow}

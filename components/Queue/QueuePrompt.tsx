@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { router } from 'expo-router';
-import { useShallow } from 'zustand/shallow';
 
 import { NotificationOffer } from '@/components/Queue/NotificationOffer';
 import { PromptCard } from '@/components/Queue/PromptCard';
+import { usePrompt } from '@/components/Queue/usePrompt';
 import { PermissionBanner } from '@/components/Settings/PermissionBanner';
 import { useActions, useServices } from '@/context/AppContext';
 import { BACKUP_HINT_INTERVAL_DAYS } from '@/domain/backup/backupHint';
-import { findPrompt } from '@/domain/followUp/prompts';
-import { useAppState, useFormatter } from '@/hooks/useAppState';
+import { useFormatter } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
 import type { IsoDate } from '@/types/records';
 
@@ -23,11 +22,7 @@ export function QueuePrompt({ nextDate }: QueuePromptProps): ReactNode {
 	const { getNow } = useServices();
 	const { formatCount } = useFormatter();
 	const { runTask } = useTask();
-	const prompt = useAppState(
-		useShallow(({ records, context, isNotificationPermissionDenied }) =>
-			findPrompt(records, context.today, isNotificationPermissionDenied),
-		),
-	);
+	const prompt = usePrompt();
 
 	function saveDismissal(field: 'importHintDismissedAt' | 'backupHintDismissedAt'): void {
 		runTask(() => updateSettings({ [field]: getNow().toISOString() }));

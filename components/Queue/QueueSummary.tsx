@@ -11,16 +11,17 @@ import { useFormatter } from '@/hooks/useAppState';
 
 interface QueueSummaryProps {
 	queue: Queue;
+	hasPrompt: boolean;
 }
 
-export function QueueSummary({ queue }: QueueSummaryProps): ReactNode {
+export function QueueSummary({ queue, hasPrompt }: QueueSummaryProps): ReactNode {
 	const formatter = useFormatter();
 	const nextDate = queue.needsAction.length === 0 ? findNextActionDate(queue) : undefined;
 	return (
 		<View className='gap-2.5'>
 			<TotalsCard totals={queue.totals} />
 			{nextDate !== undefined && (
-				<Card className='px-4'>
+				<Card className='px-3.5'>
 					<ListRow
 						icon='check-all'
 						tone='success'
@@ -29,7 +30,7 @@ export function QueueSummary({ queue }: QueueSummaryProps): ReactNode {
 					/>
 				</Card>
 			)}
-			<QueuePrompt nextDate={nextDate} />
+			{hasPrompt && <QueuePrompt nextDate={nextDate} />}
 		</View>
 	);
 }

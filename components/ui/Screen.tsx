@@ -19,6 +19,8 @@ interface ScreenProps {
 	/** Set it when a double tap that opens the screen could save, buy or dismiss through the footer. */
 	isFooterGuardedOnMount?: boolean;
 	floatingButton?: ReactNode;
+	/** Shows the toast below the header, when the bottom of the content must stay uncovered. */
+	isToastAtTop?: boolean;
 	/** An open `Sheet`. It covers the screen and hides it from screen readers. */
 	sheet?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function Screen({
 	footerKey,
 	isFooterGuardedOnMount = false,
 	floatingButton,
+	isToastAtTop = false,
 	sheet,
 }: ScreenProps): ReactNode {
 	const insets = useSafeAreaInsets();
@@ -46,10 +49,15 @@ export function Screen({
 				<View className='w-full max-w-wide self-center'>{header}</View>
 				<View className='w-full max-w-wide flex-1 self-center'>
 					<FooterContext value={footer ? footerHeight : 0}>{children}</FooterContext>
+					{!sheet && isToastAtTop && (
+						<View style={[styles.floatingLayer, { top: 0 }]}>
+							<ToastView />
+						</View>
+					)}
 					<KeyboardStickyView
 						offset={keyboardOffset}
 						style={[styles.floatingLayer, { bottom: footer ? 0 : insets.bottom }]}>
-						{!sheet && <ToastView />}
+						{!sheet && !isToastAtTop && <ToastView />}
 						{floatingButton}
 					</KeyboardStickyView>
 				</View>

@@ -41,7 +41,7 @@ export function ScreenHeader({
 						role='heading'
 						variant='subheading'
 						className='text-center'
-						numberOfLines={1}
+						numberOfLines={2}
 						maxFontSizeMultiplier={MAX_FONT_SCALE}>
 						{title}
 					</AppText>

@@ -68,6 +68,7 @@ const DETAIL_STATES: ScreenState[] = [
 	{ name: 'detail-disputed', route: '/invoices/inv-0145', expectedText: 'Disputed until' },
 	{
 		name: 'detail-paid',
+		isMain: true,
 		route,
 		buttons: ['Log payment', 'Save payment'],
 		expectedText: 'Paid in full',

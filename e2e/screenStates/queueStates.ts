@@ -7,6 +7,7 @@ import {
 } from '@/__tests__/support/builders';
 import { buildImportMemory } from '@/__tests__/support/importMemory';
 import { EXTREME_RECORDS } from '@/e2e/screenStates/extremeRecords';
+import { buildQueueRecords } from '@/e2e/screenStates/queueRecords';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { callDevControl } from '@/e2e/support/devControls';
 import { fillField } from '@/e2e/support/interactions';
@@ -21,6 +22,12 @@ const AFTER_FINAL_REMINDER = {
 export const QUEUE_STATES: ScreenState[] = [
 	{ name: 'queue', isMain: true, expectedText: 'Needs action today' },
 	{ name: 'queue-empty', isMain: true, records: undefined, expectedText: 'No invoices yet' },
+	{
+		name: 'queue-upcoming',
+		isPro: true,
+		records: buildQueueRecords(3, 5),
+		expectedText: 'Upcoming',
+	},
 	{ name: 'queue-free', isPro: false, expectedText: 'Log payment or upgrade' },
 	{ name: 'queue-nothing-due', records: ONE_INVOICE, expectedText: 'Nothing due today' },
 	{

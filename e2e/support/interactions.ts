@@ -16,3 +16,11 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]): P
 export async function fillField(page: Page, label: string, text: string): Promise<void> {
 	await page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
+
+export async function getBounds(
+	locator: Locator,
+): Promise<Record<'top' | 'bottom' | 'height', number>> {
+	const box = await locator.boundingBox();
+	if (!box) throw new Error('locator has no bounding box');
+	return { top: box.y, bottom: box.y + box.height, height: box.height };
+}

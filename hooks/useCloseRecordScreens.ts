@@ -1,0 +1,26 @@
+import { router, useNavigation } from 'expo-router';
+
+interface StackRoute {
+	name: string;
+	params?: { id?: string };
+}
+
+function isSameScreen(route: StackRoute, otherRoute: StackRoute | undefined): boolean {
+	return route.name === otherRoute?.name && route.params?.id === otherRoute.params?.id;
+}
+
+/** Returns a function that closes every screen of a deleted record, wherever it is in the stack. */
+export function useCloseRecordScreens(): (recordId: string) => void {
+	const navigation = useNavigation();
+	return (recordId) => {
+		const state = navigation.getState();
+		const routes = (state?.routes ?? [])
+			.filter(({ params }: StackRoute) => params?.id !== recordId)
+			.filter((route, index, keptRoutes) => !isSameScreen(route, keptRoutes[index - 1]));
+		if (routes.length === 0) {
+			router.replace('/');
+			return;
+		}
+		navigation.dispatch({ type: 'RESET', payload: { ...state, routes, index: routes.length - 1 } });
+	};
+}
