@@ -30,6 +30,16 @@ describe('a second tap', () => {
 			expect(store.state.getState().records.invoices).toHaveLength(1);
 		});
 
+		it('should not reach the screen behind the dialog that the first tap closed', async () => {
+			await renderApp({ invoices, route: '/settings' });
+			await pressButton('Erase all data');
+			await pressButton('Cancel');
+
+			await pressButtonAfter(300, 'Erase all data');
+
+			expect(queryButton('Erase everything')).toBeNull();
+		});
+
 		it.each([
 			['sheet', '/invoices/invoice-1'],
 			['form', '/clients/client-1'],

@@ -48,7 +48,11 @@ export function InvoiceRow({
 	const isStatusColored = isProminent || !(children || badge);
 
 	return (
-		<SpreadRow className={clsx('min-h-16 py-[7px]', hasAvatar && 'pl-[52px]')}>
+		<View
+			className={clsx(
+				'min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-1.5 py-[7px]',
+				hasAvatar && 'pl-[52px]',
+			)}>
 			<Touchable
 				role='button'
 				aria-label={`${title}, ${amount}, ${invoice.number}, ${dueStatus.label}`}
@@ -74,7 +78,7 @@ export function InvoiceRow({
 				className={clsx(
 					'max-w-full gap-x-1',
 					!isTextLarge && 'flex-row items-center justify-between',
-					isProminent && 'w-full',
+					isProminent ? '-my-px w-full' : 'py-[3px]',
 				)}
 				style={styles.untouchable}>
 				<AppText
@@ -82,7 +86,7 @@ export function InvoiceRow({
 					color='textMuted'
 					numberOfLines={1}
 					ellipsizeMode='middle'
-					className='shrink'>
+					className='shrink tracking-[-0.5px]'>
 					{invoice.number}
 				</AppText>
 				<AppText
@@ -98,7 +102,7 @@ export function InvoiceRow({
 				</View>
 			)}
 			{children}
-		</SpreadRow>
+		</View>
 	);
 }
 

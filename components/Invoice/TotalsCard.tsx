@@ -8,6 +8,7 @@ import { SpreadRow } from '@/components/ui/SpreadRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import type { CurrencyTotal } from '@/domain/invoices/balance';
 import { useFormatter } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 
 interface TotalsCardProps {
 	/** The first one is the headline. */
@@ -16,6 +17,7 @@ interface TotalsCardProps {
 
 export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
 	const { formatMoney } = useFormatter();
+	const { isTextLarge } = useLayout();
 	const [mainTotal, ...otherTotals] = totals;
 	if (!mainTotal) return null;
 
@@ -25,7 +27,7 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
 		currency,
 	}: CurrencyTotal): ReactNode {
 		return (
-			<SpreadRow key={currency} className='mt-1.5'>
+			<SpreadRow key={currency} className='mt-2'>
 				<AppText variant='amount' color='onSummary'>
 					{formatMoney(outstandingMinor, currency)}
 				</AppText>
@@ -49,7 +51,7 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactNode {
 						color='onSummary'
 					/>
 				</View>
-				<View className='grow items-end pb-1'>
+				<View className={isTextLarge ? 'w-full py-1' : 'grow items-end pb-1'}>
 					<AppText variant='footnote' color='onSummary'>
 						{hasOverdueAmount ? 'Overdue' : 'Nothing overdue'}
 					</AppText>

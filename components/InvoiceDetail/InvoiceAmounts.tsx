@@ -27,7 +27,7 @@ export function InvoiceAmounts({ balance }: InvoiceAmountsProps): ReactNode {
 			<AppText variant='footnote' color='textMuted' className='mt-2.5'>
 				{isOutstanding ? 'Outstanding' : 'Not collected'}
 			</AppText>
-			<SpreadRow>
+			<SpreadRow className='gap-y-1'>
 				<LargeAmount text={formatAmount(headlineMinor)} />
 				<Badge {...describeDueStatus(balance, context)} />
 			</SpreadRow>

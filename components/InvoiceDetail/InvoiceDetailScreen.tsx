@@ -97,10 +97,7 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 					/>
 				)}
 				{isTablet && status !== 'paid' && (
-					<TouchGuard
-						contentKey={sheet ? 'covered' : status}
-						isBlockingOnMount={false}
-						className='mt-1 gap-2'>
+					<TouchGuard contentKey={status} isBlockingOnMount={false} className='mt-1 gap-2'>
 						{actions[status]}
 					</TouchGuard>
 				)}

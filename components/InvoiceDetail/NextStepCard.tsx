@@ -60,7 +60,7 @@ export function NextStepCard({ invoiceRecords, onOpenSheet }: NextStepCardProps)
 	}
 
 	return (
-		<Card className='px-4 pb-3.5'>
+		<Card className='px-4 pb-3 pt-0.5'>
 			<ListRow {...getNextStepSummary(action, invoiceRecords, context)} trailing={renderButton()} />
 			{promise?.plan && (
 				<View className='mb-3.5 border-y border-border py-2'>

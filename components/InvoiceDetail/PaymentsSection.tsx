@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { WRITE_OFF_REASON_LABELS } from '@/domain/payments/writeOffs';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useFormatter } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 import type { Payment, WriteOff } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
@@ -46,6 +47,7 @@ export function PaymentsSection({
 }: PaymentsSectionProps): ReactNode {
 	const { invoice, payments, writeOffs } = invoiceRecords;
 	const formatter = useFormatter();
+	const { isCompact, isTextLarge } = useLayout();
 	const { confirmPaymentDeletion, confirmWriteOffDeletion } = useConfirmDeletion(invoice);
 	const entries = [...writeOffs, ...payments].sort((first, second) =>
 		compareDates(second.date, first.date),
@@ -62,9 +64,9 @@ export function PaymentsSection({
 					aria-label={`Edit payment of ${amount}, ${details}`}
 					onPress={() => onEditPayment(payment)}
 					className='flex-1 flex-row items-center gap-2.5 py-2 active:opacity-60'>
-					<IconCircle icon='cash-check' tone='success' />
+					{!isCompact && <IconCircle icon='cash-check' tone='success' />}
 					{renderTexts(amount, details)}
-					<Icon name='pencil-outline' color='primary' />
+					{!isTextLarge && <Icon name='pencil-outline' color='primary' />}
 				</Touchable>
 				<IconButton
 					icon='trash-can-outline'
@@ -81,7 +83,7 @@ export function PaymentsSection({
 		const amount = formatter.formatMoney(amountMinor, invoice.currency);
 		return (
 			<View key={id} className='-mr-3 flex-row items-center gap-2.5 py-1.5'>
-				<IconCircle icon='cash-minus' />
+				{!isCompact && <IconCircle icon='cash-minus' />}
 				{renderTexts(
 					joinDetails(amount, WRITE_OFF_REASON_LABELS[reason]),
 					joinDetails(formatter.formatShortDate(date), note),

@@ -25,21 +25,22 @@ const BAR_CLASSES: Record<TimelineStep['state'], string> = {
 	locked: 'bg-surfaceMuted',
 };
 
-/** Returns parts that wrap as units, so that a date never breaks across lines. */
-function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): string[] {
+function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): string {
 	switch (step.state) {
 		case 'sent':
 		case 'called': {
 			const verb = step.state === 'sent' ? 'Sent' : 'Called';
-			return step.date ? [`${verb} `, formatShortDate(step.date)] : [verb];
+			if (!step.date) return verb;
+			// Non-breaking spaces keep the date on one line.
+			return `${verb} ${formatShortDate(step.date).replaceAll(' ', '\u00a0')}`;
 		}
 		case 'skipped':
-			return ['Skipped'];
+			return 'Skipped';
 		case 'due':
-			return ['Today'];
+			return 'Today';
 		case 'scheduled':
 		case 'locked':
-			return [formatShortDate(step.date)];
+			return formatShortDate(step.date);
 	}
 }
 
@@ -49,27 +50,22 @@ export function StepTimeline({ steps }: StepTimelineProps): ReactNode {
 
 	function renderStep(step: TimelineStep): ReactNode {
 		const label = SHORT_STAGE_LABELS[STEP_STAGES[step.step]];
-		const stateParts = describeStepState(step, formatter);
+		const stateText = describeStepState(step, formatter);
 		const isLocked = step.state === 'locked';
 		return (
 			<View
 				key={step.step}
 				accessible
 				role='group'
-				aria-label={`Step ${step.step}, ${label}, ${stateParts.join('')}${isLocked ? ', part of Pro' : ''}`}
+				aria-label={`Step ${step.step}, ${label}, ${stateText}${isLocked ? ', part of Pro' : ''}`}
 				className={clsx('grow', isCompact ? 'basis-2/5' : 'basis-0')}>
 				<View className={clsx('mb-1 h-1 rounded-full', BAR_CLASSES[step.state])} />
-				<View className='flex-row items-center gap-1'>
-					<AppText variant='badge'>{label}</AppText>
-					{isLocked && <Icon name='lock-outline' size={13} color='textMuted' />}
-				</View>
-				<View className='flex-row flex-wrap'>
-					{stateParts.map((part) => (
-						<AppText key={part} variant='footnote' color='textMuted'>
-							{part}
-						</AppText>
-					))}
-				</View>
+				<AppText variant='badge'>
+					{label} {isLocked && <Icon name='lock-outline' size={13} color='textMuted' />}
+				</AppText>
+				<AppText variant='footnote' color='textMuted'>
+					{stateText}
+				</AppText>
 			</View>
 		);
 	}

@@ -66,10 +66,7 @@ export function getNextStepSummary(
 			return {
 				...STAGE_APPEARANCES.promise_follow_up,
 				title: 'Promise broken',
-				subtitle: joinDetails(
-					describeRemainingPromise(invoiceRecords, action.promise, context),
-					'follow-up due today',
-				),
+				subtitle: `${describeRemainingPromise(invoiceRecords, action.promise, context)}\nFollow-up due today`,
 			};
 		case 'paused':
 			return {

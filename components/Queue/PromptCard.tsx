@@ -24,7 +24,7 @@ export function PromptCard({
 	...rowProps
 }: PromptCardProps): ReactNode {
 	return (
-		<Card className='px-3.5 pb-3.5'>
+		<Card className='px-3.5 pb-3.5 pt-0.5'>
 			<ListRow {...rowProps} subtitle={message} />
 			<View className='flex-row gap-2'>
 				<Button label={dismissLabel} variant='secondary' className='flex-1' onPress={onDismiss} />

@@ -12,7 +12,7 @@ interface QueueHeaderProps {
 
 export function QueueHeader({ canSearch }: QueueHeaderProps): ReactNode {
 	return (
-		<View className='h-12 flex-row items-center pl-4 pr-1.5'>
+		<View className='h-11 flex-row items-center pl-4 pr-1.5'>
 			<AppText role='heading' variant='title' className='flex-1' maxFontSizeMultiplier={1}>
 				Dueward
 			</AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText, type TextVariant } from '@/components/ui/AppText';
+import { useLayout } from '@/hooks/useLayout';
 import type { ColorToken } from '@/utils/theme';
 
 interface LargeAmountProps {
@@ -8,16 +9,16 @@ interface LargeAmountProps {
 	color?: ColorToken;
 }
 
-/** Returns the largest style in which `text` fits a card on a 320-point screen. */
-function selectTextVariant(text: string): TextVariant {
-	if (text.length <= 13) return 'display';
+/** Returns the largest style in which `text` fits a card. A narrow one also holds a second value. */
+function selectTextVariant(text: string, isNarrow: boolean): TextVariant {
+	if (text.length <= 13 && !isNarrow) return 'display';
 	return text.length <= 17 ? 'title' : 'heading';
 }
 
-/** Already sized to fill its line, so it does not grow with the system's text size. */
 export function LargeAmount({ text, color }: LargeAmountProps): ReactNode {
+	const { isCompact, isTextLarge } = useLayout();
 	return (
-		<AppText variant={selectTextVariant(text)} color={color} maxFontSizeMultiplier={1}>
+		<AppText variant={selectTextVariant(text, isCompact && !isTextLarge)} color={color}>
 			{text}
 		</AppText>
 	);

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/hooks/useLayout';
 import type { Tone } from '@/utils/theme';
 
 interface ListRowProps {
@@ -25,9 +26,10 @@ export function ListRow({
 	onPress,
 	trailing = onPress && <Icon name='chevron-right' size={22} color='textMuted' />,
 }: ListRowProps): ReactNode {
+	const { isTextLarge } = useLayout();
 	const content = (
-		<View className='min-h-[56px] flex-row items-center gap-3 py-3'>
-			{icon && <IconTile icon={icon} tone={tone} />}
+		<View className='min-h-[56px] flex-row items-center gap-3 py-2.5'>
+			{icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
 			<View className='flex-1'>
 				<AppText variant='label'>{title}</AppText>
 				{!!subtitle && (

@@ -15,13 +15,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, icon, badge, action }: SectionHeaderProps): ReactNode {
 	return (
-		<View className='min-h-10 flex-row items-center gap-2 pt-1'>
+		<View className='min-h-10 flex-row items-center gap-2 pb-[5px] pt-[9px]'>
 			{icon && <Icon name={icon} color='primary' />}
 			<AppText role='heading' variant='subheading' className='shrink'>
 				{title}
 			</AppText>
 			{badge}
-			{!!action && <View className='-my-1 ml-auto'>{action}</View>}
+			{!!action && <View className='-my-2 ml-auto'>{action}</View>}
 		</View>
 	);
 }

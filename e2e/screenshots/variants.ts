@@ -1,5 +1,6 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
 
+import { getMaxNumberFontScale } from '@/components/ui/fontScale';
 import { ALL_STATES } from '@/e2e/screenStates/allStates';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 
@@ -21,16 +22,26 @@ function buildSizeVariant(width: number, height: number): Variant {
 	return { name: `${width}x${height}`, states: MAIN_STATES, options };
 }
 
-/** Runs in the page. Approximates a phone at 200%, where `AppText` caps the growth of headings. */
-function enlargeText(): void {
-	const textSizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')]
-		.map((element) => ({ element, style: getComputedStyle(element) }))
-		.filter(({ style }) => /Figtree|SpaceMono/.test(style.fontFamily))
-		.map(({ element, style }) => ({ element, fontSize: parseFloat(style.fontSize) }));
-	for (const { element, fontSize } of textSizes) {
-		element.style.fontSize = `${Math.min(2 * fontSize, 34)}px`;
-		element.style.lineHeight = '1.35';
-	}
+/** Approximates a phone at 200%, where `AppText` caps the growth of headings and long numbers. */
+async function enlargeText(page: Page): Promise<void> {
+	const locator = page.locator('[dir=auto], span, input, textarea');
+	const texts = await locator.evaluateAll((elements) =>
+		elements.map((element) => {
+			const { fontFamily, fontSize } = getComputedStyle(element);
+			return { text: element.textContent, fontFamily, fontSize: parseFloat(fontSize) };
+		}),
+	);
+	const enlargedSizes = texts.map(({ text, fontFamily, fontSize }) => {
+		const fontScale = Math.min(2, getMaxNumberFontScale(text, fontSize));
+		return /Figtree|SpaceMono/.test(fontFamily) ? Math.min(fontScale * fontSize, 34) : undefined;
+	});
+	await locator.evaluateAll((elements, fontSizes) => {
+		for (const [index, element] of elements.entries()) {
+			if (!fontSizes[index]) continue;
+			element.style.fontSize = `${fontSizes[index]}px`;
+			element.style.lineHeight = '1.35';
+		}
+	}, enlargedSizes);
 }
 
 export const VARIANTS: Variant[] = [
@@ -44,7 +55,7 @@ export const VARIANTS: Variant[] = [
 		states: MAIN_STATES,
 		// Narrow enough for the compact layout, which large text selects on a phone.
 		options: { viewport: { width: 349, height: 844 } },
-		adjustPage: (page) => page.evaluate(enlargeText),
+		adjustPage: enlargeText,
 	},
 	...['de-DE', 'ja-JP', 'en-IN'].map((locale) => ({
 		name: locale,
