@@ -12,8 +12,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { getNextAction } from '@/domain/followUp/nextAction';
 import { buildTimeline } from '@/domain/followUp/timeline';
-import { getInstalments } from '@/domain/promises/instalments';
-import { getPromiseProgress } from '@/domain/promises/promiseProgress';
+import { getPayableInstalments } from '@/domain/promises/instalments';
 import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openPaywall } from '@/hooks/navigation';
@@ -65,7 +64,7 @@ export function NextStepCard({ invoiceRecords, onOpenSheet }: NextStepCardProps)
 			{promise?.plan && (
 				<View className='mb-3.5 border-y border-border py-2'>
 					<InstalmentList
-						instalments={getInstalments(getPromiseProgress(invoiceRecords, promise))}
+						instalments={getPayableInstalments(invoiceRecords, promise)}
 						currency={invoice.currency}
 					/>
 				</View>

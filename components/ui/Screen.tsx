@@ -25,6 +25,9 @@ interface ScreenProps {
 	sheet?: ReactNode;
 }
 
+/** A closing sheet uncovers whatever is at the position of its Save button. */
+const COVERED_KEY = 'covered';
+
 export function Screen({
 	header,
 	children,
@@ -47,7 +50,10 @@ export function Screen({
 				collapsable={false}
 				aria-hidden={!!sheet}>
 				<View className='w-full max-w-wide self-center'>{header}</View>
-				<View className='w-full max-w-wide flex-1 self-center'>
+				<TouchGuard
+					contentKey={sheet ? COVERED_KEY : undefined}
+					isBlockingOnMount={false}
+					className='w-full max-w-wide flex-1 self-center'>
 					<FooterContext value={footer ? footerHeight : 0}>{children}</FooterContext>
 					{!sheet && isToastAtTop && (
 						<View style={[styles.floatingLayer, { top: 0 }]}>
@@ -60,15 +66,14 @@ export function Screen({
 						{!sheet && !isToastAtTop && <ToastView />}
 						{floatingButton}
 					</KeyboardStickyView>
-				</View>
+				</TouchGuard>
 				{!!footer && (
 					<KeyboardStickyView offset={keyboardOffset}>
 						<View
 							className='border-t border-border bg-background'
 							style={{ paddingBottom: insets.bottom }}>
 							<TouchGuard
-								// A closing sheet uncovers the footer at the position of its Save button.
-								contentKey={sheet ? 'covered' : footerKey}
+								contentKey={sheet ? COVERED_KEY : footerKey}
 								isBlockingOnMount={isFooterGuardedOnMount}
 								className='w-full max-w-column gap-2 self-center px-4 py-3'
 								onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
