@@ -118,7 +118,9 @@ describe('channels', () => {
 
 		await pressButton('Mark as sent');
 
-		expect(findLastChannel(store.state.getState().records, 'client-1')).toBe(expectedChannel);
+		expect(findLastChannel(store.state.getState().records, 'client-1', '2027-03-21')).toBe(
+			expectedChannel,
+		);
 	});
 
 	it.each([

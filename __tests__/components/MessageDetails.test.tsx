@@ -93,6 +93,22 @@ describe('language', () => {
 	});
 });
 
+describe('a template without a language on a German device', () => {
+	it.each([
+		["It's German", '1. März 2027: 20 Tagen'],
+		["It's English", 'March 1, 2027: 20 days'],
+	])('should be filled in one language after "%s"', async (button, expectedText) => {
+		await renderPreview({
+			locale: { languageTag: 'de-DE' },
+			templates: [{ stage: 'firm', body: '{due_date}: {days_overdue}' }],
+		});
+
+		await pressButton(button);
+
+		expect(getFieldValue('Message')).toBe(expectedText);
+	});
+});
+
 describe('Already paid?', () => {
 	it('should put the new balance into an edited text', async () => {
 		await renderPreview();

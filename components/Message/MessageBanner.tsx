@@ -29,6 +29,7 @@ function describeEarlySend(
 			return describeRemainingPromise(invoiceRecords, action.promise, context);
 		case 'paused':
 			return describePause(action.pause, formatter);
+		case 'follow_up_promise':
 		case 'wait_for_step':
 		case 'upgrade':
 		case 'log_payment':
@@ -36,7 +37,6 @@ function describeEarlySend(
 			return `No reminder is due until ${formatter.formatShortDate(action.date)}`;
 		case 'send_reminder':
 		case 'send_pre_due_note':
-		case 'follow_up_promise':
 		case 'decide':
 			return undefined;
 	}

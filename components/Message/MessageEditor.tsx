@@ -8,6 +8,7 @@ import { Footnote } from '@/components/Message/Footnote';
 import { MessageBanner } from '@/components/Message/MessageBanner';
 import type { MessageSheetName } from '@/components/Message/messageSheet';
 import { OtherInvoices } from '@/components/Message/OtherInvoices';
+import { TemplateLanguageBanner } from '@/components/Message/TemplateLanguageBanner';
 import { ToneRow } from '@/components/Message/ToneRow';
 import type { MessageDraft } from '@/components/Message/useMessageDraft';
 import { Chip } from '@/components/ui/Chip';
@@ -66,11 +67,11 @@ export function MessageEditor({
 				onChooseLanguage={() => onOpenSheet('language')}
 			/>
 			<OtherInvoices
-				invoice={invoiceRecords.invoice}
 				draft={draft}
 				onIncludeChange={(areOthersIncluded) => onRewrite({ areOthersIncluded })}
 			/>
 			<MessageBanner invoiceRecords={invoiceRecords} draft={draft} onRewrite={onRewrite} />
+			<TemplateLanguageBanner client={client} stage={draft.input.stage} />
 			<DraftCard client={client} draft={draft} onEditRecipient={() => onOpenSheet('recipient')} />
 			{(!!senderPrompt || draft.isEdited) && (
 				<SpreadRow className='-my-1.5'>

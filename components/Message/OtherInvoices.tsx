@@ -4,48 +4,49 @@ import { Footnote } from '@/components/Message/Footnote';
 import type { MessageDraft } from '@/components/Message/useMessageDraft';
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getOmittedInvoices } from '@/domain/followUp/combinedMessages';
-import { findActivePause } from '@/domain/followUp/pauseState';
-import { getIncludableInvoices } from '@/domain/followUp/reminders';
-import { describeOutstanding, type InvoiceBalance } from '@/domain/invoices/balance';
-import { useFormatter, useRecords } from '@/hooks/useAppState';
-import type { Invoice } from '@/types/records';
+import type { OmissionReason, OmittedInvoice } from '@/domain/followUp/combinedMessages';
+import { describeOutstanding } from '@/domain/invoices/balance';
+import { useFormatter } from '@/hooks/useAppState';
 
 interface OtherInvoicesProps {
-	invoice: Invoice;
 	draft: MessageDraft;
 	onIncludeChange: (areIncluded: boolean) => void;
 }
 
-/** The client's other overdue invoices: those that the message can list, and those it leaves out. */
-export function OtherInvoices({ invoice, draft, onIncludeChange }: OtherInvoicesProps): ReactNode {
-	const records = useRecords();
-	const formatter = useFormatter();
-	const includableBalances = getIncludableInvoices(records, invoice, draft.date);
-	const omittedBalances = getOmittedInvoices(records, invoice, draft.date);
+const OMISSION_TEXTS: Record<OmissionReason, string> = {
+	snoozed: 'snoozed',
+	disputed: 'disputed',
+	promised: 'promised',
+	payment_plan: 'on a payment plan',
+	later_stage: 'at a later step',
+};
 
-	function describeOmittedInvoice(balance: InvoiceBalance): string {
-		const { number, currency } = balance.invoice;
-		const reason = findActivePause(balance.invoice, draft.date)?.reason ?? 'promised';
-		return `${number} (${formatter.formatMoney(balance.outstandingMinor, currency)}, ${reason})`;
+/** The client's other overdue invoices: those that the message can list, and those it leaves out. */
+export function OtherInvoices({ draft, onIncludeChange }: OtherInvoicesProps): ReactNode {
+	const formatter = useFormatter();
+	const { includable, omitted } = draft.otherInvoices;
+
+	function describeOmittedInvoice({ invoice, outstandingMinor, reason }: OmittedInvoice): string {
+		const amount = formatter.formatMoney(outstandingMinor, invoice.currency);
+		return `${invoice.number} (${amount}, ${OMISSION_TEXTS[reason]})`;
 	}
 
 	return (
 		<>
-			{includableBalances.length > 0 && (
+			{includable.length > 0 && (
 				<Card className='px-4'>
 					<SwitchRow
-						title={`Include ${formatter.formatCount(includableBalances.length, 'other overdue invoice')}`}
-						subtitle={`${describeOutstanding(includableBalances, formatter)} more, in this one message`}
+						title={`Include ${formatter.formatCount(includable.length, 'other overdue invoice')}`}
+						subtitle={`${describeOutstanding(includable, formatter)} more, in this one ${draft.channel === 'call' ? 'call' : 'message'}`}
 						value={draft.areOthersIncluded}
 						onChange={onIncludeChange}
 					/>
 				</Card>
 			)}
-			{omittedBalances.length > 0 && (
+			{omitted.length > 0 && (
 				<Footnote
 					icon='information-outline'
-					text={`Also overdue, but left out: ${omittedBalances.map(describeOmittedInvoice).join(', ')}.`}
+					text={`Also overdue, but left out: ${omitted.map(describeOmittedInvoice).join(', ')}.`}
 				/>
 			)}
 		</>

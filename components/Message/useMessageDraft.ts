@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { isIncludeOnByDefault } from '@/domain/followUp/combinedMessages';
+import {
+	groupOtherInvoices,
+	isIncludeOnByDefault,
+	type OtherInvoiceGroups,
+} from '@/domain/followUp/combinedMessages';
 import { findLastChannel } from '@/domain/followUp/lastContact';
-import { getIncludableInvoices, type MessageInput } from '@/domain/followUp/reminders';
+import type { MessageInput } from '@/domain/followUp/reminders';
 import { findStageStep, getAvailableStages, getDefaultStage } from '@/domain/followUp/stages';
 import { buildMessage, type Message } from '@/domain/messages/messages';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -26,6 +30,7 @@ export interface MessageDraft {
 	/** The day for which the text was written. */
 	date: IsoDate;
 	channel: Channel | undefined;
+	otherInvoices: OtherInvoiceGroups;
 	areOthersIncluded: boolean;
 	isEdited: boolean;
 	/** True when the records changed a clause that the user had edited. */
@@ -41,6 +46,7 @@ export function useMessageDraft(
 	invoiceRecords: InvoiceRecords,
 	initialChannel: Channel | undefined,
 ): MessageDraft {
+	const { invoice } = invoiceRecords;
 	const records = useRecords();
 	const queue = useQueue();
 	const currentContext = useQueryContext();
@@ -48,32 +54,33 @@ export function useMessageDraft(
 	const [context, setContext] = useState(currentContext);
 	const [options, setOptions] = useState<DraftOptions>(() => ({
 		stage: getDefaultStage(invoiceRecords, context),
-		areOthersIncluded: isIncludeOnByDefault(records, queue, invoiceRecords.invoice, context.today),
+		areOthersIncluded: isIncludeOnByDefault(records, queue, invoice, context),
 	}));
 	const [channel, setChannel] = useState(
-		() => initialChannel ?? findLastChannel(records, invoiceRecords.invoice.clientId),
+		() => initialChannel ?? findLastChannel(records, invoice.clientId, context.today),
 	);
 	const [subjectEdit, setSubjectEdit] = useState<TextEdit>();
 	const [bodyEdit, setBodyEdit] = useState<BodyEdit>();
 
+	const otherInvoices = useMemo(
+		() => groupOtherInvoices(records, invoice, context),
+		[records, invoice, context],
+	);
 	const input = useMemo((): MessageInput => {
-		const { invoice } = invoiceRecords;
 		// A payment can keep a broken promise, which ends its stage.
 		const isStageAvailable = getAvailableStages(invoiceRecords, context.today).includes(
 			options.stage,
 		);
 		const stage = isStageAvailable ? options.stage : getDefaultStage(invoiceRecords, context);
-		const includedBalances = options.areOthersIncluded
-			? getIncludableInvoices(records, invoice, context.today)
-			: [];
+		const includedBalances = options.areOthersIncluded ? otherInvoices.includable : [];
 		return {
-			invoiceId: invoice.id,
+			invoiceId: invoiceRecords.invoice.id,
 			stage,
 			step: findStageStep(invoiceRecords, stage, context),
 			channel: channel === 'call' ? undefined : channel,
 			includedInvoiceIds: includedBalances.map((balance) => balance.invoice.id),
 		};
-	}, [records, invoiceRecords, context, options, channel]);
+	}, [invoiceRecords, otherInvoices, context, options, channel]);
 
 	const bodyChannel = bodyEdit ? bodyEdit.channel : input.channel;
 	const generatedMessage = useMemo(
@@ -88,6 +95,7 @@ export function useMessageDraft(
 		message: { subject: subject.text, text: body.text },
 		date: context.today,
 		channel,
+		otherInvoices,
 		areOthersIncluded: options.areOthersIncluded,
 		isEdited: subject.text !== generatedMessage.subject || body.text !== generatedMessage.text,
 		hasConflict: body.hasConflict,

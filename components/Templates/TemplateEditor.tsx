@@ -137,6 +137,8 @@ export function TemplateEditor({
 			<AppText variant='footnote' color='textMuted' className='px-1'>
 				A real message leaves out what does not apply. Without their placeholders, the invoice list
 				and your payment instructions go last.
+				{stage === 'promise_follow_up' &&
+					' A payment plan gets the default text if yours has {amount} but no {promised_amount}.'}
 			</AppText>
 		</FormScreen>
 	);

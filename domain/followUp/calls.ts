@@ -2,8 +2,13 @@ import type { CommandContext, QueryContext } from '@/domain/context';
 import type { FieldErrors } from '@/domain/errors';
 import { appendContact } from '@/domain/followUp/contacts';
 import { getNextAction } from '@/domain/followUp/nextAction';
+import { type ContactScope, getIncludedInvoices } from '@/domain/followUp/reminders';
 import { getEffectiveStep } from '@/domain/followUp/sequence';
-import { getActiveInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
+import {
+	getActiveInvoiceRecords,
+	type InvoiceRecords,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
 import { applyInvoiceUpdates } from '@/domain/records/recordUpdates';
 import { assertValid, validateLength } from '@/domain/validation';
 import {
@@ -13,8 +18,7 @@ import {
 	type ReminderStep,
 } from '@/types/records';
 
-export interface CallInput {
-	invoiceId: string;
+export interface CallInput extends ContactScope {
 	outcome: CallEvent['outcome'];
 	note?: string;
 }
@@ -31,21 +35,36 @@ function findDueStep(
 	return action.kind === 'send_reminder' ? getEffectiveStep(action.step, context.isPro) : undefined;
 }
 
-/** An answered call counts as the step that is due, if one is. */
+function appendCall(
+	invoiceRecords: InvoiceRecords,
+	{ outcome, note = '' }: Pick<CallInput, 'outcome' | 'note'>,
+	context: CommandContext,
+): InvoiceRecords {
+	const step = outcome === 'no_answer' ? undefined : findDueStep(invoiceRecords, context);
+	return appendContact(
+		invoiceRecords,
+		{ kind: 'call_logged', outcome, step, summary: note.trim() },
+		context,
+	);
+}
+
+/**
+ * An answered call counts as the due step of each invoice that it was about. The note and a
+ * promised date belong to `input.invoiceId` only.
+ */
 export function logCall(
 	records: RecordCollections,
 	input: CallInput,
 	context: CommandContext,
 ): RecordCollections {
-	const invoiceRecords = getActiveInvoiceRecords(records, input.invoiceId);
+	const mainRecords = getActiveInvoiceRecords(records, input.invoiceId);
 	assertValid(validateCall(input));
 
-	const { outcome, note = '' } = input;
-	const step = outcome === 'no_answer' ? undefined : findDueStep(invoiceRecords, context);
-	const updatedInvoice = appendContact(
-		invoiceRecords,
-		{ kind: 'call_logged', outcome, step, summary: note.trim() },
-		context,
+	const mainInvoice = appendCall(mainRecords, input, context);
+	if (input.outcome === 'no_answer') return applyInvoiceUpdates(records, [mainInvoice], context);
+
+	const includedInvoices = getIncludedInvoices(records, input, context.today).map(({ invoice }) =>
+		appendCall(joinInvoiceRecords(records, invoice), { outcome: 'spoke' }, context),
 	);
-	return applyInvoiceUpdates(records, [updatedInvoice], context);
+	return applyInvoiceUpdates(records, [mainInvoice, ...includedInvoices], context);
 }

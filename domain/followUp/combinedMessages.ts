@@ -1,51 +1,97 @@
-import { differenceBy } from 'es-toolkit/array';
-
+import type { QueryContext } from '@/domain/context';
+import { findPendingPromise } from '@/domain/followUp/nextAction';
+import { findActivePause } from '@/domain/followUp/pauseState';
 import { isMessageDue, type Queue } from '@/domain/followUp/queue';
-import { getIncludableInvoices, getOtherOverdueInvoices } from '@/domain/followUp/reminders';
+import { getOtherOverdueInvoices } from '@/domain/followUp/reminders';
+import { getRecordedStep, STEP_STAGES } from '@/domain/followUp/sequence';
+import { getCurrentStep, getStageSteps } from '@/domain/followUp/stages';
 import { findLastFollowUp } from '@/domain/history/events';
-import { type InvoiceBalance } from '@/domain/invoices/balance';
-import { joinInvoiceRecords } from '@/domain/records/recordIndex';
-import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
+import type { InvoiceBalance } from '@/domain/invoices/balance';
+import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import type { Invoice, IsoDate, Pause, RecordCollections, ReminderStep } from '@/types/records';
 
-function isListedInLastFollowUp(
+export type OmissionReason = Pause['reason'] | 'promised' | 'payment_plan' | 'later_stage';
+
+export interface OmittedInvoice extends InvoiceBalance {
+	reason: OmissionReason;
+}
+
+/** The client's other overdue invoices, oldest first. */
+export interface OtherInvoiceGroups {
+	includable: InvoiceBalance[];
+	omitted: OmittedInvoice[];
+}
+
+function findOmissionReason(
+	invoiceRecords: InvoiceRecords,
+	mainStep: ReminderStep,
+	today: IsoDate,
+): OmissionReason | undefined {
+	const pause = findActivePause(invoiceRecords.invoice, today);
+	if (pause) return pause.reason;
+
+	// The list states whole balances, but a missed instalment's follow-up asks only for what is overdue.
+	const promise = findPendingPromise(invoiceRecords, today);
+	if (promise?.plan) return 'payment_plan';
+	if (promise?.state === 'open') return 'promised';
+
+	// No invoice gets a softer tone than it has already had.
+	const lastStepOfMainStage = Math.max(...getStageSteps(STEP_STAGES[mainStep]));
+	if (getRecordedStep(invoiceRecords, today) > lastStepOfMainStage) return 'later_stage';
+	return undefined;
+}
+
+/** Separates the invoices that a message about `invoice` can list from those that it cannot. */
+export function groupOtherInvoices(
 	records: RecordCollections,
 	invoice: Invoice,
-	today: IsoDate,
+	context: QueryContext,
+): OtherInvoiceGroups {
+	const { today } = context;
+	const mainStep = getCurrentStep(joinInvoiceRecords(records, invoice), context);
+	const groups: OtherInvoiceGroups = { includable: [], omitted: [] };
+	for (const balance of getOtherOverdueInvoices(records, invoice, today)) {
+		const otherRecords = joinInvoiceRecords(records, balance.invoice);
+		const reason = findOmissionReason(otherRecords, mainStep, today);
+		if (reason) groups.omitted.push({ ...balance, reason });
+		else groups.includable.push(balance);
+	}
+	return groups;
+}
+
+/** Returns true if the invoice was last listed in a combined message and is not ahead of `step`. */
+function isInCombinedSequence(
+	invoiceRecords: InvoiceRecords,
+	step: ReminderStep,
+	context: QueryContext,
 ): boolean {
-	const followUp = findLastFollowUp(joinInvoiceRecords(records, invoice).events, today);
-	return followUp?.kind === 'reminder_sent' && followUp.mainInvoiceNumber !== undefined;
+	const followUp = findLastFollowUp(invoiceRecords.events, context.today);
+	if (followUp?.kind !== 'reminder_sent' || followUp.mainInvoiceNumber === undefined) return false;
+	return getCurrentStep(invoiceRecords, context) <= step;
 }
 
 /**
- * Returns true for the client's first item that needs action, if another invoice needs a message or
- * was last listed in a combined one. Left out, that one would get a softer message after this one.
+ * Returns true for the client's first message of the day, if an includable invoice needs one too.
+ * A reminder also keeps the invoices that were listed before, which would get a softer one after it.
  */
 export function isIncludeOnByDefault(
 	records: RecordCollections,
 	queue: Queue,
 	invoice: Invoice,
-	today: IsoDate,
+	context: QueryContext,
 ): boolean {
-	const [firstItem, ...otherItems] = queue.needsAction.filter(
-		({ client }) => client.id === invoice.clientId,
-	);
+	const [firstItem, ...laterItems] = queue.needsAction
+		.filter(({ client }) => client.id === invoice.clientId)
+		.filter((item) => item.invoice.id === invoice.id || isMessageDue(item));
 	if (firstItem?.invoice.id !== invoice.id) return false;
-	if (otherItems.some(isMessageDue)) return true;
 
-	return getIncludableInvoices(records, invoice, today).some((balance) =>
-		isListedInLastFollowUp(records, balance.invoice, today),
-	);
-}
+	const { includable } = groupOtherInvoices(records, invoice, context);
+	const dueInvoiceIds = new Set(laterItems.map((item) => item.invoice.id));
+	if (includable.some((balance) => dueInvoiceIds.has(balance.invoice.id))) return true;
 
-/** Returns the client's other overdue invoices that a message cannot list, oldest first. */
-export function getOmittedInvoices(
-	records: RecordCollections,
-	invoice: Invoice,
-	today: IsoDate,
-): InvoiceBalance[] {
-	return differenceBy(
-		getOtherOverdueInvoices(records, invoice, today),
-		getIncludableInvoices(records, invoice, today),
-		(balance) => balance.invoice.id,
+	const { action } = firstItem;
+	if (action.kind !== 'send_reminder') return false;
+	return includable.some((balance) =>
+		isInCombinedSequence(joinInvoiceRecords(records, balance.invoice), action.step, context),
 	);
 }

@@ -4,10 +4,16 @@ import { getClientInvoices, joinInvoiceRecords } from '@/domain/records/recordIn
 import type { Channel, IsoDate, RecordCollections } from '@/types/records';
 import { findLatest } from '@/utils/collections';
 
-function getClientContacts(records: RecordCollections, clientId: string): ContactEvent[] {
-	return getClientInvoices(records, clientId).flatMap((invoice) =>
-		getContacts(joinInvoiceRecords(records, invoice).events),
+/** Within an invoice, the order of recording decides, which a wrong device date cannot change. */
+function findLastClientContact(
+	records: RecordCollections,
+	clientId: string,
+	isMatch: (contact: ContactEvent) => boolean,
+): ContactEvent | undefined {
+	const contacts = getClientInvoices(records, clientId).flatMap(
+		(invoice) => getContacts(joinInvoiceRecords(records, invoice).events).findLast(isMatch) ?? [],
 	);
+	return findLatest(contacts, ({ at }) => at);
 }
 
 function findChannel(contact: ContactEvent): Channel | undefined {
@@ -20,13 +26,20 @@ export function findLastContact(
 	clientId: string,
 	today: IsoDate,
 ): ContactEvent | undefined {
-	const contacts = getClientContacts(records, clientId).filter(({ at }) => hasOccurred(at, today));
-	return findLatest(contacts, ({ at }) => at);
+	return findLastClientContact(records, clientId, ({ at }) => hasOccurred(at, today));
 }
 
 /** Returns the channel by which the client was last reached. */
-export function findLastChannel(records: RecordCollections, clientId: string): Channel | undefined {
-	const contacts = getClientContacts(records, clientId).filter(isFollowUp).filter(findChannel);
-	const contact = findLatest(contacts, ({ at }) => at);
-	return contact && findChannel(contact);
+export function findLastChannel(
+	records: RecordCollections,
+	clientId: string,
+	today: IsoDate,
+): Channel | undefined {
+	const lastContact = findLastClientContact(
+		records,
+		clientId,
+		(contact) =>
+			hasOccurred(contact.at, today) && isFollowUp(contact) && findChannel(contact) !== undefined,
+	);
+	return lastContact && findChannel(lastContact);
 }

@@ -1,6 +1,7 @@
 import type { QueryContext } from '@/domain/context';
 import { findPendingBrokenPromise } from '@/domain/followUp/brokenPromise';
 import { findActivePause } from '@/domain/followUp/pauseState';
+import { applyWeekendRule } from '@/domain/followUp/schedule';
 import {
 	getDecisionDate,
 	findNextStep,
@@ -18,7 +19,8 @@ import { getLaterDate } from '@/utils/calendar';
 export type NextAction =
 	| { kind: 'paused'; pause: Pause }
 	| { kind: 'check_promise'; promise: PaymentPromise }
-	| { kind: 'follow_up_promise'; promise: PaymentPromise }
+	/** `date` is ahead only on a weekend that the schedule skips. */
+	| { kind: 'follow_up_promise'; promise: PaymentPromise; date: IsoDate }
 	| { kind: 'send_pre_due_note' }
 	/** `step` follows the invoice's age. `stage` is the text that this tier sends for it. */
 	| { kind: 'send_reminder'; step: ReminderStep; stage: ReminderStage }
@@ -29,6 +31,10 @@ export type NextAction =
 	| { kind: 'log_payment'; date: IsoDate }
 	/** The final step brought no payment. */
 	| { kind: 'decide'; date: IsoDate };
+
+function getPromiseFollowUpDate(promise: PaymentPromise, { schedule }: QueryContext): IsoDate {
+	return applyWeekendRule(getPromiseExpiryDate(promise), schedule);
+}
 
 function getSequenceAction(invoiceRecords: InvoiceRecords, context: QueryContext): NextAction {
 	const { today, isPro } = context;
@@ -56,7 +62,10 @@ export function getNextAction(invoiceRecords: InvoiceRecords, context: QueryCont
 	if (openPromise) return { kind: 'check_promise', promise: openPromise };
 
 	const brokenPromise = findPendingBrokenPromise(invoiceRecords, context.today);
-	if (brokenPromise) return { kind: 'follow_up_promise', promise: brokenPromise };
+	if (brokenPromise) {
+		const date = getPromiseFollowUpDate(brokenPromise, context);
+		return { kind: 'follow_up_promise', promise: brokenPromise, date };
+	}
 
 	return getSequenceAction(invoiceRecords, context);
 }
@@ -73,7 +82,7 @@ export function findPendingPromise(
 
 function getUnpausedFollowUpDate(invoiceRecords: InvoiceRecords, context: QueryContext): IsoDate {
 	const promise = findPendingPromise(invoiceRecords, context.today);
-	if (promise) return getPromiseExpiryDate(promise);
+	if (promise) return getPromiseFollowUpDate(promise, context);
 	return findNextStep(invoiceRecords, context)?.date ?? getDecisionDate(invoiceRecords, context);
 }
 

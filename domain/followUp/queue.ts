@@ -46,10 +46,10 @@ function buildQueueItem(
 
 function getQueueSection(action: NextAction, today: IsoDate): QueueSection {
 	switch (action.kind) {
-		case 'follow_up_promise':
 		case 'send_reminder':
 		case 'decide':
 			return 'needsAction';
+		case 'follow_up_promise':
 		case 'upgrade':
 			return action.date <= today ? 'needsAction' : 'upcoming';
 		case 'check_promise':

@@ -1,7 +1,6 @@
 import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { appendContact } from '@/domain/followUp/contacts';
-import { findActivePause } from '@/domain/followUp/pauseState';
 import { getLowerStep } from '@/domain/followUp/sequence';
 import { findStageStep } from '@/domain/followUp/stages';
 import { getContacts } from '@/domain/history/events';
@@ -10,7 +9,6 @@ import {
 	getInvoiceBalance,
 	type InvoiceBalance,
 } from '@/domain/invoices/balance';
-import { findOpenPromise } from '@/domain/promises/promiseState';
 import {
 	getClientInvoices,
 	getInvoiceRecords,
@@ -27,15 +25,19 @@ import {
 	type ReminderStep,
 } from '@/types/records';
 
-export interface MessageInput {
+/** The invoices that a message or call is about. */
+export interface ContactScope {
 	invoiceId: string;
+	/** Other invoices of the same client. */
+	includedInvoiceIds?: readonly string[];
+}
+
+export interface MessageInput extends ContactScope {
 	stage: MessageStage;
 	/** The step that the text was written for. The default is `findStageStep`. */
 	step?: ReminderStep;
 	/** Absent for a message that was copied or shared. */
 	channel?: ReminderEvent['channel'];
-	/** Other invoices of the same client that the message lists. */
-	includedInvoiceIds?: readonly string[];
 }
 
 export interface ContactRemoval {
@@ -57,28 +59,15 @@ export function getOtherOverdueInvoices(
 		.sort(compareByDueDate);
 }
 
-/** Returns the client's other overdue invoices that have no open promise or pause, oldest first. */
-export function getIncludableInvoices(
-	records: RecordCollections,
-	invoice: Invoice,
-	today: IsoDate,
-): InvoiceBalance[] {
-	return getOtherOverdueInvoices(records, invoice, today).filter(
-		({ invoice: other }) =>
-			!findActivePause(other, today) &&
-			!findOpenPromise(joinInvoiceRecords(records, other).promises),
-	);
-}
-
-/** Returns those of `includedInvoiceIds` that are still includable. */
+/** Returns those of `includedInvoiceIds` that are other overdue invoices of the client. */
 export function getIncludedInvoices(
 	records: RecordCollections,
-	{ invoiceId, includedInvoiceIds }: MessageInput,
+	{ invoiceId, includedInvoiceIds }: ContactScope,
 	today: IsoDate,
 ): InvoiceBalance[] {
 	const includedIds = new Set(includedInvoiceIds);
 	const mainInvoice = getInvoiceRecords(records, invoiceId).invoice;
-	const balances = getIncludableInvoices(records, mainInvoice, today);
+	const balances = getOtherOverdueInvoices(records, mainInvoice, today);
 	return balances.filter(({ invoice }) => includedIds.has(invoice.id));
 }
 

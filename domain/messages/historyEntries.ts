@@ -1,11 +1,18 @@
 import { sortBy } from 'es-toolkit/array';
 
+import { getStageSteps } from '@/domain/followUp/stages';
 import { getEventDate } from '@/domain/history/events';
 import { EMPTY_CELL, formatPaymentDate, getWriteOffLabel } from '@/domain/messages/documents';
 import type { Localizer } from '@/domain/messages/localizer';
 import { fillPlaceholders } from '@/domain/messages/placeholders';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { FollowUpEvent, IsoDate, PaymentPromise, PlanInterval } from '@/types/records';
+import type {
+	FollowUpEvent,
+	IsoDate,
+	PaymentPromise,
+	PlanInterval,
+	ReminderEvent,
+} from '@/types/records';
 import { toIsoDate } from '@/utils/calendar';
 
 interface HistoryEntry {
@@ -35,6 +42,15 @@ function describeTerms(terms: PromiseTerms, currency: string, localizer: Localiz
 	return fillPlaceholders(history.plan, { ...values, interval: history.planIntervals[interval] });
 }
 
+function describeReminder(event: ReminderEvent, { texts }: Localizer): string {
+	const { stage, channel, mainInvoiceNumber } = event;
+	const { reminders, channels } = texts.history;
+	// The due date of a heads-up and the promise of a follow-up were the main invoice's.
+	const isPlainReminder = mainInvoiceNumber !== undefined && getStageSteps(stage).length === 0;
+	const description = isPlainReminder ? reminders.firm : reminders[stage];
+	return channel ? `${description} ${channels[channel]}` : description;
+}
+
 /** Returns undefined for what only the user knows of, and for money, which has its own records. */
 function describeSharedEvent(
 	event: FollowUpEvent,
@@ -43,10 +59,8 @@ function describeSharedEvent(
 ): string | undefined {
 	const { history } = localizer.texts;
 	switch (event.kind) {
-		case 'reminder_sent': {
-			const reminder = history.reminders[event.stage];
-			return event.channel ? `${reminder} ${history.channels[event.channel]}` : reminder;
-		}
+		case 'reminder_sent':
+			return describeReminder(event, localizer);
 		case 'call_logged':
 			return event.outcome === 'no_answer' ? history.unansweredCall : history.call;
 		case 'promise_recorded':

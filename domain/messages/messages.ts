@@ -98,6 +98,11 @@ export function composeMessage(
 	return { subject, text: composeText(defaultBody, values) };
 }
 
+/** A template that names only the balance would ask for more than a plan's overdue instalments. */
+function isTemplateApplicable({ body }: Template, { promise }: MessageFacts): boolean {
+	return !promise?.isPlan || !body.includes('{amount}') || body.includes('{promised_amount}');
+}
+
 /** Selects the client's language and its template. On Free, the default texts apply. */
 export function buildMessageFromFacts(
 	records: RecordCollections,
@@ -106,9 +111,11 @@ export function buildMessageFromFacts(
 ): Message {
 	const { isPro, locale } = context;
 	const language = getClientLanguage(facts.client, locale);
-	const template = isPro
-		? findTemplate(records.templates, { stage: facts.stage, language }, locale)
-		: undefined;
+	const storedTemplate = findTemplate(records.templates, { stage: facts.stage, language }, locale);
+	const template =
+		isPro && storedTemplate && isTemplateApplicable(storedTemplate, facts)
+			? storedTemplate
+			: undefined;
 	const isLanguageUnknown = template !== undefined && template.language === undefined;
 	const localizer = isLanguageUnknown
 		? createDeviceLocalizer(context)

@@ -21,6 +21,10 @@ function getShortestStyle(date: IsoDate, today: IsoDate): DateStyle {
 	return isYearImplied(date, today) ? 'dayAndMonth' : 'long';
 }
 
+function formatShortestDate(date: IsoDate, today: IsoDate, { formatDate }: Localizer): string {
+	return formatDate(date, getShortestStyle(date, today));
+}
+
 /** In English: `yesterday, March 1` within a day of today, else `on March 1`. */
 function describeDate(dateText: string, daysAgo: number, { texts }: Localizer): string {
 	const { tomorrow, today, yesterday, nearDate } = texts.phrases;
@@ -53,10 +57,7 @@ function describeLastReminder(
 ): string {
 	if (!lastReminderDate) return '';
 
-	const dateText = localizer.formatDate(
-		lastReminderDate,
-		getShortestStyle(lastReminderDate, today),
-	);
+	const dateText = formatShortestDate(lastReminderDate, today, localizer);
 	const when = describeDate(dateText, countDaysBetween(lastReminderDate, today), localizer);
 	return fillPlaceholders(localizer.texts.phrases.lastReminder, { when });
 }
@@ -106,12 +107,12 @@ export function getShortPlaceholderValues(
 	facts: MessageFacts,
 	localizer: Localizer,
 ): PlaceholderValues {
-	const { dueDate } = facts.invoice;
-	const style = getShortestStyle(dueDate, facts.today);
+	const { invoice, promise, today } = facts;
 	return {
 		...getPlaceholderValues(facts, localizer),
-		due_date: localizer.formatDate(dueDate, style),
-		when_due: describeDueDate(facts, style, localizer),
+		due_date: formatShortestDate(invoice.dueDate, today, localizer),
+		when_due: describeDueDate(facts, getShortestStyle(invoice.dueDate, today), localizer),
+		promised_date: promise ? formatShortestDate(promise.promisedDate, today, localizer) : '',
 		invoice_list: buildShortInvoiceList(facts, localizer),
 	};
 }

@@ -18,7 +18,7 @@ export const DUTCH_TEXTS: LanguageTexts = {
 		days: '{count} dagen',
 		nearDate: '{day}, {date}',
 		pastDate: '{on_date}, {days} geleden',
-		paymentThanks: 'Dank u voor de {amount} die u al hebt betaald.',
+		paymentThanks: 'Dank voor de {amount} die u al hebt betaald.',
 		lastReminder: 'Ik schreef u hierover {when}.',
 		paymentInstructions: 'Betaalgegevens:\n{instructions}',
 		signOff: 'Met vriendelijke groet',
@@ -39,7 +39,7 @@ export const DUTCH_TEXTS: LanguageTexts = {
 			opening:
 				'Wellicht is het aan uw aandacht ontsnapt: de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} Het openstaande bedrag is {amount}. {last_reminder}',
 			request:
-				'Zou u {pay_by} willen betalen? Hebt u inmiddels betaald, dan kunt u dit bericht als niet verzonden beschouwen.',
+				'Zou u het bedrag {pay_by} willen overmaken? Hebt u inmiddels betaald, dan kunt u dit bericht als niet verzonden beschouwen.',
 			short:
 				'de betaaltermijn van factuur {invoice} verliep {when_due}. {payment_thanks} {last_reminder} Zou u de openstaande {amount} {pay_by} willen betalen?',
 		},

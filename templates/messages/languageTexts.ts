@@ -21,6 +21,7 @@ interface VariantTexts {
 }
 
 interface Phrases {
+	/** Holds at any time of day. */
 	greeting: string;
 	today: string;
 	tomorrow: string;
@@ -85,6 +86,7 @@ interface HistoryTexts {
 	title: string;
 	issued: string;
 	due: string;
+	/** `firm` names no tone. */
 	reminders: Record<MessageStage, string>;
 	channels: Record<'email' | 'text' | 'whatsapp', string>;
 	call: string;

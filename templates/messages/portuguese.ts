@@ -16,7 +16,7 @@ export const PORTUGUESE_TEXTS: LanguageTexts = {
 	formatOnDate: (dateText) => `no dia ${dateText}`,
 	formatByDate: (dateText) => `até ${dateText}`,
 	phrases: {
-		greeting: 'Bom dia, {client},',
+		greeting: 'Olá, {client},',
 		today: 'hoje',
 		tomorrow: 'amanhã',
 		yesterday: 'ontem',

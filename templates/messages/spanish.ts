@@ -10,7 +10,7 @@ export const SPANISH_TEXTS: LanguageTexts = {
 	formatOnDate: (dateText) => `el ${dateText}`,
 	formatByDate: (dateText) => `a más tardar el ${dateText}`,
 	phrases: {
-		greeting: 'Buenos días, {client}:',
+		greeting: 'Hola, {client}:',
 		today: 'hoy',
 		tomorrow: 'mañana',
 		yesterday: 'ayer',

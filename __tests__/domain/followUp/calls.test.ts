@@ -34,6 +34,29 @@ describe('logCall', () => {
 		]);
 	});
 
+	it('should record a call without its note or promise on an included invoice', () => {
+		const scenario = createScenario({ invoices: buildInvoices({}, {}) });
+		scenario.runCommand(logCall, {
+			invoiceId: 'invoice-1',
+			includedInvoiceIds: ['invoice-2'],
+			outcome: 'promised',
+			note: 'Friday',
+		});
+		expect(scenario.getInvoiceRecords('invoice-2').events).toMatchObject([
+			{ kind: 'call_logged', outcome: 'spoke', step: 1, summary: '' },
+		]);
+	});
+
+	it('should not record an unanswered call on an included invoice', () => {
+		const scenario = createScenario({ invoices: buildInvoices({}, {}) });
+		scenario.runCommand(logCall, {
+			invoiceId: 'invoice-1',
+			includedInvoiceIds: ['invoice-2'],
+			outcome: 'no_answer',
+		});
+		expect(scenario.getEventKinds('invoice-2')).toEqual([]);
+	});
+
 	it('should reject a note of 201 characters', () => {
 		expect(() => runLogCall(createScenario(), 'spoke', 'x'.repeat(201))).toThrow(ValidationError);
 	});

@@ -19,6 +19,16 @@ describe('lastContact', () => {
 			expect(findLastContact(scenario.getRecords(), 'client-1', '2027-03-02')).toBeUndefined();
 		});
 
+		it('should prefer a later recorded contact when a wrong date has arrived', () => {
+			const scenario = createScenario({ today: '2027-04-02' });
+			scenario.markSent('firm');
+			scenario.setToday('2027-03-02');
+			scenario.markSent('friendly');
+			expect(findLastContact(scenario.getRecords(), 'client-1', '2027-04-02')).toMatchObject({
+				stage: 'friendly',
+			});
+		});
+
 		it("should ignore a reminder to the invoice's former client", () => {
 			const scenario = createScenario();
 			scenario.markSent('friendly');
@@ -33,7 +43,7 @@ describe('lastContact', () => {
 			const scenario = createScenario();
 			scenario.markSent('friendly', { channel: 'whatsapp' });
 			scenario.markSent('firm');
-			expect(findLastChannel(scenario.getRecords(), 'client-1')).toBe('whatsapp');
+			expect(findLastChannel(scenario.getRecords(), 'client-1', '2027-03-02')).toBe('whatsapp');
 		});
 
 		it.each([
@@ -43,7 +53,9 @@ describe('lastContact', () => {
 			const scenario = createScenario();
 			scenario.markSent('friendly', { channel: 'email' });
 			scenario.runCommand(logCall, { invoiceId: 'invoice-1', outcome });
-			expect(findLastChannel(scenario.getRecords(), 'client-1')).toBe(expectedChannel);
+			expect(findLastChannel(scenario.getRecords(), 'client-1', '2027-03-02')).toBe(
+				expectedChannel,
+			);
 		});
 	});
 });

@@ -1,6 +1,7 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
-import { getNextAction } from '@/domain/followUp/nextAction';
+import { getNextAction, getNextFollowUpDate } from '@/domain/followUp/nextAction';
+import { buildQueue } from '@/domain/followUp/queue';
 import { DEFAULT_SCHEDULE, getEffectiveSchedule } from '@/domain/followUp/schedule';
 import { getStepDate } from '@/domain/followUp/sequence';
 
@@ -36,6 +37,24 @@ describe('schedule', () => {
 
 		it('should move a step that the interval delays to a Saturday', () => {
 			expect(getStepDate('2027-03-01', 2, WEEKDAY_SCHEDULE, '2027-03-08')).toBe('2027-03-15');
+		});
+
+		it("should plan the follow-up of a Friday's promise for Monday", () => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-05');
+			const context = buildContext({ schedule: WEEKDAY_SCHEDULE });
+			expect(getNextFollowUpDate(scenario.getInvoiceRecords(), context)).toBe('2027-03-08');
+		});
+
+		it.each([
+			['upcoming', '2027-03-06'],
+			['needsAction', '2027-03-08'],
+		] as const)("should put a Friday's broken promise in %s on %s", (section, today) => {
+			const scenario = createScenario();
+			scenario.savePromise('2027-03-05');
+			scenario.setToday(today);
+			const context = buildContext({ today, schedule: WEEKDAY_SCHEDULE });
+			expect(buildQueue(scenario.getRecords(), context)[section]).toHaveLength(1);
 		});
 
 		it('should move the decision after the final step', () => {

@@ -53,6 +53,16 @@ describe('buildHistoryFile', () => {
 		);
 	});
 
+	it.each(['pre_due', 'promise_follow_up'] as const)(
+		"should list another invoice's %s message as a plain reminder",
+		(stage) => {
+			const scenario = createScenario({ invoices: buildInvoices({}, {}) });
+			scenario.markSent(stage, { invoiceId: 'invoice-2', includedInvoiceIds: ['invoice-1'] });
+
+			expect(getScenarioText(scenario)).toContain('Mar 2, 2027 Reminder sent');
+		},
+	);
+
 	it('should state the terms of a payment plan', () => {
 		const scenario = createScenario();
 		scenario.savePromise('2027-03-31', { amountMinor: 40_000, interval: 'monthly' });
