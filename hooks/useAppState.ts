@@ -1,6 +1,9 @@
+import { useContext } from 'react';
+
 import { useStore } from 'zustand';
 
 import { useAppStore } from '@/context/AppContext';
+import { ScreenStateContext } from '@/context/ScreenStateContext';
 import type { QueryContext } from '@/domain/context';
 import type { Queue } from '@/domain/followUp/queue';
 import { type AppState, selectQueue } from '@/store/appState';
@@ -8,7 +11,8 @@ import type { RecordCollections, Settings } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
 
 export function useAppState<Value>(selectValue: (state: AppState) => Value): Value {
-	return useStore(useAppStore().state, selectValue);
+	const { state } = useAppStore();
+	return useStore(useContext(ScreenStateContext) ?? state, selectValue);
 }
 
 export function useRecords(): RecordCollections {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ScreenStateProvider } from '@/components/App/ScreenStateProvider';
 import { useNoticeRouting } from '@/components/App/useNoticeRouting';
 import { usePalette } from '@/context/ThemeContext';
 
@@ -14,6 +15,7 @@ export function AppStack(): ReactNode {
 	// No screen is a native modal, because one would cover `ConfirmDialog` on iOS.
 	return (
 		<Stack
+			screenLayout={({ children }) => <ScreenStateProvider>{children}</ScreenStateProvider>}
 			screenOptions={{
 				headerShown: false,
 				animation: isMotionReduced ? 'fade' : 'default',
