@@ -1,6 +1,6 @@
 import type { Config } from 'tailwindcss';
 
-import { COLUMN_MAX_WIDTH, FONT_FAMILIES, PALETTES } from './utils/theme';
+import { COLUMN_MAX_WIDTH, PALETTES } from './utils/theme';
 
 /** `bg-surfaceMuted` reads the CSS variable `--surfaceMuted`, which `ThemeProvider` sets. */
 const colors = Object.fromEntries(
@@ -13,11 +13,9 @@ export default {
 	darkMode: 'class',
 	theme: {
 		colors: { ...colors, transparent: 'transparent' },
-		// `font-bold` selects a family, so it must not also set a weight.
+		// Android ignores the weight of a loaded font, so `AppText` selects a family for each weight.
 		fontWeight: {},
 		extend: {
-			// In `extend`, because the NativeWind preset extends `mono` with a system font.
-			fontFamily: FONT_FAMILIES,
 			borderRadius: { input: '12px', button: '14px', card: '16px', sheet: '24px' },
 			maxWidth: { column: `${COLUMN_MAX_WIDTH}px`, wide: '1120px' },
 		},

@@ -13,6 +13,7 @@ import type { MessageSheetName } from '@/components/Message/messageSheet';
 import { RecipientSheet } from '@/components/Message/RecipientSheet';
 import { SenderSheet } from '@/components/Message/SenderSheet';
 import { useMessageDraft } from '@/components/Message/useMessageDraft';
+import { FrozenContent } from '@/components/ui/FrozenContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useActions } from '@/context/AppContext';
@@ -127,15 +128,18 @@ export function MessagePreview({
 					onLogCall={() => openSheet('call')}
 				/>
 			}>
-			<ScrollContent>
-				<MessageEditor
-					invoiceRecords={invoiceRecords}
-					client={client}
-					draft={draft}
-					onRewrite={(changes) => confirmDiscard(() => draft.rewriteMessage(changes))}
-					onOpenSheet={openSheet}
-				/>
-			</ScrollContent>
+			{/* A save publishes its records one render before `isDone` is set. */}
+			<FrozenContent isFrozen={isBusy}>
+				<ScrollContent>
+					<MessageEditor
+						invoiceRecords={invoiceRecords}
+						client={client}
+						draft={draft}
+						onRewrite={(changes) => confirmDiscard(() => draft.rewriteMessage(changes))}
+						onOpenSheet={openSheet}
+					/>
+				</ScrollContent>
+			</FrozenContent>
 		</Screen>
 	);
 }

@@ -1,24 +1,29 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { clsx } from 'clsx';
-
+import { getMaxNumberFontScale } from '@/components/ui/fontScale';
 import { usePalette } from '@/context/ThemeContext';
-import type { ColorToken } from '@/utils/theme';
+import { type ColorToken, FONT_FAMILIES } from '@/utils/theme';
 
-const VARIANT_CLASSES = {
-	display: 'font-bold text-[34px] leading-[40px] tracking-[-0.5px]',
-	title: 'font-bold text-[26px] leading-[32px] tracking-[-0.3px]',
-	heading: 'font-bold text-[20px] leading-[26px]',
-	subheading: 'font-bold text-[17px] leading-[22px]',
-	label: 'font-semibold text-[16px] leading-[22px]',
-	amount: 'font-bold text-[16px] leading-[22px]',
-	body: 'font-regular text-[16px] leading-[22px]',
-	smallLabel: 'font-semibold text-[14px] leading-[20px]',
-	caption: 'font-medium text-[14px] leading-[20px]',
-	footnote: 'font-regular text-[13px] leading-[18px]',
-	mono: 'font-mono text-[13px] leading-[20px]',
-};
+const { regular, medium, semibold, bold, mono } = FONT_FAMILIES;
+
+const VARIANTS = {
+	display: { fontFamily: bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.5 },
+	title: { fontFamily: bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.3 },
+	heading: { fontFamily: bold, fontSize: 20, lineHeight: 26 },
+	subheading: { fontFamily: bold, fontSize: 17, lineHeight: 22 },
+	label: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
+	amount: { fontFamily: bold, fontSize: 16, lineHeight: 22, fontVariant: ['tabular-nums'] },
+	body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
+	smallLabel: { fontFamily: semibold, fontSize: 14, lineHeight: 20 },
+	caption: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
+	badge: { fontFamily: semibold, fontSize: 13, lineHeight: 20 },
+	footnote: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+	mono: { fontFamily: mono, fontSize: 13, lineHeight: 20 },
+} satisfies Record<string, TextStyle>;
+
+// Not class names, because NativeWind resolves those again for each instance.
+const VARIANT_STYLES = StyleSheet.create(VARIANTS);
 
 /** Headings start large, so they grow less with the system's text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -27,11 +32,10 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 	heading: 1.6,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
-const TABULAR_FIGURES: TextStyle['fontVariant'] = ['tabular-nums'];
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+export type TextVariant = keyof typeof VARIANTS;
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends Omit<TextProps, 'style'> {
 	variant?: TextVariant;
 	color?: ColorToken;
 }
@@ -39,16 +43,17 @@ interface AppTextProps extends TextProps {
 export function AppText({
 	variant = 'body',
 	color = 'text',
-	className,
 	...textProps
 }: AppTextProps): ReactNode {
 	const palette = usePalette();
-	const fontVariant = variant === 'amount' ? TABULAR_FIGURES : undefined;
+	const maxFontScale = Math.min(
+		MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE,
+		getMaxNumberFontScale(textProps.children, VARIANTS[variant].fontSize),
+	);
 	return (
 		<Text
-			className={clsx(VARIANT_CLASSES[variant], className)}
-			style={{ color: palette[color], fontVariant }}
-			maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+			style={[VARIANT_STYLES[variant], { color: palette[color] }]}
+			maxFontSizeMultiplier={maxFontScale}
 			{...textProps}
 		/>
 	);
