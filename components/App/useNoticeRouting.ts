@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
-import { router, useNavigationContainerRef, usePathname } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 
 import { useAppStore, useServices } from '@/context/AppContext';
 import { useCloseDialog } from '@/context/DialogContext';
@@ -37,18 +37,17 @@ export function useNoticeRouting(): void {
 	const { state } = useAppStore();
 	const { showToast } = useToast();
 	const closeDialog = useCloseDialog();
-	const pathname = usePathname();
 	const navigationRef = useNavigationContainerRef();
 
 	const handleTap = useEffectEvent((invoiceId: string) => {
 		closeDialog();
 		Keyboard.dismiss();
+		// Expo Router nests the app's stack in its one root route.
+		const routes = navigationRef.current?.getRootState()?.routes[0]?.state?.routes ?? [];
 		if (findInvoice(state.getState().records, invoiceId)) {
-			// Expo Router nests the app's stack in its one root route.
-			const stackState = navigationRef.current?.getRootState()?.routes[0]?.state;
-			showInvoice(invoiceId, stackState?.routes ?? []);
+			showInvoice(invoiceId, routes);
 		} else {
-			if (pathname !== '/') returnToQueue();
+			if (routes.length > 1) returnToQueue();
 			showToast({ kind: 'info', message: 'Invoice no longer exists' });
 		}
 	});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { getMaxNumberFontScale } from '@/components/ui/fontScale';
@@ -40,7 +40,7 @@ interface AppTextProps extends Omit<TextProps, 'style'> {
 	color?: ColorToken;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
 	variant = 'body',
 	color = 'text',
 	...textProps
@@ -57,4 +57,4 @@ export function AppText({
 			{...textProps}
 		/>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or the text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
 	const palette = usePalette();
 	return <MaterialCommunityIcons name={name} size={size} color={palette[color]} aria-hidden />;
-}
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FrozenContent } from '@/components/ui/FrozenContent';
 import { ToastView } from '@/components/ui/ToastView';
 import { TouchGuard } from '@/components/ui/TouchGuard';
 import { FooterContext } from '@/context/FooterContext';
@@ -21,7 +22,7 @@ interface ScreenProps {
 	floatingButton?: ReactNode;
 	/** Shows the toast below the header, when the bottom of the content must stay uncovered. */
 	isToastAtTop?: boolean;
-	/** An open `Sheet`. It covers the screen and hides it from screen readers. */
+	/** An open `Sheet`. The screen below it stops rendering and is hidden from screen readers. */
 	sheet?: ReactNode;
 }
 
@@ -40,6 +41,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
+	const isCovered = !!sheet;
 	const keyboardOffset = { opened: insets.bottom };
 
 	return (
@@ -48,14 +50,18 @@ export function Screen({
 				className='flex-1'
 				style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
 				collapsable={false}
-				aria-hidden={!!sheet}>
-				<View className='w-full max-w-wide self-center'>{header}</View>
+				aria-hidden={isCovered}>
+				<View className='w-full max-w-wide self-center'>
+					<FrozenContent isFrozen={isCovered}>{header}</FrozenContent>
+				</View>
 				<TouchGuard
-					contentKey={sheet ? COVERED_KEY : undefined}
+					contentKey={isCovered ? COVERED_KEY : undefined}
 					isBlockingOnMount={false}
 					className='w-full max-w-wide flex-1 self-center'>
-					<FooterContext value={footer ? footerHeight : 0}>{children}</FooterContext>
-					{!sheet && isToastAtTop && (
+					<FooterContext value={footer ? footerHeight : 0}>
+						<FrozenContent isFrozen={isCovered}>{children}</FrozenContent>
+					</FooterContext>
+					{!isCovered && isToastAtTop && (
 						<View style={[styles.floatingLayer, { top: 0 }]}>
 							<ToastView />
 						</View>
@@ -63,7 +69,7 @@ export function Screen({
 					<KeyboardStickyView
 						offset={keyboardOffset}
 						style={[styles.floatingLayer, { bottom: footer ? 0 : insets.bottom }]}>
-						{!sheet && !isToastAtTop && <ToastView />}
+						{!isCovered && !isToastAtTop && <ToastView />}
 						{floatingButton}
 					</KeyboardStickyView>
 				</TouchGuard>
@@ -73,18 +79,18 @@ export function Screen({
 							className='border-t border-border bg-background'
 							style={{ paddingBottom: insets.bottom }}>
 							<TouchGuard
-								contentKey={sheet ? COVERED_KEY : footerKey}
+								contentKey={isCovered ? COVERED_KEY : footerKey}
 								isBlockingOnMount={isFooterGuardedOnMount}
 								className='w-full max-w-column gap-2 self-center px-4 py-3'
 								onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-								{footer}
+								<FrozenContent isFrozen={isCovered}>{footer}</FrozenContent>
 							</TouchGuard>
 						</View>
 					</KeyboardStickyView>
 				)}
 			</View>
 			{sheet}
-			{!!sheet && (
+			{isCovered && (
 				<View style={[styles.floatingLayer, { top: insets.top }]}>
 					<ToastView />
 				</View>
