@@ -23,7 +23,7 @@ function renderIdentifier(label: string, value: string): ReactNode {
 			<AppText variant='footnote' color='textMuted'>
 				{label}
 			</AppText>
-			<AppText variant='smallLabel' selectable className='max-w-full'>
+			<AppText variant='badge' selectable className='max-w-full'>
 				{value}
 			</AppText>
 		</SpreadRow>

@@ -60,7 +60,7 @@ export function StepTimeline({ steps }: StepTimelineProps): ReactNode {
 				aria-label={`Step ${step.step}, ${label}, ${stateText}${isLocked ? ', part of Pro' : ''}`}
 				className={clsx('grow', isCompact ? 'basis-2/5' : 'basis-0')}>
 				<View className={clsx('mb-1 h-1 rounded-full', BAR_CLASSES[step.state])} />
-				<AppText variant='smallLabel'>
+				<AppText variant='badge'>
 					{label} {isLocked && <Icon name='lock-outline' size={13} color='textMuted' />}
 				</AppText>
 				<AppText variant='footnote' color='textMuted'>

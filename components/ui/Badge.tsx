@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
 			className='max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-[3px]'
 			style={{ backgroundColor: palette[background] }}>
 			{icon && <Icon name={icon} size={15} color={foreground} />}
-			<AppText variant='smallLabel' color={foreground} className='shrink'>
+			<AppText variant='badge' color={foreground} className='shrink'>
 				{label}
 			</AppText>
 		</View>
