@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClient, buildPayment } from '@/__tests__/support/builders';
+import { buildClient, buildPayment, buildPromise } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressMenuItem } from '@/__tests__/support/interactions';
 import { buildPaidInvoices } from '@/__tests__/support/paidInvoices';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
-import { buildInvoices } from '@/__tests__/support/scenario';
+import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
 import {
 	getButton,
 	getFieldMessage,
@@ -52,6 +52,37 @@ describe('Client Detail', () => {
 		await pressButton('Acme Studio');
 
 		expect(getListedNumbers()).toEqual(['INV-1', 'INV-3']);
+	});
+
+	describe('invoice rows', () => {
+		const now = '2027-03-21';
+
+		it.each([
+			['2027-03-25', 'Promised · Mar 25'],
+			['2027-03-20', 'Promise broken'],
+		])('should show a promise for %s as %j', async (promisedDate, expectedText) => {
+			const promises = [buildPromise({ promisedDate })];
+
+			await renderClient({ invoices: buildInvoices({}), promises, now });
+
+			expect(screen.getByText(expectedText)).toBeOnTheScreen();
+		});
+
+		it('should show a dispute', async () => {
+			const { invoices } = createScenario().pauseInvoice('2027-03-25', { reason: 'disputed' }).after;
+
+			await renderClient({ invoices, now });
+
+			expect(screen.getByText('Disputed')).toBeOnTheScreen();
+		});
+
+		it('should not show the broken promise of an archived invoice', async () => {
+			const promises = [buildPromise({ promisedDate: '2027-03-20', state: 'broken' })];
+
+			await renderClient({ invoices: buildInvoices({ status: 'archived' }), promises, now });
+
+			expect(screen.queryByText('Promise broken')).toBeNull();
+		});
 	});
 
 	describe('editing', () => {

@@ -7,6 +7,8 @@ import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { ClientMenuSheet } from '@/components/Clients/ClientMenuSheet';
 import { ClientOverview } from '@/components/Clients/ClientOverview';
 import { ClientSheet } from '@/components/Clients/ClientSheet';
+import { ClientActions } from '@/components/Clients/ClientActions';
+import { useLayout } from '@/hooks/useLayout';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -21,26 +23,21 @@ interface ClientDetailScreenProps {
 
 export function ClientDetailScreen({ clientId }: ClientDetailScreenProps): ReactNode {
 	const records = useRecords();
-	const openInvoiceForm = useOpenInvoiceForm();
+	const { isTablet } = useLayout();
 	const [sheetName, setSheetName] = useState<'edit' | 'menu'>();
 	const client = findClient(records, clientId);
 	if (!client) return <NotFoundScreen subject='client' />;
 
-	const hasBalance = getClientInvoices(records, clientId).some(({ status }) => status === 'active');
 	const sheetProps = { client, onClose: (): void => setSheetName(undefined) };
 	const sheets = {
 		edit: <ClientSheet {...sheetProps} />,
 		menu: <ClientMenuSheet {...sheetProps} />,
 	};
 
-	function handleLogPayment(): void {
-		router.navigate({ pathname: '/clients/[id]/payment', params: { id: clientId } });
-	}
-
 	return (
 		<Screen
 			header={
-				<ScreenHeader title='Client'>
+				<ScreenHeader title={client.name}>
 					<IconButton icon='pencil-outline' label='Edit' onPress={() => setSheetName('edit')} />
 					<IconButton
 						icon='dots-vertical'
@@ -49,25 +46,7 @@ export function ClientDetailScreen({ clientId }: ClientDetailScreenProps): React
 					/>
 				</ScreenHeader>
 			}
-			footer={
-				<View className='flex-row gap-2'>
-					<Button
-						label='Add invoice'
-						icon='plus'
-						variant={hasBalance ? 'secondary' : 'primary'}
-						className='flex-1'
-						onPress={() => openInvoiceForm(clientId)}
-					/>
-					{hasBalance && (
-						<Button
-							label='Log payment'
-							icon='cash-plus'
-							className='flex-1'
-							onPress={handleLogPayment}
-						/>
-					)}
-				</View>
-			}
+			footer={!isTablet && <ClientActions clientId={clientId} />}
 			sheet={sheetName && sheets[sheetName]}>
 			<ClientOverview client={client} onEdit={() => setSheetName('edit')} />
 		</Screen>

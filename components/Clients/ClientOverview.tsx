@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ClientInsights } from '@/components/Clients/ClientInsights';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ClientActions } from '@/components/Clients/ClientActions';
+import { PaymentHistoryCard } from '@/components/Clients/PaymentHistoryCard';
 import { ContactCard } from '@/components/Clients/ContactCard';
 import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
 import { TotalsCard } from '@/components/Invoice/TotalsCard';
@@ -30,9 +33,9 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 
 	const summary = (
 		<>
-			<ContactCard client={client} onEdit={onEdit} />
 			<TotalsCard totals={getCurrencyTotals(getActiveBalances(records, client.id, today))} />
-			{invoices.length > 0 && <ClientInsights clientId={client.id} />}
+			<PaymentHistoryCard clientId={client.id} />
+<ContactCard client={client} onEdit={onEdit} />
 		</>
 	);
 
@@ -40,7 +43,7 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 		<View className='flex-1 flex-row'>
 			{isTablet && (
 				<View className='flex-1'>
-					<ScrollContent>{summary}</ScrollContent>
+					<ScrollContent>{summary}<ClientActions clientId={client.id} /></ScrollContent>
 				</View>
 			)}
 			<InvoiceRows
@@ -55,7 +58,7 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 						/>
 					</>
 				}
-				emptyState={<AppText color='textMuted'>Add their first invoice to follow it here.</AppText>}
+				emptyState={<RowGroup><ListRow icon='file-document-outline' title='No invoices yet' subtitle='Add their first invoice to follow it here.' /></RowGroup>}
 			/>
 		</View>
 	);

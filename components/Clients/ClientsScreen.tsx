@@ -1,5 +1,6 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { ClientRow } from '@/components/Clients/ClientRow';
 import { ClientSheet } from '@/components/Clients/ClientSheet';
 import { Button } from '@/components/ui/Button';
@@ -9,16 +10,30 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { buildClientSummaries } from '@/domain/clients/clientSummaries';
+import { buildClientSummaries, type ClientSummary } from '@/domain/clients/clientSummaries';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 
 export function ClientsScreen(): ReactNode {
 	const records = useRecords();
-	const { today } = useQueryContext();
+	const { today, formatter } = useQueryContext();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const summaries = useMemo(() => buildClientSummaries(records, today), [records, today]);
 	const hasClients = summaries.length > 0;
 	const handleAdd = (): void => setIsSheetOpen(true);
+
+	function renderRow(summary: ClientSummary): ReactElement {
+		const { client, invoiceCount, overdueCount, totals } = summary;
+		return (
+			<GroupedRow isFirst={summary === summaries[0]} isLast={summary === summaries.at(-1)}>
+				<ClientRow
+					client={client}
+					detail={invoiceCount > 0 ? formatter.formatCount(invoiceCount, 'invoice') : 'No invoices'}
+					warning={overdueCount > 0 ? `${formatter.formatNumber(overdueCount)} overdue` : undefined}
+					totals={totals}
+				/>
+			</GroupedRow>
+		);
+	}
 
 	return (
 		<Screen
@@ -29,7 +44,7 @@ export function ClientsScreen(): ReactNode {
 				<VirtualList
 					items={summaries}
 					getKey={({ client }) => client.id}
-					renderRow={(summary) => <ClientRow summary={summary} />}
+					renderRow={renderRow}
 				/>
 			) : (
 				<ScrollContent>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ContactLink } from '@/components/Clients/ContactLink';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Client } from '@/types/records';
@@ -13,35 +13,23 @@ interface ContactCardProps {
 	onEdit: () => void;
 }
 
-function renderDetail(icon: IconName, text: string | undefined): ReactNode {
-	if (!text) return null;
-	return (
-		<View className='flex-row gap-2.5'>
-			<Icon name={icon} size={18} color='textMuted' />
-			<AppText variant='caption' className='flex-1' selectable>
-				{text}
-			</AppText>
-		</View>
-	);
-}
-
 export function ContactCard({ client, onEdit }: ContactCardProps): ReactNode {
-	const { name, greetingName, email, phone, contactNote } = client;
+	const { email, phone, contactNote } = client;
 	return (
-		<Card className='gap-2 p-4'>
-			<AppText variant='heading'>{name}</AppText>
-			{renderDetail('hand-wave-outline', greetingName)}
+		<RowGroup>
 			{!!email && <ContactLink channel='email' address={email} />}
 			{!!phone && <ContactLink channel='call' address={phone} />}
-			{renderDetail('note-text-outline', contactNote)}
 			{!email && !phone && (
-				<TextButton
-					label='Add email or phone'
-					icon='plus'
-					className='-my-2.5 self-start'
-					onPress={onEdit}
-				/>
+				<TextButton label='Add email or phone' icon='plus' className='self-start' onPress={onEdit} />
 			)}
-		</Card>
+			{!!contactNote && (
+				<View className='flex-row gap-2.5 py-3'>
+					<Icon name='note-text-outline' size={18} color='textMuted' />
+					<AppText variant='caption' className='flex-1' selectable>
+						{contactNote}
+					</AppText>
+				</View>
+			)}
+		</RowGroup>
 	);
 }

@@ -47,7 +47,7 @@ export function ContactLink({ channel, address }: ContactLinkProps): ReactNode {
 			aria-label={`${label} ${address}`}
 			onPress={() => runTask(openApp)}
 			onLongPress={handleCopy}
-			className='-my-1 min-h-11 flex-row items-center gap-2.5 active:opacity-50'>
+			className='min-h-11 flex-row items-center gap-2.5 py-2 active:opacity-50'>
 			<Icon name={icon} size={18} color='info' />
 			<AppText variant='caption' color='info' className='flex-1'>
 				{address}

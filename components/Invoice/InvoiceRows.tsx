@@ -1,10 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { QueryContext } from '@/domain/context';
+import { findActivePause, PAUSE_REASON_LABELS } from '@/domain/followUp/pauseState';
+import { findUnpaidPromise } from '@/domain/promises/promiseState';
+import { joinDetails } from '@/utils/text';
+import type { Tone } from '@/utils/theme';
+import { Badge } from '@/components/ui/Badge';
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
-import { getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import { getClient, type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import type { Invoice } from '@/types/records';
 
@@ -16,26 +22,47 @@ interface InvoiceRowsProps {
 	emptyState?: ReactElement;
 }
 
+/** Describes the pause or the unpaid promise of an active invoice. */
+function findInvoiceBadge(
+	invoiceRecords: InvoiceRecords,
+	{ today, formatter }: QueryContext,
+): { label: string; tone: Tone } | undefined {
+	if (invoiceRecords.invoice.status !== 'active') return undefined;
+
+	const pause = findActivePause(invoiceRecords.invoice, today);
+	if (pause) return { label: PAUSE_REASON_LABELS[pause.reason], tone: 'neutral' };
+
+	const promise = findUnpaidPromise(invoiceRecords);
+	if (!promise) return undefined;
+	if (promise.state === 'broken') return { label: 'Promise broken', tone: 'danger' };
+
+	const date = formatter.formatShortDate(promise.promisedDate);
+	return { label: joinDetails(promise.plan ? 'Plan' : 'Promised', date), tone: 'success' };
+}
+
 export function InvoiceRows({
 	invoices,
 	isClientHidden,
 	...listProps
 }: InvoiceRowsProps): ReactNode {
 	const records = useRecords();
-	const { today } = useQueryContext();
+	const context = useQueryContext();
+
+	function renderRow(invoice: Invoice): ReactElement {
+		const invoiceRecords = joinInvoiceRecords(records, invoice);
+		const badge = findInvoiceBadge(invoiceRecords, context);
+		return (
+			<GroupedRow isFirst={invoice === invoices[0]} isLast={invoice === invoices.at(-1)}>
+				<InvoiceRow
+					balance={getInvoiceBalance(invoiceRecords, context.today)}
+					clientName={isClientHidden ? undefined : getClient(records, invoice.clientId).name}
+					badge={badge && <Badge {...badge} />}
+				/>
+			</GroupedRow>
+		);
+	}
+
 	return (
-		<VirtualList
-			items={invoices}
-			getKey={(invoice) => invoice.id}
-			renderRow={(invoice) => (
-				<GroupedRow isFirst={invoice === invoices[0]} isLast={invoice === invoices.at(-1)}>
-					<InvoiceRow
-						balance={getInvoiceBalance(joinInvoiceRecords(records, invoice), today)}
-						clientName={isClientHidden ? undefined : getClient(records, invoice.clientId).name}
-					/>
-				</GroupedRow>
-			)}
-			{...listProps}
-		/>
+		<VirtualList items={invoices} getKey={(invoice) => invoice.id} renderRow={renderRow} {...listProps} />
 	);
 }

@@ -1,44 +1,53 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { router } from 'expo-router';
-
-import { AmountBar } from '@/components/Reports/AmountBar';
+import { AgingBar } from '@/components/Reports/AgingBar';
+import { AgingRow } from '@/components/Reports/AgingRow';
+import { StatisticGrid } from '@/components/Reports/StatisticGrid';
 import { Card } from '@/components/ui/Card';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { AgingBucketId } from '@/domain/reports/aging';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import type { CurrencyReport } from '@/domain/reports/reports';
-import type { ColorToken } from '@/utils/theme';
+import { useFormatter } from '@/hooks/useAppState';
 
 interface AgingCardProps {
 	report: CurrencyReport;
 }
 
-export const BUCKET_COLORS: Record<AgingBucketId, ColorToken> = {
-	'not-due': 'success',
-	'1-7': 'accent',
-	'8-30': 'warning',
-	'31-60': 'danger',
-	'61-plus': 'danger',
-};
-
 export function AgingCard({ report }: AgingCardProps): ReactNode {
-	function openBucket(bucket: AgingBucketId): void {
-		router.navigate({ pathname: '/reports/aging', params: { currency: report.currency, bucket } });
-	}
+	const { currency, outstandingMinor, overdueMinor, agingBuckets } = report;
+	const { formatMoney } = useFormatter();
 
-	return (
-		<Card className='px-4 pb-3 pt-1'>
-			<SectionHeader title='How late' />
-			{report.agingBuckets.map(({ id, label, outstandingMinor }) => (
-				<AmountBar
-					key={id}
-					label={label}
-					amountMinor={outstandingMinor}
-					total={report}
-					color={BUCKET_COLORS[id]}
-					onPress={outstandingMinor > 0 ? () => openBucket(id) : undefined}
+	if (outstandingMinor === 0) {
+		return (
+			<RowGroup>
+				<ListRow
+					icon='check-all'
+					tone='success'
+					title='Nothing outstanding'
+					subtitle={`No active invoices in ${currency}`}
 				/>
-			))}
+			</RowGroup>
+		);
+	}
+	return (
+		<Card className='gap-3 px-4 pt-3.5'>
+			<StatisticGrid
+				statistics={[
+					{ label: 'Outstanding', value: formatMoney(outstandingMinor, currency) },
+					{
+						label: 'Overdue',
+						value: formatMoney(overdueMinor, currency),
+						color: overdueMinor > 0 ? 'danger' : 'text',
+					},
+				]}
+			/>
+			<AgingBar key={currency} buckets={agingBuckets} />
+			<View>
+				{agingBuckets.map((bucket) => (
+					<AgingRow key={bucket.id} bucket={bucket} currency={currency} />
+				))}
+			</View>
 		</Card>
 	);
 }

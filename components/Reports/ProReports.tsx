@@ -1,20 +1,26 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { AgingCard } from '@/components/Reports/AgingCard';
-import { CollectedCard } from '@/components/Reports/CollectedCard';
-import { ForecastCard } from '@/components/Reports/ForecastCard';
-import { StatisticCards } from '@/components/Reports/StatisticCards';
+import { CollectedSection } from '@/components/Reports/CollectedSection';
+import { DebtorsSection } from '@/components/Reports/DebtorsSection';
+import { ForecastSection } from '@/components/Reports/ForecastSection';
+import { PaymentHistorySection } from '@/components/Reports/PaymentHistorySection';
+import { ReportIllustration } from '@/components/Reports/ReportIllustration';
+import { WriteOffSection } from '@/components/Reports/WriteOffSection';
 import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ReportSection } from '@/components/Reports/ReportSection';
 import { buildReports } from '@/domain/reports/reports';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';
 
 export function ProReports(): ReactNode {
 	const records = useRecords();
-	const { today, formatter } = useQueryContext();
+	const { today } = useQueryContext();
+	const { isTablet } = useLayout();
 	const openInvoiceForm = useOpenInvoiceForm();
 	const [selectedCurrency, setSelectedCurrency] = useState<string>();
 	const reports = useMemo(() => buildReports(records, today), [records, today]);
@@ -24,22 +30,23 @@ export function ProReports(): ReactNode {
 		return (
 			<ScrollContent>
 				<EmptyState
-					icon='chart-box-outline'
+					illustration={<ReportIllustration />}
 					title='Nothing to report yet'
 					message='Reports fill in as you add invoices and log payments.'>
-					<Button label='Add invoice' icon='plus' onPress={openInvoiceForm} />
+					<Button label='Add invoice' icon='plus' onPress={() => openInvoiceForm()} />
 				</EmptyState>
 			</ScrollContent>
 		);
 	}
 
-	const { formatMoney, formatNumber } = formatter;
-	const { currency, outstandingMinor, overdueMinor, keptCount, brokenCount } = report;
+	const { currency, writeOffTotals } = report;
+	const hasBalance = report.outstandingMinor > 0;
+	const agingCard = <AgingCard report={report} />;
 	return (
 		<ScrollContent
 			header={
 				reports.length > 1 && (
-					<ChoiceChips
+					<SegmentedControl
 						label='Currency'
 						choices={reports.map((choice) => ({ value: choice.currency, label: choice.currency }))}
 						value={currency}
@@ -49,27 +56,17 @@ export function ProReports(): ReactNode {
 			}
 			secondColumn={
 				<>
-					{outstandingMinor > 0 && <ForecastCard report={report} />}
-					<StatisticCards
-						statistics={[
-							{ label: 'Promises kept', value: formatNumber(keptCount), color: 'success' },
-							{ label: 'Promises broken', value: formatNumber(brokenCount), color: 'danger' },
-						]}
-					/>
+					{hasBalance && <DebtorsSection debtors={report.topDebtors} currency={currency} />}
+					{hasBalance && <ForecastSection forecast={report.forecast} currency={currency} />}
+					<PaymentHistorySection report={report} />
+					{writeOffTotals.length > 0 && (
+						<WriteOffSection totals={writeOffTotals} currency={currency} />
+					)}
 				</>
 			}>
-			<StatisticCards
-				statistics={[
-					{ label: 'Outstanding', value: formatMoney(outstandingMinor, currency) },
-					{
-						label: 'Overdue',
-						value: formatMoney(overdueMinor, currency),
-						color: overdueMinor > 0 ? 'danger' : 'text',
-					},
-				]}
-			/>
-			<AgingCard report={report} />
-			<CollectedCard report={report} />
+			{/* On a tablet, the title aligns the card with the second column's. */}
+			{isTablet ? <ReportSection title='How late'>{agingCard}</ReportSection> : agingCard}
+			<CollectedSection months={report.collectedMonths} currency={currency} />
 		</ScrollContent>
 	);
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clsx } from 'clsx';
+
 import { AppText } from '@/components/ui/AppText';
 import type { ColorToken } from '@/utils/theme';
 
@@ -13,8 +15,12 @@ export interface StatisticProps {
 
 export function Statistic({ label, value, color, className }: StatisticProps): ReactNode {
 	return (
-		<View accessible role='group' aria-label={`${label}: ${value}`} className={className}>
-			<AppText variant='caption' color='textMuted'>
+		<View
+			accessible
+			role='group'
+			aria-label={`${label}: ${value}`}
+			className={clsx('max-w-full', className)}>
+			<AppText variant='footnote' color='textMuted'>
 				{label}
 			</AppText>
 			<AppText variant='heading' color={color}>

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { STATUS_LABELS } from '@/components/Invoice/invoiceAppearance';
 import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
 import { AppText } from '@/components/ui/AppText';
-import { type Choice, ChoiceChips } from '@/components/ui/ChoiceChips';
+import type { Choice } from '@/components/ui/ChoiceChips';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,7 +53,7 @@ export function SearchScreen(): ReactNode {
 						)
 					}
 				/>
-				<ChoiceChips
+				<SegmentedControl
 					label='Status'
 					choices={FILTER_CHOICES}
 					value={statusFilter}

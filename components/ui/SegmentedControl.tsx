@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
+import type { ColorScheme, ColorToken } from '@/utils/theme';
 import { AppText } from '@/components/ui/AppText';
 import type { Choice } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { usePalette } from '@/context/ThemeContext';
+import { usePalette, useThemeScheme } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 
 interface SegmentedControlProps<Value> {
@@ -18,6 +19,12 @@ interface SegmentedControlProps<Value> {
 	onChange: (value: Value) => void;
 }
 
+/** The selected segment is lighter than the track in both themes. */
+const FILL_COLORS: Record<ColorScheme, { track: ColorToken; selected: ColorToken }> = {
+	light: { track: 'surfaceMuted', selected: 'surface' },
+	dark: { track: 'summary', selected: 'surfaceMuted' },
+};
+
 /** The segments share one line, or take two to a line with large text. */
 export function SegmentedControl<Value>({
 	label,
@@ -26,15 +33,16 @@ export function SegmentedControl<Value>({
 	onChange,
 }: SegmentedControlProps<Value>): ReactNode {
 	const palette = usePalette();
+	const { track, selected } = FILL_COLORS[useThemeScheme()];
 	const { isCompact, isTextLarge } = useLayout();
 	// The fill alone has too little contrast with the track to show the selection.
-	const selectedStyle = { backgroundColor: palette.surface, borderColor: palette.borderStrong };
+	const selectedStyle = { backgroundColor: palette[selected], borderColor: palette.borderStrong };
 
 	return (
 		<View
 			role='radiogroup'
 			aria-label={label}
-			className='flex-row flex-wrap rounded-button bg-surfaceMuted px-[3px]'>
+			className='flex-row flex-wrap rounded-button px-[3px]' style={{ backgroundColor: palette[track] }}>
 			{choices.map((choice) => (
 				<Touchable
 					key={choice.label}

@@ -6,7 +6,7 @@ import { removeAccents } from '@/utils/text';
 
 export type StatusFilter = InvoiceStatus | 'all';
 
-/** Letters and punctuation that Unicode decomposition does not reduce to what people type. */
+/** Letters that Unicode decomposition does not reduce to what people type. */
 const PLAIN_SPELLINGS: Record<string, string> = {
 	ß: 'ss',
 	æ: 'ae',
@@ -16,9 +16,15 @@ const PLAIN_SPELLINGS: Record<string, string> = {
 	đ: 'd',
 	ı: 'i',
 	ς: 'σ',
-	'’': "'",
 };
 const SPECIAL_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
+
+/** Includes the modifier characters that keyboards offer as apostrophes. */
+const PUNCTUATION = /[\p{P}`´ʼ]/gu;
+
+function removePunctuation(text: string): string {
+	return text.replace(PUNCTUATION, '');
+}
 
 function toSearchText(text: string): string {
 	return removeAccents(text.toLowerCase()).replace(
@@ -27,18 +33,22 @@ function toSearchText(text: string): string {
 	);
 }
 
+/** Holds every field twice: as it is written, and without punctuation. */
 function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): string {
 	const { payments, promises, events } = joinInvoiceRecords(records, invoice);
-	const texts = [
-		getClient(records, invoice.clientId).name,
-		invoice.number,
+	const client = getClient(records, invoice.clientId);
+	const fields = [
+		client.name,
+ client.contactNote,
+ invoice.number.replaceAll(' ', ''),
 		invoice.reference,
 		invoice.notes,
 		invoice.pause?.note,
 		...[...payments, ...promises].map(({ note }) => note),
 		...events.map(({ summary }) => summary),
 	];
-	return toSearchText(texts.join('\n'));
+	const text = toSearchText(fields.filter(Boolean).join('\n'));
+	return `${removePunctuation(text)}\n${text}`;
 }
 
 const getSearchIndex = memoizeByReference((records: RecordCollections) =>
@@ -48,13 +58,16 @@ const getSearchIndex = memoizeByReference((records: RecordCollections) =>
 	})),
 );
 
-/** Returns the invoices whose client, number and notes contain every word of `query`. */
+/**
+ * Returns the invoices whose client, number and notes contain every word of `query`.
+ * Case, accents and punctuation are ignored, unless a word is only punctuation, such as `&`.
+ */
 export function searchInvoices(
 	records: RecordCollections,
 	query: string,
 	statusFilter: StatusFilter,
 ): Invoice[] {
-	const words = toSearchText(query).split(/\s+/).filter(Boolean);
+	const words = toSearchText(query).split(/\s+/).filter(Boolean).map((word) => removePunctuation(word) || word);
 	return getSearchIndex(records)
 		.filter(({ invoice }) => statusFilter === 'all' || invoice.status === statusFilter)
 		.filter(({ text }) => words.every((word) => text.includes(word)))

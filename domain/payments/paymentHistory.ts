@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit/math';
+import { medianBy } from 'es-toolkit/math';
 
 import { getOutstandingMinor, isBadDebt } from '@/domain/invoices/balance';
 import { countPromiseOutcomes, type PromiseCounts } from '@/domain/promises/promiseOutcomes';
@@ -7,7 +7,7 @@ import {
 	type InvoiceRecords,
 	joinInvoiceRecords,
 } from '@/domain/records/recordIndex';
-import type { IsoDate, RecordCollections } from '@/types/records';
+import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { countDaysBetween } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 import type { Formatter } from '@/utils/formatter';
@@ -21,6 +21,12 @@ export interface PaymentHistory extends PromiseCounts {
 	medianDaysLate?: number;
 }
 
+interface PaymentDelay {
+	invoice: Invoice;
+	/** Negative when early. */
+	daysLate: number;
+}
+
 /** Returns the date of the payment that settled the invoice, if it is settled and the date is known. */
 export function findPaidDate(invoiceRecords: InvoiceRecords): IsoDate | undefined {
 	const { payments } = invoiceRecords;
@@ -31,21 +37,32 @@ export function findPaidDate(invoiceRecords: InvoiceRecords): IsoDate | undefine
 	return findLatest(datedPayments, (payment) => payment.date)?.date;
 }
 
+/** Returns one delay per invoice that was paid in full on a known date. */
+export function getPaymentDelays(invoices: readonly InvoiceRecords[]): PaymentDelay[] {
+	const delays: PaymentDelay[] = [];
+	for (const invoiceRecords of invoices) {
+		const { invoice } = invoiceRecords;
+		const paidDate = findPaidDate(invoiceRecords);
+		if (paidDate) delays.push({ invoice, daysLate: countDaysBetween(invoice.dueDate, paidDate) });
+	}
+	return delays;
+}
+
+/** Returns undefined for fewer than MIN_PAID_INVOICE_COUNT `delays`. */
+export function findMedianDaysLate(delays: readonly PaymentDelay[]): number | undefined {
+	if (delays.length < MIN_PAID_INVOICE_COUNT) return undefined;
+	return Math.round(medianBy(delays, ({ daysLate }) => daysLate));
+}
+
 export function getPaymentHistory(records: RecordCollections, clientId: string): PaymentHistory {
 	const invoices = getClientInvoices(records, clientId).map((invoice) =>
 		joinInvoiceRecords(records, invoice),
 	);
-	const daysLate: number[] = [];
-	for (const invoiceRecords of invoices) {
-		const paidDate = findPaidDate(invoiceRecords);
-		if (paidDate) daysLate.push(countDaysBetween(invoiceRecords.invoice.dueDate, paidDate));
-	}
-
-	const hasEnoughHistory = daysLate.length >= MIN_PAID_INVOICE_COUNT;
+	const delays = getPaymentDelays(invoices);
 	return {
 		...countPromiseOutcomes(invoices),
-		paidInvoiceCount: daysLate.length,
-		medianDaysLate: hasEnoughHistory ? Math.round(median(daysLate)) : undefined,
+		paidInvoiceCount: delays.length,
+		medianDaysLate: findMedianDaysLate(delays),
 	};
 }
 

@@ -2,18 +2,19 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import { memoize } from 'es-toolkit/function';
 
+import { type Debtor, getTopDebtors } from '@/domain/reports/debtors';
 import {
 	compareCurrencyTotals,
 	type CurrencyTotal,
 	getCurrencyTotal,
 	getInvoiceBalance,
 } from '@/domain/invoices/balance';
-import { getPaymentHistory } from '@/domain/payments/paymentHistory';
+import { findMedianDaysLate, getPaymentDelays } from '@/domain/payments/paymentHistory';
 import { countPromiseOutcomes, type PromiseCounts } from '@/domain/promises/promiseOutcomes';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { type AgingBucket, buildAgingBuckets } from '@/domain/reports/aging';
 import { buildForecast, type Forecast } from '@/domain/reports/forecast';
-import type { IsoDate, Payment, RecordCollections } from '@/types/records';
+import type { IsoDate, Payment, RecordCollections, WriteOff } from '@/types/records';
 import { toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
 import { sumAmounts } from '@/utils/money';
@@ -25,13 +26,18 @@ export interface CollectedMonth {
 	amountMinor: number;
 }
 
-/** The totals, aging and forecast count active invoices. The rest counts all invoices. */
+export type WriteOffTotal = Pick<WriteOff, 'reason' | 'amountMinor'>;
+
+/** The totals, aging, debtors and forecast count active invoices. The rest counts all invoices. */
 export interface CurrencyReport extends CurrencyTotal, PromiseCounts {
 	agingBuckets: AgingBucket[];
 	/** The last six calendar months, ending with the current one. */
 	collectedMonths: CollectedMonth[];
-	/** Discounts, credits and bad debts of any date. */
-	writtenOffMinor: number;
+	topDebtors: Debtor[];
+	/** Of all clients. Undefined until enough invoices are paid. */
+	medianDaysLate?: number;
+	/** Of any date: one per reason that occurs, largest first. */
+	writeOffTotals: WriteOffTotal[];
 	forecast: Forecast;
 }
 
@@ -49,25 +55,37 @@ function getCollectedMonths(payments: Payment[], today: IsoDate): CollectedMonth
 	});
 }
 
+function getWriteOffTotals(writeOffs: WriteOff[]): WriteOffTotal[] {
+	return [...groupByKey(writeOffs, ({ reason }) => reason)]
+		.map(([reason, group]) => ({ reason, amountMinor: sumAmounts(group) }))
+		.sort((first, second) => second.amountMinor - first.amountMinor);
+}
+
 /** Returns one report per currency, in the order of the Queue's totals. */
 export function buildReports(records: RecordCollections, today: IsoDate): CurrencyReport[] {
-	const getMedianDaysLate = memoize(
-		(clientId: string) => getPaymentHistory(records, clientId).medianDaysLate ?? 0,
+	const joinedInvoices = records.invoices.map((invoice) => joinInvoiceRecords(records, invoice));
+	const delays = getPaymentDelays(joinedInvoices);
+	const delaysByCurrency = groupByKey(delays, ({ invoice }) => invoice.currency);
+	const delaysByClientId = groupByKey(delays, ({ invoice }) => invoice.clientId);
+	const findClientDaysLate = memoize((clientId: string) =>
+		findMedianDaysLate(delaysByClientId.get(clientId) ?? []),
 	);
+	const getClientDaysLate = (clientId: string): number => findClientDaysLate(clientId) ?? 0;
 
-	return [...groupByKey(records.invoices, (invoice) => invoice.currency)]
-		.map(([currency, invoices]): CurrencyReport => {
-			const allInvoices = invoices.map((invoice) => joinInvoiceRecords(records, invoice));
+	return [...groupByKey(joinedInvoices, ({ invoice }) => invoice.currency)]
+		.map(([currency, allInvoices]): CurrencyReport => {
 			const activeInvoices = allInvoices.filter(({ invoice }) => invoice.status === 'active');
 			const balances = activeInvoices.map((active) => getInvoiceBalance(active, today));
 			const payments = allInvoices.flatMap((invoiceRecords) => invoiceRecords.payments);
 			return {
 				...getCurrencyTotal(currency, balances),
 				...countPromiseOutcomes(allInvoices),
-				writtenOffMinor: sumAmounts(allInvoices.flatMap(({ writeOffs }) => writeOffs)),
+				topDebtors: getTopDebtors(balances, findClientDaysLate),
+medianDaysLate: findMedianDaysLate(delaysByCurrency.get(currency) ?? []),
+writeOffTotals: getWriteOffTotals(allInvoices.flatMap(({ writeOffs }) => writeOffs)),
 				agingBuckets: buildAgingBuckets(balances),
 				collectedMonths: getCollectedMonths(payments, today),
-				forecast: buildForecast(activeInvoices, getMedianDaysLate, today),
+				forecast: buildForecast(activeInvoices, getClientDaysLate, today),
 			};
 		})
 		.sort(compareCurrencyTotals);

@@ -36,18 +36,36 @@ describe('searchInvoices', () => {
 		['Ørsted Łódź', 'orsted lodz'],
 		['İzmir Işık', 'izmir isik'],
 		['L’Atelier', "l'atelier"],
+		['O’Brien & Sons', 'obrien'],
+		['OBrien', 'o’brien'],
+		['O´Brien', "o'brien"],
+		['O’Brien & Sons', 'o brien &'],
+		['A.C.M.E. Ltd', 'acme ltd.'],
 		['C++ (Labs)', 'c++ ('],
 		['東京デザイン', 'デザイン'],
 	])('should find the client %j with %j', (name, query) => {
 		expect(searchNumbers({ clients: [buildClient({ name })] }, query)).toEqual(['INV-1']);
 	});
 
-	it.each(['acme bakery', '.*', 'undefined', 'studioinv'])(
+	it.each(['acme bakery', '.*', 'undefined', 'studioinv', 'mest', '&'])(
 		'should find nothing with %j',
 		(query) => {
 			expect(searchNumbers({}, query)).toEqual([]);
 		},
 	);
+
+	it.each([
+		['INV-002', '#INV-002'],
+		['INV-002', 'inv002'],
+		['INV-002', 'inv 002'],
+		['INV-002', 'INV–002,'],
+		['INV002', 'inv-002'],
+		['INV 002', 'inv002'],
+		['2027/014', '2027-014'],
+	])('should find only the number %j with %j', (number, query) => {
+		const invoices = buildInvoices({ number }, { number: 'INV-020' });
+		expect(searchNumbers({ invoices }, query)).toEqual([number]);
+	});
 
 	it('should match words across the client and the number', () => {
 		expect(searchNumbers({ invoices: buildInvoices({}, {}) }, 'acme inv-2')).toEqual(['INV-2']);
@@ -55,6 +73,7 @@ describe('searchInvoices', () => {
 
 	it.each<[string, RecordOverrides]>([
 		['invoice', { invoices: buildInvoices({ notes: 'Logo redesign' }) }],
+		['client', { clients: [buildClient({ contactNote: 'Logo redesign' })] }],
 		['payment', { payments: [buildPayment({ note: 'Logo redesign' })] }],
 		['promise', { promises: [buildPromise({ note: 'Logo redesign' })] }],
 		['history', { events: [{ ...buildEventBase(), kind: 'note', summary: 'Logo redesign' }] }],

@@ -2,6 +2,7 @@ import {
 	buildInvoice,
 	buildPayment,
 	buildPromise,
+	buildWriteOff,
 	type RecordOverrides,
 } from '@/__tests__/support/builders';
 import { buildPaidInvoices } from '@/__tests__/support/paidInvoices';
@@ -113,6 +114,41 @@ describe('buildReports', () => {
 
 			expect(getCollectedAmounts({ payments })).toEqual([0, 0, 0, 0, 0, 0]);
 		});
+	});
+
+	describe('typical delay', () => {
+		it.each([
+			{ daysLateValues: [-2, 6, 90], expectedDays: 6 },
+			{ daysLateValues: [6, 90], expectedDays: undefined },
+		])('should be $expectedDays after $daysLateValues', ({ daysLateValues, expectedDays }) => {
+			const [report] = getReports(buildPaidInvoices(daysLateValues));
+
+			expect(report).toMatchObject({ medianDaysLate: expectedDays });
+		});
+
+		it('should combine clients that have paid once each', () => {
+			const { invoices, payments } = buildPaidInvoices([2, 6, 9]);
+			const separateInvoices = invoices.map((invoice) => ({ ...invoice, clientId: invoice.id }));
+
+			const [report] = getReports({ invoices: separateInvoices, payments });
+
+			expect(report?.medianDaysLate).toBe(6);
+		});
+	});
+
+	it('should total write-offs by reason, largest first', () => {
+		const writeOffs = [
+			buildWriteOff({ id: 'a', reason: 'discount', amountMinor: 1500 }),
+			buildWriteOff({ id: 'b', reason: 'credit', amountMinor: 9000 }),
+			buildWriteOff({ id: 'c', reason: 'discount', amountMinor: 500 }),
+		];
+
+		const [report] = getReports({ writeOffs });
+
+		expect(report?.writeOffTotals).toEqual([
+			{ reason: 'credit', amountMinor: 9000 },
+			{ reason: 'discount', amountMinor: 2000 },
+		]);
 	});
 
 	it('should count the promises of archived invoices', () => {
