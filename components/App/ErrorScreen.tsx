@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { RestoreBackupButton } from '@/components/Backup/RestoreBackupButton';
 import { RecoveryScreen } from '@/components/Recovery/RecoveryScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
+import { type QuietAction, QuietActions } from '@/components/ui/QuietActions';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useBackButton } from '@/components/ui/useBackButton';
@@ -37,28 +39,26 @@ export function ErrorScreen({
 
 	if (isRecoveryOpen) return <RecoveryScreen onBack={closeRecovery} onResolved={onResolved} />;
 
-	const recoveryButton = (
-		<Button
-			label='Recover my records'
-			icon='lifebuoy'
-			variant={isRecoveryPrimary ? 'primary' : 'secondary'}
-			onPress={() => setIsRecoveryOpen(true)}
-		/>
-	);
+	const retryAction: QuietAction = {
+		label: 'Retry',
+		icon: 'refresh',
+		isBusy,
+		onPress: () => runTask(onRetry),
+	};
+	const recoveryAction: QuietAction = {
+		label: 'Recover my records',
+		icon: 'lifebuoy',
+		onPress: () => setIsRecoveryOpen(true),
+	};
 	return (
 		<Screen>
 			<ScrollContent>
 				<EmptyState icon={icon} tone='warning' title={title} message={message}>
-					{isRecoveryPrimary && recoveryButton}
-					<Button
-						label='Retry'
-						icon='refresh'
-						variant={isRecoveryPrimary ? 'secondary' : 'primary'}
-						isBusy={isBusy}
-						onPress={() => runTask(onRetry)}
-					/>
-					{!isRecoveryPrimary && recoveryButton}
-					<RestoreBackupButton onRestored={onResolved} />
+					<View className='gap-3'>
+						<Button {...(isRecoveryPrimary ? recoveryAction : retryAction)} />
+						<QuietActions actions={[isRecoveryPrimary ? retryAction : recoveryAction]} />
+						<RestoreBackupButton onRestored={onResolved} />
+					</View>
 				</EmptyState>
 			</ScrollContent>
 		</Screen>

@@ -35,7 +35,7 @@ export function BackupScreen(): ReactNode {
 						icon='backup-restore'
 						title='Nothing to back up yet'
 						message='Coming from another device? Restore the backup file that you made there.'>
-						<RestoreBackupButton onRestored={returnToQueue} />
+						<RestoreBackupButton isPrimary onRestored={returnToQueue} />
 					</EmptyState>
 				</ScrollContent>
 			</Screen>

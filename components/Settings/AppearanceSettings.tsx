@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
-import { type Choice, ChoiceChips } from '@/components/ui/ChoiceChips';
+import type { Choice } from '@/components/ui/ChoiceChips';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useActions } from '@/context/AppContext';
 import { useSettings } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
@@ -19,15 +20,14 @@ export function AppearanceSettings(): ReactNode {
 	const settings = useSettings();
 	const { runTask } = useTask();
 	return (
-		<SettingsGroup title='Appearance' icon='palette-outline'>
-			<View className='py-4'>
-				<ChoiceChips
-					label='Appearance'
-					choices={APPEARANCE_CHOICES}
-					value={settings.appearance ?? 'system'}
-					onChange={(appearance) => runTask(() => updateSettings({ appearance }))}
-				/>
-			</View>
-		</SettingsGroup>
+		<View>
+			<SectionHeader title='Appearance' />
+			<SegmentedControl
+				label='Appearance'
+				choices={APPEARANCE_CHOICES}
+				value={settings.appearance ?? 'system'}
+				onChange={(appearance) => runTask(() => updateSettings({ appearance }))}
+			/>
+		</View>
 	);
 }

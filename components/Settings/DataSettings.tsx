@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { router } from 'expo-router';
 
 import { SettingsGroup } from '@/components/Settings/SettingsGroup';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
@@ -42,25 +41,33 @@ export function DataSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Your data' icon='database-outline'>
+		<SettingsGroup title='Your data'>
 			<ListRow
+				icon='tray-arrow-down'
+				tone='success'
 				title='Import invoices'
 				subtitle='From a spreadsheet or an invoicing tool'
 				onPress={() => router.navigate('/import')}
 			/>
 			<ListRow
+				icon='tray-arrow-up'
+				tone='success'
 				title='Export'
 				subtitle='Invoices or payments as CSV'
 				onPress={() => router.navigate('/settings/export')}
 			/>
 			<ListRow
+				icon='shield-check-outline'
+				tone='success'
 				title='Back up and restore'
 				subtitle={backupStatus}
 				onPress={() => router.navigate('/settings/backup')}
 			/>
 			<ListRow
+				icon='trash-can-outline'
+				tone='danger'
 				title='Erase all data'
-				trailing={<Icon name='trash-can-outline' size={22} color='danger' />}
+				trailing={null}
 				onPress={confirmErase}
 			/>
 		</SettingsGroup>

@@ -30,19 +30,25 @@ export function MessageSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Messages' icon='email-edit-outline'>
+		<SettingsGroup title='Messages'>
 			<ListRow
+				icon='account-edit-outline'
+				tone='info'
 				title='Your details'
 				subtitle={senderName ?? 'A name to sign with, and how to pay you'}
 				onPress={() => router.navigate('/settings/details')}
 			/>
 			<ListRow
+				icon='email-edit-outline'
+				tone='info'
 				title='Message templates'
 				subtitle='The text for each stage'
 				trailing={isPro ? undefined : <ProBadge />}
 				onPress={handleTemplatesPress}
 			/>
 			<ListRow
+				icon='calendar-clock-outline'
+				tone='info'
 				title='Follow-up schedule'
 				subtitle={describeSchedule(schedule)}
 				trailing={isPro ? undefined : <ProBadge />}

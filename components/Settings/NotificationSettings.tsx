@@ -32,20 +32,26 @@ export function NotificationSettings(): ReactNode {
 	return (
 		<>
 			<PermissionBanner />
-			<SettingsGroup title='Notifications' icon='bell-outline'>
+			<SettingsGroup title='Notifications'>
 				<SwitchRow
+					icon='bell-outline'
+					tone='warning'
 					title='Allow notifications'
 					subtitle='On the day a follow-up is due'
 					value={notificationsOn}
 					onChange={(isOn) => runTask(() => setNotificationsOn(isOn))}
 				/>
 				<ListRow
+					icon='clock-outline'
+					tone='warning'
 					title='Reminder time'
 					subtitle='They arrive at about this time'
 					trailing={<Badge label={formatTime(reminderInstant)} />}
 					onPress={() => setIsTimeDialogOpen(true)}
 				/>
 				<SwitchRow
+					icon='handshake-outline'
+					tone='warning'
 					title='Promise reminders'
 					subtitle={
 						notificationsOn ? 'On the day a payment is promised' : 'Once notifications are on'

@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
 				<SubscriptionSettings />
 				<DataSettings />
 				<AppearanceSettings />
-				<SettingsGroup title='About' icon='information-outline'>
+				<SettingsGroup title='About'>
 					{LEGAL_PAGES.map(({ id, title }) => (
 						<ListRow
 							key={id}

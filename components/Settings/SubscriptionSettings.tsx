@@ -26,9 +26,11 @@ export function SubscriptionSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Subscription' icon='star-four-points-outline'>
+		<SettingsGroup title='Subscription'>
 			{isPro ? (
 				<ListRow
+					icon='star-four-points-outline'
+					tone='accent'
 					title='Dueward Pro'
 					subtitle={
 						expiresAt && `Current period ends ${formatter.formatMediumDate(toIsoDate(expiresAt))}`
@@ -38,6 +40,7 @@ export function SubscriptionSettings(): ReactNode {
 				/>
 			) : (
 				<ListRow
+					icon='star-four-points-outline'
 					title='Free plan'
 					subtitle={`${formatter.formatCount(activeCount, 'active invoice')}, limit ${FREE_ACTIVE_INVOICE_LIMIT}`}
 					trailing={<Badge label='Upgrade' tone='accent' />}
@@ -45,12 +48,14 @@ export function SubscriptionSettings(): ReactNode {
 				/>
 			)}
 			<ListRow
+				icon='restore'
 				title='Restore Purchases'
 				subtitle={isRestoring ? 'Asking the store…' : undefined}
-				trailing={<Icon name='restore' color='textMuted' />}
+				trailing={null}
 				onPress={restorePurchases}
 			/>
 			<ListRow
+				icon='credit-card-outline'
 				title='Manage subscription'
 				trailing={<Icon name='open-in-new' color='textMuted' />}
 				onPress={handleManage}

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
+import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/context/ThemeContext';
+import type { Tone } from '@/utils/theme';
 
 interface SwitchRowProps {
 	title: string;
 	subtitle?: string;
+	icon?: IconName;
+	tone?: Tone;
 	value: boolean;
 	onChange: (value: boolean) => void;
 }
