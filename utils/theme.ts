@@ -21,6 +21,11 @@ const LIGHT_PALETTE = {
 	summary: '#6B4428',
 	onSummary: '#FFFBF3',
 	successOnSummary: '#BFEBCB',
+	aging0: '#5C9B74',
+	aging1: '#E0B13F',
+	aging2: '#DD8435',
+	aging3: '#C2492F',
+	aging4: '#7E2118',
 };
 
 export type ColorToken = keyof typeof LIGHT_PALETTE;
@@ -50,6 +55,11 @@ const DARK_PALETTE: Palette = {
 	summary: '#082B4D',
 	onSummary: '#F3EDE2',
 	successOnSummary: '#93E0B2',
+	aging0: '#7FD3A3',
+	aging1: '#F1D48C',
+	aging2: '#F5A860',
+	aging3: '#F5806B',
+	aging4: '#E0577A',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };

@@ -69,7 +69,9 @@ describe('Client Detail', () => {
 		});
 
 		it('should show a dispute', async () => {
-			const { invoices } = createScenario().pauseInvoice('2027-03-25', { reason: 'disputed' }).after;
+			const { invoices } = createScenario().pauseInvoice('2027-03-25', {
+				reason: 'disputed',
+			}).after;
 
 			await renderClient({ invoices, now });
 

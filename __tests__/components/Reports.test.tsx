@@ -1,9 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
-import { buildPaidInvoices } from '@/__tests__/support/paidInvoices';
 import { buildPayment, buildPromise, buildWriteOff } from '@/__tests__/support/builders';
 import { pressButton, pressRadio } from '@/__tests__/support/interactions';
+import { buildPaidInvoices } from '@/__tests__/support/paidInvoices';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getButton, getHeading, getListedNumbers } from '@/__tests__/support/screenQueries';
@@ -32,7 +32,9 @@ function getChart(title: string) {
 
 /** Testing Library's text queries do not find SVG text. */
 function getChartTexts(title: string) {
-	return getChart(title).findAllByType(SvgText).map(({ props }) => String(props.children));
+	return getChart(title)
+		.findAllByType(SvgText)
+		.map(({ props }) => String(props.children));
 }
 
 describe('Reports', () => {
@@ -87,7 +89,14 @@ describe('Reports', () => {
 
 			await fireEventAsync(getChart('Collected by month'), 'layout', layoutEvent);
 
-			expect(getChartTexts('Collected by month').slice(0, 6)).toEqual(['0', '0', '0', '0', '35', '55']);
+			expect(getChartTexts('Collected by month').slice(0, 6)).toEqual([
+				'0',
+				'0',
+				'0',
+				'0',
+				'35',
+				'55',
+			]);
 		});
 
 		it('should say how late the client who owes most is', async () => {
@@ -117,7 +126,9 @@ describe('Reports', () => {
 		});
 
 		it('should show what was written off', async () => {
-			await renderReports({ writeOffs: [buildWriteOff({ reason: 'discount', amountMinor: 1500 })] });
+			await renderReports({
+				writeOffs: [buildWriteOff({ reason: 'discount', amountMinor: 1500 })],
+			});
 
 			expect(screen.getByLabelText('Fees and discounts: €15.00')).toBeOnTheScreen();
 		});
@@ -141,7 +152,7 @@ describe('Reports', () => {
 
 			expect(screen.getByText('Estimate')).toBeOnTheScreen();
 			expect(screen.getByLabelText('Next four weeks: €300.00')).toBeOnTheScreen();
-expect(getChart('Expected by week')).toHaveAccessibleName(/Mar 28 – Apr 3 €300\.00/);
+			expect(getChart('Expected by week')).toHaveAccessibleName(/Mar 28 – Apr 3 €300\.00/);
 			expect(screen.getByLabelText('Overdue, no date to expect: €200.00')).toBeOnTheScreen();
 		});
 	});

@@ -1,21 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-
-import { router } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
+import { ClientActions } from '@/components/Clients/ClientActions';
 import { ClientMenuSheet } from '@/components/Clients/ClientMenuSheet';
 import { ClientOverview } from '@/components/Clients/ClientOverview';
 import { ClientSheet } from '@/components/Clients/ClientSheet';
-import { ClientActions } from '@/components/Clients/ClientActions';
-import { useLayout } from '@/hooks/useLayout';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findClient, getClientInvoices } from '@/domain/records/recordIndex';
+import { findClient } from '@/domain/records/recordIndex';
 import { useRecords } from '@/hooks/useAppState';
-import { useOpenInvoiceForm } from '@/hooks/useOpenInvoiceForm';
+import { useLayout } from '@/hooks/useLayout';
 
 interface ClientDetailScreenProps {
 	clientId: string;

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { ClientActions } from '@/components/Clients/ClientActions';
-import { PaymentHistoryCard } from '@/components/Clients/PaymentHistoryCard';
 import { ContactCard } from '@/components/Clients/ContactCard';
+import { PaymentHistoryCard } from '@/components/Clients/PaymentHistoryCard';
 import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
 import { TotalsCard } from '@/components/Invoice/TotalsCard';
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
@@ -35,7 +34,7 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 		<>
 			<TotalsCard totals={getCurrencyTotals(getActiveBalances(records, client.id, today))} />
 			<PaymentHistoryCard clientId={client.id} />
-<ContactCard client={client} onEdit={onEdit} />
+			<ContactCard client={client} onEdit={onEdit} />
 		</>
 	);
 
@@ -43,7 +42,10 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 		<View className='flex-1 flex-row'>
 			{isTablet && (
 				<View className='flex-1'>
-					<ScrollContent>{summary}<ClientActions clientId={client.id} /></ScrollContent>
+					<ScrollContent>
+						{summary}
+						<ClientActions clientId={client.id} />
+					</ScrollContent>
 				</View>
 			)}
 			<InvoiceRows
@@ -58,7 +60,15 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 						/>
 					</>
 				}
-				emptyState={<RowGroup><ListRow icon='file-document-outline' title='No invoices yet' subtitle='Add their first invoice to follow it here.' /></RowGroup>}
+				emptyState={
+					<RowGroup>
+						<ListRow
+							icon='file-document-outline'
+							title='No invoices yet'
+							subtitle='Add their first invoice to follow it here.'
+						/>
+					</RowGroup>
+				}
 			/>
 		</View>
 	);

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
-import { GroupedRow } from '@/components/ui/GroupedRow';
 import { ClientRow } from '@/components/Clients/ClientRow';
 import { ClientSheet } from '@/components/Clients/ClientSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -41,11 +41,7 @@ export function ClientsScreen(): ReactNode {
 			floatingButton={hasClients && <FloatingButton label='Add client' onPress={handleAdd} />}
 			sheet={isSheetOpen && <ClientSheet onClose={() => setIsSheetOpen(false)} />}>
 			{hasClients ? (
-				<VirtualList
-					items={summaries}
-					getKey={({ client }) => client.id}
-					renderRow={renderRow}
-				/>
+				<VirtualList items={summaries} getKey={({ client }) => client.id} renderRow={renderRow} />
 			) : (
 				<ScrollContent>
 					<EmptyState

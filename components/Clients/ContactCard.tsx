@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ContactLink } from '@/components/Clients/ContactLink';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Client } from '@/types/records';
 
@@ -20,7 +20,12 @@ export function ContactCard({ client, onEdit }: ContactCardProps): ReactNode {
 			{!!email && <ContactLink channel='email' address={email} />}
 			{!!phone && <ContactLink channel='call' address={phone} />}
 			{!email && !phone && (
-				<TextButton label='Add email or phone' icon='plus' className='self-start' onPress={onEdit} />
+				<TextButton
+					label='Add email or phone'
+					icon='plus'
+					className='self-start'
+					onPress={onEdit}
+				/>
 			)}
 			{!!contactNote && (
 				<View className='flex-row gap-2.5 py-3'>

@@ -1,23 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { QueryContext } from '@/domain/context';
-import { findActivePause, PAUSE_REASON_LABELS } from '@/domain/followUp/pauseState';
-import { findUnpaidPromise } from '@/domain/promises/promiseState';
-import { joinDetails } from '@/utils/text';
-import type { Tone } from '@/utils/theme';
-import { Badge } from '@/components/ui/Badge';
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
+import { Badge } from '@/components/ui/Badge';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { VirtualList } from '@/components/ui/VirtualList';
+import type { QueryContext } from '@/domain/context';
+import { findActivePause, PAUSE_REASON_LABELS } from '@/domain/followUp/pauseState';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
+import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import { getClient, type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import type { Invoice } from '@/types/records';
+import { joinDetails } from '@/utils/text';
+import type { Tone } from '@/utils/theme';
 
 interface InvoiceRowsProps {
 	invoices: readonly Invoice[];
 	/** True for a list of one client's invoices. */
 	isClientHidden?: boolean;
+	/** The list returns to the top when it changes. */
+	scrollResetKey?: string;
 	header?: ReactElement;
 	emptyState?: ReactElement;
 }
@@ -63,6 +65,11 @@ export function InvoiceRows({
 	}
 
 	return (
-		<VirtualList items={invoices} getKey={(invoice) => invoice.id} renderRow={renderRow} {...listProps} />
+		<VirtualList
+			items={invoices}
+			getKey={(invoice) => invoice.id}
+			renderRow={renderRow}
+			{...listProps}
+		/>
 	);
 }

@@ -6,12 +6,12 @@ import { DebtorsSection } from '@/components/Reports/DebtorsSection';
 import { ForecastSection } from '@/components/Reports/ForecastSection';
 import { PaymentHistorySection } from '@/components/Reports/PaymentHistorySection';
 import { ReportIllustration } from '@/components/Reports/ReportIllustration';
+import { ReportSection } from '@/components/Reports/ReportSection';
 import { WriteOffSection } from '@/components/Reports/WriteOffSection';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { ReportSection } from '@/components/Reports/ReportSection';
 import { buildReports } from '@/domain/reports/reports';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
@@ -33,7 +33,7 @@ export function ProReports(): ReactNode {
 					illustration={<ReportIllustration />}
 					title='Nothing to report yet'
 					message='Reports fill in as you add invoices and log payments.'>
-					<Button label='Add invoice' icon='plus' onPress={() => openInvoiceForm()} />
+					<Button label='Add invoice' icon='plus' onPress={openInvoiceForm} />
 				</EmptyState>
 			</ScrollContent>
 		);
@@ -59,7 +59,7 @@ export function ProReports(): ReactNode {
 					{hasBalance && <DebtorsSection debtors={report.topDebtors} currency={currency} />}
 					{hasBalance && <ForecastSection forecast={report.forecast} currency={currency} />}
 					<PaymentHistorySection report={report} />
-					{writeOffTotals.length > 0 && (
+					{report.writtenOffMinor > 0 && (
 						<WriteOffSection totals={writeOffTotals} currency={currency} />
 					)}
 				</>

@@ -5,12 +5,12 @@ import { STATUS_LABELS } from '@/components/Invoice/invoiceAppearance';
 import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
 import { AppText } from '@/components/ui/AppText';
 import type { Choice } from '@/components/ui/ChoiceChips';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { searchInvoices, type StatusFilter } from '@/domain/invoices/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -62,6 +62,7 @@ export function SearchScreen(): ReactNode {
 			</View>
 			<InvoiceRows
 				invoices={invoices}
+				scrollResetKey={`${statusFilter}:${query}`}
 				header={
 					<AppText variant='caption' color='textMuted' className='mb-2'>
 						{resultCountText}

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { clsx } from 'clsx';
 
-import type { ColorScheme, ColorToken } from '@/utils/theme';
 import { AppText } from '@/components/ui/AppText';
 import type { Choice } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette, useThemeScheme } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
+import type { ColorScheme, ColorToken } from '@/utils/theme';
 
 interface SegmentedControlProps<Value> {
 	/** Names the group for screen readers. */
@@ -42,7 +42,8 @@ export function SegmentedControl<Value>({
 		<View
 			role='radiogroup'
 			aria-label={label}
-			className='flex-row flex-wrap rounded-button px-[3px]' style={{ backgroundColor: palette[track] }}>
+			className='flex-row flex-wrap rounded-button px-[3px]'
+			style={{ backgroundColor: palette[track] }}>
 			{choices.map((choice) => (
 				<Touchable
 					key={choice.label}

@@ -39,8 +39,8 @@ function getInvoiceSearchText(records: RecordCollections, invoice: Invoice): str
 	const client = getClient(records, invoice.clientId);
 	const fields = [
 		client.name,
- client.contactNote,
- invoice.number.replaceAll(' ', ''),
+		client.contactNote,
+		invoice.number.replaceAll(' ', ''),
 		invoice.reference,
 		invoice.notes,
 		invoice.pause?.note,
@@ -67,7 +67,10 @@ export function searchInvoices(
 	query: string,
 	statusFilter: StatusFilter,
 ): Invoice[] {
-	const words = toSearchText(query).split(/\s+/).filter(Boolean).map((word) => removePunctuation(word) || word);
+	const words = toSearchText(query)
+		.split(/\s+/)
+		.filter(Boolean)
+		.map((word) => removePunctuation(word) || word);
 	return getSearchIndex(records)
 		.filter(({ invoice }) => statusFilter === 'all' || invoice.status === statusFilter)
 		.filter(({ text }) => words.every((word) => text.includes(word)))

@@ -2,7 +2,6 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import { memoize } from 'es-toolkit/function';
 
-import { type Debtor, getTopDebtors } from '@/domain/reports/debtors';
 import {
 	compareCurrencyTotals,
 	type CurrencyTotal,
@@ -13,6 +12,7 @@ import { findMedianDaysLate, getPaymentDelays } from '@/domain/payments/paymentH
 import { countPromiseOutcomes, type PromiseCounts } from '@/domain/promises/promiseOutcomes';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { type AgingBucket, buildAgingBuckets } from '@/domain/reports/aging';
+import { type Debtor, getTopDebtors } from '@/domain/reports/debtors';
 import { buildForecast, type Forecast } from '@/domain/reports/forecast';
 import type { IsoDate, Payment, RecordCollections, WriteOff } from '@/types/records';
 import { toIsoDate, toLocalInstant } from '@/utils/calendar';
@@ -36,7 +36,9 @@ export interface CurrencyReport extends CurrencyTotal, PromiseCounts {
 	topDebtors: Debtor[];
 	/** Of all clients. Undefined until enough invoices are paid. */
 	medianDaysLate?: number;
-	/** Of any date: one per reason that occurs, largest first. */
+	/** Discounts, credits and bad debts of any date. */
+	writtenOffMinor: number;
+	/** `writtenOffMinor` by reason, largest first. */
 	writeOffTotals: WriteOffTotal[];
 	forecast: Forecast;
 }
@@ -77,12 +79,14 @@ export function buildReports(records: RecordCollections, today: IsoDate): Curren
 			const activeInvoices = allInvoices.filter(({ invoice }) => invoice.status === 'active');
 			const balances = activeInvoices.map((active) => getInvoiceBalance(active, today));
 			const payments = allInvoices.flatMap((invoiceRecords) => invoiceRecords.payments);
+			const writeOffs = allInvoices.flatMap((invoiceRecords) => invoiceRecords.writeOffs);
 			return {
 				...getCurrencyTotal(currency, balances),
 				...countPromiseOutcomes(allInvoices),
 				topDebtors: getTopDebtors(balances, findClientDaysLate),
-medianDaysLate: findMedianDaysLate(delaysByCurrency.get(currency) ?? []),
-writeOffTotals: getWriteOffTotals(allInvoices.flatMap(({ writeOffs }) => writeOffs)),
+				medianDaysLate: findMedianDaysLate(delaysByCurrency.get(currency) ?? []),
+				writtenOffMinor: sumAmounts(writeOffs),
+				writeOffTotals: getWriteOffTotals(writeOffs),
 				agingBuckets: buildAgingBuckets(balances),
 				collectedMonths: getCollectedMonths(payments, today),
 				forecast: buildForecast(activeInvoices, getClientDaysLate, today),

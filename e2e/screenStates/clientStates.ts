@@ -18,8 +18,19 @@ export const CLIENT_STATES: ScreenState[] = [
 	{ name: 'client', isMain: true, route, expectedText: 'Usually pays 8 days late' },
 	{ name: 'client-disputed', route: '/clients/juniper', expectedText: 'Disputed' },
 	{ name: 'client-promise-broken', route: '/clients/harbor', expectedText: 'Promise broken' },
-	{ name: 'client-new', records: { clients: [buildClient()] }, route: '/clients/client-1', expectedText: 'No invoices yet' },
-	{ name: 'client-extreme', isMain: true, records: EXTREME_RECORDS, route: '/clients/client-1', expectedText: 'Outstanding' },
+	{
+		name: 'client-new',
+		records: { clients: [buildClient()] },
+		route: '/clients/client-1',
+		expectedText: 'No invoices yet',
+	},
+	{
+		name: 'client-extreme',
+		isMain: true,
+		records: EXTREME_RECORDS,
+		route: '/clients/client-1',
+		expectedText: 'Outstanding',
+	},
 	{ name: 'client-free', route, isPro: false, expectedText: 'Payment history' },
 	{ name: 'client-edit', isMain: true, route, buttons: ['Edit'], expectedText: 'Save client' },
 	{

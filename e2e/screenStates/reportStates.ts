@@ -16,7 +16,13 @@ export const REPORT_STATES: ScreenState[] = [
 		expectedText: 'Estimate',
 	},
 	{ name: 'reports-bucket', route, buttons: [/^8–30 days/], expectedText: '8–30 days overdue' },
-	{ name: 'reports-locked', isMain: true, route, isPro: false, expectedText: 'Reports are part of Pro' },
+	{
+		name: 'reports-locked',
+		isMain: true,
+		route,
+		isPro: false,
+		expectedText: 'Reports are part of Pro',
+	},
 	{
 		name: 'reports-empty',
 		route,
@@ -24,7 +30,13 @@ export const REPORT_STATES: ScreenState[] = [
 		isPro: true,
 		expectedText: 'Nothing to report',
 	},
-	{ name: 'reports-all-paid', route, records: { clients: [buildClient()], ...buildPaidInvoices([2, 6, 35]) }, isPro: true, expectedText: 'Nothing outstanding' },
+	{
+		name: 'reports-all-paid',
+		route,
+		records: { clients: [buildClient()], ...buildPaidInvoices([2, 6, 35]) },
+		isPro: true,
+		expectedText: 'Nothing outstanding',
+	},
 	{
 		name: 'reports-extreme',
 		isMain: true,

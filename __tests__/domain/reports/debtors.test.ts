@@ -51,7 +51,10 @@ describe('top debtors', () => {
 		const { invoices, payments } = buildPaidInvoices([3, 8, 40]);
 		const dollarInvoices = invoices.map((invoice) => ({ ...invoice, currency: 'USD' }));
 
-		const debtors = getEuroDebtors({ invoices: [...dollarInvoices, ...buildInvoices({})], payments });
+		const debtors = getEuroDebtors({
+			invoices: [...dollarInvoices, ...buildInvoices({})],
+			payments,
+		});
 
 		expect(debtors).toMatchObject([{ medianDaysLate: 8 }]);
 	});

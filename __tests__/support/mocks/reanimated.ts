@@ -6,5 +6,12 @@ export const FadeOut = { duration: () => FadeOut };
 export const ZoomIn = { duration: () => ZoomIn };
 export const LinearTransition = { duration: () => LinearTransition };
 export const useReducedMotion = () => false;
+export const useAnimatedProps = (getProps: () => object) => getProps();
+export const useAnimatedStyle = (getStyle: () => object) => getStyle();
+export const withTiming = (finalValue: number) => finalValue;
+export const useSharedValue = (initialValue: number) => ({
+	get: () => initialValue,
+	set: () => undefined,
+});
 
-export default { View };
+export default { View, createAnimatedComponent: (component: unknown) => component };
