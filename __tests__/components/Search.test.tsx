@@ -46,7 +46,7 @@ describe('Search', () => {
 	it('should open an archived invoice', async () => {
 		await renderSearch();
 
-		await pressButton('INV-3');
+		await pressButton(/INV-3/);
 
 		expect(getButton('Unarchive')).toBeOnTheScreen();
 	});
