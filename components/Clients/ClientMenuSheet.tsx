@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { getClientInvoices } from '@/domain/records/recordIndex';
-import { closeScreen } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
+import { useCloseRecordScreens } from '@/hooks/useCloseRecordScreens';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { Client } from '@/types/records';
@@ -22,13 +22,14 @@ export function ClientMenuSheet({ client, onClose }: ClientMenuSheetProps): Reac
 	const { formatCount } = useFormatter();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
+	const closeRecordScreens = useCloseRecordScreens();
 	const { runTask } = useTask();
 	const invoiceCount = getClientInvoices(useRecords(), client.id).length;
 
 	async function handleDelete(): Promise<void> {
 		await deleteClient(client.id);
 		showSavedToast('Client deleted');
-		closeScreen();
+		closeRecordScreens(client.id);
 	}
 
 	function confirmDelete(): void {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clsx } from 'clsx';
+
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
@@ -39,7 +41,7 @@ export function ClientRow({ client, detail, warning, totals }: ClientRowProps): 
 						{!!warning && <AppText variant='footnote' color='danger'>{` · ${warning}`}</AppText>}
 					</AppText>
 				</View>
-				<View className='max-w-full items-end'>
+				<View className={clsx('max-w-full', !isTextLarge && 'ml-auto items-end')}>
 					{totals.map(({ currency, outstandingMinor }) => (
 						<AppText key={currency} variant='amount'>
 							{formatMoney(outstandingMinor, currency)}

@@ -23,7 +23,7 @@ export function AgingRow({ bucket, currency }: AgingRowProps): ReactNode {
 	const { id, label, balances, outstandingMinor } = bucket;
 	const palette = usePalette();
 	const { formatMoney, formatCount } = useFormatter();
-	const { isCompact } = useLayout();
+	const { isCompact, isTextLarge } = useLayout();
 	const hasInvoices = balances.length > 0;
 	const amount = formatMoney(outstandingMinor, currency);
 	const countText = formatCount(balances.length, 'invoice');
@@ -40,7 +40,11 @@ export function AgingRow({ bucket, currency }: AgingRowProps): ReactNode {
 				style={{ backgroundColor: palette[AGING_COLORS[id]] }}
 			/>
 			<SpreadRow className='flex-1'>
-				<View className={clsx('grow', !isCompact && 'flex-row items-center justify-between gap-2')}>
+				<View
+					className={clsx(
+						isTextLarge ? 'w-full' : 'grow',
+						!isCompact && 'flex-row items-center justify-between gap-2',
+					)}>
 					<AppText variant='caption' color={textColor}>
 						{label}
 					</AppText>
@@ -50,7 +54,7 @@ export function AgingRow({ bucket, currency }: AgingRowProps): ReactNode {
 						</AppText>
 					)}
 				</View>
-				<View className='min-w-20 max-w-full items-end'>
+				<View className={clsx('max-w-full', !isTextLarge && 'ml-auto min-w-20 items-end')}>
 					<AppText variant={hasInvoices ? 'smallLabel' : 'caption'} color={textColor}>
 						{amount}
 					</AppText>

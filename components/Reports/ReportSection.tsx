@@ -12,7 +12,7 @@ interface ReportSectionProps {
 
 export function ReportSection({ title, badgeLabel, children }: ReportSectionProps): ReactNode {
 	return (
-		<View className='-mt-0.5'>
+		<View className='-mt-1 gap-1'>
 			<SectionHeader title={title} badge={!!badgeLabel && <Badge label={badgeLabel} />} />
 			{children}
 		</View>
