@@ -1,21 +1,25 @@
 import { getRecordedDate, isAfterRecording } from '@/domain/promises/promiseProgress';
-import { findLatestPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { MAX_DELETED_PAYMENT_COUNT, type Payment } from '@/types/records';
+import { MAX_DELETED_PAYMENT_COUNT, type Payment, type PaymentPromise } from '@/types/records';
 import { replaceItem } from '@/utils/collections';
 
 // On the day that a promise is recorded, `createdAt` alone separates earlier payments from later ones.
 // A payment that is deleted and logged again therefore needs the `createdAt` of the one it replaces.
 
-/** Stores the `createdAt` of a deleted `payment` that preceded the latest promise on the same day. */
+function findSameDayPromise(
+	{ promises }: InvoiceRecords,
+	{ date }: Payment,
+): PaymentPromise | undefined {
+	return promises.findLast((promise) => getRecordedDate(promise) === date);
+}
+
+/** Stores the `createdAt` of a deleted `payment` that preceded a promise on the same day. */
 export function storeDeletedPaymentTime(
 	invoiceRecords: InvoiceRecords,
 	payment: Payment,
 ): InvoiceRecords {
-	const promise = findLatestPromise(invoiceRecords.promises);
-	if (!promise || payment.date !== getRecordedDate(promise) || isAfterRecording(payment, promise)) {
-		return invoiceRecords;
-	}
+	const promise = findSameDayPromise(invoiceRecords, payment);
+	if (!promise || isAfterRecording(payment, promise)) return invoiceRecords;
 
 	const allTimes = [...(promise.deletedPaymentTimes ?? []), payment.createdAt];
 	const deletedPaymentTimes = allTimes.slice(-MAX_DELETED_PAYMENT_COUNT);
@@ -26,11 +30,9 @@ export function storeDeletedPaymentTime(
 /** Adds `payment`, with the `createdAt` of a deleted payment of its date if one is stored. */
 export function insertPayment(invoiceRecords: InvoiceRecords, payment: Payment): InvoiceRecords {
 	const { payments, promises } = invoiceRecords;
-	const promise = findLatestPromise(promises);
+	const promise = findSameDayPromise(invoiceRecords, payment);
 	const [createdAt, ...deletedPaymentTimes] = promise?.deletedPaymentTimes ?? [];
-	if (!promise || !createdAt || payment.date !== getRecordedDate(promise)) {
-		return { ...invoiceRecords, payments: [...payments, payment] };
-	}
+	if (!promise || !createdAt) return { ...invoiceRecords, payments: [...payments, payment] };
 
 	return {
 		...invoiceRecords,

@@ -28,12 +28,10 @@ export function endBeforeCurrentInstalment(
 	invoiceRecords: InvoiceRecords,
 	promise: PaymentPromise,
 ): PaymentPromise | undefined {
-	const progress = getPromiseProgress(invoiceRecords, promise);
-	const instalments = getInstalments(progress);
+	const instalments = getInstalments(getPromiseProgress(invoiceRecords, promise));
 	const currentInstalment = findCurrentInstalment(instalments);
 	const earlierMinor = sumAmounts(takeWhile(instalments, (item) => item !== currentInstalment));
-	if (earlierMinor === 0) return undefined;
-	return { ...promise, receivedLimitMinor: progress.startMinor + earlierMinor };
+	return earlierMinor > 0 ? { ...promise, maxTotalMinor: earlierMinor } : undefined;
 }
 
 function getClearedPromises(
@@ -84,8 +82,7 @@ export function clearOpenPromise(
 export function limitKeptPromises(invoiceRecords: InvoiceRecords): InvoiceRecords {
 	const promises = invoiceRecords.promises.map((promise) => {
 		if (promise.state !== 'kept') return promise;
-		const { startMinor, totalMinor } = getPromiseProgress(invoiceRecords, promise);
-		return { ...promise, receivedLimitMinor: startMinor + totalMinor };
+		return { ...promise, maxTotalMinor: getPromiseProgress(invoiceRecords, promise).totalMinor };
 	});
 	return { ...invoiceRecords, promises };
 }

@@ -9,8 +9,6 @@ import { sumAmounts } from '@/utils/money';
 
 export interface PromiseProgress {
 	promise: PaymentPromise;
-	/** The sum of the invoice's payments that precede `payments`. */
-	startMinor: number;
 	/** What the promise asks for, over all its instalments. */
 	totalMinor: number;
 	/** The sum of `payments`. At most `totalMinor`. */
@@ -109,7 +107,7 @@ export function allocatePayments(invoiceRecords: InvoiceRecords): PromiseProgres
 		const startMinor = Math.max(allocatedMinor, sumAmounts(earlierPayments));
 		const totalMinor = Math.min(
 			getTotalMinor(promise, invoice.amountMinor - startMinor, discounts),
-			Math.max(0, (promise.receivedLimitMinor ?? Infinity) - startMinor),
+			promise.maxTotalMinor ?? Infinity,
 		);
 
 		// A late payment belongs to this promise only until the next one is recorded.
@@ -122,7 +120,7 @@ export function allocatePayments(invoiceRecords: InvoiceRecords): PromiseProgres
 		const payments = slicePayments(eligiblePayments, startMinor, startMinor + totalMinor);
 		const paidMinor = sumAmounts(payments);
 		if (paidMinor > 0) allocatedMinor = startMinor + paidMinor;
-		return { promise, startMinor, totalMinor, paidMinor, payments };
+		return { promise, totalMinor, paidMinor, payments };
 	});
 }
 
@@ -134,5 +132,5 @@ export function getPromiseProgress(
 	const progress = allocatePayments(invoiceRecords).find(
 		(entry) => entry.promise.id === promise.id,
 	);
-	return progress ?? { promise, startMinor: 0, totalMinor: 0, paidMinor: 0, payments: [] };
+	return progress ?? { promise, totalMinor: 0, paidMinor: 0, payments: [] };
 }

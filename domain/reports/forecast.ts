@@ -26,7 +26,11 @@ export interface Forecast {
 }
 
 /** An invoice that is not due is never late, however early the client usually pays. */
-function getUsualPaymentDate(dueDate: IsoDate, medianDaysLate: number, today: IsoDate): IsoDate {
+function getEstimatedPaymentDate(
+	dueDate: IsoDate,
+	medianDaysLate: number,
+	today: IsoDate,
+): IsoDate {
 	const date = addCalendarDays(dueDate, medianDaysLate);
 	return date < today ? getLaterDate(date, dueDate) : date;
 }
@@ -44,12 +48,16 @@ function getExpectedPayments(
 	medianDaysLate: number,
 	today: IsoDate,
 ): ExpectedPayment[] {
-	const usualDate = getUsualPaymentDate(invoiceRecords.invoice.dueDate, medianDaysLate, today);
+	const estimatedDate = getEstimatedPaymentDate(
+		invoiceRecords.invoice.dueDate,
+		medianDaysLate,
+		today,
+	);
 	const promisedPayments = getExpectedInstalments(invoiceRecords).map(
 		({ date, remainingMinor }) => ({ date, amountMinor: remainingMinor }),
 	);
 	const unpromisedMinor = getOutstandingMinor(invoiceRecords) - sumAmounts(promisedPayments);
-	return [...promisedPayments, { date: usualDate, amountMinor: unpromisedMinor }];
+	return [...promisedPayments, { date: estimatedDate, amountMinor: unpromisedMinor }];
 }
 
 /** `activeInvoices` must be in one currency. */

@@ -21,11 +21,8 @@ export const promiseRecordSchema = z.object({
 	amountMinor: amountMinorSchema.optional(),
 	/** Repeats `amountMinor` from `startDate` until the invoice is paid. */
 	plan: z.object({ interval: planIntervalSchema, startDate: dateSchema }).optional(),
-	/**
-	 * The promise asks for nothing once the invoice's payments add up to this. Set on a promise that
-	 * has ended, so that a higher balance cannot break it afterwards.
-	 */
-	receivedLimitMinor: z.int().nonnegative().optional(),
+	/** The most that an ended promise asks for, so that the rest of the balance cannot break it. */
+	maxTotalMinor: z.int().nonnegative().optional(),
 	/** The `createdAt` of each deleted payment that preceded the promise on the day it was recorded. */
 	deletedPaymentTimes: z.array(dateTimeSchema).max(MAX_DELETED_PAYMENT_COUNT).optional(),
 	note: shortNoteSchema.optional(),

@@ -1,13 +1,24 @@
-import { buildInvoice, buildPayment, buildPromise } from '@/__tests__/support/builders';
+import {
+	buildInvoice,
+	buildPayment,
+	buildPromise,
+	buildTimestamp,
+} from '@/__tests__/support/builders';
 import { createScenario } from '@/__tests__/support/scenario';
 import { migratePromises } from '@/domain/records/migrations/toFormat2Promises';
 import { type PaymentPromise, promiseRecordSchema } from '@/types/records';
 
-/** The promise is for 10 March. 400.00 is dated the day before it was recorded. */
-function createMigratedScenario(fields: Partial<PaymentPromise>) {
+/** The promise is for 10 March. By default, 400.00 is dated the day before it was recorded. */
+function createMigratedScenario(fields: Partial<PaymentPromise>, paymentDate = '2027-03-01') {
 	const records = {
 		invoices: [buildInvoice()],
-		payments: [buildPayment({ date: '2027-03-01', amountMinor: 40_000 })],
+		payments: [
+			buildPayment({
+				date: paymentDate,
+				createdAt: buildTimestamp('2027-03-09'),
+				amountMinor: 40_000,
+			}),
+		],
 		promises: [buildPromise(fields)],
 	};
 	const promises = promiseRecordSchema.array().parse(migratePromises(records));
@@ -24,7 +35,7 @@ describe('migratePromises', () => {
 	});
 
 	it('should let a kept promise break when its payment is deleted', () => {
-		const scenario = createMigratedScenario({ state: 'kept', amountMinor: 40_000 });
+		const scenario = createMigratedScenario({ state: 'kept', amountMinor: 40_000 }, '2027-03-09');
 		scenario.deleteLastPayment();
 		expect(scenario.getPromiseStates()).toEqual(['broken']);
 	});

@@ -3,6 +3,7 @@ import { createExport } from '@/domain/export/exports';
 import { planNotices } from '@/domain/followUp/notices';
 import { getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
 import { archiveInvoice } from '@/domain/invoices/invoices';
+import { deletePayment } from '@/domain/payments/payments';
 import { getPayableInstalments, getPromisedAmounts } from '@/domain/promises/instalments';
 import { countPromiseOutcomes } from '@/domain/promises/promiseOutcomes';
 import { clearPromise, previewInstalments } from '@/domain/promises/promises';
@@ -284,6 +285,17 @@ describe('a payment plan', () => {
 				keptCount: 1,
 				brokenCount: 0,
 			});
+		});
+
+		it('should leave the old terms kept when a payment from before the plan is deleted', () => {
+			const scenario = createScenario();
+			scenario.logPayment(20_000);
+			scenario.savePromise('2027-03-10', { amountMinor: 20_000, interval: 'weekly' });
+			scenario.logPayment(20_000);
+			scenario.savePromise('2027-04-30');
+			const [deposit] = scenario.getRecords().payments;
+			scenario.runCommand(deletePayment, { invoiceId: 'invoice-1', paymentId: deposit?.id ?? '' });
+			expect(scenario.getPromiseStates()).toEqual(['kept', 'open']);
 		});
 
 		it('should keep its dates when only the note changes', () => {

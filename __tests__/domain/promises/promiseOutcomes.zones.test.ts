@@ -102,6 +102,16 @@ describe('the outcome of a promise', () => {
 			expect(scenario.getInstalments()).toMatchObject([{ remainingMinor: 25_000 }]);
 		});
 
+		it('should still ignore that payment once a later promise exists', () => {
+			const scenario = createScenario();
+			scenario.logPayment(52_000);
+			scenario.savePromise('2027-03-10', { amountMinor: 25_000 });
+			scenario.setToday('2027-03-12');
+			scenario.savePromise('2027-04-02');
+			scenario[correction]({ amountMinor: 25_000 });
+			expect(scenario.getPromiseStates()).toEqual(['broken', 'open']);
+		});
+
 		it('should count a further payment on that day', () => {
 			const scenario = createCorrectedScenario();
 			scenario.logPayment(25_000);

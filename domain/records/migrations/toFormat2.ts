@@ -24,9 +24,9 @@ function migrateInvoice(invoice: Format1Invoice, events: readonly Format1Event[]
 }
 
 /** In format 1, a payment without `createdAt` counted as logged at the end of its date. */
-function migratePayment(payment: Format1Payment): unknown {
-	if (payment.createdAt) return payment;
-	return { ...payment, createdAt: toLocalInstant(payment.date, '23:59').toISOString() };
+function migratePayment(payment: Format1Payment): Format1Payment & { createdAt: string } {
+	const createdAt = payment.createdAt ?? toLocalInstant(payment.date, '23:59').toISOString();
+	return { ...payment, createdAt };
 }
 
 export async function migrateToFormat2(
@@ -40,6 +40,11 @@ export async function migrateToFormat2(
 	const eventsByInvoiceId = groupByKey(records.events, ({ invoiceId }) => invoiceId);
 	const promisesByInvoiceId = groupByKey(records.promises, ({ invoiceId }) => invoiceId);
 	const getEvents = (invoiceId: string): Format1Event[] => eventsByInvoiceId.get(invoiceId) ?? [];
+	const payments = await mapInBatches(
+		records.payments,
+		migratePayment,
+		scaleProgress(onProgress, 0.5, 0.55),
+	);
 
 	return {
 		writeOffs: [],
@@ -47,14 +52,10 @@ export async function migrateToFormat2(
 		invoices: await mapInBatches(
 			records.invoices,
 			(invoice) => migrateInvoice(invoice, getEvents(invoice.id)),
-			scaleProgress(onProgress, 0.5, 0.55),
-		),
-		payments: await mapInBatches(
-			records.payments,
-			migratePayment,
 			scaleProgress(onProgress, 0.55, 0.6),
 		),
-		promises: migratePromises(records),
+		payments,
+		promises: migratePromises({ ...records, payments }),
 		templates: records.templates.map((template) =>
 			migrateTemplate(template, records.settings.senderName),
 		),
