@@ -84,7 +84,7 @@ describe('consecutive messages', () => {
 
 		await pressButton('Mark as sent');
 
-		expect(getButton('INV-2')).toBeOnTheScreen();
+		expect(getButton(/, INV-2, /)).toBeOnTheScreen();
 		expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 	});
 
@@ -95,7 +95,7 @@ describe('consecutive messages', () => {
 		await pressButton('Save payment');
 
 		expect(screen.getByText('Paid in full')).toBeOnTheScreen();
-		expect(getButton('INV-2')).toBeOnTheScreen();
+		expect(getButton(/, INV-2, /)).toBeOnTheScreen();
 	});
 
 	it('should count a call in the progress', async () => {

@@ -62,6 +62,15 @@ describe('clock', () => {
 		expect(scenario.getNextAction().kind).toBe('follow_up_promise');
 	});
 
+	it('should not delay a step when the wrong date of an earlier reminder arrives', () => {
+		const scenario = createScenario({ today: '2027-03-08' });
+		scenario.markSent('friendly');
+		scenario.setToday('2027-03-02');
+		scenario.markSent('friendly');
+		scenario.setToday('2027-03-09');
+		expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 2 });
+	});
+
 	it('should keep a reminder through a visit to an earlier date', () => {
 		const scenario = createScenario({ today: '2027-03-30' });
 		scenario.markSent('firm');

@@ -7,14 +7,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { findLastContact } from '@/domain/followUp/lastContact';
-import { FINAL_STEP } from '@/domain/followUp/sequence';
-import type { ContactEvent } from '@/domain/history/events';
+import { FINAL_STEP, getRecordedStep } from '@/domain/followUp/sequence';
+import { type ContactEvent, getEventDate } from '@/domain/history/events';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 import type { Client, ReminderStep } from '@/types/records';
-import { toIsoDate } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
@@ -26,15 +25,16 @@ interface ClientLineProps {
 }
 
 function describeContactKind(contact: ContactEvent): string {
-	if (contact.kind === 'call_logged')
+	if (contact.kind === 'call_logged') {
 		return contact.outcome === 'no_answer' ? 'unanswered call' : 'call';
+	}
 
 	const noun = contact.channel ? CHANNEL_APPEARANCES[contact.channel].noun : 'message';
 	return `${SHORT_STAGE_LABELS[contact.stage].toLowerCase()} ${noun}`;
 }
 
 function describeLastContact(contact: ContactEvent, formatter: Formatter): string {
-	const dateText = formatter.formatShortDate(toIsoDate(new Date(contact.at)));
+	const dateText = formatter.formatShortDate(getEventDate(contact));
 	return `Last contact: ${describeContactKind(contact)}, ${dateText}`;
 }
 
@@ -50,7 +50,9 @@ export const ClientLine = memo(function ClientLine({
 	const balance = getInvoiceBalance(invoiceRecords, today);
 	const lastContact = findLastContact(useRecords(), client.id, today);
 	const details = joinDetails(
-		step && step > invoice.sequenceStep ? `Step ${step} of ${FINAL_STEP}` : undefined,
+		step && step > getRecordedStep(invoiceRecords, today)
+			? `Step ${step} of ${FINAL_STEP}`
+			: undefined,
 		lastContact
 			? describeLastContact(lastContact, formatter)
 			: describeDueStatus(balance, context).label,

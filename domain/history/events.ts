@@ -9,7 +9,6 @@ import {
 	type IsoDate,
 } from '@/types/records';
 import { compareDates, toIsoDate } from '@/utils/calendar';
-import { findLatest } from '@/utils/collections';
 import { memoizeByReference } from '@/utils/memoize';
 
 export type ContactEvent = ReminderEvent | CallEvent;
@@ -59,11 +58,12 @@ export function getFollowUps(events: readonly FollowUpEvent[], today: IsoDate): 
 	return getContacts(events).filter((event) => isFollowUp(event) && hasOccurred(event.at, today));
 }
 
+/** Uses the order of recording, which a wrong device date cannot change. */
 export function findLastFollowUp(
 	events: readonly FollowUpEvent[],
 	today: IsoDate,
 ): ContactEvent | undefined {
-	return findLatest(getFollowUps(events, today), (event) => event.at);
+	return getFollowUps(events, today).at(-1);
 }
 
 export function findLastFollowUpDate(

@@ -22,6 +22,11 @@ async function payPartOfRewrittenMessage(page: Page): Promise<void> {
 	await pressButtons(page, 'Save payment');
 }
 
+async function reloadInGerman(page: Page): Promise<void> {
+	await page.addInitScript(() => Object.defineProperty(navigator, 'language', { value: 'de-DE' }));
+	await page.reload();
+}
+
 export const MESSAGE_STATES: ScreenState[] = [
 	{ name: 'message', isMain: true, route: emailRoute, expectedText: 'Step 3 of 4' },
 	{ name: 'message-first', isMain: true, ...firstMessage, expectedText: 'Step 1 of 4' },
@@ -49,6 +54,17 @@ export const MESSAGE_STATES: ScreenState[] = [
 		route,
 		setUp: payPartOfRewrittenMessage,
 		expectedText: 'Your wording is kept',
+	},
+	{
+		name: 'message-template-language',
+		...firstMessage,
+		records: {
+			...firstMessage.records,
+			templates: [{ stage: 'friendly', body: '{number} ist seit {days_overdue} offen.' }],
+		},
+		isPro: true,
+		setUp: reloadInGerman,
+		expectedText: 'Which language',
 	},
 	{ name: 'message-copied', route, buttons: ['Copy'], expectedText: 'Mark as sent?' },
 	{

@@ -46,8 +46,8 @@ describe('sequence', () => {
 				today: '2027-03-12',
 				invoices: [buildInvoice({ sequenceStep: 1 })],
 				events: [
-					buildEvent({ id: 'event-1', at: buildTimestamp('2027-03-10') }),
-					buildEvent({ id: 'event-2', at: buildTimestamp('2027-03-06') }),
+					buildEvent({ id: 'event-1', at: buildTimestamp('2027-03-06') }),
+					buildEvent({ id: 'event-2', at: buildTimestamp('2027-03-10') }),
 					{ ...buildEventBase(), id: 'event-3', at: buildTimestamp('2027-03-12'), kind: 'note' },
 				],
 			});
