@@ -87,18 +87,19 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		return currentSnapshot.records;
 	}
 
-	async function beginRevision(): Promise<{ storedKeys: readonly string[]; revision: number }> {
-		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
+	/** Returns the number of the new revision. */
+	function beginRevision(storedKeys: readonly string[]): number {
 		// Without a successful load, any stored key may belong to the live revision.
 		protectedKeys ??= storedKeys;
-		return { storedKeys, revision: getHighestRevision([...storedKeys, ...protectedKeys]) + 1 };
+		return getHighestRevision([...storedKeys, ...protectedKeys]) + 1;
 	}
 
 	async function commitRecords(
 		records: RecordCollections,
 		onProgress = createProgressHandler(),
 	): Promise<void> {
-		const { storedKeys, revision } = await beginRevision();
+		const storedKeys = await storage.getAllKeys().catch(throwSaveError);
+		const revision = beginRevision(storedKeys);
 		const { snapshot, entries } = await planCommit(
 			currentSnapshot ?? EMPTY_SNAPSHOT,
 			records,
@@ -122,8 +123,11 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		}
 	}
 
-	async function eraseRecords(emptyRecords: RecordCollections): Promise<void> {
-		const { storedKeys, revision } = await beginRevision();
+	async function eraseKeys(
+		storedKeys: readonly string[],
+		emptyRecords: RecordCollections,
+	): Promise<void> {
+		const revision = beginRevision(storedKeys);
 		// Until the old keys are gone, this empty revision keeps theirs from being the newest complete one.
 		const { entries } = await planCommit(
 			EMPTY_SNAPSHOT,
@@ -143,6 +147,22 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 				.multiRemove([REVISION_KEY, ...storedKeys.filter(isDataKey)])
 				.catch(throwSaveError);
 		}
+	}
+
+	/**
+	 * When its key list is unreadable, iOS rejects every call but `clear`. That is no general erase:
+	 * in a storage that has opened, it ends the exclusion from iCloud until the next launch.
+	 */
+	async function clearUnreadableStorage(listError: unknown): Promise<void> {
+		logger.logError('listStoredKeys', listError);
+		forgetSnapshot();
+		await storage.clear().catch(throwSaveError);
+	}
+
+	function eraseRecords(emptyRecords: RecordCollections): Promise<void> {
+		return storage
+			.getAllKeys()
+			.then((storedKeys) => eraseKeys(storedKeys, emptyRecords), clearUnreadableStorage);
 	}
 
 	return {

@@ -52,6 +52,6 @@ export interface Repository {
 	 * Rejects with a `SaveError`.
 	 */
 	commitRecords(records: RecordCollections, onProgress?: ProgressHandler): Promise<void>;
-	/** Removes all records, even when storage accepts no write. Rejects with a `SaveError`. */
+	/** Removes all records, even when storage accepts no read or write. Rejects with a `SaveError`. */
 	eraseRecords(emptyRecords: RecordCollections): Promise<void>;
 }

@@ -68,7 +68,7 @@ function selectChunkKeys(
 	return foundKeys.size === listedKeys?.length ? listedKeys : [...storedKeys];
 }
 
-/** Collects every record of the live revision whose JSON is intact, whatever else is damaged. */
+/** Collects every record of the live revision whose JSON is intact, whatever else is corrupt. */
 export async function salvageRecords(
 	storedValues: StoredValues,
 	onProgress: ProgressHandler,
@@ -97,7 +97,7 @@ export async function salvageRecords(
 		);
 		salvage.records[name] = items;
 
-		// Without the manifest's counts, each damaged chunk is taken to have lost one record.
+		// Without the manifest's counts, each corrupt chunk is taken to have lost one record.
 		const lostCount = listedChunks
 			? sumBy(listedChunks, ({ recordCount }) => recordCount) - items.length
 			: chunkTexts.filter((text) => parseJson(text) === undefined).length;

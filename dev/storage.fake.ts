@@ -23,6 +23,8 @@ export interface FakeStorage extends KeyValueStorage {
 	failNextWrite(): void;
 	/** Rejects the next `getItem` or `multiGet`. */
 	failNextRead(): void;
+	/** Rejects the next read of `key`, which is then missing until `restartProcess`, as on iOS. */
+	failFileRead(key: string): void;
 	/** Adds a fault whose `callIndex` counts from the next call of any method. */
 	scheduleFault(fault: StorageFault): void;
 	/** Drops the memory cache and every pending fault. */
@@ -50,6 +52,7 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 	const memoryCache = new Map<string, string | null>();
 	const faultsByCallIndex = new Map<number, StorageFault>();
 	const failingOperations = new Set<string>();
+	const failingKeys = new Set<string>();
 	let capacityBytes = DEFAULT_CAPACITY_BYTES;
 	let storedByteCount = 0;
 	let writtenByteCount = 0;
@@ -94,6 +97,10 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 	}
 
 	function readValue(key: string): string | null {
+		if (failingKeys.delete(key)) {
+			memoryCache.set(key, null);
+			throw new Error(`simulated read failure of key ${key}`);
+		}
 		if (memoryCache.has(key)) return memoryCache.get(key) ?? null;
 
 		const storedEntry = disk.get(key);
@@ -114,6 +121,11 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 		if (results.includes(false)) throw new Error(STORAGE_FULL_MESSAGE);
 	}
 
+	function removeKeys(keys: readonly string[]): Promise<void> {
+		const entries = keys.map((key): Entry => [key, null]);
+		return writeEntries('remove', entries);
+	}
+
 	Object.entries(initialEntries).forEach(writeToDisk);
 
 	return {
@@ -132,16 +144,16 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 		},
 		setItem: (key, value) => writeEntries('write', [[key, value]]),
 		multiSet: (entries) => writeEntries('write', entries),
-		multiRemove: (keys) =>
-			writeEntries(
-				'remove',
-				keys.map((key) => [key, null]),
-			),
+		multiRemove: removeKeys,
+		clear: () => removeKeys([...disk.keys(), ...memoryCache.keys()]),
 		failNextWrite() {
 			failingOperations.add('write');
 		},
 		failNextRead() {
 			failingOperations.add('read');
+		},
+		failFileRead(key) {
+			failingKeys.add(key);
 		},
 		scheduleFault(fault) {
 			faultsByCallIndex.set(callCount + fault.callIndex, fault);
@@ -150,6 +162,7 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 			memoryCache.clear();
 			faultsByCallIndex.clear();
 			failingOperations.clear();
+			failingKeys.clear();
 			isKilled = false;
 		},
 		setCapacityBytes(byteCount) {

@@ -31,6 +31,7 @@ export function addStorageFaults(storage: KeyValueStorage): FaultableStorage {
 		multiSet: (entries) => runOperation('write', () => storage.multiSet(entries)),
 		getAllKeys: () => storage.getAllKeys(),
 		multiRemove: (keys) => storage.multiRemove(keys),
+		clear: () => storage.clear(),
 		failNextRead: () => void pendingFaults.add('read'),
 		failNextWrite: () => void pendingFaults.add('write'),
 	};

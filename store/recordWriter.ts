@@ -1,6 +1,6 @@
 import { limitAsync } from 'es-toolkit/promise';
 
-import { LoadError, type Repository } from '@/db/repository';
+import { LoadError, type LoadFailure, type Repository } from '@/db/repository';
 import { readStoredValues, salvageRecords } from '@/db/salvage';
 import type { CommandContext, QueryContext } from '@/domain/context';
 import { reconcileInBatches } from '@/domain/records/batchUpdates';
@@ -22,6 +22,8 @@ type RecordUpdate = (
 
 export interface StorageInspection extends Recovery {
 	storedValues: StoredValues;
+	/** True when the problems can stem from a rejected read, so that a relaunch may end them. */
+	canBeTransient: boolean;
 }
 
 /** The only code that reads, writes and publishes records. Its operations run one at a time. */
@@ -42,7 +44,7 @@ export interface RecordWriter {
 	eraseRecords: () => Promise<RecordChange>;
 	/** Finds what can be recovered from storage, and changes nothing. */
 	inspectStorage: (onProgress: ProgressHandler) => Promise<StorageInspection>;
-	/** Publishes the current date and the promises that have expired by it. */
+	/** Publishes the current date and the promises that have expired by it. A failure sets `loadStatus`. */
 	refreshDate: () => Promise<void>;
 }
 
@@ -62,6 +64,8 @@ export function createRecordWriter({
 	const enqueueTask = limitAsync(<Result>(task: () => Promise<Result>) => task(), 1);
 	/** The context for which the derived fields of the published records hold. */
 	let derivationContext: QueryContext | undefined;
+	/** After one rejected read, iOS reports the key as missing until the next launch. */
+	let hasFailedRead = false;
 
 	function createCommandContext(records: RecordCollections): CommandContext {
 		return {
@@ -74,7 +78,15 @@ export function createRecordWriter({
 	function publishRecords(records: RecordCollections): void {
 		const context = readQueryContext(records, state.getState().entitlement);
 		derivationContext = context;
+		hasFailedRead = false;
 		state.setState({ loadStatus: 'ready', migrationFraction: undefined, records, context });
+	}
+
+	function publishFailure(failure: LoadFailure): void {
+		hasFailedRead ||= failure === 'read_failed';
+		state.setState({
+			loadStatus: hasFailedRead && failure === 'corrupt' ? 'read_failed' : failure,
+		});
 	}
 
 	async function publishResolvedRecords(
@@ -110,7 +122,7 @@ export function createRecordWriter({
 			);
 		} catch (error) {
 			services.logger.logError('loadRecords', error);
-			state.setState({ loadStatus: error instanceof LoadError ? error.failure : 'unexpected' });
+			publishFailure(error instanceof LoadError ? error.failure : 'unexpected');
 		}
 	}
 
@@ -159,15 +171,28 @@ export function createRecordWriter({
 
 	async function inspectStorage(onProgress: ProgressHandler): Promise<StorageInspection> {
 		const storedValues = await readStoredValues(services.storage, services.logger);
+		hasFailedRead ||= [...storedValues.values()].includes(null);
 		const salvage = await salvageRecords(storedValues, scaleProgress(onProgress, 0, 0.3));
 		const context = createCommandContext(state.getState().records);
 		const recovery = await recoverRecords(salvage, context, scaleProgress(onProgress, 0.3, 1));
-		return { ...recovery, storedValues };
+		return {
+			...recovery,
+			storedValues,
+			canBeTransient: hasFailedRead && recovery.problems.length > 0,
+		};
 	}
 
 	async function refreshDate(): Promise<void> {
 		const { loadStatus, records } = state.getState();
-		if (loadStatus === 'ready') await publishResolvedRecords(records, refreshDerivedFields);
+		if (loadStatus !== 'ready') return;
+
+		try {
+			await publishResolvedRecords(records, refreshDerivedFields);
+		} catch (error) {
+			// A corrupt record would also fail each later refresh and save, so the user needs recovery.
+			services.logger.logError('refreshDate', error);
+			publishFailure('unexpected');
+		}
 	}
 
 	return {

@@ -6,4 +6,5 @@ export interface KeyValueStorage {
 	multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
 	multiSet(entries: [string, string][]): Promise<void>;
 	multiRemove(keys: readonly string[]): Promise<void>;
+	clear(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { mapBatches, type ProgressHandler, getStepProgress } from '@/utils/batches';
 
-/** Above the JSON of any record. Bounds the search for the end of a damaged one. */
+/** Above the JSON of any record. Bounds the search for the end of a corrupt one. */
 const MAX_OBJECT_LENGTH = 32_000;
 
 /** Returns undefined when `text` is not JSON. */

@@ -94,10 +94,10 @@ describe('Recover my records', () => {
 			payments: [buildPayment({ amountMinor: 100_000 })],
 		});
 		await services.storage.setItem('dueward:1:payments:0', '[{"id":"pay');
-		const damagedEntries = services.storage.getEntries();
+		const corruptEntries = services.storage.getEntries();
 		await relaunchApp();
 		await pressButton('Recover my records');
-		return { services, damagedEntries };
+		return { services, corruptEntries };
 	}
 
 	it('should say what cannot be read', async () => {
@@ -135,14 +135,29 @@ describe('Recover my records', () => {
 	it.each(['Keep what can be read', /Start again/])(
 		'should change nothing when %s is cancelled',
 		async (name) => {
-			const { services, damagedEntries } = await openRecoveryWithoutPayments();
+			const { services, corruptEntries } = await openRecoveryWithoutPayments();
 
 			await pressButton(name);
 			await pressButton('Cancel');
 
-			expect(services.storage.getEntries()).toEqual(damagedEntries);
+			expect(services.storage.getEntries()).toEqual(corruptEntries);
 		},
 	);
+
+	it('should ask before it overwrites a newer format', async () => {
+		const { services, relaunchApp } = await renderApp({ invoices });
+		const manifest = services.storage.getEntries()['dueward:1:manifest'] ?? '';
+		await services.storage.setItem(
+			'dueward:1:manifest',
+			manifest.replace('"formatVersion":2', '"formatVersion":99'),
+		);
+		await relaunchApp();
+		await pressButton('Recover my records');
+
+		await pressButton('Keep what can be read');
+
+		expect(getHeading('Keep what can be read?')).toBeOnTheScreen();
+	});
 
 	it('should restore a backup', async () => {
 		const { services } = await openRecoveryWithoutPayments();

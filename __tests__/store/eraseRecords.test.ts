@@ -31,6 +31,15 @@ describe('eraseRecords', () => {
 		expect(notifier.getDeliveredNotices()).toEqual([]);
 	});
 
+	it('should remove every key when storage cannot list them', async () => {
+		const { services, actions } = await createTestStore({ invoices });
+		jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(new Error('simulated failure'));
+
+		await actions.eraseRecords();
+
+		expect(services.storage.getEntries()).toEqual({});
+	});
+
 	describe('when storage is full', () => {
 		async function eraseFullStorage() {
 			const store = await createTestStore({ invoices });

@@ -14,18 +14,18 @@ import { CHILD_COLLECTION_NAMES, COLLECTION_NAMES } from '@/types/records';
 
 type Entries = Record<string, string>;
 
-/** Returns the damaged value, or undefined to remove the key. */
-type DamageValue = (value: string) => string | undefined;
+/** Returns the corrupt value, or undefined to remove the key. */
+type CorruptValue = (value: string) => string | undefined;
 
 const INVOICE_COUNT = 16;
 /** Each collection of the fixture fits in one chunk, so a name identifies one key. */
 const KEY_NAMES = ['revision', 'manifest', ...COLLECTION_NAMES];
 
-const removeValue: DamageValue = () => undefined;
-const removeLastByte: DamageValue = (value) => value.slice(0, -1);
+const removeValue: CorruptValue = () => undefined;
+const removeLastByte: CorruptValue = (value) => value.slice(0, -1);
 
-/** The number is how many invoices stay readable when their own chunk is damaged. */
-const DAMAGES: [string, DamageValue, number][] = [
+/** The number is how many invoices stay readable when their own chunk is corrupt. */
+const CORRUPTIONS: [string, CorruptValue, number][] = [
 	['removed', removeValue, 0],
 	['emptied', () => '', 0],
 	['replaced by other JSON', () => '[null]', 0],
@@ -55,13 +55,13 @@ async function createFormat2Entries(): Promise<Entries> {
 	return services.storage.getEntries();
 }
 
-function damageEntry(entries: Entries, keyName: string, damageValue: DamageValue): Entries {
+function corruptEntry(entries: Entries, keyName: string, corruptValue: CorruptValue): Entries {
 	const key = Object.keys(entries).find((candidate) => candidate.includes(`:${keyName}`));
 	if (!key) throw new Error(`no key contains keyName ${keyName}`);
 
 	const { [key]: value = '', ...otherEntries } = entries;
-	const damagedValue = damageValue(value);
-	return damagedValue === undefined ? otherEntries : { ...otherEntries, [key]: damagedValue };
+	const corruptedValue = corruptValue(value);
+	return corruptedValue === undefined ? otherEntries : { ...otherEntries, [key]: corruptedValue };
 }
 
 async function inspectEntries(entries: Entries) {
@@ -94,17 +94,17 @@ describe.each([
 		expect(Object.keys(entries)).toHaveLength(keyNames.length);
 	});
 
-	describe.each(DAMAGES)('a value %s', (_description, damageValue, readableInvoiceCount) => {
+	describe.each(CORRUPTIONS)('a value %s', (_description, corruptValue, readableInvoiceCount) => {
 		it.each(keyNames.filter((name) => name !== 'invoices'))(
 			'should keep every invoice when it is the %s',
 			async (keyName) => {
-				const records = await recoverEntries(damageEntry(entries, keyName, damageValue));
+				const records = await recoverEntries(corruptEntry(entries, keyName, corruptValue));
 				expect(records.invoices).toHaveLength(INVOICE_COUNT);
 			},
 		);
 
 		it('should keep the readable invoices when it is their chunk', async () => {
-			const records = await recoverEntries(damageEntry(entries, 'invoices', damageValue));
+			const records = await recoverEntries(corruptEntry(entries, 'invoices', corruptValue));
 			expect(records.invoices).toHaveLength(readableInvoiceCount);
 		});
 	});
@@ -115,15 +115,18 @@ describe.each([
 			fc.noBias(fc.nat()),
 			fc.constantFrom(...'09x"{}[],:\\-'),
 			async (keyName, offset, character) => {
-				const damagedEntries = damageEntry(entries, keyName, (value) => {
+				const corruptEntries = corruptEntry(entries, keyName, (value) => {
 					const index = offset % value.length;
 					return value.slice(0, index) + character + value.slice(index + 1);
 				});
-				const { invoices } = await recoverEntries(damagedEntries);
+				const { invoices } = await recoverEntries(corruptEntries);
 				expect(invoices.length).toBeGreaterThanOrEqual(INVOICE_COUNT - 1);
 			},
 		);
-		await fc.assert(property, { seed: 1, numRuns: Number(process.env.DAMAGE_RUN_COUNT ?? 100) });
+		await fc.assert(property, {
+			seed: 1,
+			numRuns: Number(process.env.CORRUPTION_RUN_COUNT ?? 100),
+		});
 	});
 
 	it.each([
@@ -131,9 +134,9 @@ describe.each([
 		['events', removeLastByte],
 		['revision', removeValue],
 	])(
-		'should lose nothing when the %s is damaged but every record is intact',
-		async (keyName, damageValue) => {
-			expect(await recoverEntries(damageEntry(entries, keyName, damageValue))).toEqual(
+		'should lose nothing when the %s is corrupt but every record is intact',
+		async (keyName, corruptValue) => {
+			expect(await recoverEntries(corruptEntry(entries, keyName, corruptValue))).toEqual(
 				await recoverEntries(entries),
 			);
 		},
@@ -142,7 +145,7 @@ describe.each([
 	it.each(['invoices', ...CHILD_COLLECTION_NAMES] as const)(
 		'should keep the %s whole without the manifest',
 		async (name) => {
-			const records = await recoverEntries(damageEntry(entries, 'manifest', removeValue));
+			const records = await recoverEntries(corruptEntry(entries, 'manifest', removeValue));
 			expect(records[name]).toEqual((await recoverEntries(entries))[name]);
 		},
 	);
@@ -153,16 +156,38 @@ describe.each([
 		['events', false],
 		['clients', false],
 	])('should set canAffectBalances for lost %s to %s', async (keyName, canAffectBalances) => {
-		const inspection = await inspectEntries(damageEntry(entries, keyName, removeValue));
+		const inspection = await inspectEntries(corruptEntry(entries, keyName, removeValue));
 		expect(summarizeRecovery(inspection)).toMatchObject({ canAffectBalances });
 	});
 
+	it('should set canAffectBalances for payments that were lost with the manifest', async () => {
+		const entriesWithoutManifest = corruptEntry(entries, 'manifest', removeValue);
+		const inspection = await inspectEntries(
+			corruptEntry(entriesWithoutManifest, 'payments', removeValue),
+		);
+		expect(summarizeRecovery(inspection)).toMatchObject({ canAffectBalances: true });
+	});
+
 	it('should write nothing before the user chooses', async () => {
-		const damagedEntries = damageEntry(entries, 'events', removeLastByte);
-		const { actions, services } = await launchOnEntries(damagedEntries);
+		const corruptEntries = corruptEntry(entries, 'events', removeLastByte);
+		const { actions, services } = await launchOnEntries(corruptEntries);
 		await actions.refreshApp();
 		await actions.inspectStorage(ignoreProgress);
-		expect(services.storage.getEntries()).toEqual(damagedEntries);
+		expect(services.storage.getEntries()).toEqual(corruptEntries);
+	});
+});
+
+describe('a corrupt record that only a refresh reads', () => {
+	it('should lead to the error screen', async () => {
+		const entries = corruptEntry(await createFormat2Entries(), 'promises', (value) =>
+			value.replace(/"promisedDate":"(?=[^}]*"state":"broken")/g, '$&x'),
+		);
+		const { actions, getState } = await launchOnEntries(entries);
+		expect(getState().loadStatus).toBe('ready');
+
+		await actions.refreshApp();
+
+		expect(getState().loadStatus).toBe('unexpected');
 	});
 });
 
@@ -194,7 +219,7 @@ describe('recovery of several chunks', () => {
 		await actions.archiveInvoice('invoice-1');
 
 		const { records } = await inspectEntries(
-			damageEntry(services.storage.getEntries(), 'manifest', removeValue),
+			corruptEntry(services.storage.getEntries(), 'manifest', removeValue),
 		);
 
 		expect(records.invoices).toEqual(getRecords().invoices);

@@ -6,7 +6,7 @@ describe('parseIntactObjects', () => {
 		['a truncated array', '[{"a":1},{"a":2},{"a', [{ a: 1 }, { a: 2 }]],
 		['a lost quote', '[{"a":"x},{"a":"y"},{"a":"z"}]', [{ a: 'y' }, { a: 'z' }]],
 		['braces in a text', '[{"a":"},{"},{"a":"{\\"b\\":1}"}', [{ a: '},{' }, { a: '{"b":1}' }]],
-		['a nested object in a damaged one', '[{"a":?,"b":{"c":1}},{"a":2}]', [{ a: 2 }]],
+		['a nested object in a corrupt one', '[{"a":?,"b":{"c":1}},{"a":2}]', [{ a: 2 }]],
 		['no object', 'null', []],
 	])('should read %s', (_description, text, expectedObjects) => {
 		expect(parseIntactObjects(text)).toEqual(expectedObjects);
@@ -14,11 +14,11 @@ describe('parseIntactObjects', () => {
 });
 
 describe('parseIntactField', () => {
-	it('should read a field before the damage', () => {
+	it('should read a field before the corrupt part', () => {
 		expect(parseIntactField('{"a":{"b":{"c":1}},"d":[', 'a')).toEqual({ b: { c: 1 } });
 	});
 
-	it('should return undefined for a damaged field', () => {
+	it('should return undefined for a corrupt field', () => {
 		expect(parseIntactField('{"a":{"b":?}}', 'a')).toBeUndefined();
 	});
 });

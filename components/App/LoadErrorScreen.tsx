@@ -9,7 +9,8 @@ interface LoadErrorScreenProps {
 }
 
 const FAILURE_MESSAGES: Record<LoadFailure, string> = {
-	read_failed: "The device's storage didn't respond. Nothing has been changed or deleted.",
+	read_failed:
+		"The device's storage didn't respond, and nothing was changed. If Retry doesn't help, restart your device.",
 	corrupt:
 		'Part of the saved data is missing or damaged. See what can be recovered before anything changes.',
 	newer_format: 'They were saved by a newer version of Dueward. Update the app to open them.',

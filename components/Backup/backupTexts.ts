@@ -30,7 +30,7 @@ export function describeBackupTime(createdAt: IsoDateTime, formatter: Formatter)
 }
 
 /** Returns no paragraph for an intact backup. */
-function describeDamage(backup: Backup, formatter: Formatter): string[] {
+function describeProblems(backup: Backup, formatter: Formatter): string[] {
 	const summary = summarizeRecovery(backup);
 	const lines = summary.problemGroups.map(
 		(group) =>
@@ -53,7 +53,7 @@ export function describeRestore(
 		loadStatus === 'ready' ? describeRecordCounts(records, formatter) : "Data that can't be opened";
 	return [
 		`Backup from ${backupTime}:\n${describeRecordCounts(backup.records, formatter)}`,
-		...describeDamage(backup, formatter),
+		...describeProblems(backup, formatter),
 		`On this device now:\n${currentCounts}`,
 		"This replaces everything on this device and can't be undone.",
 	].join('\n\n');

@@ -14,12 +14,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { RecordType } from '@/domain/records/recordProblems';
 import { summarizeRecovery } from '@/domain/recovery/recoverySummary';
-import { useAppState, useFormatter } from '@/hooks/useAppState';
+import { useFormatter } from '@/hooks/useAppState';
 import type { StorageInspection } from '@/store/recordWriter';
 import { COLLECTION_NAMES } from '@/types/records';
 
 interface RecoveryReportProps {
 	inspection: StorageInspection;
+	isNewerFormat: boolean;
 }
 
 const RECORD_ICONS: Record<RecordType, IconName> = {
@@ -33,13 +34,12 @@ const RECORD_ICONS: Record<RecordType, IconName> = {
 	settings: 'cog-outline',
 };
 
-export function RecoveryReport({ inspection }: RecoveryReportProps): ReactNode {
+export function RecoveryReport({ inspection, isNewerFormat }: RecoveryReportProps): ReactNode {
 	const formatter = useFormatter();
-	const isNewerFormat = useAppState((state) => state.loadStatus === 'newer_format');
 	const summary = useMemo(() => summarizeRecovery(inspection), [inspection]);
 	const warning = describeRecoveryWarning(summary, formatter);
-	const { records, storedValues } = inspection;
-	const hasFailedRead = [...storedValues.values()].includes(null);
+	const { records, canBeTransient } = inspection;
+	const isComplete = summary.problemGroups.length === 0 && !isNewerFormat;
 	const invoiceCount = records.invoices.length;
 	const otherCounts = COLLECTION_NAMES.filter(
 		(name) => name !== 'invoices' && records[name].length > 0,
@@ -48,7 +48,7 @@ export function RecoveryReport({ inspection }: RecoveryReportProps): ReactNode {
 	return (
 		<>
 			<AppText color='textMuted'>
-				{summary.problemGroups.length === 0 && 'Every record that was found can be read. '}
+				{isComplete && 'Every record that was found can be read. '}
 				Nothing on this device changes until you choose.
 			</AppText>
 			{isNewerFormat && (
@@ -58,7 +58,7 @@ export function RecoveryReport({ inspection }: RecoveryReportProps): ReactNode {
 					message='A newer version of Dueward saved these records. Update the app instead, or you lose what that version added.'
 				/>
 			)}
-			{hasFailedRead && (
+			{canBeTransient && (
 				<Banner
 					icon='restart'
 					message="Part of the storage didn't respond. Restarting your device may bring it back, so try that first."

@@ -18,6 +18,7 @@ import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useActions, useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { createStorageDump } from '@/domain/recovery/storageDump';
+import { useAppState } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { StorageInspection } from '@/store/recordWriter';
@@ -37,6 +38,10 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 	const restore = useRestore(onResolved);
 	const isBusy = task.isBusy || restore.isBusy;
 	const state = useInspection(isBusy);
+	const isNewerFormat = useAppState(({ loadStatus }) => loadStatus === 'newer_format');
+	// Recovery cannot count the fields and collections that a newer format added.
+	const isLossless =
+		state.status === 'ready' && state.inspection.problems.length === 0 && !isNewerFormat;
 	const header = <ScreenHeader title='Recover my records' onBack={onBack} />;
 
 	function shareStoredData({ storedValues }: StorageInspection): void {
@@ -46,9 +51,9 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 		);
 	}
 
-	function confirmRecovery({ records, problems }: StorageInspection): void {
+	function confirmRecovery({ records }: StorageInspection): void {
 		const handleConfirm = (): void => restore.restoreRecords(records, 'Records recovered');
-		if (problems.length === 0) return handleConfirm();
+		if (isLossless) return handleConfirm();
 
 		showDialog({
 			title: 'Keep what can be read?',
@@ -98,7 +103,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 		state.status === 'ready' ? (
 			<>
 				<Button
-					label={state.inspection.problems.length > 0 ? 'Keep what can be read' : 'Open my records'}
+					label={isLossless ? 'Open my records' : 'Keep what can be read'}
 					icon='check'
 					isBusy={isBusy}
 					onPress={() => confirmRecovery(state.inspection)}
@@ -124,7 +129,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 			footer={restore.progress ? <TaskProgress {...restore.progress} /> : footerButtons}>
 			<ScrollContent>
 				{state.status === 'ready' ? (
-					<RecoveryReport inspection={state.inspection} />
+					<RecoveryReport inspection={state.inspection} isNewerFormat={isNewerFormat} />
 				) : (
 					<Banner
 						icon='database-alert-outline'

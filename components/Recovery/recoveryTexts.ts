@@ -1,4 +1,4 @@
-import { STAND_IN_CLIENT_NAME } from '@/domain/records/integrity';
+import { PLACEHOLDER_CLIENT_NAME } from '@/domain/records/integrity';
 import { RECORD_NOUNS, type RecordType } from '@/domain/records/recordProblems';
 import type { ProblemGroup, RecoverySummary } from '@/domain/recovery/recoverySummary';
 import type { Formatter } from '@/utils/formatter';
@@ -16,7 +16,7 @@ export function describeRecordCount(
 
 export function describeRepair({ recordType, repair }: ProblemGroup): string {
 	if (repair === 'dropped') return 'Will be left out';
-	if (repair === 'replaced') return `Their invoices stay, under “${STAND_IN_CLIENT_NAME}”`;
+	if (repair === 'replaced') return `Their invoices stay, under “${PLACEHOLDER_CLIENT_NAME}”`;
 	return recordType === 'settings'
 		? 'Unreadable ones go back to their defaults'
 		: 'Kept, but a detail may have changed';

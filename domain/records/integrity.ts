@@ -20,7 +20,7 @@ type IntegrityRule = (records: RecordCollections, onProblem: ProblemHandler) => 
 
 type StoredRecord = RecordCollections[CollectionName][number];
 
-export const STAND_IN_CLIENT_NAME = 'Unknown client';
+export const PLACEHOLDER_CLIENT_NAME = 'Unknown client';
 
 /** A template has no id: its fields other than `body` identify it. */
 function getRecordKey(record: StoredRecord): string {
@@ -52,17 +52,17 @@ const removeOversizedInvoices: IntegrityRule = (records, onProblem) => {
 	return { ...records, invoices };
 };
 
-const addStandInClients: IntegrityRule = (records, onProblem) => {
-	const standInsById = new Map<string, Client>();
+const addPlaceholderClients: IntegrityRule = (records, onProblem) => {
+	const placeholdersById = new Map<string, Client>();
 	for (const { clientId, number, createdAt } of records.invoices) {
-		if (findClient(records, clientId) || standInsById.has(clientId)) continue;
+		if (findClient(records, clientId) || placeholdersById.has(clientId)) continue;
 
 		const description = `invoice ${number} has no client`;
 		onProblem({ recordType: 'clients', repair: 'replaced', description });
-		const name = `${STAND_IN_CLIENT_NAME} (${number})`;
-		standInsById.set(clientId, { id: clientId, name, createdAt, updatedAt: createdAt });
+		const name = `${PLACEHOLDER_CLIENT_NAME} (${number})`;
+		placeholdersById.set(clientId, { id: clientId, name, createdAt, updatedAt: createdAt });
 	}
-	return { ...records, clients: [...records.clients, ...standInsById.values()] };
+	return { ...records, clients: [...records.clients, ...placeholdersById.values()] };
 };
 
 const renumberDuplicateInvoices: IntegrityRule = (records, onProblem) => {
@@ -108,7 +108,7 @@ const removeOrphans: IntegrityRule = (records, onProblem) => {
 const INTEGRITY_RULES = [
 	removeDuplicates,
 	removeOversizedInvoices,
-	addStandInClients,
+	addPlaceholderClients,
 	renumberDuplicateInvoices,
 	removeOrphans,
 ];

@@ -2,7 +2,7 @@ import { getBalanceStatus, getOutstandingMinor } from '@/domain/invoices/balance
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { ProblemHandler, RecordProblem } from '@/domain/records/recordProblems';
 import { setInvoiceFields } from '@/domain/records/recordUpdates';
-import type { FollowUpEvent, Invoice, PaymentPromise } from '@/types/records';
+import type { Invoice, PaymentPromise } from '@/types/records';
 
 /** Reports each violation, and returns the records without it: the same reference if there is none. */
 type InvoiceRule = (invoiceRecords: InvoiceRecords, onProblem: ProblemHandler) => InvoiceRecords;
@@ -63,24 +63,21 @@ const clearEarlierOpenPromises: InvoiceRule = (invoiceRecords, onProblem) => {
 	return { ...invoiceRecords, promises: promises.map(clearPromise) };
 };
 
-function isMissing(items: readonly { id: string }[], id: string | undefined): boolean {
-	return id !== undefined && !items.some((item) => item.id === id);
-}
-
-function isDangling(event: FollowUpEvent, invoiceRecords: InvoiceRecords): boolean {
-	return (
-		('paymentId' in event && isMissing(invoiceRecords.payments, event.paymentId)) ||
-		('writeOffId' in event && isMissing(invoiceRecords.writeOffs, event.writeOffId)) ||
-		('promiseId' in event && isMissing(invoiceRecords.promises, event.promiseId))
-	);
+function isMissing(items: readonly { id: string }[], id: string): boolean {
+	return !items.some((item) => item.id === id);
 }
 
 const removeDanglingEvents: InvoiceRule = (invoiceRecords, onProblem) => {
-	const { invoice, events } = invoiceRecords;
+	const { invoice, events, payments, writeOffs, promises } = invoiceRecords;
 	const validEvents = events.filter((event) => {
-		if (!isDangling(event, invoiceRecords)) return true;
+		const isAmountMissing =
+			('paymentId' in event && isMissing(payments, event.paymentId)) ||
+			('writeOffId' in event && isMissing(writeOffs, event.writeOffId));
+		const isPromiseMissing = 'promiseId' in event && isMissing(promises, event.promiseId);
+		if (!isAmountMissing && !isPromiseMissing) return true;
 
-		onProblem(createProblem(invoice, 'is missing a payment or a promise', 'events', 'dropped'));
+		const predicate = 'is missing a payment or a promise';
+		onProblem({ ...createProblem(invoice, predicate, 'events', 'dropped'), isAmountMissing });
 		return false;
 	});
 	if (validEvents.length === events.length) return invoiceRecords;

@@ -5,12 +5,14 @@ export type RecordType = keyof RecordCollections;
 
 export interface RecordProblem {
 	recordType: RecordType;
-	/** What recovery does about it. `replaced` means that a stand-in takes the record's place. */
+	/** What recovery does about it. `replaced` means that a placeholder is added for the record. */
 	repair: 'dropped' | 'corrected' | 'replaced';
 	/** A clause for the user, such as `invoice 12 has no client`. */
 	description: string;
 	/** The invoice whose details or balance the user should check after the repair. */
 	invoiceId?: string;
+	/** Set for a history item whose payment or write-off is missing. */
+	isAmountMissing?: boolean;
 }
 
 /** Returns to accept the repair of the problem, or throws to refuse the records. */

@@ -32,7 +32,7 @@ function countRecords(
 	if (recordType === 'invoices') return uniqBy(matches, (match) => match.invoiceId ?? match).length;
 	if (repair !== 'dropped') return matches.length;
 
-	// A dropped record that then got a stand-in counts only as replaced.
+	// A dropped record that then got a placeholder counts only as replaced.
 	return matches.length - countRecords(problems, recordType, 'replaced');
 }
 
@@ -47,7 +47,10 @@ export function summarizeRecovery({ records, problems }: Recovery): RecoverySumm
 	const affectedIds = new Set(problems.map(({ invoiceId }) => invoiceId));
 	return {
 		problemGroups: problemGroups.filter(({ recordCount }) => recordCount > 0),
-		canAffectBalances: problems.some(({ recordType }) => BALANCE_RECORD_TYPES.includes(recordType)),
+		canAffectBalances: problems.some(
+			({ recordType, isAmountMissing }) =>
+				isAmountMissing || BALANCE_RECORD_TYPES.includes(recordType),
+		),
 		affectedInvoices: records.invoices.filter(({ id }) => affectedIds.has(id)),
 	};
 }

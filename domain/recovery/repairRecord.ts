@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { CommandContext } from '@/domain/context';
 import { createEmptyRecords } from '@/domain/records/emptyRecords';
-import { STAND_IN_CLIENT_NAME } from '@/domain/records/integrity';
+import { PLACEHOLDER_CLIENT_NAME } from '@/domain/records/integrity';
 import type { InvalidRecord } from '@/domain/records/parseCollections';
 import {
 	createUnreadableProblem,
@@ -17,7 +17,7 @@ export type RecoveryContext = Pick<CommandContext, 'now' | 'today' | 'locale' | 
 
 type Fields = Record<string, unknown>;
 
-const STAND_IN_INVOICE_NUMBER = 'No number';
+const PLACEHOLDER_INVOICE_NUMBER = 'No number';
 
 /**
  * Returns substitutes for the required fields without which a record is still worth keeping.
@@ -33,10 +33,10 @@ function getFallbackFields(
 
 	const getValidDate = (date: unknown): IsoDate => dateSchema.safeParse(date).data ?? today;
 	const fallbacksByType: Partial<Record<RecordType, Fields>> = {
-		clients: { name: STAND_IN_CLIENT_NAME },
+		clients: { name: PLACEHOLDER_CLIENT_NAME },
 		invoices: {
 			clientId: createId(),
-			number: STAND_IN_INVOICE_NUMBER,
+			number: PLACEHOLDER_INVOICE_NUMBER,
 			issueDate: getValidDate(fields.dueDate),
 			dueDate: getValidDate(fields.issueDate),
 			currency: locale.currency,
@@ -51,19 +51,26 @@ function getFallbackFields(
 	return { id: createId(), createdAt: now, updatedAt: now, ...fallbacksByType[recordType] };
 }
 
-/** Shortens an overlong text. Any other invalid field gets its fallback, or is removed. */
-function replaceInvalidFields(schema: z.core.$ZodType, fields: Fields, fallbacks: Fields): Fields {
-	const repairedFields = { ...fields };
-	for (const issue of z.safeParse(schema, fields).error?.issues ?? []) {
+function listIssues(schema: z.core.$ZodType, fields: Fields): z.core.$ZodIssue[] {
+	return z.safeParse(schema, fields).error?.issues ?? [];
+}
+
+function truncateOverlongFields(schema: z.core.$ZodType, fields: Fields): Fields {
+	const truncatedFields = { ...fields };
+	for (const issue of listIssues(schema, fields)) {
 		const name = String(issue.path[0]);
 		const value = fields[name];
-		const isOverlongText =
-			issue.code === 'too_big' && typeof value === 'string' && !(name in fallbacks);
-		repairedFields[name] = isOverlongText
-			? truncateText(value, Number(issue.maximum))
-			: fallbacks[name];
+		if (issue.code === 'too_big' && typeof value === 'string') {
+			truncatedFields[name] = truncateText(value, Number(issue.maximum));
+		}
 	}
-	return repairedFields;
+	return truncatedFields;
+}
+
+/** An invalid field without a fallback is removed. */
+function replaceInvalidFields(schema: z.core.$ZodType, fields: Fields, fallbacks: Fields): Fields {
+	const invalidNames = listIssues(schema, fields).map(({ path }) => String(path[0]));
+	return { ...fields, ...Object.fromEntries(invalidNames.map((name) => [name, fallbacks[name]])) };
 }
 
 /** Returns the record with its invalid fields replaced, or undefined when it lacks an essential one. */
@@ -72,7 +79,7 @@ export function repairRecord(
 	context: RecoveryContext,
 	onProblem: ProblemHandler,
 ): unknown {
-	const fields = getJsonFields(record);
+	const fields = truncateOverlongFields(schema, getJsonFields(record));
 	const fallbacks = getFallbackFields(recordType, fields, context);
 	const result = z.safeParse(schema, replaceInvalidFields(schema, fields, fallbacks));
 	onProblem({

@@ -75,14 +75,14 @@ export const BACKUP_STATES: ScreenState[] = [
 		expectedText: 'Your records need a repair first',
 	},
 	{
-		name: 'backup-damaged',
+		name: 'backup-corrupt',
 		route,
 		setUp: pickUncheckedBackup,
 		buttons: ['Restore a backup'],
 		expectedText: 'This backup is damaged',
 	},
 	{
-		name: 'backup-damaged-restore',
+		name: 'backup-corrupt-restore',
 		route,
 		setUp: pickUncheckedBackup,
 		buttons: ['Restore a backup', 'See what can be read'],

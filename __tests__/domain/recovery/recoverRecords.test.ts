@@ -57,7 +57,7 @@ describe('recoverRecords', () => {
 		expect(clients).toEqual([buildClient()]);
 	});
 
-	it('should give the invoices of each lost client one stand-in', async () => {
+	it('should give the invoices of each lost client one placeholder', async () => {
 		const { clients } = await recoverCollections({
 			clients: [],
 			invoices: buildInvoices({ clientId: 'a' }, { clientId: 'a' }, { clientId: 'b' }),
@@ -73,6 +73,20 @@ describe('recoverRecords', () => {
 			invoices: buildInvoices({}, { number: 'INV-1' }),
 		});
 		expect(invoices).toMatchObject([{ number: 'INV-1' }, { number: 'INV-1 (2)' }]);
+	});
+
+	it('should keep the other settings when a timestamp is overlong', async () => {
+		const { settings } = await recoverCollections({
+			settings: { ...buildRecords().settings, lastBackupAt: '2027-03-01T00:00:00.000000000Z' },
+		});
+		expect(settings).toEqual(buildRecords().settings);
+	});
+
+	it('should shorten an overlong client name', async () => {
+		const { clients } = await recoverCollections({
+			clients: [buildClient({ name: 'a'.repeat(81) })],
+		});
+		expect(clients[0]?.name).toBe(`${'a'.repeat(79)}…`);
 	});
 
 	it('should reset only the unreadable setting', async () => {
