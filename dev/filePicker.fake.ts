@@ -10,13 +10,16 @@ export function createFakeFilePicker(fallbackPicker?: FilePicker): FakeFilePicke
 	let nextFile: PickedFile | undefined;
 
 	return {
-		async pickFile() {
+		async pickFile(assertByteCount) {
 			const file = nextFile;
 			nextFile = undefined;
-			return file ?? fallbackPicker?.pickFile();
+			if (!file) return fallbackPicker?.pickFile(assertByteCount);
+
+			assertByteCount(file.bytes.length);
+			return file;
 		},
 		setPickedFile(fileName, bytes) {
-			nextFile = { fileName, byteCount: bytes.length, readBytes: async () => bytes };
+			nextFile = { fileName, bytes };
 		},
 	};
 }

@@ -27,13 +27,15 @@ export interface Sharing {
 
 export interface PickedFile {
 	fileName: string;
-	byteCount: number;
-	readBytes(): Promise<Uint8Array>;
+	bytes: Uint8Array;
 }
 
 export interface FilePicker {
-	/** Resolves to undefined when the user cancels. */
-	pickFile(): Promise<PickedFile | undefined>;
+	/**
+	 * Resolves to undefined when the user cancels. `assertByteCount` runs before the file is read,
+	 * and throws to refuse it.
+	 */
+	pickFile(assertByteCount: (byteCount: number) => void): Promise<PickedFile | undefined>;
 }
 
 export interface SmsDraft {

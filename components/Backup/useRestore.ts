@@ -7,7 +7,6 @@ import { updateSettings } from '@/domain/settings/settings';
 import { useProgress } from '@/hooks/useProgress';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
-import type { PickedFile } from '@/services/services';
 import type { RecordCollections } from '@/types/records';
 
 interface Restore {
@@ -69,19 +68,15 @@ export function useRestore(onRestored?: () => void): Restore {
 		]);
 	}
 
-	async function readBackup(file: PickedFile): Promise<Backup> {
-		assertBackupSize(file.byteCount);
-		const bytes = await file.readBytes();
+	async function readBackup(bytes: Uint8Array): Promise<Backup> {
 		const context = { ...state.getState().context, now: getNow().toISOString(), createId };
 		return checkProgress.trackProgress((onProgress) => parseBackup(bytes, context, onProgress));
 	}
 
 	async function pickBackup(): Promise<void> {
-		const file = await filePicker.pickFile();
-		if (!file) return;
-
 		try {
-			offerBackup(await readBackup(file));
+			const file = await filePicker.pickFile(assertBackupSize);
+			if (file) offerBackup(await readBackup(file.bytes));
 		} catch (error) {
 			if (!(error instanceof ValidationError)) throw error;
 			showRefusal(error.userMessage);

@@ -37,12 +37,10 @@ export function ChooseFileStep({
 	useAnnouncement(errorMessage);
 
 	async function loadFile(): Promise<void> {
-		const file = await filePicker.pickFile();
+		const file = await filePicker.pickFile(assertImportSize);
 		if (!file) return;
 
-		assertImportSize(file.byteCount);
-		const bytes = await file.readBytes();
-		const tables = await trackProgress((onProgress) => readFileTables(bytes, onProgress));
+		const tables = await trackProgress((onProgress) => readFileTables(file.bytes, onProgress));
 		onLoad({ fileName: file.fileName, tables });
 	}
 

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToView } from '@/components/ui/useScrollToView';
 import { FooterContext } from '@/context/FooterContext';
 import { ScrollContext } from '@/context/ScrollContext';
 import { useLayout } from '@/hooks/useLayout';
@@ -22,8 +23,6 @@ interface ScrollContentProps {
 
 /** The space in points below a focused field's caret, for its border and its error. */
 const FIELD_CLEARANCE = 48;
-/** The space in points above a view that has been scrolled to. */
-const SCROLL_MARGIN = 8;
 /** In `insets` mode, Android ignores drags on content that would fit without the keyboard. */
 const KEYBOARD_MODE = Platform.OS === 'android' ? 'layout' : 'insets';
 
@@ -33,14 +32,7 @@ export function ScrollContent({ header, children, secondColumn }: ScrollContentP
 	const hasTwoColumns = useLayout().isTablet && !!secondColumn;
 	const columnClassName = clsx('gap-3', hasTwoColumns && 'flex-1');
 	const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-	const contentRef = useRef<View>(null);
-
-	function scrollToView(view: View): void {
-		if (!contentRef.current) return;
-		view.measureLayout(contentRef.current, (_left, top) =>
-			scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN) }),
-		);
-	}
+	const { contentRef, scrollToView } = useScrollToView(scrollViewRef);
 
 	return (
 		<ScrollContext value={scrollToView}>

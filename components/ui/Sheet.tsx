@@ -17,6 +17,8 @@ import { SheetFooter } from '@/components/ui/SheetFooter';
 import { SheetHandle } from '@/components/ui/SheetHandle';
 import { TouchGuard } from '@/components/ui/TouchGuard';
 import { useBackButton } from '@/components/ui/useBackButton';
+import { useScrollToView } from '@/components/ui/useScrollToView';
+import { ScrollContext } from '@/context/ScrollContext';
 import { SheetContext } from '@/context/SheetContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLUMN_MAX_WIDTH } from '@/utils/theme';
@@ -47,6 +49,7 @@ export function Sheet({
 	const insets = useSafeAreaInsets();
 	const { width } = useWindowDimensions();
 	const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+	const { contentRef, scrollToView } = useScrollToView(scrollViewRef);
 	const fieldOffsetRef = useRef(0);
 	const [footerHeight, setFooterHeight] = useState(
 		footer ? ESTIMATED_FOOTER_HEIGHT + insets.bottom : 0,
@@ -90,7 +93,10 @@ export function Sheet({
 						footerComponent={SheetFooter}
 						style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
 						<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
-							<View className='gap-3 px-4' style={{ paddingBottom: footerHeight + 8 }}>
+							<View
+								ref={contentRef}
+								className='gap-3 px-4'
+								style={{ paddingBottom: footerHeight + 8 }}>
 								<View className='-mr-2 flex-row items-center'>
 									<View className='flex-1'>
 										<AppText role='heading' variant='heading'>
@@ -104,7 +110,7 @@ export function Sheet({
 									</View>
 									<IconButton icon='close' label='Close' onPress={onClose} />
 								</View>
-								{children}
+								<ScrollContext value={scrollToView}>{children}</ScrollContext>
 							</View>
 						</BottomSheetScrollView>
 					</BottomSheet>

@@ -1,23 +1,21 @@
-import type { FilePicker, PickedFile } from '@/services/services';
+import type { FilePicker } from '@/services/services';
 
-function toPickedFile(file: File): PickedFile {
-	return {
-		fileName: file.name,
-		byteCount: file.size,
-		readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-	};
+function openFileDialog(): Promise<File | undefined> {
+	return new Promise((resolve) => {
+		const input = document.createElement('input');
+		input.type = 'file';
+		input.addEventListener('cancel', () => resolve(undefined));
+		input.addEventListener('change', () => resolve(input.files?.[0]));
+		input.click();
+	});
 }
 
 export const browserFilePicker: FilePicker = {
-	pickFile: () =>
-		new Promise((resolve) => {
-			const input = document.createElement('input');
-			input.type = 'file';
-			input.addEventListener('cancel', () => resolve(undefined));
-			input.addEventListener('change', () => {
-				const file = input.files?.[0];
-				resolve(file && toPickedFile(file));
-			});
-			input.click();
-		}),
+	async pickFile(assertByteCount) {
+		const file = await openFileDialog();
+		if (!file) return undefined;
+
+		assertByteCount(file.size);
+		return { fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+	},
 };
