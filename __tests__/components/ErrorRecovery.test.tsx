@@ -5,6 +5,7 @@ import { buildInvoice, buildPayment, buildRecords } from '@/__tests__/support/bu
 import { navigateBack, pressButton, runAction } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
+	getButton,
 	getHeading,
 	getListedNumbers,
 	getQueueRows,
@@ -209,6 +210,6 @@ describe('Recover my records', () => {
 		await pressButton('Keep what can be read');
 		await pressButton('Recover');
 
-		expect(screen.getByText('Unknown client (INV-1)')).toBeOnTheScreen();
+		expect(getButton(/^Unknown client \(INV-1\)/)).toBeOnTheScreen();
 	});
 });

@@ -97,7 +97,7 @@ describe('files on the production services', () => {
 			await pressButton('Choose file');
 			await pressButton('Import 1 invoice');
 
-			expect(screen.getByText('Café Müller')).toBeOnTheScreen();
+			expect(getButton(/^Café Müller/)).toBeOnTheScreen();
 		});
 
 		it('should refuse a large file without reading it', async () => {

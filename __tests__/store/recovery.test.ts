@@ -180,7 +180,7 @@ describe.each([
 describe('a corrupt record that only a refresh reads', () => {
 	it('should lead to the error screen', async () => {
 		const entries = corruptEntry(await createFormat2Entries(), 'promises', (value) =>
-			value.replace(/"promisedDate":"(?=[^}]*"state":"broken")/g, '$&x'),
+			value.replace(/"promisedDate":"(?=[^}]*"state":"open")/g, '$&x'),
 		);
 		const { actions, getState } = await launchOnEntries(entries);
 		expect(getState().loadStatus).toBe('ready');
