@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useServices } from '@/context/AppContext';
-import { readFileTables } from '@/domain/import/columns/table';
+import { readFileTables } from '@/domain/import/reader';
 import { assertImportSize } from '@/domain/import/sources/file';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useProgress } from '@/hooks/useProgress';
