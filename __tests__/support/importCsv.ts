@@ -1,11 +1,10 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
 import type { CommandContext } from '@/domain/context';
-import { readTextTable } from '@/domain/import/columns/table';
 import { type ImportInput, importInvoices } from '@/domain/import/plan/importInvoices';
 import { getAnswers, getInitialOptions } from '@/domain/import/plan/importMemory';
 import { planImport } from '@/domain/import/plan/plan';
 import type { ChangeItem } from '@/domain/import/plan/planItems';
-import { readFileContents } from '@/domain/import/rows/fileContents';
+import { readFileContents, readTextTable } from '@/domain/import/reader';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import type { RecordCollections } from '@/types/records';
 

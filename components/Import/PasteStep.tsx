@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { readTextTable } from '@/domain/import/columns/table';
+import { readTextTable } from '@/domain/import/reader';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTask } from '@/hooks/useTask';
 import { createProgressHandler } from '@/utils/batches';
