@@ -21,6 +21,7 @@ const OUTER_CURRENCY_SYMBOL = /^[$£¤¥\u20a0-\u20c0]\s*|\s*[$£¤¥\u20a0-\u20
 /** Groups of three digits, or the Indian groups of two before a last group of three. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(\d{3}\1)*\d{3}$|^[1-9]\d?,(\d{2},)+\d{3}$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const UNGROUPED_NUMBER = /^(\d+)(?:[.,](\d\d?))?$/;
 const DIGITS = /^\d*$/;
 
 function removeCurrency(text: string, currency: string): string {
@@ -73,6 +74,9 @@ export function parseDigits(
 	text: string,
 	decimalSeparator: DecimalSeparator,
 ): DecimalDigits | undefined {
+	// An import parses tens of thousands of numbers, and most need no normalization.
+	const match = UNGROUPED_NUMBER.exec(text);
+	if (match?.[1]) return { integerDigits: match[1], fractionDigits: match[2] ?? '' };
 	return splitDigits(normalizeDigits(text), decimalSeparator);
 }
 

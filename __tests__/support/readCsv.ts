@@ -4,8 +4,8 @@ import path from 'node:path';
 import { sumBy } from 'es-toolkit/math';
 
 import { buildContext } from '@/__tests__/support/builders';
-import { type ImportTable, readFileTables, readTextTable } from '@/domain/import/columns/table';
-import { readFileContents } from '@/domain/import/rows/fileContents';
+import type { ImportTable } from '@/domain/import/columns/table';
+import { readFileContents, readFileTables, readTextTable } from '@/domain/import/reader';
 import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
 
 /** Reads `table` with EUR as the last currency, on 2027-03-02, and flattens each invoice's `fields`. */

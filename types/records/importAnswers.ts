@@ -35,7 +35,13 @@ export const importAnswersSchema = z.object({
 	columns: z.partialRecord(z.enum(IMPORT_FIELDS), columnIndexSchema.optional()),
 	/** Columns whose amounts add to the column at `targetIndex`, such as tax or a second payment. */
 	addedColumns: z
-		.array(z.object({ index: columnIndexSchema, targetIndex: columnIndexSchema }))
+		.array(
+			z.object({
+				index: columnIndexSchema,
+				targetIndex: columnIndexSchema,
+				isPercent: z.boolean().optional(),
+			}),
+		)
 		.max(MAX_ANSWER_COUNT),
 	/** Keywords of statuses that the vocabulary lacks, and that mean paid. */
 	paidKeywords: z.array(keySchema).max(MAX_ANSWER_COUNT),

@@ -1,5 +1,5 @@
 import { isDateCell } from '@/domain/import/cells/dateCells';
-import { parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
+import { indexWords, parseKeywords, toKeyword } from '@/domain/import/vocabulary/keywords';
 import {
 	NO_WORDS,
 	PAYMENT_DETAIL_WORDS,
@@ -20,12 +20,7 @@ const WORD_SEPARATORS = /[\s,;:()]+|(?<!\d)[-–—]/;
 const IGNORED_TEXT = /^[\u{1f300}-\u{1faff}]+|\b(check|cheque|chq|ref)\W*(no\W*)?\d+/giu;
 const FLAG_KEYWORDS = new Set(parseKeywords(`${YES_WORDS}, ${NO_WORDS}`));
 const DETAIL_KEYWORDS = new Set(parseKeywords(PAYMENT_DETAIL_WORDS));
-
-const statusesByKeyword = new Map(
-	STATUS_WORDS.flatMap(([status, words]) =>
-		parseKeywords(words).map((keyword) => [keyword, status] as const),
-	),
-);
+const statusesByKeyword = indexWords(STATUS_WORDS, parseKeywords);
 
 function findStatus(text: string): RowStatus | undefined {
 	return statusesByKeyword.get(toKeyword(text));
@@ -66,4 +61,9 @@ export function parseStatusCell(cell: string): StatusCell | undefined {
 /** Returns true for a yes or a no, whose meaning depends on the column's name. */
 export function isFlagCell(cell: string): boolean {
 	return FLAG_KEYWORDS.has(toKeyword(cell));
+}
+
+/** Returns true for a yes or a date, in a column such as `Cancelled` or `Deposit paid`. */
+export function isAffirmativeCell(cell: string): boolean {
+	return parseStatusCell(cell)?.status === 'paid' || isDateCell(cell);
 }

@@ -21,14 +21,16 @@ export function isSum(total: ColumnProfile, parts: readonly ColumnProfile[]): bo
 	return total.amounts.every((amount, rowIndex) => isRowSum(amount, parts, rowIndex));
 }
 
-/** Returns true when `parts` add up to `total` in a row in which `required` is not 0. */
+/** Returns true when `base` and `addends` make `total` in a row in which an addend is not 0. */
 export function isSumInSomeRow(
 	total: ColumnProfile,
-	parts: readonly ColumnProfile[],
-	required: ColumnProfile,
+	addends: readonly ColumnProfile[],
+	base?: ColumnProfile,
 ): boolean {
 	return total.amounts.some(
-		(amount, rowIndex) => required.amounts[rowIndex] !== 0 && isRowSum(amount, parts, rowIndex),
+		(amount, rowIndex) =>
+			addends.some(({ amounts }) => amounts[rowIndex] !== 0) &&
+			isRowSum(amount - (base?.amounts[rowIndex] ?? 0), addends, rowIndex),
 	);
 }
 

@@ -2,8 +2,8 @@ import { maxBy, uniq, zip } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 
 import { getCellKind } from '@/domain/import/cells/cellKinds';
-import { isDateCell, parseDateCell } from '@/domain/import/cells/dateCells';
-import { getHeaderRank, isUnknownHeader, parseHeader } from '@/domain/import/columns/headers';
+import { isDateCell } from '@/domain/import/cells/dateCells';
+import { hasFieldPattern, isUnknownHeader, parseHeader } from '@/domain/import/columns/headers';
 import { getShare, hasMinCellCount } from '@/domain/import/columns/profiles';
 import type { ImportField } from '@/domain/import/vocabulary/fields';
 import type { CsvRow } from '@/utils/csv';
@@ -21,19 +21,13 @@ function countCells({ cells }: CsvRow): number {
 	return cells.filter(Boolean).length;
 }
 
-function hasFullDate({ cells }: CsvRow): boolean {
-	return cells.some((cell) => isDateCell(cell) && !parseDateCell(cell).isYearMissing);
-}
-
 function hasRequiredNames(row: CsvRow): boolean {
-	if (hasFullDate(row)) return false;
-
 	const headers = row.cells.map(parseHeader);
 	const unnamedGroups = REQUIRED_FIELD_GROUPS.filter(
-		(fields) =>
-			!fields.some((field) => headers.some((header) => getHeaderRank(header, field) !== undefined)),
+		(fields) => !fields.some((field) => headers.some((header) => hasFieldPattern(header, field))),
 	);
-	return unnamedGroups.length <= 1;
+	// A row with a date is rarely a header, but a spreadsheet turns the name `1-30` into one.
+	return unnamedGroups.length <= (row.cells.some(isDateCell) ? 0 : 1);
 }
 
 function hasFigures({ cells }: CsvRow): boolean {

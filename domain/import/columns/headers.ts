@@ -1,7 +1,10 @@
+import { isSubset } from 'es-toolkit/array';
+
 import { type CurrencyToken, parseCurrencyToken } from '@/domain/import/cells/currencyTokens';
 import type { ImportField } from '@/domain/import/vocabulary/fields';
-import { HEADER_PATTERNS } from '@/domain/import/vocabulary/headerPatterns';
+import { HEADER_PATTERNS, type Pattern } from '@/domain/import/vocabulary/headerPatterns';
 import { type Concept, HEADER_PHRASES, HEADER_WORDS } from '@/domain/import/vocabulary/headerWords';
+import { indexWords } from '@/domain/import/vocabulary/keywords';
 import { removeAccents } from '@/utils/text';
 
 /** What the words of a column's name mean. */
@@ -17,53 +20,10 @@ const CAMEL_CASE_BOUNDARY = /\p{Ll}(?=\p{Lu})|\p{Lu}(?=\p{Lu}\p{Ll}{2})/gu;
 const MIN_STEM_LENGTH = 3;
 /** A shorter word occurs inside unrelated words by chance. */
 const MIN_PARTIAL_MATCH_LENGTH = 5;
-/** With a word that is not understood, these say too little to name a field: `Delivery date`. */
-const GENERIC_CONCEPTS: Concept[] = [
-	'date',
-	'name',
-	'number',
-	'id',
-	'type',
-	'status',
-	'invoice',
-	'to',
-	'reference',
-	'order',
-];
-/** A word that is not understood can reverse the name of these: `Commission paid`. */
-const STRICT_FIELDS: ImportField[] = [
-	'amount',
-	'lineAmount',
-	'paid',
-	'balance',
-	'credited',
-	'paidDate',
-	'status',
-	'promisedDate',
-];
-const KEY_CONCEPTS: Partial<Record<ImportField, Concept[]>> = {
-	paid: ['paid', 'payment', 'deposit'],
-	paidDate: ['paid'],
-	balance: ['balance'],
-};
-/** Beside a key concept, these name one of its attributes: `Payment terms`, `VAT paid`. */
-const ATTRIBUTE_CONCEPTS: Concept[] = [
-	'other',
-	'tax',
-	'terms',
-	'period',
-	'number',
-	'id',
-	'reference',
-];
-/** Puts an inexact match behind every exact one. */
-const INEXACT_RANK = 100;
+/** Puts a name with an unknown remark behind every other match. */
+const REMARK_RANK = 100;
 
-const conceptsByWord = new Map(
-	HEADER_WORDS.flatMap(([concept, words]) =>
-		words.split(/\s+/).map((word) => [word, concept] as const),
-	),
-);
+const conceptsByWord = indexWords(HEADER_WORDS, (list) => list.split(/\s+/));
 
 /** Splits `rechnungsdatum` or `duedate` into known words, each with an optional `s`. */
 function splitCompound(word: string): Concept[] | undefined {
@@ -127,17 +87,29 @@ export function parseHeader(columnName: string): Header {
 	};
 }
 
-function findPatternIndex(
-	concepts: readonly Concept[],
-	patterns: Concept[][],
-	optional: readonly Concept[],
-): number | undefined {
-	const index = patterns.findIndex(
-		(pattern) =>
-			pattern.every((concept) => concepts.includes(concept)) &&
-			concepts.every((concept) => pattern.includes(concept) || optional.includes(concept)),
+export function hasConcept(header: Header, ...concepts: Concept[]): boolean {
+	return header.concepts.some((concept) => concepts.includes(concept));
+}
+
+export function hasOnlyConcepts(header: Header, ...concepts: Concept[]): boolean {
+	return isSubset(concepts, header.concepts);
+}
+
+/** Returns true for a missing name, or one with a word that the vocabulary lacks. */
+export function isUnknownHeader(header: Header): boolean {
+	return header.concepts.length === 0 || hasConcept(header, 'unknown');
+}
+
+function isPatternMatch(
+	concepts: readonly string[],
+	pattern: Pattern,
+	field: ImportField,
+): boolean {
+	const required = pattern.split(' ');
+	return (
+		required.every((concept) => concepts.includes(concept)) &&
+		isSubset([...required, ...HEADER_PATTERNS[field].optional], concepts)
 	);
-	return index === -1 ? undefined : index;
 }
 
 /** Returns how well `header` names `field`, where 0 is best, or undefined if it does not. */
@@ -145,45 +117,25 @@ export function getHeaderRank(
 	{ concepts, shortConcepts }: Header,
 	field: ImportField,
 ): number | undefined {
-	const { names, hints, optional } = HEADER_PATTERNS[field];
-	const patterns = [...names, ...hints];
-	if (!concepts.includes('unknown')) return findPatternIndex(concepts, patterns, optional);
-
-	const knownConcepts = concepts.filter((concept) => concept !== 'unknown');
-	const isVague =
-		STRICT_FIELDS.includes(field) ||
-		knownConcepts.every((concept) => GENERIC_CONCEPTS.includes(concept));
-	const index = findPatternIndex(
-		shortConcepts ?? (isVague ? [] : knownConcepts),
-		patterns,
-		optional,
+	const { names, hints } = HEADER_PATTERNS[field];
+	const index = [...names, ...hints].findIndex((pattern) =>
+		isPatternMatch(shortConcepts ?? concepts, pattern, field),
 	);
-	return index === undefined ? undefined : INEXACT_RANK + index;
+	if (index === -1) return undefined;
+	return shortConcepts ? REMARK_RANK + index : index;
+}
+
+export function hasFieldPattern(header: Header, field: ImportField): boolean {
+	return getHeaderRank(header, field) !== undefined;
 }
 
 /** Returns true when `header` names `field` so clearly that the column's values do not matter. */
 export function isFieldName({ concepts }: Header, field: ImportField): boolean {
-	const { names, optional } = HEADER_PATTERNS[field];
-	return findPatternIndex(concepts, names, optional) !== undefined;
+	return HEADER_PATTERNS[field].names.some((pattern) => isPatternMatch(concepts, pattern, field));
 }
 
 /** Returns true when no word of `header` rules out `field`. */
 export function canNameField({ concepts }: Header, field: ImportField): boolean {
 	const { names, hints, optional } = HEADER_PATTERNS[field];
-	const fieldConcepts = ['unknown', ...names.flat(), ...hints.flat(), ...optional];
-	return concepts.every((concept) => fieldConcepts.includes(concept));
-}
-
-/** Returns true for a missing name, or one with a word that the vocabulary lacks. */
-export function isUnknownHeader({ concepts }: Header): boolean {
-	return concepts.length === 0 || concepts.includes('unknown');
-}
-
-/** Returns true for a name such as `Client paid`, which matches no pattern but may mean `field`. */
-export function hasFieldWord({ concepts }: Header, field: ImportField): boolean {
-	const keyConcepts = KEY_CONCEPTS[field] ?? [];
-	return (
-		concepts.some((concept) => keyConcepts.includes(concept)) &&
-		!concepts.some((concept) => ATTRIBUTE_CONCEPTS.includes(concept))
-	);
+	return isSubset(['unknown', ...names, ...hints, ...optional].join(' ').split(' '), concepts);
 }

@@ -1,104 +1,81 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq, windowed } from 'es-toolkit/array';
 
+import type { CellKind } from '@/domain/import/cells/cellKinds';
 import { getCommonTermShare, isInDateOrder } from '@/domain/import/columns/arithmetic';
 import { canNameField } from '@/domain/import/columns/headers';
-import {
-	type ColumnProfile,
-	findProfile,
-	findUnusedColumns,
-	getShare,
-	hasKind,
-	isFilled,
-} from '@/domain/import/columns/profiles';
-import type { ColumnMapping, ImportField } from '@/domain/import/vocabulary/fields';
+import type { Assignment, ColumnRule, Layout } from '@/domain/import/columns/layout';
+import { type ColumnProfile, getShare, hasKind, isFilled } from '@/domain/import/columns/profiles';
+import type { ImportField } from '@/domain/import/vocabulary/fields';
 
-/** Returns undefined when the values leave a doubt, so that the user chooses the column. */
-type ColumnFinder = (candidates: ColumnProfile[]) => ColumnProfile | undefined;
+// Each rule returns undefined when the values leave a doubt, so that the user chooses the column.
 
-/** The largest step between neighboring numbers of a sequence. */
+/** The largest step between neighboring invoice numbers. */
 const MAX_SEQUENCE_STEP = 3;
 
-function findOnly(columns: readonly ColumnProfile[]): ColumnProfile | undefined {
-	return columns.length === 1 ? columns[0] : undefined;
-}
-
-function isSequence({ amounts }: ColumnProfile): boolean {
-	const numbers = [...new Set(amounts)].sort((first, second) => first - second);
-	return (
-		getShare(
-			numbers.slice(1),
-			(number, index) => number - (numbers[index] ?? 0) <= MAX_SEQUENCE_STEP,
-		) > 0.5
+function findCandidates(layout: Layout, field: ImportField, kind: CellKind): ColumnProfile[] {
+	if (layout[field]) return [];
+	return layout.unusedColumns.filter(
+		(column) => canNameField(column, field) && hasKind(column, kind),
 	);
 }
 
-function isMostlyDistinct({ cells }: ColumnProfile): boolean {
-	return new Set(cells).size > cells.length * 0.8;
+/** Assigns the column of the first of `candidateLists` that has exactly one. */
+function assignOnly(
+	field: ImportField,
+	...candidateLists: ColumnProfile[][]
+): Assignment | undefined {
+	const column = candidateLists.find(({ length }) => length === 1)?.[0];
+	return column && { field, column };
+}
+
+function isSequence({ amounts }: ColumnProfile): boolean {
+	const numbers = uniq(amounts).sort((first, second) => first - second);
+	const steps = windowed(numbers, 2).map(([first = 0, second = 0]) => second - first);
+	return getShare(steps, (step) => step <= MAX_SEQUENCE_STEP) > 0.5;
+}
+
+function canHoldNumbers(column: ColumnProfile): boolean {
+	const { cells } = column;
+	return isFilled(column) && uniq(cells).length > cells.length * 0.8 && !cells.includes('0');
+}
+
+function inferNumber(layout: Layout): Assignment | undefined {
+	const codes = findCandidates(layout, 'number', 'code').filter(canHoldNumbers);
+	const integers = findCandidates(layout, 'number', 'integer').filter(canHoldNumbers);
+	return assignOnly('number', codes.slice(0, 1), integers, integers.filter(isSequence));
 }
 
 function hasCapitalizedWords({ cells }: ColumnProfile): boolean {
 	return getShare(cells, (cell) => /^\p{Lu}.* \p{Lu}/u.test(cell)) >= 0.5;
 }
 
-function findNumberColumn(candidates: ColumnProfile[]): ColumnProfile | undefined {
-	const columns = candidates.filter(isFilled).filter(isMostlyDistinct);
-	const integers = columns.filter(
-		(column) => hasKind(column, 'integer') && !column.cells.includes('0'),
-	);
-	return (
-		columns.find((column) => hasKind(column, 'code')) ??
-		findOnly(integers) ??
-		findOnly(integers.filter(isSequence))
-	);
+function inferClient(layout: Layout): Assignment | undefined {
+	const columns = findCandidates(layout, 'client', 'text').filter(isFilled);
+	return assignOnly('client', columns, columns.filter(hasCapitalizedWords));
 }
 
-function findClientColumn(candidates: ColumnProfile[]): ColumnProfile | undefined {
-	const columns = candidates.filter((column) => isFilled(column) && hasKind(column, 'text'));
-	return findOnly(columns) ?? findOnly(columns.filter(hasCapitalizedWords));
+/** Pairs an issue date with a later due date. A single date column can be either. */
+function inferDate(layout: Layout, field: 'issueDate' | 'dueDate'): Assignment | undefined {
+	if (layout[field]) return undefined;
+
+	const findDates = (dateField: typeof field): ColumnProfile[] =>
+		layout[dateField]
+			? [layout[dateField]]
+			: findCandidates(layout, dateField, 'date').filter(isFilled);
+	const pairs = findDates('issueDate')
+		.flatMap((issueDate) => findDates('dueDate').map((dueDate) => ({ issueDate, dueDate })))
+		.filter(({ issueDate, dueDate }) => issueDate !== dueDate && isInDateOrder(issueDate, dueDate));
+	const pair = maxBy(pairs, ({ issueDate, dueDate }) => getCommonTermShare(issueDate, dueDate));
+	return pair && { field, column: pair[field] };
 }
 
-const FINDERS: [ImportField, ColumnFinder][] = [
-	['email', (candidates) => findOnly(candidates.filter((column) => hasKind(column, 'email')))],
-	['currency', (candidates) => candidates.find((column) => hasKind(column, 'currency'))],
-	['status', (candidates) => findOnly(candidates.filter((column) => hasKind(column, 'status')))],
-	['number', findNumberColumn],
-	['client', findClientColumn],
+/** Rules for the fields, other than money, that the kind of a column's values identifies. */
+export const KIND_RULES: ColumnRule[] = [
+	(layout) => assignOnly('email', findCandidates(layout, 'email', 'email')),
+	(layout) => assignOnly('currency', findCandidates(layout, 'currency', 'currency').slice(0, 1)),
+	(layout) => assignOnly('status', findCandidates(layout, 'status', 'status')),
+	inferNumber,
+	inferClient,
+	(layout) => inferDate(layout, 'issueDate'),
+	(layout) => inferDate(layout, 'dueDate'),
 ];
-
-/** Pairs an issue date with a later due date. A single date column can be either, so it stays unmapped. */
-function inferDateColumns(
-	profiles: readonly ColumnProfile[],
-	columns: ColumnMapping,
-): ColumnMapping {
-	function findCandidates(field: 'issueDate' | 'dueDate'): ColumnProfile[] {
-		const mappedColumn = findProfile(profiles, columns[field]);
-		if (mappedColumn) return [mappedColumn];
-		return findUnusedColumns(profiles, columns).filter(
-			(column) => hasKind(column, 'date') && isFilled(column) && canNameField(column.header, field),
-		);
-	}
-	if (columns.issueDate !== undefined && columns.dueDate !== undefined) return {};
-
-	const pairs = findCandidates('issueDate')
-		.flatMap((issue) => findCandidates('dueDate').map((due) => ({ issue, due })))
-		.filter(({ issue, due }) => issue !== due && isInDateOrder(issue, due));
-	const pair = maxBy(pairs, ({ issue, due }) => getCommonTermShare(issue, due));
-	return pair ? { issueDate: pair.issue.index, dueDate: pair.due.index } : {};
-}
-
-/** Adds the fields, other than money, that the kind of a column's values identifies. */
-export function inferColumns(
-	profiles: readonly ColumnProfile[],
-	namedColumns: ColumnMapping,
-): ColumnMapping {
-	const columns = { ...namedColumns };
-	for (const [field, findColumn] of FINDERS) {
-		if (columns[field] !== undefined) continue;
-
-		const column = findColumn(
-			findUnusedColumns(profiles, columns).filter(({ header }) => canNameField(header, field)),
-		);
-		if (column) columns[field] = column.index;
-	}
-	return { ...columns, ...inferDateColumns(profiles, columns) };
-}

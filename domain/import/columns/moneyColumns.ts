@@ -1,210 +1,211 @@
-import { maxBy } from 'es-toolkit/array';
+import { compact, maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { parseRateCell } from '@/domain/import/cells/amountCells';
+import { isDateCell } from '@/domain/import/cells/dateCells';
 import { getRatios, hasAmounts, isSum, isSumInSomeRow } from '@/domain/import/columns/arithmetic';
-import { canNameField, getHeaderRank } from '@/domain/import/columns/headers';
+import {
+	canNameField,
+	hasConcept,
+	hasFieldPattern,
+	hasOnlyConcepts,
+} from '@/domain/import/columns/headers';
+import type { Assignment, ColumnRule, Layout } from '@/domain/import/columns/layout';
 import {
 	type ColumnProfile,
-	findProfile,
-	findUnusedColumns,
 	getShare,
+	hasKind,
+	isEmpty,
 	isFilled,
 	isNumeric,
 } from '@/domain/import/columns/profiles';
-import { assignColumn, type ColumnMapping } from '@/domain/import/vocabulary/fields';
 import type { Concept } from '@/domain/import/vocabulary/headerWords';
-import type { ImportAnswers } from '@/types/records/importAnswers';
 
-export type ColumnLayout = Pick<ImportAnswers, 'columns' | 'addedColumns'>;
+const MAX_TAX_PERCENT = 30;
+export const MAX_GROSS_RATIO = 1 + MAX_TAX_PERCENT / 100;
 
-/** Returns the part of `layout` that arithmetic across the rows corrects, if any. */
-type MoneyRule = (
-	profiles: readonly ColumnProfile[],
-	layout: ColumnLayout,
-) => Partial<ColumnLayout> | undefined;
-
-export const MAX_TAX_PERCENT = 30;
-
-function findUnusedFigures(
-	profiles: readonly ColumnProfile[],
-	columns: ColumnMapping,
-): ColumnProfile[] {
-	return findUnusedColumns(profiles, columns).filter(
-		(column) => isNumeric(column) && hasAmounts(column) && !isAgingColumn(column),
-	);
-}
-
-function hasOnlyConcepts({ header }: ColumnProfile, ...concepts: Concept[]): boolean {
-	return header.concepts.every((concept) => concepts.includes(concept));
-}
-
-/** Finds the unused column of the invoice's tax or net amount. */
-export function findFigure(
-	profiles: readonly ColumnProfile[],
-	columns: ColumnMapping,
-	concept: 'tax' | 'net',
-): ColumnProfile | undefined {
-	return findUnusedFigures(profiles, columns).find(
-		(column) =>
-			column.header.concepts.includes(concept) &&
-			hasOnlyConcepts(column, concept, 'invoice', 'amount', 'total', 'price'),
-	);
-}
-
-/** Returns true for `Current`, `31 - 60` or `Over 90 days` in an aged debtors report. */
-export function isAgingColumn(column: ColumnProfile): boolean {
-	const hasRange = /\d/.test(column.name) || column.header.concepts.includes('current');
-	return hasRange && hasOnlyConcepts(column, 'current', 'period', 'due', 'to', 'amount');
+/** Returns true for `Current`, `Overdue`, `31 - 60` or `Jan` in an aged debtors report. */
+function hasAgingName(column: ColumnProfile): boolean {
+	if (isDateCell(`1 ${column.name}`)) return true;
+	if (!hasOnlyConcepts(column, 'current', 'overdue', 'period', 'due', 'to', 'amount')) return false;
+	if (/\d/.test(column.name) || hasConcept(column, 'current')) return true;
+	return hasConcept(column, 'overdue') && !hasConcept(column, 'period');
 }
 
 /** Returns true for a name such as `Amount due`, which means the amount or the balance. */
-export function isAmountDueColumn({ header }: ColumnProfile): boolean {
-	return getHeaderRank(header, 'balance') !== undefined && !header.concepts.includes('balance');
+export function isAmountDueColumn(column: ColumnProfile): boolean {
+	return hasFieldPattern(column, 'balance') && !hasConcept(column, 'balance');
 }
 
-/** A `VAT` column that holds 20 for different amounts is a percentage. */
-function canBeRate(tax: ColumnProfile, amount: ColumnProfile): boolean {
-	return (
-		new Set(tax.amounts).size < new Set(amount.amounts).size &&
-		tax.amounts.every((value) => value <= MAX_TAX_PERCENT)
+function canHoldFigures(column: ColumnProfile): boolean {
+	return isNumeric(column) || isEmpty(column);
+}
+
+function findUnusedFigures({ unusedColumns }: Layout): ColumnProfile[] {
+	return unusedColumns.filter((column) => isNumeric(column) && hasAmounts(column));
+}
+
+/** Returns the unused columns that hold the invoice's tax, net amount or the like. */
+export function findFigures({ unusedColumns }: Layout, concept: Concept): ColumnProfile[] {
+	return unusedColumns.filter(
+		(column) =>
+			hasAmounts(column) &&
+			hasConcept(column, concept) &&
+			hasOnlyConcepts(
+				column,
+				concept,
+				'tax',
+				'rate',
+				'type',
+				'invoice',
+				'amount',
+				'total',
+				'price',
+			),
 	);
 }
 
-/** The aging columns add up to the balance, whatever the name of their total. */
-const applyAgingColumns: MoneyRule = (profiles, { columns }) => {
-	const agingColumns = findUnusedColumns(profiles, columns).filter(isAgingColumn);
-	const [firstColumn, ...otherColumns] = agingColumns;
-	if (!firstColumn || otherColumns.length < 2 || columns.balance !== undefined) return undefined;
-
-	const total = findProfile(profiles, columns.amount);
-	if (total && isSum(total, agingColumns))
-		return { columns: assignColumn(columns, 'balance', total.index) };
-	return {
-		columns: { ...columns, balance: firstColumn.index },
-		addedColumns: otherColumns.map(({ index }) => ({ index, targetIndex: firstColumn.index })),
-	};
-};
-
-/** Without a named amount, it is the largest figure, provided that it covers the paid amount and the balance. */
-const inferAmount: MoneyRule = (profiles, { columns }) => {
-	if ((columns.amount ?? columns.lineAmount) !== undefined) return undefined;
-
-	const parts = [columns.paid, columns.balance].flatMap(
-		(index) => findProfile(profiles, index) ?? [],
+function toPercentColumn(column: ColumnProfile, net: ColumnProfile): ColumnProfile {
+	const amounts = column.cells.map(
+		(cell, index) => parseRateCell(cell) * (net.amounts[index] ?? 0),
 	);
-	const net = findFigure(profiles, columns, 'net');
-	if (net) parts.push(net);
-	const candidates = findUnusedFigures(profiles, columns)
-		.filter((column) => isFilled(column) && canNameField(column.header, 'amount'))
-		.filter((column) =>
-			parts.every((part) => getShare(getRatios(part, column), (ratio) => ratio > 1) < 0.2),
-		);
-	const amount = maxBy(candidates, ({ amounts }) => sumBy(amounts, (value) => Math.abs(value)));
-	return amount && { columns: { ...columns, amount: amount.index } };
-};
+	return { ...column, amounts, isPercent: true };
+}
+
+/** Returns each set of taxes and surcharges that can add to `net`. A `VAT` of 20 gives two. */
+export function findAddendSets(layout: Layout, net: ColumnProfile): ColumnProfile[][] {
+	const taxes = findFigures(layout, 'tax');
+	const canBeRates = taxes.every(({ amounts }) => Math.max(...amounts) <= MAX_TAX_PERCENT);
+	const taxSets = [
+		taxes.filter((tax) => !hasConcept(tax, 'rate', 'type') && !hasKind(tax, 'percent')),
+		canBeRates ? taxes.map((tax) => toPercentColumn(tax, net)) : [],
+	].filter(({ length }) => length > 0);
+	const surcharges = findFigures(layout, 'surcharge').filter(isNumeric);
+	if (taxSets.length === 0) return surcharges.length > 0 ? [surcharges] : [];
+	return taxSets.map((taxSet) => [...taxSet, ...surcharges]);
+}
+
+/** Each debt is in one of the aging columns, so they add up to the balance, whatever their total's name. */
+function inferAgedBalance({ amount, balance, unusedColumns }: Layout): Assignment | undefined {
+	const agingColumns = unusedColumns.filter(canHoldFigures).filter(hasAgingName);
+	const [column, ...addends] = agingColumns;
+	const isAgedReport = agingColumns.some(
+		(aging) => hasConcept(aging, 'current') || aging.name.includes('60'),
+	);
+	if (balance || !isAgedReport || !column || addends.length === 0) return undefined;
+
+	const hasSplitRow = column.amounts.some(
+		(_amount, rowIndex) => agingColumns.filter(({ amounts }) => amounts[rowIndex]).length > 1,
+	);
+	if (hasSplitRow || !agingColumns.some(hasAmounts)) return undefined;
+	if (amount && isSum(amount, agingColumns)) return { field: 'balance', column: amount };
+	return { field: 'balance', column, addends };
+}
+
+/** `Payment 1`, `Payment 2` and so on add up to the paid amount. */
+function inferInstalments({ paid, unusedColumns }: Layout): Assignment | undefined {
+	const isInstalment = (column: ColumnProfile): boolean =>
+		/\d/.test(column.name) && hasFieldPattern(column, 'paid') && canHoldFigures(column);
+	if (!paid || !isInstalment(paid)) return undefined;
+	return { field: 'paid', column: paid, addends: unusedColumns.filter(isInstalment) };
+}
 
 /** `Amount due` is the amount if it never reaches 0 and another column says what has been paid. */
-const applyAmountDue: MoneyRule = (profiles, { columns }) => {
-	const balance = findProfile(profiles, columns.balance);
-	if (!balance || (columns.amount ?? columns.lineAmount) !== undefined) return undefined;
+function inferAmountDue(layout: Layout): Assignment | undefined {
+	const { amount, lineAmount, paid, paidDate, balance } = layout;
+	if (amount || lineAmount || !balance) return undefined;
 
-	const hasPaymentColumn = (columns.paid ?? columns.paidDate) !== undefined;
-	const paid = findProfile(profiles, columns.paid);
-	const amountDue = [
-		...findUnusedFigures(profiles, columns),
-		...(hasPaymentColumn ? [balance] : []),
-	]
-		.filter((column) => isAmountDueColumn(column) && !column.amounts.includes(0))
-		.find((column) => !paid || getRatios(paid, column).every((ratio) => ratio <= 1));
-	return amountDue && { columns: assignColumn(columns, 'amount', amountDue.index) };
-};
+	const column = [...findUnusedFigures(layout), ...(paid || paidDate ? [balance] : [])]
+		.filter((figure) => isAmountDueColumn(figure) && !figure.amounts.includes(0))
+		.find((figure) => !paid || getRatios(paid, figure).every((ratio) => ratio <= 1));
+	return column && { field: 'amount', column };
+}
 
-/** total − withholding = `Net payable`: the difference is not a payment, so the smaller figure is the amount. */
-const applyDeduction: MoneyRule = (profiles, { columns }) => {
-	const amount = findProfile(profiles, columns.amount);
-	const balance = findProfile(profiles, columns.balance);
-	if (!amount || !balance) return undefined;
+/** Without a named amount, it is the largest figure, provided that it covers its known parts. */
+function inferLargestAmount(layout: Layout): Assignment | undefined {
+	if (layout.amount || layout.lineAmount) return undefined;
 
-	const hasDeduction = findUnusedFigures(profiles, columns).some(
-		(column) => column.header.concepts.includes('other') && isSum(amount, [balance, column]),
-	);
-	return hasDeduction && !balance.amounts.includes(0)
-		? { columns: assignColumn(columns, 'amount', balance.index) }
-		: undefined;
-};
+	const [net] = findFigures(layout, 'net');
+	const parts = compact([layout.paid, layout.balance, net]);
+	const candidates = findUnusedFigures(layout)
+		.filter((figure) => isFilled(figure) && canNameField(figure, 'amount'))
+		.filter((figure) =>
+			parts.every((part) => getShare(getRatios(part, figure), (ratio) => ratio > 1) < 0.2),
+		);
+	const taxedNet = findFigures(layout, 'tax').length > 0 ? net : undefined;
+	const column = maxBy(candidates, ({ amounts }) => sumBy(amounts, Math.abs)) ?? taxedNet;
+	return column && { field: 'amount', column };
+}
 
 /** net + tax = gross, and balance + paid = amount: a column that holds such a sum is the amount. */
-const applyLargerAmount: MoneyRule = (profiles, { columns }) => {
-	const amount = findProfile(profiles, columns.amount);
+function inferTotal(layout: Layout): Assignment | undefined {
+	const { amount, paid } = layout;
 	if (!amount) return undefined;
 
-	const parts = [findFigure(profiles, columns, 'tax'), findProfile(profiles, columns.paid)];
-	const total = findUnusedFigures(profiles, columns)
-		.filter(({ header }) => canNameField(header, 'amount'))
-		.find((column) =>
-			parts.some((part) => part && hasAmounts(part) && isSum(column, [amount, part])),
-		);
-	return total && { columns: { ...columns, amount: total.index } };
-};
+	const addendSets = [
+		...findAddendSets(layout, amount),
+		...(paid && hasAmounts(paid) ? [[paid]] : []),
+	];
+	const column = findUnusedFigures(layout)
+		.filter((figure) => canNameField(figure, 'amount'))
+		.find((figure) => addendSets.some((addends) => isSum(figure, [amount, ...addends])));
+	return column && { field: 'amount', column };
+}
 
-/** Tax adds to an amount that is named as net, or that a payment or balance shows to be net. */
-const applyTax: MoneyRule = (profiles, { columns, addedColumns }) => {
-	const tax = findFigure(profiles, columns, 'tax');
-	const amount = findProfile(profiles, columns.amount) ?? findFigure(profiles, columns, 'net');
-	if (!tax || !amount || columns.lineAmount !== undefined) return undefined;
+/** Tax adds to an amount that a payment or balance shows to be net, or that is named as net. */
+function inferAddends(layout: Layout): Assignment | undefined {
+	const { amount, paid, balance } = layout;
+	if (!amount) return undefined;
 
-	const isNet =
-		columns.amount === undefined ||
-		[columns.paid, columns.balance]
-			.flatMap((index) => findProfile(profiles, index) ?? [])
-			.some((column) => isSumInSomeRow(column, [amount, tax], tax));
-	if (!isNet || canBeRate(tax, amount)) return undefined;
-	return {
-		columns: { ...columns, amount: amount.index },
-		addedColumns: [...addedColumns, { index: tax.index, targetIndex: amount.index }],
-	};
-};
-
-/** amount − paid = balance: either of the two identifies the other. */
-const inferComplement: MoneyRule = (profiles, { columns }) => {
-	const amount = findProfile(profiles, columns.amount);
-	const missingField = columns.paid === undefined ? 'paid' : 'balance';
-	const knownPart = findProfile(profiles, columns.paid ?? columns.balance);
-	if (!amount || !knownPart || !hasAmounts(knownPart) || columns[missingField] !== undefined)
-		return undefined;
-
-	const complement = findUnusedFigures(profiles, columns).find(
-		(column) => canNameField(column.header, missingField) && isSum(amount, [knownPart, column]),
+	const addendSets = findAddendSets(layout, amount);
+	const isNamedNet = hasConcept(amount, 'net') && addendSets.length === 1;
+	const addends = addendSets.find(
+		(columns) =>
+			isNamedNet ||
+			compact([paid, balance]).some((gross) => isSumInSomeRow(gross, columns, amount)),
 	);
-	return complement && { columns: { ...columns, [missingField]: complement.index } };
-};
+	return addends && { field: 'amount', column: amount, addends };
+}
+
+/** total − withholding = `Net payable`: the difference is no payment, so the smaller figure is the amount. */
+function inferPayableAmount(layout: Layout): Assignment | undefined {
+	const { amount, balance } = layout;
+	if (!amount || !balance || balance.amounts.includes(0)) return undefined;
+
+	const isDeducted = findFigures(layout, 'deduction').some((part) =>
+		isSum(amount, [balance, part]),
+	);
+	return isDeducted ? { field: 'amount', column: balance } : undefined;
+}
 
 /** Numbers under `Due` can pass for serial dates, unless they equal the amount less the paid amount. */
-const applyNumericDue: MoneyRule = (profiles, { columns }) => {
-	const amount = findProfile(profiles, columns.amount);
-	const due = findProfile(profiles, columns.dueDate);
-	const paid = findProfile(profiles, columns.paid);
-	if (!amount || !due || !isSumInSomeRow(amount, paid ? [due, paid] : [due], due)) return undefined;
-	return { columns: assignColumn(columns, 'balance', columns.balance ?? due.index) };
-};
+function inferNumericDue({ amount, dueDate, paid, balance }: Layout): Assignment | undefined {
+	const isBalance = amount && dueDate && !balance && isSumInSomeRow(amount, [dueDate], paid);
+	return isBalance ? { field: 'balance', column: dueDate } : undefined;
+}
 
-const MONEY_RULES = [
-	applyAgingColumns,
-	applyAmountDue,
-	inferAmount,
-	applyLargerAmount,
-	applyTax,
-	applyDeduction,
-	applyNumericDue,
+/** amount − paid = balance: either of the two identifies the other. */
+function inferComplement(layout: Layout): Assignment | undefined {
+	const { amount, paid, balance } = layout;
+	const knownPart = paid ?? balance;
+	if (!amount || !knownPart || !hasAmounts(knownPart) || (paid && balance)) return undefined;
+
+	const field = paid ? 'balance' : 'paid';
+	const column = findUnusedFigures(layout).find(
+		(figure) => canNameField(figure, field) && isSum(amount, [knownPart, figure]),
+	);
+	return column && { field, column };
+}
+
+/** Rules that complete and correct the money fields by arithmetic across the sample rows. */
+export const MONEY_RULES: ColumnRule[] = [
+	inferAgedBalance,
+	inferInstalments,
+	inferAmountDue,
+	inferLargestAmount,
+	inferTotal,
+	inferAddends,
+	inferPayableAmount,
+	inferNumericDue,
 	inferComplement,
 ];
-
-/** Completes and corrects the money fields of `columns` by arithmetic across the sample rows. */
-export function resolveMoneyColumns(
-	profiles: readonly ColumnProfile[],
-	columns: ColumnMapping,
-): ColumnLayout {
-	let layout: ColumnLayout = { columns, addedColumns: [] };
-	for (const applyRule of MONEY_RULES) layout = { ...layout, ...applyRule(profiles, layout) };
-	return layout;
-}

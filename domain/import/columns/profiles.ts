@@ -5,21 +5,21 @@ import { type CellKind, getCellKind, isPlaceholderCell } from '@/domain/import/c
 import { isDateCell } from '@/domain/import/cells/dateCells';
 import { detectDecimalSeparator } from '@/domain/import/cells/decimalSeparator';
 import { type Header, parseHeader } from '@/domain/import/columns/headers';
-import type { ColumnMapping } from '@/domain/import/vocabulary/fields';
 import { TOTAL_PHRASE } from '@/domain/import/vocabulary/totalWords';
 import type { CsvRow } from '@/utils/csv';
 import { parseDigits } from '@/utils/parseAmount';
 
 /** The evidence about one column. The arrays have one entry per sample row. */
-export interface ColumnProfile {
+export interface ColumnProfile extends Header {
 	index: number;
 	name: string;
-	header: Header;
 	/** '' for an empty cell or a placeholder. */
 	cells: string[];
 	kinds: (CellKind | undefined)[];
 	/** In major units, for comparing columns only. A cell without an amount is 0. */
 	amounts: number[];
+	/** True for a tax column that holds rates. `amounts` is then the tax that they give. */
+	isPercent?: boolean;
 }
 
 /** A row with fewer non-empty cells is a title, not a header or an invoice. */
@@ -87,7 +87,7 @@ export function buildColumnProfiles(
 		const kinds = cells.map((cell) => (cell === '' ? undefined : getKind(cell)));
 		// A second `Date` or `Amount` means something that its name does not say.
 		const header = parseHeader(columnNames.indexOf(name) === index ? name : '');
-		return { index, name, header, cells, kinds, amounts: parseAmounts(cells) };
+		return { ...header, index, name, cells, kinds, amounts: parseAmounts(cells) };
 	});
 }
 
@@ -123,21 +123,6 @@ export function isBinary({ cells }: ColumnProfile): boolean {
 	return (
 		cells.includes('1') && cells.every((cell) => cell === '0' || cell === '1' || !/\d/.test(cell))
 	);
-}
-
-export function findUnusedColumns(
-	profiles: readonly ColumnProfile[],
-	columns: ColumnMapping,
-): ColumnProfile[] {
-	const usedIndexes = Object.values(columns);
-	return profiles.filter(({ index }) => !usedIndexes.includes(index));
-}
-
-export function findProfile(
-	profiles: readonly ColumnProfile[],
-	index: number | undefined,
-): ColumnProfile | undefined {
-	return index === undefined ? undefined : profiles[index];
 }
 
 export function getColumnLabel({ name, index }: ColumnProfile): string {

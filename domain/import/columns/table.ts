@@ -1,11 +1,11 @@
-import { asyncNoop } from 'es-toolkit/function';
+import { isSubset } from 'es-toolkit/array';
 
-import { INVOICE_EXPORT_COLUMNS, PAYMENT_EXPORT_COLUMNS } from '@/domain/export/exports';
+import { INVOICE_EXPORT_COLUMNS } from '@/domain/export/exports';
 import { findHeadingColumn } from '@/domain/import/columns/clientHeadings';
-import { resolveDittoMarks } from '@/domain/import/columns/dittoMarks';
 import { getColumnNames, splitHeader } from '@/domain/import/columns/headerRow';
-import { inferColumns } from '@/domain/import/columns/inferredColumns';
-import { type ColumnLayout, resolveMoneyColumns } from '@/domain/import/columns/moneyColumns';
+import { KIND_RULES } from '@/domain/import/columns/inferredColumns';
+import { applyAssignment, type ColumnAnswers, getLayout } from '@/domain/import/columns/layout';
+import { MONEY_RULES } from '@/domain/import/columns/moneyColumns';
 import { mapNamedColumns } from '@/domain/import/columns/namedColumns';
 import {
 	buildColumnProfiles,
@@ -14,13 +14,10 @@ import {
 	isNumeric,
 	selectSampleRows,
 } from '@/domain/import/columns/profiles';
-import { readDelimitedText } from '@/domain/import/sources/delimitedText';
-import { NO_INVOICES_MESSAGE, rejectFile, type Sheet } from '@/domain/import/sources/file';
-import { readSheets } from '@/domain/import/sources/sheets';
+import { type Sheet } from '@/domain/import/sources/file';
 import { type ColumnMapping, findMissingFields } from '@/domain/import/vocabulary/fields';
 import { toKeyword } from '@/domain/import/vocabulary/keywords';
 import type { DecimalSeparator } from '@/types/locale';
-import type { ProgressHandler } from '@/utils/batches';
 import type { CsvRow } from '@/utils/csv';
 
 export interface ImportTable {
@@ -36,7 +33,7 @@ export interface ImportTable {
 	sampleRows: CsvRow[];
 	profiles: ColumnProfile[];
 	suggestedColumns: ColumnMapping;
-	suggestedAddedColumns: ColumnLayout['addedColumns'];
+	suggestedAddedColumns: ColumnAnswers['addedColumns'];
 	/** True when the names alone do not identify the required columns. */
 	isMappingInferred: boolean;
 	/** Dueward's own export holds each text as it was stored. */
@@ -45,80 +42,57 @@ export interface ImportTable {
 	decimalSeparator?: DecimalSeparator;
 }
 
+const DITTO_MARKS = '"“”〃';
+
 /** A file without a header has only the kinds of its values to tell it from other layouts. */
 function getColumnKind(column: ColumnProfile): string {
 	if (isNumeric(column)) return '(number)';
 	return hasKind(column, 'date') ? '(date)' : '(text)';
 }
 
-function buildTable(sheet: Sheet): ImportTable {
+/** Replaces each ditto mark with the cell above it. */
+function resolveDittoMarks(rows: readonly CsvRow[]): CsvRow[] {
+	const isDittoMark = (cell: string): boolean => cell.length === 1 && DITTO_MARKS.includes(cell);
+	let cellsAbove: string[] = [];
+	return rows.map((row) => {
+		const cells = row.cells.some(isDittoMark)
+			? row.cells.map((cell, index) => (isDittoMark(cell) ? (cellsAbove[index] ?? '') : cell))
+			: row.cells;
+		cellsAbove = cells;
+		return cells === row.cells ? row : { ...row, cells };
+	});
+}
+
+/** Finds the header, and suggests columns by their names, then by their values, then by arithmetic. */
+export function buildTable(sheet: Sheet): ImportTable {
 	const { header, rows: sourceRows } = splitHeader(sheet.rows);
 	const columnNames = getColumnNames(header, sourceRows, sheet.name === undefined);
 	const isOwnExport =
-		columnNames.includes('days_overdue') &&
-		columnNames.every((name) => INVOICE_EXPORT_COLUMNS.includes(name));
+		columnNames.includes('days_overdue') && isSubset(INVOICE_EXPORT_COLUMNS, columnNames);
 	const rows = isOwnExport ? sourceRows : resolveDittoMarks(sourceRows);
 	const sampleRows = selectSampleRows(rows, columnNames);
 	const profiles = buildColumnProfiles(columnNames, sampleRows);
 
 	const namedColumns = mapNamedColumns(profiles);
-	const headingIndex = header && findHeadingColumn(rows, columnNames);
-	if (headingIndex !== undefined) namedColumns.client ??= headingIndex;
-	const { columns, addedColumns } = resolveMoneyColumns(
-		profiles,
-		inferColumns(profiles, namedColumns),
-	);
+	if (header) namedColumns.client ??= findHeadingColumn(rows, columnNames);
+	let answers: ColumnAnswers = { columns: namedColumns, addedColumns: [] };
+	for (const inferAssignment of [...KIND_RULES, ...MONEY_RULES]) {
+		const assignment = inferAssignment(getLayout(profiles, answers));
+		if (assignment) answers = applyAssignment(answers, assignment);
+	}
+
+	const columnKeys = header ? header.cells.map(toKeyword) : profiles.map(getColumnKind);
 	return {
 		sheetName: sheet.name,
-		layoutKey: (header ? header.cells.map(toKeyword) : profiles.map(getColumnKind))
-			.join()
-			.replace(/,+$/, ''),
+		layoutKey: columnKeys.join().replace(/,+$/, ''),
 		columnNames,
 		rows,
 		sampleRows,
 		profiles,
-		suggestedColumns: columns,
-		suggestedAddedColumns: addedColumns,
+		suggestedColumns: answers.columns,
+		suggestedAddedColumns: answers.addedColumns,
 		isMappingInferred: findMissingFields(namedColumns).length > 0,
 		isOwnExport,
 		decimalSeparator: isOwnExport ? '.' : sheet.decimalSeparator,
 	};
-}
-
-function assertInvoiceTable({ columnNames, rows }: ImportTable): void {
-	if (columnNames.join() === PAYMENT_EXPORT_COLUMNS.join()) {
-		rejectFile("This is Dueward's export of payments. Choose an export of invoices instead.");
-	}
-	if (columnNames.length === 0) rejectFile(NO_INVOICES_MESSAGE);
-	if (rows.length === 0) rejectFile('No invoices found below the column names.');
-}
-
-/** Reads pasted rows. Rejects with a `ValidationError` when they hold no invoices. */
-export async function readTextTable(
-	text: string,
-	onProgress: ProgressHandler = asyncNoop,
-): Promise<ImportTable> {
-	const table = buildTable(await readDelimitedText(text, onProgress));
-	assertInvoiceTable(table);
-	return table;
-}
-
-/**
- * Returns a table for each sheet that has the required columns or, if none has, for each sheet with
- * rows. Rejects with a `ValidationError` when the file holds no invoices.
- */
-export async function readFileTables(
-	bytes: Uint8Array,
-	onProgress: ProgressHandler = asyncNoop,
-): Promise<[ImportTable, ...ImportTable[]]> {
-	const tables = (await readSheets(bytes, onProgress)).map(buildTable);
-	const filledTables = tables.filter(({ sampleRows }) => sampleRows.length > 0);
-	const invoiceTables = filledTables.filter(
-		({ suggestedColumns }) => findMissingFields(suggestedColumns).length === 0,
-	);
-	const [firstTable = tables[0], ...otherTables] =
-		invoiceTables.length > 0 ? invoiceTables : filledTables;
-	if (!firstTable) rejectFile(NO_INVOICES_MESSAGE);
-	if (otherTables.length === 0) assertInvoiceTable(firstTable);
-	return [firstTable, ...otherTables];
 }

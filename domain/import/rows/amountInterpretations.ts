@@ -1,97 +1,61 @@
+import { compact } from 'es-toolkit/array';
+
 import { getRatios, isSum, isSumInSomeRow } from '@/domain/import/columns/arithmetic';
-import { isUnknownHeader } from '@/domain/import/columns/headers';
-import { findFigure } from '@/domain/import/columns/moneyColumns';
+import { canNameField, hasConcept, isUnknownHeader } from '@/domain/import/columns/headers';
+import type { Layout } from '@/domain/import/columns/layout';
+import { findAddendSets, findFigures, MAX_GROSS_RATIO } from '@/domain/import/columns/moneyColumns';
 import { type ColumnProfile, isFilled, isNumeric } from '@/domain/import/columns/profiles';
-import {
-	findCandidates,
-	findColumn,
-	findUnreadColumns,
-	interpretAsField,
-	interpretAsAddition,
-	type Interpretation,
-	type LayoutContext,
-	MAX_GROSS_RATIO,
-} from '@/domain/import/rows/interpretations';
-import { IMPORT_FIELDS } from '@/domain/import/vocabulary/fields';
-import type { Concept } from '@/domain/import/vocabulary/headerWords';
+import type { Interpretation } from '@/domain/import/rows/interpretations';
+import type { TableContext } from '@/domain/import/rows/readContext';
 
-/** These say that an amount includes its tax. */
-const TOTAL_CONCEPTS: Concept[] = ['total', 'gross', 'grand', 'payable', 'due'];
+function canReplaceAmount(column: ColumnProfile, amount: ColumnProfile): boolean {
+	if (!canNameField(column, 'amount') || !isFilled(column) || column.cells.includes('0'))
+		return false;
+	// Whole numbers without a known name can be identifiers.
+	if (isUnknownHeader(amount)) return !amount.kinds.includes('money');
 
-/** Two unnamed columns that were equal in an earlier file can have been remembered the wrong way round. */
-function findSwapInterpretations(amount: ColumnProfile, context: LayoutContext): Interpretation[] {
-	const { table, options } = context;
-	return table.profiles
-		.filter(
-			(column) =>
-				isUnknownHeader(column.header) &&
-				isNumeric(column) &&
-				column.index !== options.columns.number,
-		)
-		.filter((column) =>
-			column.amounts.every((value, index) => value >= (amount.amounts[index] ?? 0)),
-		)
-		.map((column) => {
-			const field = IMPORT_FIELDS.find((candidate) => options.columns[candidate] === column.index);
-			const columns = {
-				...options.columns,
-				...(field && { [field]: amount.index }),
-				amount: column.index,
-			};
-			return { ...interpretAsField('amount', column, context), answers: { columns } };
-		});
+	// A figure a little above `amount` can be gross. If one is far below, `amount` can be a running total.
+	const ratios = getRatios(column, amount);
+	if (isUnknownHeader(column))
+		return ratios.every((ratio) => ratio >= 1 && ratio <= MAX_GROSS_RATIO);
+	return hasConcept(column, 'amount') && ratios.some((ratio) => ratio < 1 / MAX_GROSS_RATIO);
 }
 
-/** Returns the unread figures that could be the amount, and that arithmetic does not explain as its parts. */
-function findOtherAmounts(amount: ColumnProfile, context: LayoutContext): ColumnProfile[] {
-	const figures = findCandidates('amount', context).filter(isNumeric);
-	if (isSum(amount, figures)) return [];
-
-	return figures.filter((column) => {
-		const isPart = context.table.profiles.some(
-			(part) => part !== column && isSum(amount, [column, part]),
-		);
-		if (isPart || !isFilled(column) || column.cells.includes('0')) return false;
-		if (isUnknownHeader(amount.header)) return true;
-
-		// A figure a little above `amount` can be gross. If one is far below, `amount` can be a running total.
-		const ratios = getRatios(column, amount);
-		if (isUnknownHeader(column.header))
-			return ratios.every((ratio) => ratio >= 1 && ratio <= MAX_GROSS_RATIO);
-		return (
-			column.header.concepts.includes('amount') &&
-			ratios.some((ratio) => ratio < 1 / MAX_GROSS_RATIO)
-		);
-	});
-}
-
-/** A plain `Amount` beside `VAT` can be net or gross. */
-function findTaxInterpretations(amount: ColumnProfile, context: LayoutContext): Interpretation[] {
-	const { table, options } = context;
-	const tax = findFigure(table.profiles, options.columns, 'tax');
-	if (!tax || !findUnreadColumns(context).includes(tax)) return [];
-
-	const isGross =
-		amount.header.concepts.some((concept) => TOTAL_CONCEPTS.includes(concept)) ||
-		table.profiles.some((net) => isSum(amount, [net, tax]));
-	return isGross ? [] : [interpretAsAddition(tax, amount, context)];
+function isGrossColumn(amount: ColumnProfile, layout: Layout): boolean {
+	if (hasConcept(amount, 'payable', 'due')) return true;
+	if (hasConcept(amount, 'net')) return false;
+	return hasConcept(amount, 'total', 'gross', 'grand') || findFigures(layout, 'net').length > 0;
 }
 
 /** Returns the other ways to read each invoice's amount. */
-export function findAmountInterpretations(context: LayoutContext): Interpretation[] {
-	const amount = findColumn('amount', context);
+export function findAmountInterpretations({ layout, options }: TableContext): Interpretation[] {
+	const { amount, paid, balance, unusedColumns } = layout;
 	if (!amount) return [];
 
-	const swaps = isUnknownHeader(amount.header) ? findSwapInterpretations(amount, context) : [];
-	const isConfirmed = [findColumn('paid', context), findColumn('balance', context)].some(
-		(part) => part && isSumInSomeRow(amount, [part], part),
+	// Two unnamed columns that were equal in an earlier file can have been remembered in reverse.
+	const parts = compact([paid, balance]);
+	const figures = unusedColumns.filter(isNumeric);
+	const largerColumns = [...parts, ...figures].filter(
+		(column) =>
+			[column, amount].every(isUnknownHeader) &&
+			!isSum(amount, [column]) &&
+			column.amounts.every((value, index) => value >= (amount.amounts[index] ?? 0)),
 	);
-	if (isConfirmed) return swaps;
+	const isConfirmed = parts.some((part) => isSumInSomeRow(amount, [part]));
+	if (isConfirmed || largerColumns.length > 0)
+		return largerColumns.map((column) => ({ field: 'amount', column }));
+
+	const isPart = (column: ColumnProfile): boolean =>
+		isSum(amount, figures) || [...parts, ...figures].some((part) => isSum(amount, [column, part]));
+	const isGross =
+		isGrossColumn(amount, layout) ||
+		options.addedColumns.some(({ targetIndex }) => targetIndex === amount.index);
 	return [
-		...findOtherAmounts(amount, context).map((column) =>
-			interpretAsField('amount', column, context),
-		),
-		...findTaxInterpretations(amount, context),
-		...swaps,
+		...figures
+			.filter((column) => !isPart(column) && canReplaceAmount(column, amount))
+			.map((column): Interpretation => ({ field: 'amount', column })),
+		...findAddendSets(layout, amount)
+			.filter((addends) => !isGross && !addends.some(isPart))
+			.map((addends): Interpretation => ({ field: 'amount', column: amount, addends })),
 	];
 }

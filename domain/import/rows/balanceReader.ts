@@ -1,5 +1,5 @@
 import { ValidationError } from '@/domain/errors';
-import { isUnreadableAmount, readAmount } from '@/domain/import/rows/amountReader';
+import { type AmountUnit, readAmount } from '@/domain/import/rows/amountReader';
 import { readOptionalDate } from '@/domain/import/rows/dateReader';
 import type { ReadContext } from '@/domain/import/rows/readContext';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
@@ -7,7 +7,7 @@ import { getAmountField } from '@/domain/import/vocabulary/fields';
 import type { IsoDate } from '@/types/records';
 
 /** The money in a row, in minor units. A figure that the row lacks is undefined. */
-export interface Figures {
+interface Figures {
 	currency: string;
 	amountMinor: number;
 	paidMinor?: number;
@@ -28,15 +28,16 @@ export interface FileBalance {
 }
 
 function readFigure(
-	group: RowGroup,
+	{ rows, values, amounts }: RowGroup,
 	field: 'paid' | 'credited' | 'balance',
-	currency: string,
+	unit: AmountUnit,
 	context: ReadContext,
 ): number | undefined {
-	if (isUnreadableAmount(group.values[field], context)) return undefined;
+	// Text in place of a figure gets a warning, and the invoice is read without it.
+	if (values[field] && !amounts[field]) return undefined;
 
 	// Statements write what lowers the balance as a negative number.
-	const amountMinor = readAmount(group, field, currency, context);
+	const amountMinor = readAmount(rows, field, unit, context);
 	return amountMinor && field !== 'balance' ? Math.abs(amountMinor) : amountMinor;
 }
 
@@ -47,21 +48,20 @@ export function readFigures(
 	context: ReadContext,
 ): Figures | undefined {
 	const amountField = getAmountField(context.options.columns);
-	const amountMinor = readAmount(group, amountField, currency, context);
-	if (amountMinor === undefined) return undefined;
-
-	const paidMinor = readFigure(group, 'paid', currency, context);
-	const creditedMinor = readFigure(group, 'credited', currency, context);
-	if (amountField === 'balance') {
-		const totalMinor = amountMinor + (paidMinor ?? 0) + (creditedMinor ?? 0);
-		return { currency, amountMinor: totalMinor, paidMinor, creditedMinor };
+	const baseMinor = readAmount(group.rows, amountField, { currency }, context);
+	const unit = { currency, baseMinor };
+	const paidMinor = readFigure(group, 'paid', unit, context);
+	const creditedMinor = readFigure(group, 'credited', unit, context);
+	if (amountField === 'balance' && (baseMinor ?? paidMinor) !== undefined) {
+		const amountMinor = (baseMinor ?? 0) + (paidMinor ?? 0) + (creditedMinor ?? 0);
+		return { currency, amountMinor, paidMinor, creditedMinor };
 	}
+	if (baseMinor === undefined) return undefined;
 
-	const balanceMinor = readFigure(group, 'balance', currency, context);
-	const figures = { currency, amountMinor, paidMinor, creditedMinor, balanceMinor };
 	// A negative balance is an overpayment or a debt with its sign reversed. The paid amount tells which.
-	const isBalanceIgnored = (balanceMinor ?? 0) < 0 && context.options.columns.paid !== undefined;
-	return isBalanceIgnored ? { ...figures, balanceMinor: undefined } : figures;
+	const statedMinor = readFigure(group, 'balance', unit, context);
+	const balanceMinor = (statedMinor ?? 0) < 0 && context.layout.paid ? undefined : statedMinor;
+	return { currency, amountMinor: baseMinor, paidMinor, creditedMinor, balanceMinor };
 }
 
 /** Returns true when the row says that it is paid, and has no figure that could say otherwise. */

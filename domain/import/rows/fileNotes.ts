@@ -1,17 +1,16 @@
+import { compact } from 'es-toolkit/array';
+
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { quoteCell, type ReadContext } from '@/domain/import/rows/readContext';
-import { type FieldValues, getAmountField } from '@/domain/import/vocabulary/fields';
+import type { RowGroup } from '@/domain/import/rows/rowGroups';
+import { getAmountField } from '@/domain/import/vocabulary/fields';
 import { getCurrencyExponent } from '@/utils/currencies';
 import { parseDigits, roundToMinor } from '@/utils/parseAmount';
 
-/** An invoice with the cells that it was read from. */
+/** An invoice with the rows that it was read from. */
 export interface InvoiceEntry {
 	invoice: FileInvoice;
-	values: FieldValues;
-}
-
-function describeSubject(invoiceCount: number): string {
-	return invoiceCount === 1 ? '1 invoice has' : `${invoiceCount} invoices have`;
+	group: RowGroup;
 }
 
 function findRoundingNote(
@@ -19,9 +18,9 @@ function findRoundingNote(
 	{ format, options, formatter }: ReadContext,
 ): string | undefined {
 	const amountField = getAmountField(options.columns);
-	for (const { invoice, values } of entries) {
+	for (const { invoice, group } of entries) {
 		const { currency } = invoice.fields;
-		const numberText = format.splitAmount(values[amountField] ?? '')?.numberText ?? '';
+		const numberText = group.amounts[amountField]?.numberText ?? '';
 		if (/\D/.test(numberText.slice(-1 - getCurrencyExponent(currency)))) continue;
 
 		const digits = parseDigits(numberText, format.decimalSeparator);
@@ -38,7 +37,9 @@ function findYearNote(
 ): string | undefined {
 	const dates = (['issueDate', 'dueDate'] as const).flatMap((field) =>
 		entries
-			.filter(({ values }) => format.parseDate(values[field] ?? '').isYearMissing)
+			.filter(
+				({ group: { values } }) => values[field] && format.parseDate(values[field]).isYearMissing,
+			)
 			.map(({ invoice }) => invoice.fields[field]),
 	);
 	const [firstDate, ...laterDates] = [...new Set(dates)].sort();
@@ -50,26 +51,25 @@ function findYearNote(
 	return `Dates without a year are read as ${range.join(' to ')}.`;
 }
 
-function findIssueDateNote(entries: readonly InvoiceEntry[]): string | undefined {
-	const invoiceCount = entries.filter(({ invoice }) => !invoice.isIssueDateStated).length;
-	if (invoiceCount === 0) return undefined;
-	return `${describeSubject(invoiceCount)} no issue date. Dueward uses the due date, or today if that is earlier.`;
-}
-
-function findDueDateNote(
-	entries: readonly InvoiceEntry[],
-	{ options }: ReadContext,
-): string | undefined {
-	const invoiceCount = entries.filter(({ invoice }) => !invoice.isDueDateStated).length;
-	if (invoiceCount === 0) return undefined;
-
-	const term = options.paymentTermDays === 0 ? '' : `${options.paymentTermDays} days after `;
-	return `${describeSubject(invoiceCount)} no due date. Dueward uses ${term}the issue date.`;
+function describeInvoices({ length }: readonly InvoiceEntry[], text: string): string | undefined {
+	if (length === 0) return undefined;
+	return length === 1 ? `1 invoice has ${text}` : `${length} invoices have ${text}`;
 }
 
 /** Describes, once for the whole file, each kind of value that the file does not state as imported. */
 export function findFileNotes(entries: readonly InvoiceEntry[], context: ReadContext): string[] {
-	return [findRoundingNote, findYearNote, findIssueDateNote, findDueDateNote].flatMap(
-		(findNote) => findNote(entries, context) ?? [],
-	);
+	const { paymentTermDays } = context.options;
+	const term = paymentTermDays === 0 ? '' : `${paymentTermDays} days after `;
+	return compact([
+		findRoundingNote(entries, context),
+		findYearNote(entries, context),
+		describeInvoices(
+			entries.filter(({ invoice }) => !invoice.isIssueDateStated),
+			'no issue date. Dueward uses the due date, or today if that is earlier.',
+		),
+		describeInvoices(
+			entries.filter(({ invoice }) => !invoice.isDueDateStated),
+			`no due date. Dueward uses ${term}the issue date.`,
+		),
+	]);
 }

@@ -1,6 +1,6 @@
 import { validateClientName } from '@/domain/clients/clients';
 import { ValidationError } from '@/domain/errors';
-import { readCurrency } from '@/domain/import/rows/amountReader';
+import { hasPaymentColumn } from '@/domain/import/columns/layout';
 import { type FileBalance, readBalance, readFigures } from '@/domain/import/rows/balanceReader';
 import {
 	readDate,
@@ -14,12 +14,9 @@ import {
 	rejectCell,
 	rejectMissingCell,
 } from '@/domain/import/rows/readContext';
+import { readCurrency } from '@/domain/import/rows/rowCurrency';
 import { getLineNumbers, type RowGroup } from '@/domain/import/rows/rowGroups';
-import {
-	type FieldValues,
-	getAmountField,
-	hasPaymentColumn,
-} from '@/domain/import/vocabulary/fields';
+import { type FieldValues, getAmountField } from '@/domain/import/vocabulary/fields';
 import { type InvoiceFields, validateInvoiceFields } from '@/domain/invoices/invoiceValidation';
 import { assertValid } from '@/domain/validation';
 import { type IsoDate, MAX_LENGTH } from '@/types/records';
@@ -91,11 +88,9 @@ function readNumber(values: FieldValues): string {
 	const number = toSingleLine(values.number ?? rejectMissingCell('number'));
 	if (DECIMAL_INTEGER.test(number)) return number.slice(0, -2);
 	if (!SCIENTIFIC_NOTATION.test(number)) return number;
-	return rejectCell(
-		'number',
-		number,
-		'The spreadsheet shortened it, so format that column as text',
-	);
+
+	const message = 'The spreadsheet shortened it, so format that column as text';
+	return rejectCell('number', number, message);
 }
 
 function assertValidFields(
@@ -121,7 +116,7 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 	const { columns } = context.options;
 	const clientName = readClientName(values);
 	const number = readNumber(values);
-	const { currency, isCurrencyStated } = readCurrency(values, context);
+	const { currency, isCurrencyStated } = readCurrency(group, context);
 	const isVoid = status === 'void';
 	const figures =
 		readFigures(group, currency, context) ??
@@ -129,10 +124,8 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 	const { amountMinor } = figures;
 	if (amountMinor < 0) return undefined;
 
-	const { issueDate, dueDate, isIssueDateStated, isDueDateStated } = readInvoiceDates(
-		values,
-		context,
-	);
+	const dates = readInvoiceDates(values, context);
+	const { issueDate, dueDate } = dates;
 	const reference =
 		values.reference && truncateText(toSingleLine(values.reference), MAX_LENGTH.reference);
 	const notes = values.notes && truncateText(values.notes, MAX_LENGTH.longNote);
@@ -140,29 +133,25 @@ export function readInvoice(group: RowGroup, context: ReadContext): FileInvoice 
 	const isBalanceOnly = getAmountField(columns) === 'balance' && figures.paidMinor === undefined;
 	assertValidFields(fields, isVoid || isBalanceOnly, context);
 
-	const { paidMinor, creditedMinor, outstandingMinor, paidDate, isOverpaid } = readBalance(
-		group,
-		figures,
-		context,
-	);
+	const balance = readBalance(group, figures, context);
 	return {
 		lineNumbers: getLineNumbers(group),
 		clientName,
 		email: values.email && context.format.parseEmail(values.email),
 		fields,
-		paidMinor,
-		creditedMinor,
-		outstandingMinor,
-		paidDate,
-		isOverpaid,
+		paidMinor: balance.paidMinor,
+		creditedMinor: balance.creditedMinor,
+		outstandingMinor: balance.outstandingMinor,
+		paidDate: balance.paidDate,
+		isOverpaid: balance.isOverpaid,
 		promisedDate: readOptionalDate(values, 'promisedDate', context),
 		isAmountStated: !isBalanceOnly && amountMinor > 0,
 		isCurrencyStated,
-		isIssueDateStated,
-		isDueDateStated,
-		isBalanceStated: hasPaymentColumn(columns) || status === 'paid',
+		isIssueDateStated: dates.isIssueDateStated,
+		isDueDateStated: dates.isDueDateStated,
+		isBalanceStated: hasPaymentColumn(context.layout) || status === 'paid',
 		isPaidAmountStated: figures.paidMinor !== undefined,
-		hasPaidStatusConflict: status === 'paid' && outstandingMinor > 0,
+		hasPaidStatusConflict: status === 'paid' && balance.outstandingMinor > 0,
 		isArchived: status === 'archived',
 		isVoid,
 	};

@@ -9,6 +9,7 @@ import { TOTAL_LABEL, TOTAL_PHRASE } from '@/domain/import/vocabulary/totalWords
 
 /** A whole invoice in one cell has at least this many parts. */
 const MIN_UNSPLIT_PART_COUNT = 4;
+const ZERO_NUMBER = /^[0.,]+$/;
 
 function isRepeatedHeader({ source }: MappedRow, columnNames: readonly string[]): boolean {
 	return source.cells.every((cell, index) => cell === (columnNames[index] ?? ''));
@@ -31,10 +32,8 @@ function isLabeledTotal({ source, values }: MappedRow): boolean {
 	return hasLabel && !isDateCell(issueDate) && !isDateCell(dueDate);
 }
 
-function hasInvoiceIdentity({
-	values: { client, number, issueDate, dueDate },
-}: MappedRow): boolean {
-	return (client ?? number ?? issueDate ?? dueDate) !== undefined;
+function hasInvoiceIdentity({ values }: MappedRow): boolean {
+	return (values.client ?? values.number ?? values.issueDate ?? values.dueDate) !== undefined;
 }
 
 function hasDescription({ source }: MappedRow): boolean {
@@ -43,12 +42,8 @@ function hasDescription({ source }: MappedRow): boolean {
 	);
 }
 
-export function hasZeroAmount({ values: { amount } }: MappedRow): boolean {
-	return (
-		amount !== undefined &&
-		!/[1-9]/.test(amount) &&
-		/^[0.,]+$/.test(splitAmountCell(amount)?.numberText ?? '')
-	);
+export function hasZeroAmount({ amounts }: MappedRow): boolean {
+	return ZERO_NUMBER.test(amounts.amount?.numberText ?? '');
 }
 
 /** Returns true for a row that is part of the sheet's layout and describes no invoice. */

@@ -1,16 +1,23 @@
-import { maxBy, uniqBy } from 'es-toolkit/array';
+import { maxBy, partition, sortBy, union, uniqBy } from 'es-toolkit/array';
 
+import { getLayout } from '@/domain/import/columns/layout';
 import { findAmountInterpretations } from '@/domain/import/rows/amountInterpretations';
 import { findBalanceInterpretations } from '@/domain/import/rows/balanceInterpretations';
-import type { Interpretation } from '@/domain/import/rows/interpretations';
+import type { InvoiceEntry } from '@/domain/import/rows/fileNotes';
+import {
+	applyInterpretation,
+	describeInterpretation,
+	getInterpretationKey,
+	type Interpretation,
+} from '@/domain/import/rows/interpretations';
 import { type FileInvoice, readValidInvoice } from '@/domain/import/rows/invoiceReader';
-import { type ReadContext } from '@/domain/import/rows/readContext';
+import type { ReadContext } from '@/domain/import/rows/readContext';
 import { remapGroup, type RowGroup } from '@/domain/import/rows/rowGroups';
 import { createRowMapper } from '@/domain/import/rows/rowMapping';
+import { findExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { type ImportAnswers, MAX_ANSWER_COUNT } from '@/types/records/importAnswers';
-import { groupByKey } from '@/utils/collections';
 
-export interface MoneyChoice {
+interface MoneyChoice {
 	amountMinor: number;
 	/** The formatted amount, or `Nothing`. */
 	label: string;
@@ -31,55 +38,83 @@ export interface MoneyQuestion {
 
 type Subject = MoneyQuestion['subject'];
 
-interface Sample {
-	group: RowGroup;
-	invoice: FileInvoice;
-}
-
-/** An interpretation, with the value that it gives each sample invoice. */
+/** An interpretation, with the value that it gives each sample. A row that contradicts it has none. */
 interface Outcome extends Interpretation {
-	/** A row that contradicts the interpretation keeps its current value. */
-	values: number[];
-	contradictionCount: number;
+	values: (number | undefined)[];
 }
 
 function getSubjectMinor(invoice: FileInvoice, subject: Subject): number {
 	return subject === 'amount' ? invoice.fields.amountMinor : invoice.outstandingMinor;
 }
 
-/** Returns undefined unless `interpretation` changes a value, and at least as many rows as contradict it. */
-function findOutcome(
-	interpretation: Interpretation,
-	samples: readonly Sample[],
-	subject: Subject,
-	context: ReadContext,
-): Outcome | undefined {
-	const options = { ...context.options, ...interpretation.answers };
-	const interpretedContext = { ...context, options };
-	const mapRow = createRowMapper(context.table, options);
-	const values: number[] = [];
-	let changeCount = 0;
-	let contradictionCount = 0;
-	for (const sample of samples) {
-		const invoice = readValidInvoice(remapGroup(sample.group, mapRow), interpretedContext);
-		const isConsistent =
-			invoice !== undefined && !invoice.hasPaidStatusConflict && !invoice.isOverpaid;
-		const value = getSubjectMinor(isConsistent ? invoice : sample.invoice, subject);
-		values.push(value);
-		if (value !== getSubjectMinor(sample.invoice, subject)) changeCount += 1;
-		if (!isConsistent) contradictionCount += 1;
-	}
-	return changeCount > 0 && changeCount >= contradictionCount
-		? { ...interpretation, values, contradictionCount }
-		: undefined;
+function getInterpretedContext(context: ReadContext, interpretation: Interpretation): ReadContext {
+	const options = { ...context.options, ...applyInterpretation(context.options, interpretation) };
+	return { ...context, options, layout: getLayout(context.table.profiles, options) };
 }
 
-/** Prefers a row that tells the outcomes from each other, and then from the current value. */
-function scoreSample(outcomes: readonly Outcome[], index: number, currentMinor: number): number {
-	const values = new Set(outcomes.map((outcome) => outcome.values[index] ?? currentMinor));
-	const hasCurrentValue = values.has(currentMinor);
-	if (hasCurrentValue && values.size === 1) return 0;
-	return values.size + (hasCurrentValue ? 0 : 0.5);
+/** Reads `samples` in each way that no earlier answer has ruled out. */
+function readOutcomes(
+	subject: Subject,
+	samples: readonly InvoiceEntry[],
+	context: ReadContext,
+): Outcome[] {
+	const hasPaidInvoice = samples.some(({ invoice }) => invoice.outstandingMinor === 0);
+	const interpretations =
+		subject === 'amount'
+			? findAmountInterpretations(context)
+			: findBalanceInterpretations(context, hasPaidInvoice);
+	return interpretations
+		.slice(0, MAX_ANSWER_COUNT / 2)
+		.filter((candidate) => !context.options.rejectedKeys.includes(getInterpretationKey(candidate)))
+		.map((interpretation) => {
+			const nextContext = getInterpretedContext(context, interpretation);
+			const mapRow = createRowMapper(nextContext);
+			const values = samples.map(({ group }) => {
+				const invoice = readValidInvoice(remapGroup(group, mapRow), nextContext);
+				const isConsistent = invoice && !invoice.hasPaidStatusConflict && !invoice.isOverpaid;
+				return isConsistent ? getSubjectMinor(invoice, subject) : undefined;
+			});
+			return { ...interpretation, values };
+		});
+}
+
+function countContradictions({ values }: Outcome): number {
+	return values.filter((value) => value === undefined).length;
+}
+
+/** An outcome matters when it changes a value, and at least as many rows as contradict it. */
+function isPlausible(outcome: Outcome, currentValues: readonly number[]): boolean {
+	const changes = outcome.values.filter(
+		(value, index) => value !== undefined && value !== currentValues[index],
+	);
+	return changes.length > 0 && changes.length >= countContradictions(outcome);
+}
+
+/** Returns the answers for a user who says that `sample` has the value of the `matches`. */
+function getChoiceAnswers(
+	subject: Subject,
+	sample: InvoiceEntry,
+	amountMinor: number,
+	{ matches, others }: Record<'matches' | 'others', Outcome[]>,
+	context: ReadContext,
+): Partial<ImportAnswers> {
+	// While the matches differ in another row, the next question decides between them.
+	const isDecided =
+		amountMinor !== getSubjectMinor(sample.invoice, subject) &&
+		uniqBy(matches, ({ values }) => values.join()).length === 1;
+	const match = isDecided ? matches[0] : undefined;
+	// The answer also rules out whatever would change the sample again, once `match` applies.
+	const rejected = match
+		? readOutcomes(subject, [sample], getInterpretedContext(context, match))
+				.filter(({ values }) => values[0] !== amountMinor)
+				// A column can have two words for paid, so the other words stay open, unless only one is left.
+				.concat(others.filter(({ paidWord }) => !(paidWord && match.paidWord && others.length > 1)))
+		: others;
+	const rejectedKeys = union(context.options.rejectedKeys, rejected.map(getInterpretationKey));
+	return {
+		...(match && applyInterpretation(context.options, match)),
+		rejectedKeys: rejectedKeys.slice(-MAX_ANSWER_COUNT),
+	};
 }
 
 function describeCurrentValue(invoice: FileInvoice, subject: Subject): string {
@@ -88,71 +123,52 @@ function describeCurrentValue(invoice: FileInvoice, subject: Subject): string {
 	return invoice.paidMinor === 0 ? 'Nothing has been paid' : 'Nothing more has been paid';
 }
 
-function describeQuestion(
-	{ clientName, fields }: FileInvoice,
+function findQuestion(
 	subject: Subject,
-	{ formatter }: ReadContext,
-): string {
-	if (subject === 'amount')
-		return `How much is invoice ${fields.number} to ${clientName} for, with any tax?`;
-	return `Invoice ${fields.number} is for ${formatter.formatMoney(fields.amountMinor, fields.currency)}. How much is still owed?`;
-}
-
-function buildQuestion(
-	subject: Subject,
-	interpretations: readonly Interpretation[],
-	samples: readonly Sample[],
+	samples: readonly InvoiceEntry[],
 	context: ReadContext,
 ): MoneyQuestion | undefined {
-	const { rejectedKeys } = context.options;
-	const outcomes = interpretations
-		.slice(0, MAX_ANSWER_COUNT / 2)
-		.filter(({ key }) => !rejectedKeys.includes(key))
-		.flatMap((interpretation) => findOutcome(interpretation, samples, subject, context) ?? [])
-		.sort((first, second) => first.contradictionCount - second.contradictionCount);
-	const example = maxBy([...samples.entries()], ([index, { invoice }]) =>
-		scoreSample(outcomes, index, getSubjectMinor(invoice, subject)),
+	const currentValues = samples.map(({ invoice }) => getSubjectMinor(invoice, subject));
+	const outcomes = sortBy(readOutcomes(subject, samples, context), [countContradictions]).filter(
+		(outcome) => isPlausible(outcome, currentValues),
+	);
+	const examples = samples.map((sample, index) => {
+		const currentMinor = getSubjectMinor(sample.invoice, subject);
+		const values = outcomes.map((outcome) => outcome.values[index] ?? currentMinor);
+		return { sample, currentMinor, values, choiceValues: union([currentMinor], values) };
+	});
+	// The best row has the most distinct answers and, of those, leaves no outcome at the current value.
+	const example = maxBy(
+		examples,
+		({ values, choiceValues }) => choiceValues.length + new Set(values).size,
 	);
 	if (outcomes.length === 0 || !example) return undefined;
 
-	const [index, { invoice }] = example;
-	const currentMinor = getSubjectMinor(invoice, subject);
-	const outcomesByValue = groupByKey(outcomes, ({ values }) => values[index] ?? currentMinor);
+	const { sample, currentMinor, values, choiceValues } = example;
+	const { clientName, fields } = sample.invoice;
+	const formatMoney = (amountMinor: number): string =>
+		context.formatter.formatMoney(amountMinor, fields.currency);
 
 	function buildChoice(amountMinor: number): MoneyChoice {
-		const matches = outcomesByValue.get(amountMinor) ?? [];
+		const [matches, others] = partition(
+			outcomes,
+			(_outcome, index) => values[index] === amountMinor,
+		);
 		const match = amountMinor === currentMinor ? undefined : matches[0];
-		// While the remaining outcomes differ in another row, the next question decides between them.
-		const isDecided = uniqBy(matches, ({ values }) => values.join()).length === 1;
-		const answers = isDecided ? match?.answers : undefined;
-		// A column can have two words for paid, so the other words stay open, unless only one is left.
-		const isOpen = (outcome: Outcome): boolean =>
-			Boolean(answers?.paidKeywords && outcome.answers.paidKeywords) && outcomes.length > 2;
-		const otherKeys = outcomes
-			.filter((outcome) => !matches.includes(outcome) && !isOpen(outcome))
-			.map(({ key }) => key);
 		return {
 			amountMinor,
-			label:
-				amountMinor === 0
-					? 'Nothing'
-					: context.formatter.formatMoney(amountMinor, invoice.fields.currency),
-			detail: match?.detail ?? describeCurrentValue(invoice, subject),
-			answers: {
-				...answers,
-				rejectedKeys: [...rejectedKeys, ...otherKeys].slice(-MAX_ANSWER_COUNT),
-			},
+			label: amountMinor === 0 ? 'Nothing' : formatMoney(amountMinor),
+			detail: match ? describeInterpretation(match) : describeCurrentValue(sample.invoice, subject),
+			answers: getChoiceAnswers(subject, sample, amountMinor, { matches, others }, context),
 		};
 	}
 
-	const choiceValues = [...new Set([currentMinor, ...outcomesByValue.keys()])];
-	return {
-		subject,
-		clientName: invoice.clientName,
-		number: invoice.fields.number,
-		message: describeQuestion(invoice, subject, context),
-		choices: choiceValues.sort((first, second) => second - first).map(buildChoice),
-	};
+	const message =
+		subject === 'amount'
+			? `How much is invoice ${fields.number} to ${clientName} for, with any tax?`
+			: `Invoice ${fields.number} is for ${formatMoney(fields.amountMinor)}. How much is still owed?`;
+	const choices = choiceValues.sort((first, second) => second - first).map(buildChoice);
+	return { subject, clientName, number: fields.number, message, choices };
 }
 
 /** Reads the sample rows in every plausible way, and asks about a row on which the results differ. */
@@ -163,18 +179,10 @@ export function findMoneyQuestion(
 	const sampleRows = new Set(context.table.sampleRows);
 	const samples = groups
 		.filter(({ rows }) => rows.some(({ source }) => sampleRows.has(source)))
+		.filter(({ status }) => !findExcludedStatus(status, context.options.shouldIncludeDrafts))
 		.flatMap((group) => {
 			const invoice = readValidInvoice(group, context);
 			return invoice ? [{ group, invoice }] : [];
 		});
-	const hasPaidInvoice = samples.some(({ invoice }) => invoice.outstandingMinor === 0);
-	return (
-		buildQuestion('amount', findAmountInterpretations(context), samples, context) ??
-		buildQuestion(
-			'outstanding',
-			findBalanceInterpretations(context, hasPaidInvoice),
-			samples,
-			context,
-		)
-	);
+	return findQuestion('amount', samples, context) ?? findQuestion('outstanding', samples, context);
 }

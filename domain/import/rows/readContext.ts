@@ -1,16 +1,46 @@
 import type { QueryContext } from '@/domain/context';
 import { ValidationError } from '@/domain/errors';
+import type { AmountCell } from '@/domain/import/cells/amountCells';
+import type { CurrencyToken } from '@/domain/import/cells/currencyTokens';
+import type { DateCandidates, DateOrder } from '@/domain/import/cells/dateCells';
+import type { Layout } from '@/domain/import/columns/layout';
 import type { ImportTable } from '@/domain/import/columns/table';
-import type { FileFormat } from '@/domain/import/rows/fileFormat';
 import type { ImportOptions } from '@/domain/import/rows/options';
-import { FIELD_LABELS, type ImportField } from '@/domain/import/vocabulary/fields';
+import {
+	FIELD_LABELS,
+	type FieldValues,
+	type ImportField,
+} from '@/domain/import/vocabulary/fields';
+import type { DecimalSeparator } from '@/types/locale';
 import { truncateText } from '@/utils/text';
 
-// A reader throws a `ValidationError` whose `userMessage` is the reason for skipping the invoice.
+export interface RowCells {
+	/** A date in any payment column is in `paidDate`. A status word in one is not a value. */
+	values: FieldValues;
+	/** The `values` of the money fields that are readable as amounts. */
+	amounts: Partial<Record<ImportField, AmountCell>>;
+}
 
-export interface ReadContext extends QueryContext {
+/** How one file writes its values. */
+export interface FileFormat {
+	dateOrder: DateOrder;
+	decimalSeparator: DecimalSeparator;
+	/** The currency of each ambiguous symbol, such as `$`. */
+	currenciesBySymbol: Record<string, string>;
+	parseDate: (cell: string) => DateCandidates;
+	/** Returns the row's tokens, the most specific first. */
+	findCurrencyTokens: (row: RowCells) => CurrencyToken[];
+	/** Returns undefined for a cell that is not a list of addresses. */
+	parseEmail: (cell: string) => string | undefined;
+}
+
+export interface TableContext extends QueryContext {
 	table: ImportTable;
 	options: ImportOptions;
+	layout: Layout;
+}
+
+export interface ReadContext extends TableContext {
 	format: FileFormat;
 }
 
@@ -20,6 +50,7 @@ export function quoteCell(cell: string): string {
 	return `“${truncateText(cell, MAX_QUOTED_CELL_LENGTH)}”`;
 }
 
+/** A reader throws a `ValidationError` whose `userMessage` is the reason for skipping the invoice. */
 export function rejectCell(field: ImportField, cell: string, message: string): never {
 	throw new ValidationError(field, `${FIELD_LABELS[field]} is ${quoteCell(cell)}. ${message}`);
 }

@@ -1,29 +1,28 @@
+import { uniq } from 'es-toolkit/array';
+
 import { findHeading, hasClientHeadings } from '@/domain/import/columns/clientHeadings';
-import type { ImportTable } from '@/domain/import/columns/table';
+import { hasPaymentColumn } from '@/domain/import/columns/layout';
 import {
 	hasZeroAmount,
 	isLayoutRow,
 	isUnnumberedLineItem,
 	parseSectionStatus,
 } from '@/domain/import/rows/layoutRows';
-import { createProjectSplitter } from '@/domain/import/rows/projects';
+import type { RowCells, TableContext } from '@/domain/import/rows/readContext';
 import { createRowMapper, type MappedRow } from '@/domain/import/rows/rowMapping';
 import { isExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { assertInvoiceCount } from '@/domain/import/sources/file';
-import { type FieldValues, hasPaymentColumn } from '@/domain/import/vocabulary/fields';
+import type { FieldValues } from '@/domain/import/vocabulary/fields';
 import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
-import type { ImportAnswers } from '@/types/records/importAnswers';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
 import type { CsvRow } from '@/utils/csv';
 import { getComparisonKey } from '@/utils/text';
 
-/** The rows of one invoice: a single row, or one per line item. */
-export interface RowGroup {
+/** The rows of one invoice: a single row, or one per line item. Each value is from the first row that has it. */
+export interface RowGroup extends RowCells {
 	/** Equal for an invoice and its draft or voided version. */
 	invoiceKey: string;
 	rows: MappedRow[];
-	/** The first value that the rows have for each field. */
-	values: FieldValues;
 	status?: RowStatus;
 	/** The status that a heading above the rows gives, such as `Paid`. Their own takes precedence. */
 	sectionStatus?: RowStatus;
@@ -35,77 +34,80 @@ export interface GroupedRows {
 	layoutRows: MappedRow[];
 }
 
-/** Identifies an invoice in a file, which cannot contain the separator. */
-function getInvoiceKey(clientName: string, number: string): string {
-	return getComparisonKey(`${clientName.trim()}\0${number.trim()}`);
+/** QuickBooks writes `Client:Project`, and marks an inactive one with `(deleted)`. */
+function splitProject(values: FieldValues): FieldValues {
+	const name = values.client?.replaceAll(' (deleted)', '');
+	const [, client = name, project] = /^([^:]{3,}):([^\sa-z].*)$/.exec(name ?? '') ?? [];
+	return client === values.client ? values : { reference: project, ...values, client };
+}
+
+/** A colon can be part of a name, except in a report of transactions or before two projects. */
+function hasProjects({ table, layout }: TableContext): boolean {
+	const names = uniq(layout.client?.cells ?? []);
+	const clientNames = uniq(names.map((client) => splitProject({ client }).client));
+	return !table.isOwnExport && (layout.type !== undefined || clientNames.length < names.length);
 }
 
 export function getLineNumbers({ rows }: RowGroup): number[] {
 	return rows.map(({ source }) => source.lineNumber);
 }
 
+function createGroup(invoiceKey: string, sectionStatus?: RowStatus): RowGroup {
+	return { invoiceKey, sectionStatus, rows: [], values: {}, amounts: {}, status: undefined };
+}
+
 function addGroupRow(group: RowGroup, row: MappedRow): void {
-	group.values = group.rows.length === 0 ? row.values : { ...row.values, ...group.values };
+	const isFirstRow = group.rows.length === 0;
+	group.values = isFirstRow ? row.values : { ...row.values, ...group.values };
+	group.amounts = isFirstRow ? row.amounts : { ...row.amounts, ...group.amounts };
 	group.status ??= row.status ?? group.sectionStatus;
 	group.rows.push(row);
 }
 
 /** Returns `group` as `mapRow` reads its rows, with the same client. */
-export function remapGroup(
-	{ invoiceKey, sectionStatus, rows, values }: RowGroup,
-	mapRow: (row: CsvRow) => MappedRow,
-): RowGroup {
-	const group: RowGroup = { invoiceKey, sectionStatus, rows: [], values: {} };
-	for (const { source } of rows) addGroupRow(group, mapRow(source));
-	group.values.client = values.client;
-	return group;
+export function remapGroup(group: RowGroup, mapRow: (row: CsvRow) => MappedRow): RowGroup {
+	const remappedGroup = createGroup(group.invoiceKey, group.sectionStatus);
+	for (const { source } of group.rows) addGroupRow(remappedGroup, mapRow(source));
+	remappedGroup.values.client = group.values.client;
+	return remappedGroup;
 }
 
-function getRowKeys(
-	row: MappedRow,
-	previousGroup?: RowGroup,
-): { invoiceKey: string; groupKey: string } {
-	const { values, status, source } = row;
+function getInvoiceKey({ values, source }: MappedRow, previousGroup?: RowGroup): string {
 	// Some exports name the client on an invoice's first line item only.
 	const isContinuation = values.number === previousGroup?.values.number;
 	const client = values.client ?? (isContinuation ? previousGroup?.values.client : undefined);
-	const invoiceKey =
-		client && values.number ? getInvoiceKey(client, values.number) : String(source.lineNumber);
+	if (!client || !values.number) return String(source.lineNumber);
+	return getComparisonKey(`${client}\0${values.number}`);
+}
 
-	// A payment, a credit note or a voided version, which can be just a zero, can have an invoice's number.
-	const inheritedStatus = status ?? (values.client ? undefined : previousGroup?.status);
-	if (isExcludedStatus(inheritedStatus))
-		return { invoiceKey, groupKey: `${invoiceKey}\n${inheritedStatus}` };
-	const isZeroVersion = hasZeroAmount(row) && values.lineAmount === undefined;
-	return { invoiceKey, groupKey: isZeroVersion ? `${invoiceKey}\n0` : invoiceKey };
+/** A payment, a credit note or a voided version, which can be just a zero, can have an invoice's number. */
+function getVersionKey(row: MappedRow, previousGroup?: RowGroup): string {
+	const status = row.status ?? (row.values.client ? undefined : previousGroup?.status);
+	if (isExcludedStatus(status)) return `\0${status}`;
+	return hasZeroAmount(row) && !row.values.lineAmount ? '\0zero' : '';
 }
 
 /** Groups the rows by client and invoice number, in file order. */
 export async function groupRows(
-	table: ImportTable,
-	answers: ImportAnswers,
+	context: TableContext,
 	onProgress: ProgressHandler,
 ): Promise<GroupedRows> {
-	const mapRow = createRowMapper(table, answers);
-	const splitProject = createProjectSplitter(table, answers.columns);
-	const isGroupedByClient = hasClientHeadings(table.rows, answers.columns);
+	const { table, options, layout } = context;
+	const mapRow = createRowMapper(context);
+	const shouldSplitProjects = hasProjects(context);
+	const isGroupedByClient = hasClientHeadings(table.rows, options.columns);
 	const groupsByKey = new Map<string, RowGroup>();
 	const layoutRows: MappedRow[] = [];
 	let headingClient: string | undefined;
 	let sectionStatus: RowStatus | undefined;
 	let previousGroup: RowGroup | undefined;
-	let isAfterLayoutRow = false;
 
 	function resolveGroup(row: MappedRow): RowGroup {
-		if (previousGroup && !isAfterLayoutRow && isUnnumberedLineItem(row)) return previousGroup;
+		if (previousGroup && isUnnumberedLineItem(row)) return previousGroup;
 
-		const { invoiceKey, groupKey } = getRowKeys(row, previousGroup);
-		const group = groupsByKey.get(groupKey) ?? {
-			invoiceKey,
-			sectionStatus,
-			rows: [],
-			values: row.values,
-		};
+		const invoiceKey = getInvoiceKey(row, previousGroup);
+		const groupKey = invoiceKey + getVersionKey(row, previousGroup);
+		const group = groupsByKey.get(groupKey) ?? createGroup(invoiceKey, sectionStatus);
 		groupsByKey.set(groupKey, group);
 		assertInvoiceCount(groupsByKey.size);
 		return group;
@@ -116,16 +118,16 @@ export async function groupRows(
 		if (isLayoutRow(row, table.columnNames)) {
 			const heading = findHeading(source);
 			headingClient = row.values.client && heading;
-			sectionStatus = hasPaymentColumn(answers.columns) ? undefined : parseSectionStatus(heading);
+			sectionStatus = hasPaymentColumn(layout) ? undefined : parseSectionStatus(heading);
+			// A total ends the line items of an invoice.
+			if (row.amounts.lineAmount) previousGroup = undefined;
 			layoutRows.push(row);
-			isAfterLayoutRow = true;
 			return;
 		}
 		if (isGroupedByClient && row.values.number) row.values.client = headingClient;
-		row.values = splitProject(row.values);
+		if (shouldSplitProjects) row.values = splitProject(row.values);
 		previousGroup = resolveGroup(row);
 		addGroupRow(previousGroup, row);
-		isAfterLayoutRow = false;
 	}
 
 	await processInBatches(table.rows, addRow, onProgress);

@@ -1,142 +1,110 @@
 import { memoize } from 'es-toolkit/function';
 
+import { splitAmountCell } from '@/domain/import/cells/amountCells';
 import { isPlaceholderCell } from '@/domain/import/cells/cellKinds';
 import { isDateCell } from '@/domain/import/cells/dateCells';
-import { isFlagCell, parseStatusCell, type StatusCell } from '@/domain/import/cells/statusCells';
-import { findProfile, isBinary } from '@/domain/import/columns/profiles';
-import type { ImportTable } from '@/domain/import/columns/table';
+import {
+	isAffirmativeCell,
+	isFlagCell,
+	parseStatusCell,
+	type StatusCell,
+} from '@/domain/import/cells/statusCells';
+import { hasConcept } from '@/domain/import/columns/headers';
+import { isBinary } from '@/domain/import/columns/profiles';
+import type { RowCells, TableContext } from '@/domain/import/rows/readContext';
 import {
 	type FieldValues,
 	IMPORT_FIELDS,
 	type ImportField,
+	MONEY_FIELDS,
 } from '@/domain/import/vocabulary/fields';
-import { ANY_KEYWORD, toKeyword } from '@/domain/import/vocabulary/keywords';
+import { toKeyword } from '@/domain/import/vocabulary/keywords';
 import { type RowStatus, TYPE_CODES } from '@/domain/import/vocabulary/statusWords';
-import type { ImportAnswers } from '@/types/records/importAnswers';
 import type { CsvRow } from '@/utils/csv';
 
-export interface MappedRow {
+export interface MappedRow extends RowCells {
 	source: CsvRow;
-	/** A date in any payment column is in `paidDate`. A status word in one is in `status` alone. */
-	values: FieldValues;
 	status?: RowStatus;
 	/** True when one column says paid and another says unpaid or partly paid. */
-	hasStatusConflict: boolean;
+	hasStatusConflict?: boolean;
 }
 
-/** Returns undefined for a cell that is a value of its own field. */
-type PaymentCellParser = (cell: string) => Partial<StatusCell> | undefined;
+/** In `paidKeywords`, it stands for every text. `toKeyword` never returns it. */
+export const ANY_KEYWORD = '*';
 
 const DOCUMENT_TYPES: RowStatus[] = ['credit_note', 'not_invoice', 'draft', 'void'];
+const PAYMENT_STATUSES: RowStatus[] = ['archived', 'partial', 'paid', 'unpaid', 'unknown', 'sent'];
 /** When a row's columns give several statuses, the earliest one is used. */
-const STATUS_PRECEDENCE: RowStatus[] = [
-	...DOCUMENT_TYPES,
-	'archived',
-	'partial',
-	'paid',
-	'unpaid',
-	'unknown',
-	'sent',
-];
+const STATUS_PRECEDENCE = [...DOCUMENT_TYPES, ...PAYMENT_STATUSES];
+const STATUS_FIELDS: ImportField[] = ['type', 'status', 'paid', 'balance', 'paidDate'];
 /** In these fields a dash is text, or the accounting format's zero. */
 const LITERAL_FIELDS: ImportField[] = ['client', 'number', 'amount', 'balance'];
-const FIGURE = /^[$€£]?[\d,]+(\.[\d,]+)?( ?€)?$/;
-const BINARY_FLAGS: Partial<Record<string, string>> = { '0': 'no', '1': 'yes' };
+const BINARY_FLAGS = new Map(Object.entries({ 0: 'no', 1: 'yes' }));
 
-function parseDocumentType(cell: string): StatusCell | undefined {
-	const status = TYPE_CODES.get(cell) ?? parseStatusCell(cell)?.status;
-	return status && DOCUMENT_TYPES.includes(status) ? { status } : undefined;
-}
-
-/** Under `Cancelled`, a yes or a date means void. */
-function parseVoidCell(cell: string): StatusCell | undefined {
-	const status = parseStatusCell(cell)?.status;
-	const isYes = status === 'paid' && isFlagCell(cell);
-	return isYes || status === 'void' || isDateCell(cell) ? { status: 'void' } : undefined;
-}
-
-function isPaidWord(cell: string, paidKeywords: readonly string[]): boolean {
-	return paidKeywords.includes(ANY_KEYWORD) || paidKeywords.includes(toKeyword(cell));
-}
-
-function parsePaidCell(cell: string): Partial<StatusCell> | undefined {
-	return isDateCell(cell) ? { dateText: cell } : parseStatusCell(cell);
-}
-
-/** Under `Outstanding?`, a yes means unpaid. */
-function parseBalanceCell(cell: string): StatusCell | undefined {
-	const statusCell = parseStatusCell(cell);
-	if (!isFlagCell(cell)) return statusCell;
-	return { status: statusCell?.status === 'paid' ? 'unpaid' : 'paid' };
-}
-
-function createCellParser(
+/** Returns undefined for a cell that is a value of its own field. */
+function parseStatus(
+	cell: string,
 	field: ImportField,
-	table: ImportTable,
-	{ columns, paidKeywords }: ImportAnswers,
-): PaymentCellParser | undefined {
-	const profile = findProfile(table.profiles, columns[field]);
-	const parsers: Partial<Record<ImportField, PaymentCellParser>> = {
-		type: profile?.header.concepts.includes('void') ? parseVoidCell : parseDocumentType,
-		paid: parsePaidCell,
-		balance: parseBalanceCell,
-		paidDate: parseStatusCell,
-		status: (cell) =>
-			parsePaidCell(cell) ?? {
-				status: isPaidWord(cell, paidKeywords) ? 'paid' : 'unknown',
-			},
-	};
-	const parser = parsers[field];
-	if (!parser) return undefined;
-
-	const parseCell = memoize(parser);
-	if (profile && isBinary(profile) && !table.isOwnExport) {
-		return (cell) => parseCell(FIGURE.test(cell) ? (BINARY_FLAGS[cell] ?? cell) : cell);
+	{ layout, options: { paidKeywords } }: TableContext,
+): Partial<StatusCell> | undefined {
+	const statusCell = parseStatusCell(cell);
+	if (field === 'type') {
+		const isVoid = layout.type && hasConcept(layout.type, 'void') && isAffirmativeCell(cell);
+		const status = isVoid ? 'void' : (TYPE_CODES.get(cell) ?? statusCell?.status);
+		return { status: DOCUMENT_TYPES.find((type) => type === status) };
 	}
-	// Most cells of a money column are distinct figures, which are not worth parsing as words.
-	return field === 'status'
-		? parseCell
-		: (cell) => (FIGURE.test(cell) ? undefined : parseCell(cell));
+	// Under `Outstanding?`, a yes means unpaid.
+	if (field === 'balance' && isFlagCell(cell))
+		return { status: isAffirmativeCell(cell) ? 'unpaid' : 'paid' };
+	if ((field === 'paid' || field === 'status') && isDateCell(cell)) return { dateText: cell };
+	if (statusCell || field !== 'status') return statusCell;
+
+	const isPaid = paidKeywords.includes(ANY_KEYWORD) || paidKeywords.includes(toKeyword(cell));
+	return { status: isPaid ? 'paid' : 'unknown' };
 }
 
-/** Returns a function that maps a row's cells to the fields in `answers.columns`. */
-export function createRowMapper(
-	table: ImportTable,
-	answers: ImportAnswers,
-): (row: CsvRow) => MappedRow {
+/** Returns a function that maps a row's cells to the fields of `context.layout`. */
+export function createRowMapper(context: TableContext): (row: CsvRow) => MappedRow {
+	const { table, layout, options } = context;
+	const { depositFlag } = layout;
 	const mappedColumns = IMPORT_FIELDS.flatMap((field) => {
-		const index = answers.columns[field];
-		if (index === undefined) return [];
-		return {
-			field,
-			index,
-			isLiteral: LITERAL_FIELDS.includes(field),
-			parseCell: createCellParser(field, table, answers),
-		};
+		const column = layout[field];
+		if (!column) return [];
+
+		const hasStatuses = STATUS_FIELDS.includes(field);
+		const hasFlags = hasStatuses && isBinary(column) && !table.isOwnExport;
+		const parseCell = memoize((cell: string) =>
+			parseStatus(hasFlags ? (BINARY_FLAGS.get(cell) ?? cell) : cell, field, context),
+		);
+		const isMoney = MONEY_FIELDS.includes(field) && !hasFlags;
+		const isLiteral = LITERAL_FIELDS.includes(field);
+		return { field, index: column.index, isLiteral, isMoney, hasStatuses, parseCell };
 	});
 
 	return (source) => {
 		const values: FieldValues = {};
+		const amounts: MappedRow['amounts'] = {};
 		const statuses: RowStatus[] = [];
-		for (const { field, index, isLiteral, parseCell } of mappedColumns) {
-			const cell = source.cells[index];
-			if (!cell && field === 'balance' && answers.isBlankBalanceZero) values.balance = '0';
+		const isDepositUnpaid =
+			depositFlag && !isAffirmativeCell(source.cells[depositFlag.index] ?? '');
+		for (const { field, index, isLiteral, isMoney, hasStatuses, parseCell } of mappedColumns) {
+			const cell =
+				source.cells[index] || (field === 'balance' && options.isBlankBalanceZero ? '0' : '');
 			if (!cell || (!isLiteral && isPlaceholderCell(cell))) continue;
+			if (field === 'paid' && isDepositUnpaid) continue;
 
-			const statusCell = parseCell?.(cell);
-			if (!statusCell || field === 'status' || field === 'type') values[field] = cell;
+			const amountCell = isMoney ? splitAmountCell(cell) : undefined;
+			const statusCell = hasStatuses && !amountCell ? parseCell(cell) : undefined;
+			if (amountCell) amounts[field] = amountCell;
+			if (!statusCell || field === 'status') values[field] = cell;
 			if (statusCell?.status) statuses.push(statusCell.status);
 			if (statusCell?.dateText) values.paidDate ??= statusCell.dateText;
 		}
-		return {
-			source,
-			values,
-			status:
-				statuses.length > 1
-					? STATUS_PRECEDENCE.find((status) => statuses.includes(status))
-					: statuses[0],
-			hasStatusConflict:
-				statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('partial')),
-		};
+		if (statuses.length < 2) return { source, values, amounts, status: statuses[0] };
+
+		const status = STATUS_PRECEDENCE.find((candidate) => statuses.includes(candidate));
+		const hasStatusConflict =
+			statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('partial'));
+		return { source, values, amounts, status, hasStatusConflict };
 	};
 }

@@ -25,6 +25,16 @@ export function isExcludedStatus(status: RowStatus | undefined): status is Exclu
 	return status !== undefined && status in EXCLUDED_STATUS_MESSAGES;
 }
 
+/** Returns why a row with `status` is not money owed, if it is not. */
+export function findExcludedStatus(
+	status: RowStatus | undefined,
+	shouldIncludeDrafts: boolean,
+): ExcludedStatus | undefined {
+	return isExcludedStatus(status) && !(status === 'draft' && shouldIncludeDrafts)
+		? status
+		: undefined;
+}
+
 const MAX_LISTED_LINE_COUNT = 3;
 
 /** Returns `Line 4`, `Lines 4–7` or `Lines 4, 9, 12 and 2 more`. `lineNumbers` is ascending. */

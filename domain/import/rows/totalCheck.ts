@@ -6,7 +6,6 @@ import { readAmount } from '@/domain/import/rows/amountReader';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { hasZeroAmount } from '@/domain/import/rows/layoutRows';
 import { attemptRead, type ReadContext } from '@/domain/import/rows/readContext';
-import { findPrimaryToken } from '@/domain/import/rows/rowCurrency';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import type { MappedRow } from '@/domain/import/rows/rowMapping';
 import { getAmountField, type ImportField } from '@/domain/import/vocabulary/fields';
@@ -23,67 +22,48 @@ export interface TotalCheck {
 	differenceMinor: number;
 }
 
-interface ReadRows {
-	layoutRows: readonly MappedRow[];
-	excludedGroups: readonly RowGroup[];
-	invoices: readonly FileInvoice[];
-}
-
-/** Returns the readable amounts of `field` in `currency`. Without a token, only `isSoleCurrency` assigns one. */
-function readAmounts(
-	groups: readonly Pick<RowGroup, 'rows' | 'values'>[],
-	field: ImportField,
-	currency: string,
-	isSoleCurrency: boolean,
-	context: ReadContext,
-): number[] {
-	return groups.flatMap((group) => {
-		const token = findPrimaryToken(context.format.findCurrencyTokens(group.values));
-		if (token ? !canDenoteCurrency(token, currency) : !isSoleCurrency) return [];
-
-		const amountMinor = attemptRead(() => readAmount(group, field, currency, context));
-		return typeof amountMinor === 'number' ? amountMinor : [];
-	});
-}
-
-/** Compares the invoices with the file's total of the balances or, if it has none, of the amounts. */
+/** Compares `invoices` with the file's total of the balances or, if it has none, of the amounts. */
 export function checkTotals(
-	{ layoutRows, excludedGroups, invoices }: ReadRows,
+	invoices: readonly FileInvoice[],
+	layoutRows: readonly MappedRow[],
+	excludedGroups: readonly RowGroup[],
 	context: ReadContext,
 ): TotalCheck[] {
 	const totalRows = layoutRows
 		.filter((row) => !hasZeroAmount(row))
-		.map((row) => ({ rows: [row], values: row.values }));
+		.map((row) => ({ ...row, rows: [row] }));
 	if (totalRows.length === 0) return [];
 
-	const invoicesByCurrency = groupByKey(
-		invoices.filter(({ isVoid }) => !isVoid),
-		({ fields }) => fields.currency,
-	);
-	const isSoleCurrency = invoicesByCurrency.size === 1;
+	const invoicesByCurrency = groupByKey(invoices, ({ fields }) => fields.currency);
 	return [...invoicesByCurrency].flatMap(([currency, currencyInvoices]) => {
-		const hasBalanceTotal =
-			readAmounts(totalRows, 'balance', currency, isSoleCurrency, context).length > 0;
-		const field = hasBalanceTotal ? 'balance' : getAmountField(context.options.columns);
-		const totals = readAmounts(totalRows, field, currency, isSoleCurrency, context);
+		/** A row without a token counts only in a file with one currency. */
+		const readAmounts = (
+			groups: readonly Omit<RowGroup, 'invoiceKey'>[],
+			field: ImportField,
+		): number[] =>
+			groups.flatMap((group) => {
+				const [token] = context.format.findCurrencyTokens(group);
+				if (token ? !canDenoteCurrency(token, currency) : invoicesByCurrency.size > 1) return [];
+
+				const amountMinor = attemptRead(() => readAmount(group.rows, field, { currency }, context));
+				return typeof amountMinor === 'number' ? amountMinor : [];
+			});
+
+		const field = readAmounts(totalRows, 'balance').length > 0 ? 'balance' : 'amount';
+		const totalField = field === 'balance' ? field : getAmountField(context.options.columns);
+		const totals = readAmounts(totalRows, totalField);
 		if (totals.length === 0) return [];
 
 		const invoicesMinor = sumBy(currencyInvoices, (invoice) =>
-			hasBalanceTotal ? invoice.outstandingMinor : invoice.fields.amountMinor,
-		);
-		const excludedTotalMinor = sum(
-			readAmounts(excludedGroups, field, currency, isSoleCurrency, context),
+			field === 'balance' ? invoice.outstandingMinor : invoice.fields.amountMinor,
 		);
 		// The total is the largest row, the last row or the sum of the subtotals, with or without the excluded rows.
-		const checks = [maxBy(totals, Math.abs) ?? 0, ...totals.slice(-1), sum(totals)].flatMap(
-			(fileTotalMinor) =>
-				[0, excludedTotalMinor].map((excludedMinor): TotalCheck => ({
-					field: hasBalanceTotal ? 'balance' : 'amount',
-					currency,
-					fileTotalMinor,
-					excludedMinor,
-					differenceMinor: fileTotalMinor - invoicesMinor - excludedMinor,
-				})),
+		const candidateTotals = [maxBy(totals, Math.abs) ?? 0, ...totals.slice(-1), sum(totals)];
+		const checks = [0, sum(readAmounts(excludedGroups, totalField))].flatMap((excludedMinor) =>
+			candidateTotals.map((fileTotalMinor): TotalCheck => {
+				const differenceMinor = fileTotalMinor - invoicesMinor - excludedMinor;
+				return { field, currency, fileTotalMinor, excludedMinor, differenceMinor };
+			}),
 		);
 		return minBy(checks, ({ differenceMinor }) => Math.abs(differenceMinor)) ?? [];
 	});

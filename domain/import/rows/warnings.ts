@@ -1,5 +1,6 @@
-import { findProfile } from '@/domain/import/columns/profiles';
-import { isUnreadableAmount } from '@/domain/import/rows/amountReader';
+import { compact } from 'es-toolkit/array';
+
+import { hasConcept } from '@/domain/import/columns/headers';
 import { readOptionalDate } from '@/domain/import/rows/dateReader';
 import { getPaidWordKey } from '@/domain/import/rows/interpretations';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
@@ -13,63 +14,52 @@ const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 /** A serial number whose date is further from today than this is more likely an amount. */
 const MAX_SERIAL_DISTANCE_DAYS = 730;
 
-function isDistantSerialDate(
-	cell: string | undefined,
-	{ fields }: FileInvoice,
-	{ today }: ReadContext,
-): boolean {
-	if (!SERIAL_NUMBER.test(cell ?? '')) return false;
-	return Math.abs(countDaysBetween(today, fields.dueDate)) > MAX_SERIAL_DISTANCE_DAYS;
-}
-
-function isDepositColumn({ table, options }: ReadContext): boolean {
-	return (
-		findProfile(table.profiles, options.columns.paid)?.header.concepts.includes('deposit') ?? false
-	);
-}
-
 /** Describes a status or paid date that says something else than the invoice's balance. */
 function findStatusWarning(
 	{ values, status }: RowGroup,
 	invoice: FileInvoice,
 	context: ReadContext,
 ): string | undefined {
+	const { formatter, layout, options } = context;
 	const { fields, outstandingMinor } = invoice;
 	const statusCell = values.status ?? '';
 	if (invoice.hasPaidStatusConflict) {
-		return `It's marked as paid, but its figures leave ${context.formatter.formatMoney(outstandingMinor, fields.currency)} outstanding`;
+		return `It's marked as paid, but its figures leave ${formatter.formatMoney(outstandingMinor, fields.currency)} outstanding`;
 	}
 	if (invoice.isOverpaid) return 'It shows more paid than its amount';
-	if (status === 'sent' && outstandingMinor === 0)
-		return `Status is ${quoteCell(statusCell)}, but it's paid in full`;
-	if (outstandingMinor === 0) return undefined;
-	if (invoice.paidDate && isDepositColumn(context))
+	if (outstandingMinor === 0) {
+		return status === 'sent'
+			? `Status is ${quoteCell(statusCell)}, but it's paid in full`
+			: undefined;
+	}
+	if (invoice.paidDate && layout.paid && hasConcept(layout.paid, 'deposit'))
 		return 'It has a paid date, but only its deposit is listed as paid';
 	if (outstandingMinor < fields.amountMinor) return undefined;
 	if (status === 'partial' && invoice.isAmountStated)
 		return "It's marked as partly paid, but not by how much";
-	if (status === 'unknown' && !context.options.rejectedKeys.includes(getPaidWordKey(statusCell))) {
+	if (status === 'unknown' && !options.rejectedKeys.includes(getPaidWordKey(statusCell)))
 		return `Status ${quoteCell(statusCell)} is read as unpaid`;
-	}
+	if (values.notes && !invoice.isBalanceStated && PAID_NOTE.test(values.notes))
+		return `Its notes say ${quoteCell(values.notes)}, but it's listed as unpaid`;
 	return (
 		readOptionalDate(values, 'paidDate', context) && 'It has a paid date, but is listed as unpaid'
 	);
 }
 
 function findUnreadableFields(
-	{ values }: RowGroup,
+	{ values, amounts }: RowGroup,
 	invoice: FileInvoice,
 	context: ReadContext,
 ): ImportField[] {
-	const fields: ImportField[] = [];
-	if (isUnreadableAmount(values.paid, context)) fields.push('paid');
-	if (isUnreadableAmount(values.balance, context)) fields.push('balance');
-	if (isUnreadableAmount(values.credited, context)) fields.push('credited');
-	if (values.paidDate && !readOptionalDate(values, 'paidDate', context)) fields.push('paidDate');
-	if (values.promisedDate && !invoice.promisedDate) fields.push('promisedDate');
-	if (values.terms && !invoice.isDueDateStated) fields.push('terms');
-	if (values.email && !invoice.email) fields.push('email');
-	return fields;
+	return compact<ImportField | '' | false | undefined>([
+		values.paid && !amounts.paid && 'paid',
+		values.balance && !amounts.balance && 'balance',
+		values.credited && !amounts.credited && 'credited',
+		values.paidDate && !readOptionalDate(values, 'paidDate', context) && 'paidDate',
+		values.promisedDate && !invoice.promisedDate && 'promisedDate',
+		values.terms && !invoice.isDueDateStated && 'terms',
+		values.email && !invoice.email && 'email',
+	]);
 }
 
 /** Describes each cell of `group` that `invoice` does not reflect as written. */
@@ -79,26 +69,25 @@ export function findWarnings(
 	context: ReadContext,
 ): string[] {
 	const { rows, values } = group;
-	const statusWarning = findStatusWarning(group, invoice, context);
-	const warnings = statusWarning ? [statusWarning] : [];
+	const { dueDate, notes } = invoice.fields;
+	const warnings = compact([findStatusWarning(group, invoice, context)]);
 	if (group.sectionStatus === 'paid')
 		warnings.push("It's under a heading that says paid, so it's listed as paid");
-	if (!values.amount && rows.some((row) => !row.values.number)) {
+	if (!values.amount && rows.some((row) => !row.values.number))
 		warnings.push('Its amount includes the rows below it that have no invoice number');
-	}
-	if (isDistantSerialDate(values.dueDate, invoice, context)) {
-		const dueDate = context.formatter.formatMediumDate(invoice.fields.dueDate);
-		warnings.push(`Its due date is a number, which is read as ${dueDate}`);
+	if (values.amount?.includes('E+'))
+		warnings.push(`Amount is ${quoteCell(values.amount)}, which the spreadsheet may have rounded`);
+	if (
+		SERIAL_NUMBER.test(values.dueDate ?? '') &&
+		Math.abs(countDaysBetween(context.today, dueDate)) > MAX_SERIAL_DISTANCE_DAYS
+	) {
+		const dateText = context.formatter.formatMediumDate(dueDate);
+		warnings.push(`Its due date is a number, which is read as ${dateText}`);
 	}
 	for (const field of findUnreadableFields(group, invoice, context)) {
-		warnings.push(
-			`${FIELD_LABELS[field]} ${quoteCell(values[field] ?? '')} can't be read and won't be saved`,
-		);
+		const cell = quoteCell(values[field] ?? '');
+		warnings.push(`${FIELD_LABELS[field]} ${cell} can't be read and won't be saved`);
 	}
-	if (values.notes && !invoice.isBalanceStated && PAID_NOTE.test(values.notes)) {
-		warnings.push(`Its notes say ${quoteCell(values.notes)}, but it's listed as unpaid`);
-	}
-	if (values.notes !== invoice.fields.notes)
-		warnings.push('Its notes are too long and will be shortened');
+	if (values.notes !== notes) warnings.push('Its notes are too long and will be shortened');
 	return warnings;
 }

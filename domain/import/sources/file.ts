@@ -13,9 +13,6 @@ export interface Sheet {
 const MAX_BYTE_COUNT = 20 * 1024 * 1024;
 const MAX_INVOICE_COUNT = 20_000;
 
-export const NO_INVOICES_MESSAGE =
-	'No invoices found. Each row needs a client, an invoice number, an amount and a date, in separate columns.';
-
 export const NOT_SPREADSHEET_MESSAGE =
 	"Dueward can't read this file. Open it in your spreadsheet app, and save it as .xlsx or CSV UTF-8, without a password.";
 

@@ -39,6 +39,7 @@ function formatNumber(value: number, displayedText: string): string {
 	const digits = String(Math.abs(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))));
 	const displayedDigits = DISPLAYED_NUMBER.exec(displayedText)?.[0];
 	if (displayedDigits === undefined) return String(value);
+	if (displayedText.endsWith('%')) return displayedText;
 
 	const isPadded = /^\d+$/.test(displayedDigits) && Number.isInteger(value);
 	const text = isPadded ? displayedText : displayedText.replace(displayedDigits, digits);

@@ -10,6 +10,8 @@ export type ColumnMapping = Partial<Record<ImportField, number>>;
 /** The non-empty cells of a row, by field. */
 export type FieldValues = Partial<Record<ImportField, string>>;
 
+export const MONEY_FIELDS: ImportField[] = ['amount', 'lineAmount', 'paid', 'balance', 'credited'];
+
 export const FIELD_LABELS: Record<ImportField, string> = {
 	client: 'Client',
 	number: 'Invoice number',
@@ -47,10 +49,6 @@ export function findMissingFields(columns: ColumnMapping): ImportField[] {
 export function getAmountField(columns: ColumnMapping): 'amount' | 'lineAmount' | 'balance' {
 	if (columns.amount !== undefined) return 'amount';
 	return columns.lineAmount === undefined ? 'balance' : 'lineAmount';
-}
-
-export function hasPaymentColumn({ paid, balance, paidDate, status }: ColumnMapping): boolean {
-	return (paid ?? balance ?? paidDate ?? status) !== undefined;
 }
 
 /** Maps `field` to `columnIndex`, and unmaps any other field that has that index. */

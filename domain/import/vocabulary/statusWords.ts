@@ -1,16 +1,3 @@
-/** `sent` implies no payment state. `unknown` is a word that is not in `STATUS_WORDS`. */
-export type RowStatus =
-	| 'unknown'
-	| 'sent'
-	| 'unpaid'
-	| 'partial'
-	| 'paid'
-	| 'archived'
-	| 'draft'
-	| 'void'
-	| 'credit_note'
-	| 'not_invoice';
-
 // Each list is comma-separated, in English, German, French, Spanish, Italian, Dutch and Portuguese.
 
 export const YES_WORDS =
@@ -22,15 +9,10 @@ export const NO_WORDS =
 export const PAYMENT_TYPE_WORDS = `payment, receipt, customer payment, customer receipt, invoice payment,
 	Zahlung, Zahlungseingang, paiement, règlement, cobro, pagamento, incasso, betaling, recibo`;
 
-export const STATUS_WORDS: [RowStatus, string][] = [
-	[
-		'sent',
-		`sent, viewed, issued, invoiced, approved, authorised, authorized, posted, submitted, versendet, gesendet,
+export const STATUS_WORDS = {
+	sent: `sent, viewed, issued, invoiced, approved, authorised, authorized, posted, submitted, versendet, gesendet,
 		envoyé, envoyée, émise, enviado, enviada, emitida, inviata, emessa, consegnata, verzonden, verstuurd`,
-	],
-	[
-		'unpaid',
-		`${NO_WORDS}, unpaid, not paid, not yet, not yet paid, not received, open, active, due, not due, overdue, past due, late,
+	unpaid: `${NO_WORDS}, unpaid, not paid, not yet, not yet paid, not received, open, active, due, not due, overdue, past due, late,
 		pending, payment pending, outstanding, owed, owing, waiting, awaiting, to be paid, chased, reminded, disputed, none,
 		offen, unbezahlt, nicht bezahlt, noch nicht, fällig, überfällig, ausstehend, gemahnt,
 		impayé, impayée, non payé, non payée, non réglé, non réglée, à payer, à encaisser, en attente, en retard, en cours, pas encore, échue,
@@ -38,48 +20,31 @@ export const STATUS_WORDS: [RowStatus, string][] = [
 		non pagata, non pagato, da pagare, da incassare, da saldare, scaduta, scaduto, in attesa, insoluta,
 		openstaand, onbetaald, niet betaald, nog niet, te laat, verlopen, herinnerd,
 		pendente, em aberto, por pagar, a receber, a vencer, em atraso, atrasado, atrasada, não pago, não paga`,
-	],
-	[
-		'partial',
-		`partial, partially, partly, part, half paid, deposit, teilbezahlt, teilweise, Teilzahlung, Anzahlung,
+	partial: `partial, partially, partly, part, half paid, deposit, teilbezahlt, teilweise, Teilzahlung, Anzahlung,
 		partiel, partielle, partiellement, paiement partiel, acompte, parcial, parcialmente, parziale, parzialmente, acconto,
 		deels, gedeeltelijk, deelbetaling`,
-	],
-	[
-		'paid',
-		`${YES_WORDS}, paid, fully paid, settled, closed, received, payment received, cleared,
+	paid: `${YES_WORDS}, paid, fully paid, settled, closed, received, payment received, cleared,
 		bezahlt, vollständig bezahlt, gezahlt, beglichen, ausgeglichen,
 		payé, payée, réglé, réglée, soldé, soldée, encaissé, encaissée, acquittée,
 		pagado, pagada, cobrado, cobrada, liquidada, liquidado, pagata, pagato, incassata, incassato, saldata, saldato,
 		betaald, voldaan, ontvangen, pago, paga, recebido, recebida, quitado, quitada`,
-	],
-	[
-		'archived',
+	archived:
 		'archived, archiviert, archivé, archivée, archivado, archivada, archiviata, gearchiveerd, arquivada',
-	],
-	[
-		'draft',
+	draft:
 		'draft, awaiting approval, pending approval, Entwurf, brouillon, borrador, bozza, concept, rascunho',
-	],
-	[
-		'void',
-		`void, voided, cancelled, canceled, deleted, reversed, refunded, written off, uncollectible, bad debt,
+	void: `void, voided, cancelled, canceled, deleted, reversed, refunded, written off, uncollectible, bad debt,
 		storniert, Storno, annulliert, annulé, annulée, anulado, anulada, cancelado, cancelada,
 		annullata, annullato, stornata, geannuleerd, gecrediteerd, oninbaar`,
-	],
-	[
-		'credit_note',
-		`credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, refund,
+	credit_note: `credit note, credit memo, credit, credit adjustment, sales credit note, ACCRECCREDIT, refund,
 		Gutschrift, Stornorechnung, Rechnungskorrektur, avoir, note de crédit,
 		nota de crédito, abono, factura rectificativa, nota di credito, creditnota, creditfactuur`,
-	],
-	[
-		'not_invoice',
-		`${PAYMENT_TYPE_WORDS}, bill, bill credit note, ACCPAY, ACCPAYCREDIT, sales overpayment, sales prepayment,
+	not_invoice: `${PAYMENT_TYPE_WORDS}, bill, bill credit note, ACCPAY, ACCPAYCREDIT, sales overpayment, sales prepayment,
 		sales receipt, journal entry, expense, estimate, quote, quotation, pro forma,
 		Angebot, Eingangsrechnung, devis, presupuesto, preventivo, offerte, orçamento`,
-	],
-];
+};
+
+/** `sent` implies no payment state. `unknown` is a word that is not in `STATUS_WORDS`. */
+export type RowStatus = keyof typeof STATUS_WORDS | 'unknown';
 
 /** Words after "paid" that say how or when, and leave no doubt that the whole amount was paid. */
 export const PAYMENT_DETAIL_WORDS = `by, via, on, in, with, full, late, early, time, thanks, invoices, cash, check, cheque, card, credit,

@@ -16,6 +16,8 @@ describe('import amounts', () => {
 		['Rs. 5,000.00/-', 500_000, 'INR'],
 		['5000/-', 500_000, 'EUR'],
 		['KES 5000 /=', 500_000, 'KES'],
+		['1.8E+03', 180_000, 'EUR'],
+		['1,23456E+03', 123_456, 'EUR'],
 		['8 jpy', 8, 'JPY'],
 	])('should read %s', async (cell, amountMinor, currency) => {
 		expect((await readCsv(buildCsv({ Amount: cell }))).invoices).toMatchObject([
@@ -35,6 +37,7 @@ describe('import amounts', () => {
 	it.each([
 		['1.2k', 'Amount is “1.2k”. Enter a number, like 1250.50'],
 		['10-20', 'Amount is “10-20”. Enter a number, like 1250.50'],
+		['20%', 'Amount is “20%”. Enter a number, like 1250.50'],
 		['0', 'Amount must be greater than 0'],
 	])('should skip %s as invalid', async (cell, message) => {
 		expect((await readCsv(buildCsv({ Amount: cell }))).skippedRows).toMatchObject([{ message }]);

@@ -29,11 +29,52 @@ describe('import amount columns', () => {
 			expect(invoices).toMatchObject([{ amountMinor: 120_000, paidMinor: 0 }]);
 		});
 
+		it.each([
+			['Net,VAT', '1000,20%'],
+			['Net,VAT rate', '1000,20'],
+			['Net,VAT rate', '1000,0.2'],
+			['Net,VAT %,VAT', '1000,20,200'],
+			['Subtotal,GST,PST', '1000,80,120'],
+			['Amount,VAT,Balance', '1000,20%,1200'],
+			['Amount,Late fee,Total due', '1000,200,1200'],
+		])('should add up %s = %s', async (columnNames, cells) => {
+			const { invoices } = await importColumns(columnNames, cells);
+
+			expect(invoices).toMatchObject([{ amountMinor: 120_000, paidMinor: 0 }]);
+		});
+
 		it('should not classify a VAT number as a tax column', async () => {
 			const { invoices } = await importColumns('Amount,VAT number', '1000,GB123');
 
 			expect(invoices).toMatchObject([{ amountMinor: 100_000 }]);
 		});
+	});
+
+	it.each([
+		['Total,Payment 1,Payment 2,Payment 3', '1000,200,300,100', 40_000],
+		['Total,1st payment,2nd payment', '1000,200,400', 40_000],
+		['Total,Paid', '1000,60%', 40_000],
+		['Total,Deposit,Deposit paid?', '1000,600,yes', 40_000],
+		['Total,Deposit,Deposit paid?', '1000,600,no', 100_000],
+		['Amount,Current,Overdue', '1000,0,400', 40_000],
+		['Amount,Feb,Jan,Older', '1000,,400,', 40_000],
+		['Week 1,Week 2,Week 3,Total', '10,,,1000', 100_000],
+		['Amount,Outstanding', '1000,none', 0],
+		['Paid,Unpaid', '1000,', 0],
+	])('should read what is owed from %s = %s', async (columnNames, cells, outstandingMinor) => {
+		const { invoices } = await importColumns(columnNames, cells);
+
+		expect(invoices).toMatchObject([{ outstandingMinor }]);
+	});
+
+	it('should not suggest a column of cents as the amount', async () => {
+		expect((await importColumns('amount_cents', '100000')).isComplete).toBe(false);
+	});
+
+	it('should skip a row whose payment is in a column of another currency', async () => {
+		const { skippedRows } = await importColumns('Amount (USD),Received (EUR)', '1000,912.40');
+
+		expect(skippedRows).toMatchObject([{ message: 'It has two currencies, USD and EUR' }]);
 	});
 
 	describe('with an amount due', () => {

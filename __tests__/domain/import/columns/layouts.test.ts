@@ -4,7 +4,7 @@ import { createBackupText } from '@/__tests__/support/backupFile';
 import { buildCsv, buildLongCsv, importCsv } from '@/__tests__/support/importCsv';
 import { readCsv } from '@/__tests__/support/readCsv';
 import { ValidationError } from '@/domain/errors';
-import { readTextTable } from '@/domain/import/columns/table';
+import { readTextTable } from '@/domain/import/reader';
 import { assertImportSize } from '@/domain/import/sources/file';
 import { assignColumn } from '@/domain/import/vocabulary/fields';
 

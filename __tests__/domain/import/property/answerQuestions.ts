@@ -1,7 +1,7 @@
 import { formatLedger, type Layout } from '@/__tests__/domain/import/property/randomLayouts';
 import type { LedgerInvoice } from '@/__tests__/domain/import/property/randomLedgers';
 import { readTable } from '@/__tests__/support/readCsv';
-import { readTextTable } from '@/domain/import/columns/table';
+import { readTextTable } from '@/domain/import/reader';
 import type { ImportQuestions } from '@/domain/import/rows/fileContents';
 import { getDefaultOptions, type ImportOptions } from '@/domain/import/rows/options';
 import {

@@ -11,7 +11,9 @@ function buildLines(columnNames: string, firstCells: string, secondCells: string
 
 async function answerQuestion(lines: string[], label: string) {
 	const { questions } = await readCsv(lines);
-	return readCsv(lines, questions.money?.choices.find((choice) => choice.label === label)?.answers);
+	const choice = questions.money?.choices.find((candidate) => candidate.label === label);
+	if (!choice) throw new Error(`questions.money has no choice with label ${label}`);
+	return readCsv(lines, choice.answers);
 }
 
 describe('the money question', () => {
@@ -42,18 +44,29 @@ describe('the money question', () => {
 		['Overdue?', 'Paid', 'Overdue', 'Nothing', 240_000],
 		['Outstanding', '', '2400', 'Nothing', 240_000],
 		['Client paid', '1800', '1000', '$1,400.00', 140_000],
-		['Payment 1,Payment 2', '900,900', '1000,', 'Nothing', 140_000],
+		['Deposit,Final payment', '900,900', '1000,', 'Nothing', 140_000],
+		['Overdue', '400', '150', '$400.00', 55_000],
+		['% paid', '50%', '0%', '$900.00', 330_000],
+		['Last payment', '1800', '1000', '$1,400.00', 140_000],
+		['Paid,Done', '1800,x', ',x', 'Nothing', 0],
+		['Skonto,Received', '36,1764', ',', 'Nothing', 240_000],
+		['Discount', '10%', '', '$1,620.00', 402_000],
+		['Expenses', '120', '', '$1,920.00', 432_000],
+		['VAT', '20%', '10%', '$2,160.00', 480_000],
+		['VAT', '20', '10', '$2,160.00', 480_000],
+		['VAT', '20', '10', '$1,820.00', 423_000],
+		['MwSt-Satz', '19', '7', '$2,142.00', 471_000],
 		['VAT', '360', '480', '$2,160.00', 504_000],
 		['Total', '$1800', '$4200', '$2,400.00', 420_000],
 	])(
 		'should apply the answer about %s to every row',
 		async (columnNames, firstCells, secondCells, label, expectedMinor) => {
-			const { outstandingMinor } = await answerQuestion(
+			const contents = await answerQuestion(
 				buildLines(columnNames, firstCells, secondCells),
 				label,
 			);
 
-			expect(outstandingMinor).toBe(expectedMinor);
+			expect(contents).toMatchObject({ isComplete: true, outstandingMinor: expectedMinor });
 		},
 	);
 
@@ -62,6 +75,7 @@ describe('the money question', () => {
 		['Balance,Kulut', '0,50', '1400,70'],
 		['Paid,Avoinna', '1800,0', '1000,1400'],
 		['VAT,Veroton', '300,1500', '400,2000'],
+		['Days overdue', '17', '16'],
 		['Reminder sent', 'yes', 'no'],
 		['Työ', 'Logo and stationery', 'Titles for a trailer'],
 	])('should not be asked about %s', async (columnNames, firstCells, secondCells) => {
@@ -82,6 +96,12 @@ describe('the money question', () => {
 			]);
 		},
 	);
+
+	it('should not be asked again about a column that the answer rules out', async () => {
+		const lines = buildLines('Maksettu,Tunnit', '1800,30', '1000,40');
+
+		expect((await answerQuestion(lines, '$1,400.00')).isComplete).toBe(true);
+	});
 
 	it('should be asked about a column of zeros', async () => {
 		const { questions } = await readCsv(buildLines('Net,Avoinna', '1800,0', '2400,0'));

@@ -34,6 +34,7 @@ describe('import rows', () => {
 			"It's marked as paid, but its figures leave €600.00 outstanding",
 			{ Status: 'Paid', Paid: '400' },
 		],
+		['Amount is “1.8E+03”, which the spreadsheet may have rounded', { Amount: '1.8E+03' }],
 		['It shows more paid than its amount', { Paid: '1000.01' }],
 		["Its notes say “paid in cash”, but it's listed as unpaid", { Notes: 'paid in cash' }],
 		['It has a paid date, but is listed as unpaid', { Status: 'Open', 'Paid date': '2027-03-01' }],

@@ -2,7 +2,7 @@ import { type CellObject, utils, type WorkSheet, write } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { readTable } from '@/__tests__/support/readCsv';
-import { readFileTables } from '@/domain/import/columns/table';
+import { readFileTables } from '@/domain/import/reader';
 
 const HEADER = ['Client', 'Invoice', 'Due date', 'Amount'];
 const DUE_DATE: CellObject = { t: 'n', v: 46_419, z: 'd/m/yy' };
@@ -64,6 +64,15 @@ describe('a workbook', () => {
 		const { invoices } = await readRow(['Alder', 1, DUE_DATE, { t: 'n', v: value, z: format }]);
 
 		expect(invoices).toMatchObject([{ amountMinor, currency }]);
+	});
+
+	it('should read a percentage as it is shown', async () => {
+		const cells = ['Alder', 1, DUE_DATE, 1000, { t: 'n', v: 0.5, z: '0%' }];
+		const sheet = utils.aoa_to_sheet([[...HEADER, 'Paid'], cells]);
+
+		const [table] = await readFileTables(buildWorkbook({ Invoices: sheet }));
+
+		expect((await readTable(table)).invoices).toMatchObject([{ paidMinor: 50_000 }]);
 	});
 
 	it('should ask about an ambiguous number that is stored as text', async () => {
