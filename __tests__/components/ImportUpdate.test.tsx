@@ -36,10 +36,15 @@ describe('Import as an update', () => {
 		expect(getRecords().payments).toMatchObject([{ amountMinor: 40_000 }]);
 	});
 
-	it('should group the changes', async () => {
+	it('should describe a new payment', async () => {
 		await renderUpdate(SECOND_FILE);
 
 		expect(getCheckbox(/INV-1, €400.00 received, €600.00 left/)).toBeChecked();
+	});
+
+	it('should group the rows', async () => {
+		await renderUpdate(SECOND_FILE);
+
 		expect(getHeading('Not in this file')).toBeOnTheScreen();
 		expect(getButton('1 unchanged')).toBeCollapsed();
 	});
@@ -75,8 +80,32 @@ describe('Import as an update', () => {
 		await runAction(() => store.actions.deleteInvoice(getRecords().invoices[0]?.id ?? ''));
 
 		await pressButton('Update');
+		await pressButton('1 different in Dueward');
 
 		expect(getCheckbox(/INV-1/)).not.toBeChecked();
+	});
+
+	describe('with a name that can be a rename or another client', () => {
+		const RENAMED_FILE = buildCsv({ Client: 'Zenith', Paid: '0' });
+
+		it('should add a client when the rename is unticked', async () => {
+			const { getRecords } = await renderUpdate(RENAMED_FILE);
+
+			await pressCheckbox(/New name/);
+			await pressButton('Import 1 change');
+
+			expect(getRecords().clients).toMatchObject([{ name: 'Acme Studio' }, { name: 'Zenith' }]);
+		});
+
+		it('should rename the client when it is ticked again', async () => {
+			const { getRecords } = await renderUpdate(RENAMED_FILE);
+			await pressCheckbox(/New name/);
+
+			await pressCheckbox(/New name/);
+			await pressButton('Import 1 change');
+
+			expect(getRecords().clients).toMatchObject([{ name: 'Zenith' }]);
+		});
 	});
 
 	it('should not open the picker again after Back', async () => {

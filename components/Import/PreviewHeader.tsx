@@ -27,7 +27,9 @@ function isUpToDate({ changeItems, unchangedItems, skippedRows }: ImportPlan): b
 	return (
 		changeItems.length === 0 &&
 		unchangedItems.length > 0 &&
-		unchangedItems.every(({ warnings }) => warnings.length === 0) &&
+		unchangedItems.every(
+			({ warnings, knownDifference }) => warnings.length === 0 && !knownDifference,
+		) &&
 		skippedRows.every(({ reason }) => reason !== 'invalid')
 	);
 }

@@ -5,12 +5,13 @@ import { clsx } from 'clsx';
 import { xor } from 'es-toolkit/array';
 
 import { DisclosureRow } from '@/components/Import/DisclosureRow';
-import { describeItem } from '@/components/Import/itemTexts';
+import { describeItem, getItemMessages } from '@/components/Import/itemTexts';
 import {
 	buildPreviewEntries,
 	buildPreviewGroups,
 	type CardRow,
 	isChangeItem,
+	isFlagged,
 	type PreviewEntry,
 	type PreviewGroup,
 	type PreviewItem,
@@ -52,12 +53,11 @@ export function PreviewList({
 
 	function renderItem(item: PreviewItem): ReactElement {
 		const isSelected = isChangeItem(item) && selectedItems.has(item);
-		const isSkipped = item.kind === 'skipped';
 		return (
 			<PreviewRow
 				texts={describeItem(item, isSelected, plan.records, formatter)}
-				messages={isSkipped ? [item.row.message] : item.warnings}
-				isFlagged={isSkipped ? item.row.reason === 'invalid' : item.warnings.length > 0}
+				messages={getItemMessages(item)}
+				isFlagged={isFlagged(item)}
 				isSelected={isSelected}
 				onToggle={isChangeItem(item) ? () => onSelect([item], !isSelected) : undefined}
 			/>

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { ColumnsRow } from '@/components/Import/ColumnsRow';
-import type { ImportDraft } from '@/components/Import/importSource';
+import { type ImportDraft, setItemsSelected } from '@/components/Import/importSource';
 import { describeImportAction, describeImportResult } from '@/components/Import/importTexts';
 import { PreviewHeader } from '@/components/Import/PreviewHeader';
 import { PreviewList } from '@/components/Import/PreviewList';
@@ -12,12 +12,7 @@ import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useActions } from '@/context/AppContext';
 import { getAnswers } from '@/domain/import/plan/importMemory';
 import type { ChangeItem } from '@/domain/import/plan/planItems';
-import {
-	isActivatingItem,
-	type ItemChoices,
-	selectItems,
-	setItemChoices,
-} from '@/domain/import/plan/selection';
+import { isActivatingItem, selectItems } from '@/domain/import/plan/selection';
 import type { ImportOptions } from '@/domain/import/rows/options';
 import { openPaywall, returnToQueue } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
@@ -31,7 +26,7 @@ interface PreviewStepProps {
 	/** Defined while a long table is read again. */
 	readFraction?: number;
 	onChangeOptions: (changes: Partial<ImportOptions>) => void;
-	onChangeChoices: (choices: ItemChoices) => void;
+	onChangeDraft: (draft: ImportDraft) => void;
 	onChangeSaving: (isSaving: boolean) => void;
 	onOpenColumns: () => void;
 	onBack: () => void;
@@ -42,7 +37,7 @@ export function PreviewStep({
 	review,
 	readFraction,
 	onChangeOptions,
-	onChangeChoices,
+	onChangeDraft,
 	onChangeSaving,
 	onOpenColumns,
 	onBack,
@@ -61,7 +56,7 @@ export function PreviewStep({
 
 		const exceedsLimit = isSelected && items.filter(isActivatingItem).length > selection.capacity;
 		if (exceedsLimit) openPaywall('limit');
-		else onChangeChoices(setItemChoices(choices, items, isSelected));
+		else onChangeDraft(setItemsSelected(draft, items, isSelected));
 	}
 
 	function handleBack(): void {
@@ -91,11 +86,13 @@ export function PreviewStep({
 			return <TaskProgress label='Checking rows' fraction={readFraction} />;
 
 		const label = describeImportAction(plan, selection, context.formatter);
+		const isStale =
+			review.options !== options || plan.input.rejectedIdentities !== draft.rejectedIdentities;
 		return (
 			<Button
 				label={label ?? 'Nothing to import'}
 				isBusy={isBusy}
-				isDisabled={!label || review.options !== options}
+				isDisabled={!label || isStale}
 				onPress={() => runTask(saveImport)}
 			/>
 		);

@@ -23,12 +23,15 @@ interface ReviewStepsProps {
 
 /** Shows what the table needs next: its columns, one answer at a time, and then the preview. */
 export function ReviewSteps({ draft, onChange, onBack, onError }: ReviewStepsProps): ReactNode {
-	const { table, options } = draft;
+	const { table, options, rejectedIdentities } = draft;
 	const store = useAppStore();
 	// Without this snapshot, the closing screen would list the imported invoices as unchanged.
 	const [stateBeforeImport, setStateBeforeImport] = useState<AppState>();
 	const { records, context } = useAppState((state) => stateBeforeImport ?? state);
-	const { review, fraction } = useImportReview({ table, options, records, context }, onError);
+	const { review, fraction } = useImportReview(
+		{ table, options, rejectedIdentities, records, context },
+		onError,
+	);
 	const hasMissingColumns = findMissingFields(options.columns).length > 0;
 	const [isEditingColumns, setIsEditingColumns] = useState(hasMissingColumns);
 
@@ -80,7 +83,7 @@ export function ReviewSteps({ draft, onChange, onBack, onError }: ReviewStepsPro
 			review={review}
 			readFraction={fraction}
 			onChangeOptions={updateOptions}
-			onChangeChoices={(choices) => onChange({ ...draft, choices })}
+			onChangeDraft={onChange}
 			onChangeSaving={(isSaving) =>
 				setStateBeforeImport(isSaving ? store.state.getState() : undefined)
 			}

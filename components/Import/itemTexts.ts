@@ -136,7 +136,7 @@ function describeMissingItem(storedTexts: ItemTexts, isSelected: boolean): ItemT
 }
 
 function describeClientItem({ client, field, value }: ClientItem): ItemTexts {
-	const label = field === 'name' ? 'New name' : 'New email';
+	const label = { name: 'New name', alias: 'Same client', email: 'New email' }[field];
 	return { title: client.name, detail: value, badge: { label, tone: 'info' } };
 }
 
@@ -147,6 +147,11 @@ function describeSkippedRow({ clientName, number, lineNumbers, reason }: Skipped
 		detail: describeLines(lineNumbers),
 		badge: SKIPPED_BADGES[reason],
 	};
+}
+
+export function getItemMessages(item: PreviewItem): string[] {
+	if (item.kind === 'skipped') return [item.row.message];
+	return compact([...item.warnings, item.knownDifference]);
 }
 
 export function describeItem(

@@ -1,8 +1,7 @@
-import { partition } from 'es-toolkit/array';
-
 import type { ImportPlan } from '@/domain/import/plan/plan';
 import type { ChangeItem, PlanItem } from '@/domain/import/plan/planItems';
 import type { SkippedRow } from '@/domain/import/rows/skippedRows';
+import { groupByKey } from '@/utils/collections';
 
 export type PreviewItem = PlanItem | { kind: 'skipped'; key: string; row: SkippedRow };
 
@@ -26,6 +25,12 @@ export type PreviewEntry =
 	| { type: 'header'; key: string; group: PreviewGroup }
 	| { type: 'row'; key: string; row: CardRow; isFirst: boolean; isLast: boolean };
 
+const SECTION_TITLES = ['Needs a look', 'Changed', 'New', 'Not in this file'] as const;
+/** Each follows a count, as in "3 unchanged". */
+const FOLD_TITLES = ['different in Dueward', 'unchanged', 'skipped'] as const;
+
+type GroupTitle = (typeof SECTION_TITLES | typeof FOLD_TITLES)[number];
+
 /** A longer section starts shortened, so that the sections below it are within reach. */
 const MAX_INITIAL_ROW_COUNT = 25;
 
@@ -33,33 +38,47 @@ export function isChangeItem(item: PreviewItem): item is ChangeItem {
 	return item.kind !== 'skipped' && item.kind !== 'unchanged';
 }
 
-export function buildPreviewGroups(plan: ImportPlan): PreviewGroups {
-	const hasWarning = ({ warnings }: PlanItem): boolean => warnings.length > 0;
-	const [flaggedChanges, changes] = partition(plan.changeItems, hasWarning);
-	const [flaggedUnchanged, unchanged] = partition(plan.unchangedItems, hasWarning);
-	const [invalid, skipped] = partition(
-		plan.skippedRows.map((row, index) => ({
-			kind: 'skipped' as const,
-			key: `skipped ${index}`,
-			row,
-		})),
-		({ row }) => row.reason === 'invalid',
-	);
-	const filterChanges = (...kinds: ChangeItem['kind'][]): ChangeItem[] =>
-		changes.filter(({ kind }) => kinds.includes(kind));
-	const hasItems = ({ items }: PreviewGroup): boolean => items.length > 0;
+export function isFlagged(item: PreviewItem): boolean {
+	return item.kind === 'skipped' ? item.row.reason === 'invalid' : item.warnings.length > 0;
+}
 
-	const sections = [
-		{ title: 'Needs a look', items: [...flaggedChanges, ...flaggedUnchanged, ...invalid] },
-		{ title: 'Changed', items: filterChanges('changed', 'client') },
-		{ title: 'New', items: filterChanges('new') },
-		{ title: 'Not in this file', items: filterChanges('missing') },
-	];
-	const folds = [
-		{ title: 'unchanged', items: unchanged },
-		{ title: 'skipped', items: skipped },
-	];
-	return { sections: sections.filter(hasItems), folds: folds.filter(hasItems) };
+function getGroupTitle(item: PreviewItem): GroupTitle {
+	if (isFlagged(item)) return 'Needs a look';
+
+	switch (item.kind) {
+		case 'changed':
+		case 'client':
+			return 'Changed';
+		case 'new':
+			return item.knownDifference ? 'different in Dueward' : 'New';
+		case 'missing':
+			return 'Not in this file';
+		case 'unchanged':
+			return item.knownDifference ? 'different in Dueward' : 'unchanged';
+		case 'skipped':
+			return 'skipped';
+	}
+}
+
+export function buildPreviewGroups(plan: ImportPlan): PreviewGroups {
+	const skippedItems = plan.skippedRows.map((row, index): PreviewItem => ({
+		kind: 'skipped',
+		key: `skipped ${index}`,
+		row,
+	}));
+	const itemsByTitle = groupByKey(
+		[...plan.changeItems, ...plan.unchangedItems, ...skippedItems],
+		getGroupTitle,
+	);
+
+	function getGroups(titles: readonly GroupTitle[]): PreviewGroup[] {
+		return titles.flatMap((title) => {
+			const items = itemsByTitle.get(title);
+			return items ? { title, items } : [];
+		});
+	}
+
+	return { sections: getGroups(SECTION_TITLES), folds: getGroups(FOLD_TITLES) };
 }
 
 function buildItemRows(items: readonly PreviewItem[]): CardRow[] {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { QueryContext } from '@/domain/context';
 import type { ImportTable } from '@/domain/import/columns/table';
 import { type ImportPlan, planImport } from '@/domain/import/plan/plan';
+import type { ClientItem } from '@/domain/import/plan/planItems';
 import { readFileContents } from '@/domain/import/reader';
 import type { FileContents } from '@/domain/import/rows/fileContents';
 import type { ImportOptions } from '@/domain/import/rows/options';
@@ -19,6 +20,7 @@ export interface ImportReview {
 interface ReviewInput {
 	table: ImportTable;
 	options: ImportOptions;
+	rejectedIdentities?: readonly ClientItem[];
 	records: RecordCollections;
 	context: QueryContext;
 }
@@ -34,7 +36,7 @@ const READING_FRACTION = 0.75;
 
 /** Reads and plans `table` in batches whenever an input changes, and abandons outdated work. */
 export function useImportReview(
-	{ table, options, records, context }: ReviewInput,
+	{ table, options, rejectedIdentities, records, context }: ReviewInput,
 	onError: (error: unknown) => void,
 ): ReviewState {
 	const [state, setState] = useState<ReviewState>({});
@@ -51,7 +53,7 @@ export function useImportReview(
 			const onReadProgress = scaleProgress(onProgress, 0, READING_FRACTION);
 			const contents = await readFileContents(table, options, context, onReadProgress);
 			const onPlanProgress = scaleProgress(onProgress, READING_FRACTION, 1);
-			const planInput = { contents, layoutKey: table.layoutKey };
+			const planInput = { contents, layoutKey: table.layoutKey, rejectedIdentities };
 			const plan = await planImport(records, planInput, context, onPlanProgress);
 			if (!isCancelled) setState({ review: { options, contents, plan } });
 		}
@@ -62,7 +64,7 @@ export function useImportReview(
 		return () => {
 			isCancelled = true;
 		};
-	}, [table, options, records, context]);
+	}, [table, options, rejectedIdentities, records, context]);
 
 	return state;
 }

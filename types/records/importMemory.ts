@@ -12,7 +12,7 @@ import { importAnswersSchema } from '@/types/records/importAnswers';
 
 /** Settings are written at every commit, so these lists are bounded. */
 export const MAX_REMEMBERED_LAYOUT_COUNT = 8;
-export const MAX_EXCLUDED_INVOICE_COUNT = 300;
+export const MAX_EXCLUDED_KEY_COUNT = 600;
 
 const sourceIdSchema = z.int().positive();
 const checksumSchema = z.string().length(8);
@@ -47,7 +47,7 @@ export const importMemorySchema = z.object({
 	/** The most recently imported layout comes first. */
 	layouts: z.array(rememberedLayoutSchema).max(MAX_REMEMBERED_LAYOUT_COUNT),
 	/** Checksums of the client and number of invoices that the user deleted or left out, newest first. */
-	excludedKeys: z.array(checksumSchema).max(MAX_EXCLUDED_INVOICE_COUNT),
+	excludedKeys: z.array(checksumSchema).max(MAX_EXCLUDED_KEY_COUNT),
 });
 
 export type FileValues = z.infer<typeof fileValuesSchema>;

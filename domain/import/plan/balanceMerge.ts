@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit/math';
 
 import { getFileOutstandingMinor, hasSameFigures } from '@/domain/import/plan/fileValues';
-import { getBalance } from '@/domain/invoices/balance';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import { getBalance, isBadDebt } from '@/domain/invoices/balance';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { FileValues, WriteOff } from '@/types/records';
+import type { FileValues, Payment, WriteOff } from '@/types/records';
 import { sumAmounts } from '@/utils/money';
 
 /** Each amount but `amountMinor` is 0 when there is no such change. */
@@ -29,21 +30,28 @@ export const NO_BALANCE_CHANGES: BalanceChanges = {
 	recoveredMinor: 0,
 };
 
-function sumWriteOffs({ writeOffs }: InvoiceRecords, reason: WriteOff['reason']): number {
-	return sumAmounts(writeOffs.filter((writeOff) => writeOff.reason === reason));
+export function getImportedPayments({ payments }: InvoiceRecords): Payment[] {
+	return payments.filter(({ isImported }) => isImported);
+}
+
+export function getWriteOffs(
+	{ writeOffs }: InvoiceRecords,
+	reason: WriteOff['reason'],
+): WriteOff[] {
+	return writeOffs.filter((writeOff) => writeOff.reason === reason);
 }
 
 /** Takes back what the file has stopped showing, but only from records that an import added. */
 function getReversals(stored: InvoiceRecords, values: FileValues): Reversals {
-	const previousValues = stored.invoice.importedValues ?? values;
-	const storedCreditMinor = sumWriteOffs(stored, 'credit');
+	const previousValues = stored.invoice.importedValues;
+	const storedCreditMinor = sumAmounts(getWriteOffs(stored, 'credit'));
+	const importedMinor = sumAmounts(getImportedPayments(stored));
 	const previousSettledMinor = Math.min(
-		previousValues.paidMinor + previousValues.creditedMinor,
+		previousValues ? previousValues.paidMinor + previousValues.creditedMinor : importedMinor,
 		sumAmounts(stored.payments) + storedCreditMinor,
 	);
 	const decreaseMinor = Math.max(0, previousSettledMinor - values.paidMinor - values.creditedMinor);
 	const reversedCreditMinor = clamp(storedCreditMinor - values.creditedMinor, 0, decreaseMinor);
-	const importedMinor = sumAmounts(stored.payments.filter(({ isImported }) => isImported));
 	return {
 		reversedCreditMinor,
 		reversedPaymentMinor: Math.min(decreaseMinor - reversedCreditMinor, importedMinor),
@@ -55,7 +63,7 @@ function isBalanceEquivalent(stored: InvoiceRecords, values: FileValues): boolea
 	const { amountMinor, receivedMinor, outstandingMinor } = getBalance(stored);
 	if (getFileOutstandingMinor(values) !== outstandingMinor) return false;
 	if (values.paidMinor === receivedMinor) return true;
-	return values.amountMinor === amountMinor && sumWriteOffs(stored, 'bad_debt') === 0;
+	return values.amountMinor === amountMinor && !isBadDebt(stored);
 }
 
 /**
@@ -65,7 +73,7 @@ function isBalanceEquivalent(stored: InvoiceRecords, values: FileValues): boolea
 export function mergeBalance(
 	stored: InvoiceRecords,
 	values: FileValues,
-	isPaidAmountStated: boolean,
+	{ isBalanceStated, isPaidAmountStated }: FileInvoice,
 ): BalanceChanges {
 	const { invoice } = stored;
 	const previousValues = invoice.importedValues;
@@ -73,19 +81,20 @@ export function mergeBalance(
 		return NO_BALANCE_CHANGES;
 	}
 
-	const reversals = getReversals(stored, values);
+	const reversals = isBalanceStated ? getReversals(stored, values) : NO_BALANCE_CHANGES;
 	const receivedMinor = sumAmounts(stored.payments) - reversals.reversedPaymentMinor;
 	const writtenOffMinor = sumAmounts(stored.writeOffs) - reversals.reversedCreditMinor;
 	const amountMinor =
 		values.amountMinor === previousValues?.amountMinor
 			? invoice.amountMinor
 			: Math.max(values.amountMinor, receivedMinor + writtenOffMinor);
+	const badDebtMinor = sumAmounts(getWriteOffs(stored, 'bad_debt'));
 	const openMinor = amountMinor - receivedMinor - writtenOffMinor;
 
 	// A paid figure that is derived from a balance includes the write-offs.
 	const includedWriteOffMinor = isPaidAmountStated
 		? 0
-		: Math.max(0, writtenOffMinor - sumWriteOffs(stored, 'bad_debt') - values.creditedMinor);
+		: Math.max(0, writtenOffMinor - badDebtMinor - values.creditedMinor);
 	const unloggedPaymentMinor =
 		values.paidMinor === previousValues?.paidMinor
 			? 0
@@ -95,7 +104,7 @@ export function mergeBalance(
 			? 0
 			: values.creditedMinor - writtenOffMinor;
 
-	const paymentMinor = clamp(unloggedPaymentMinor, 0, openMinor + sumWriteOffs(stored, 'bad_debt'));
+	const paymentMinor = clamp(unloggedPaymentMinor, 0, openMinor + badDebtMinor);
 	return {
 		...reversals,
 		amountMinor: amountMinor === invoice.amountMinor ? undefined : amountMinor,

@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact, uniq, uniqBy } from 'es-toolkit/array';
 
 import { findClientByName } from '@/domain/clients/clients';
 import type { InvoiceMatch } from '@/domain/import/plan/matching';
@@ -23,7 +23,7 @@ function buildClientItem(
 ): ClientItem {
 	return {
 		kind: 'client',
-		key: `${field} ${client.id}`,
+		key: `${field} ${client.id} ${value}`,
 		warnings: [],
 		isSuggested,
 		client,
@@ -32,18 +32,35 @@ function buildClientItem(
 	};
 }
 
-/** Offers a new name that all of the client's rows share. It starts unticked over a typed name. */
-function findRenameItem(
+/** True when one name extends the other, as "Acme Ltd" extends "Acme". */
+function isNameVariant(firstName: string, secondName: string): boolean {
+	const firstKey = getComparisonKey(firstName);
+	const secondKey = getComparisonKey(secondName);
+	return firstKey.startsWith(secondKey) || secondKey.startsWith(firstKey);
+}
+
+/**
+ * Offers the names that are new for the client. One replaces a name from an earlier file, if all of
+ * the client's rows have it. One that is no variant of a known name can be another client's.
+ */
+function buildNameItems(
 	{ client, matches, previousValues }: ClientRows,
 	clients: Client[],
-): ClientItem | undefined {
-	const name = matches[0]?.fileInvoice.clientName;
-	if (!name || findClientByName(clients, name)) return undefined;
-	if (matches.some(({ fileInvoice }) => fileInvoice.clientName !== name)) return undefined;
-
-	const previousNames = previousValues.map(({ clientName }) => clientName);
-	if (previousNames.includes(name)) return undefined;
-	return buildClientItem(client, 'name', name, previousNames.includes(client.name));
+): ClientItem[] {
+	const names = uniq(matches.map(({ fileInvoice }) => fileInvoice.clientName));
+	const previousNames = uniq(previousValues.map(({ clientName }) => clientName));
+	const canRename = names.length === 1 && previousNames.includes(client.name);
+	return names.flatMap((name) => {
+		if (previousNames.includes(name) || findClientByName(clients, name)) return [];
+		if ([client.name, ...previousNames].some((knownName) => isNameVariant(name, knownName))) {
+			return names.length === 1 ? buildClientItem(client, 'name', name, canRename) : [];
+		}
+		return {
+			...buildClientItem(client, canRename ? 'name' : 'alias', name, true),
+			warnings: ['Untick it if these are two different clients'],
+			isIdentityAssumed: true,
+		};
+	});
 }
 
 /** Offers an address that no earlier file had, unless the user typed the current one. */
@@ -61,7 +78,7 @@ export function buildClientItems(
 	records: RecordCollections,
 	allMatches: readonly InvoiceMatch[],
 ): ClientItem[] {
-	const renameItems: (ClientItem | undefined)[] = [];
+	const nameItems: ClientItem[] = [];
 	const emailItems: (ClientItem | undefined)[] = [];
 	for (const [clientId, matches] of groupByKey(allMatches, (match) => match.clientId)) {
 		if (!clientId) continue;
@@ -69,10 +86,10 @@ export function buildClientItems(
 		const invoices = getClientInvoices(records, clientId);
 		const previousValues = compact(invoices.map(({ importedValues }) => importedValues));
 		const rows = { client: getClient(records, clientId), matches, previousValues };
-		renameItems.push(findRenameItem(rows, records.clients));
+		nameItems.push(...buildNameItems(rows, records.clients));
 		emailItems.push(findEmailItem(rows));
 	}
 	// A file can merge two clients under one name, which only one of them can take.
-	const uniqueRenameItems = uniqBy(compact(renameItems), ({ value }) => getComparisonKey(value));
-	return [...uniqueRenameItems, ...compact(emailItems)];
+	const uniqueNameItems = uniqBy(nameItems, ({ value }) => getComparisonKey(value));
+	return [...uniqueNameItems, ...compact(emailItems)];
 }

@@ -1,9 +1,5 @@
-import { getMergedOutstandingMinor, NO_BALANCE_CHANGES } from '@/domain/import/plan/balanceMerge';
-import {
-	getFileOutstandingMinor,
-	hasSameFigures,
-	hasSameValues,
-} from '@/domain/import/plan/fileValues';
+import { getMergedOutstandingMinor } from '@/domain/import/plan/balanceMerge';
+import { getFileOutstandingMinor, hasSameValues } from '@/domain/import/plan/fileValues';
 import type { InvoiceChanges } from '@/domain/import/plan/invoiceMerge';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -69,20 +65,20 @@ export function findAmountWarning(
 	return `The file's amount, ${formatMoney(amountMinor, invoice.currency)}, is below the ${receivedAmount} received`;
 }
 
-/** Warns when new figures in the file leave another balance than Dueward will show. */
-export function findBalanceWarning(
+/** Describes the file's balance if it is not the one that Dueward will show. */
+export function findBalanceDifference(
 	stored: InvoiceRecords,
 	values: FileValues,
 	changes: InvoiceChanges | undefined,
 	{ formatMoney }: Formatter,
 ): string | undefined {
-	const { importedValues, currency, status } = stored.invoice;
-	if (values.isVoid || status === 'archived' || hasSameFigures(values, importedValues)) {
-		return undefined;
-	}
+	const { currency, status } = stored.invoice;
+	if (values.isVoid || status === 'archived') return undefined;
 
 	const fileOutstandingMinor = getFileOutstandingMinor(values);
-	const outstandingMinor = getMergedOutstandingMinor(stored, changes ?? NO_BALANCE_CHANGES);
+	const outstandingMinor = changes
+		? getMergedOutstandingMinor(stored, changes)
+		: getOutstandingMinor(stored);
 	if (fileOutstandingMinor === outstandingMinor) return undefined;
 	return `The file shows ${formatMoney(fileOutstandingMinor, currency)} owed. What you entered in Dueward is kept`;
 }

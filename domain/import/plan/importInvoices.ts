@@ -2,7 +2,11 @@ import { memoize } from 'es-toolkit/function';
 
 import { buildClientRecord } from '@/domain/clients/clients';
 import type { CommandContext } from '@/domain/context';
-import { excludeInvoices, rememberLayout } from '@/domain/import/plan/importMemory';
+import {
+	addExclusionKeys,
+	getExclusionKeys,
+	rememberLayout,
+} from '@/domain/import/plan/importMemory';
 import {
 	buildAddedInvoice,
 	buildUpdatedInvoice,
@@ -15,7 +19,12 @@ import { assertWithinFreeLimit } from '@/domain/invoices/limits';
 import { reconcileInvoice } from '@/domain/records/reconcile';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
-import type { Client, FileValues, Invoice, RecordCollections } from '@/types/records';
+import {
+	type Client,
+	type Invoice,
+	MAX_EXCLUDED_KEY_COUNT,
+	type RecordCollections,
+} from '@/types/records';
 import type { ImportAnswers } from '@/types/records/importAnswers';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
 import { indexById, replaceItems } from '@/utils/collections';
@@ -43,16 +52,18 @@ async function applyItems(
 	function resolveClientId({ clientId, values: { clientName: name, email } }: NewItem): string {
 		if (clientId) return clientId;
 
+		const nameKey = getNameKey(name);
 		const client =
-			newClientsByName.get(getNameKey(name)) ??
-			buildClientRecord({ id: context.createId(), name }, context);
+			newClientsByName.get(nameKey) ?? buildClientRecord({ id: context.createId(), name }, context);
 		client.email ??= email;
-		newClientsByName.set(getNameKey(name), client);
+		newClientsByName.set(nameKey, client);
 		return client.id;
 	}
 
 	function applyItem(item: ChangeItem): void {
 		if (item.kind === 'client') {
+			if (item.field === 'alias') return;
+
 			const client = editedClientsById.get(item.client.id) ?? item.client;
 			editedClientsById.set(client.id, {
 				...client,
@@ -104,8 +115,13 @@ function rememberFileValues(
 	return { ...records, invoices };
 }
 
-function getNewValues(items: readonly ChangeItem[]): FileValues[] {
-	return items.flatMap((item) => (item.kind === 'new' ? [item.values] : []));
+function excludeNewItems(
+	records: RecordCollections,
+	items: readonly ChangeItem[],
+): RecordCollections {
+	const newItems = items.filter((item) => item.kind === 'new').slice(0, MAX_EXCLUDED_KEY_COUNT);
+	const keys = newItems.flatMap(({ values, clientId }) => getExclusionKeys(values, clientId));
+	return addExclusionKeys(records, keys);
 }
 
 /** Plans again if the records have changed since `input.plan`, so a repeated call adds nothing. */
@@ -126,15 +142,11 @@ export async function importInvoices(
 	await onProgress(1);
 
 	const declinedItems = plan.changeItems.filter(({ key }) => choices.get(key) === false);
-	// Above the Free limit, the user unticks an invoice only to make room for another.
-	const excludedValues = excessCount > 0 ? [] : getNewValues(declinedItems);
-	return rememberLayout(
-		excludeInvoices(rememberFileValues(updatedRecords, plan, declinedItems), excludedValues),
+	const nextRecords = rememberLayout(
+		rememberFileValues(updatedRecords, plan, declinedItems),
 		plan.input.layoutKey,
-		{
-			sourceId: plan.sourceId,
-			importDate: context.today,
-			answers,
-		},
+		{ sourceId: plan.sourceId, importDate: context.today, answers },
 	);
+	// Above the Free limit, the user unticks an invoice only to make room for another.
+	return excessCount > 0 ? nextRecords : excludeNewItems(nextRecords, declinedItems);
 }

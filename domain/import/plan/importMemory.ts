@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 
 import type { ImportTable } from '@/domain/import/columns/table';
 import type { ImportQuestions } from '@/domain/import/rows/fileContents';
@@ -8,7 +8,7 @@ import { updateSettings } from '@/domain/settings/settings';
 import {
 	type FileValues,
 	type ImportMemory,
-	MAX_EXCLUDED_INVOICE_COUNT,
+	MAX_EXCLUDED_KEY_COUNT,
 	MAX_REMEMBERED_LAYOUT_COUNT,
 	type RecordCollections,
 	type RememberedLayout,
@@ -57,22 +57,21 @@ export function rememberLayout(
 	return updateSettings(records, { importMemory: { ...memory, layouts } });
 }
 
-/** A checksum, so that a deleted invoice leaves no name behind. */
-export function getExclusionKey({ clientName, number }: FileValues): string {
-	return computeChecksum(`${clientName}\n${number}`);
+/**
+ * Returns a key for the client's name and one for its id, since a client can be renamed or deleted.
+ * They are checksums, so that a deleted invoice leaves no name behind.
+ */
+export function getExclusionKeys({ clientName, number }: FileValues, clientId?: string): string[] {
+	return compact([clientName, clientId]).map((client) => computeChecksum(`${client}\n${number}`));
 }
 
-/** Later imports offer these invoices unticked. */
-export function excludeInvoices(
+/** Later imports offer the invoices with these `keys` unticked. */
+export function addExclusionKeys(
 	records: RecordCollections,
-	invoices: readonly FileValues[],
+	keys: readonly string[],
 ): RecordCollections {
 	const memory = getImportMemory(records.settings);
-	const addedKeys = invoices.slice(0, MAX_EXCLUDED_INVOICE_COUNT).map(getExclusionKey);
-	const excludedKeys = uniq([...addedKeys, ...memory.excludedKeys]).slice(
-		0,
-		MAX_EXCLUDED_INVOICE_COUNT,
-	);
+	const excludedKeys = uniq([...keys, ...memory.excludedKeys]).slice(0, MAX_EXCLUDED_KEY_COUNT);
 	return updateSettings(records, { importMemory: { ...memory, excludedKeys } });
 }
 
@@ -81,6 +80,7 @@ export function excludeStoredInvoice(
 	records: RecordCollections,
 	invoiceId: string,
 ): RecordCollections {
-	const values = findInvoice(records, invoiceId)?.importedValues;
-	return values ? excludeInvoices(records, [values]) : records;
+	const invoice = findInvoice(records, invoiceId);
+	if (!invoice?.importedValues) return records;
+	return addExclusionKeys(records, getExclusionKeys(invoice.importedValues, invoice.clientId));
 }

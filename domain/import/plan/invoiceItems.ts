@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit/array';
 import { getMergedOutstandingMinor, NO_BALANCE_CHANGES } from '@/domain/import/plan/balanceMerge';
 import {
 	findAmountWarning,
-	findBalanceWarning,
+	findBalanceDifference,
 	findObjection,
 	findOverwriteWarning,
 } from '@/domain/import/plan/conflicts';
@@ -11,9 +11,10 @@ import {
 	deriveFigures,
 	getFileOutstandingMinor,
 	getFileValues,
+	hasSameFigures,
 	hasSameValues,
 } from '@/domain/import/plan/fileValues';
-import { getExclusionKey } from '@/domain/import/plan/importMemory';
+import { getExclusionKeys } from '@/domain/import/plan/importMemory';
 import { type InvoiceChanges, mergeInvoice } from '@/domain/import/plan/invoiceMerge';
 import type { InvoiceMatch } from '@/domain/import/plan/matching';
 import type {
@@ -25,7 +26,7 @@ import type {
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { getClient, type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
-import type { FileValues, Invoice, RecordCollections } from '@/types/records';
+import type { Invoice, RecordCollections } from '@/types/records';
 import type { Formatter } from '@/utils/formatter';
 
 export interface ItemContext {
@@ -41,10 +42,11 @@ export function buildNewItem(
 	{ records, sourceId, excludedKeys, getRowWarnings }: ItemContext,
 ): NewItem {
 	const values = getFileValues(fileInvoice, undefined, sourceId);
-	const isExcluded = excludedKeys.size > 0 && excludedKeys.has(getExclusionKey(values));
+	const isExcluded =
+		excludedKeys.size > 0 &&
+		getExclusionKeys(values, clientId).some((key) => excludedKeys.has(key));
 	const warnings = getRowWarnings(fileInvoice);
-	if (isExcluded) warnings.push('You deleted this invoice or left it out before');
-	if (similarInvoice) {
+	if (similarInvoice && !isExcluded) {
 		const { name } = getClient(records, similarInvoice.clientId);
 		warnings.push(`Untick it if it's the same as ${similarInvoice.number} of ${name}`);
 	}
@@ -52,6 +54,7 @@ export function buildNewItem(
 		kind: 'new',
 		key: `line ${fileInvoice.lineNumbers[0]}`,
 		warnings,
+		knownDifference: isExcluded ? 'You deleted this invoice or left it out before' : undefined,
 		isSuggested: !isExcluded,
 		currency: values.currency,
 		previousOutstandingMinor: 0,
@@ -98,25 +101,33 @@ export function buildStoredItem(
 	const rowWarnings = invoice.status === 'active' ? getRowWarnings(fileInvoice) : [];
 	if (fileInvoice.isArchived && invoice.status === 'active')
 		rowWarnings.push('The file lists it as archived, but it stays active here');
-	if (hasSameValues(values, invoice.importedValues)) {
-		return { kind: 'unchanged', key, warnings: rowWarnings, invoice };
-	}
 
 	const stored = joinInvoiceRecords(records, invoice);
-	const changes = mergeInvoice(stored, values, fileInvoice.isPaidAmountStated);
+	const isRowUnchanged = hasSameValues(values, invoice.importedValues);
+	const changes = isRowUnchanged ? undefined : mergeInvoice(stored, values, fileInvoice);
+	const difference = fileInvoice.isBalanceStated
+		? findBalanceDifference(stored, values, changes, formatter)
+		: undefined;
+	if (isRowUnchanged) {
+		return { kind: 'unchanged', key, warnings: rowWarnings, knownDifference: difference, invoice };
+	}
+
 	const objection = changes && findObjection(stored, values, changes);
+	const hasNewFigures = !hasSameFigures(values, invoice.importedValues);
+	const knownDifference = hasNewFigures ? undefined : difference;
 	const warnings = compact([
 		...rowWarnings,
 		objection ?? (changes && findOverwriteWarning(stored, changes)),
 		findAmountWarning(stored, values, changes, formatter),
-		fileInvoice.isBalanceStated && findBalanceWarning(stored, values, changes, formatter),
+		hasNewFigures && difference,
 	]);
-	if (!changes) return { kind: 'unchanged', key, warnings, invoice, values };
+	if (!changes) return { kind: 'unchanged', key, warnings, knownDifference, invoice, values };
 
 	return {
 		kind: 'changed',
 		key,
 		warnings,
+		knownDifference,
 		isSuggested: !objection,
 		...getQueueEffect(stored, changes),
 		stored,
@@ -127,7 +138,8 @@ export function buildStoredItem(
 }
 
 /** Its `values` say paid, so that an older file that still lists the invoice is a change. */
-export function buildMissingItem(stored: InvoiceRecords, previousValues: FileValues): UpdateItem {
+export function buildMissingItem(stored: InvoiceRecords): UpdateItem {
+	const { importedValues } = stored.invoice;
 	const changes = { ...NO_BALANCE_CHANGES, paymentMinor: getOutstandingMinor(stored) };
 	return {
 		kind: 'missing',
@@ -136,7 +148,7 @@ export function buildMissingItem(stored: InvoiceRecords, previousValues: FileVal
 		isSuggested: false,
 		...getQueueEffect(stored, changes),
 		stored,
-		values: { ...previousValues, ...deriveFigures(stored.invoice, 0) },
+		values: importedValues && { ...importedValues, ...deriveFigures(stored.invoice, 0) },
 		changes,
 	};
 }

@@ -3,6 +3,7 @@ import {
 	mergeBalance,
 	NO_BALANCE_CHANGES,
 } from '@/domain/import/plan/balanceMerge';
+import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { FileValues, Invoice, IsoDate } from '@/types/records';
 import { getEarlierDate } from '@/utils/calendar';
@@ -34,7 +35,7 @@ function mergeField<Field extends 'issueDate' | 'dueDate' | 'reference'>(
 export function mergeInvoice(
 	stored: InvoiceRecords,
 	values: FileValues,
-	isPaidAmountStated: boolean,
+	fileInvoice: FileInvoice,
 ): InvoiceChanges | undefined {
 	const { invoice } = stored;
 	const isArchived = invoice.status === 'archived';
@@ -47,7 +48,7 @@ export function mergeInvoice(
 	const issueDate = getEarlierDate(mergeField(invoice, values, 'issueDate'), dueDate);
 	const reference = mergeField(invoice, values, 'reference');
 	const changes: InvoiceChanges = {
-		...mergeBalance(stored, values, isPaidAmountStated),
+		...mergeBalance(stored, values, fileInvoice),
 		issueDate: issueDate === invoice.issueDate ? undefined : issueDate,
 		dueDate: dueDate === invoice.dueDate ? undefined : dueDate,
 		reference: reference === invoice.reference ? undefined : reference,

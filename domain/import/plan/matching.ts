@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
 import { findClientByName } from '@/domain/clients/clients';
+import { getFileOutstandingMinor } from '@/domain/import/plan/fileValues';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { getClient } from '@/domain/records/recordIndex';
 import type { Invoice, RecordCollections } from '@/types/records';
@@ -26,6 +27,8 @@ interface MatchState {
 	/** By the comparison key of a name that a file has used for the client. */
 	clientIdsByAlias: Map<string, string>;
 	getNameKey: (name: string) => string;
+	/** The comparison keys of names that, by the user's choice, belong to no stored client. */
+	distinctNameKeys: ReadonlySet<string>;
 }
 
 /** A number that more invoices share, as when each client's start at 1, identifies none of them. */
@@ -65,21 +68,26 @@ function matchByLastFile(state: MatchState, matches: readonly InvoiceMatch[]): v
 		invoicesByKey.set(`${clientName}\n${number}`, invoice);
 		state.clientIdsByAlias.set(state.getNameKey(clientName), invoice.clientId);
 	}
+	if (invoicesByKey.size === 0) return;
+
 	for (const match of matches) {
 		const { clientName, fields } = match.fileInvoice;
 		assignInvoice(state, match, invoicesByKey.get(`${clientName}\n${fields.number}`));
 	}
 }
 
-/** Counts which of these agree: the amount, a date, and the first word of the client's name. */
+/** Counts which of these agree: the amount or balance, a date, and the first word of the client's name. */
 function countSimilarities(state: MatchState, fileInvoice: FileInvoice, invoice: Invoice): number {
 	const { clientName, fields } = fileInvoice;
 	const previousValues = invoice.importedValues ?? invoice;
 	const storedName = getClient(state.records, invoice.clientId).name;
 	const getFirstWord = (name: string): string | undefined => state.getNameKey(name).split(' ')[0];
+	const previousAmountMinor =
+		invoice.importedValues && !fileInvoice.isAmountStated
+			? getFileOutstandingMinor(invoice.importedValues)
+			: previousValues.amountMinor;
 	return [
-		fields.amountMinor === previousValues.amountMinor &&
-			fields.currency === previousValues.currency,
+		fields.amountMinor === previousAmountMinor && fields.currency === previousValues.currency,
 		fields.issueDate === previousValues.issueDate || fields.dueDate === previousValues.dueDate,
 		getFirstWord(clientName) === getFirstWord(storedName),
 	].filter(Boolean).length;
@@ -105,6 +113,7 @@ async function matchBySimilarity(
 	function compareCandidates(match: InvoiceMatch): void {
 		const candidates = invoicesByNumber.get(getUnpaddedNumber(match.fileInvoice.fields.number));
 		if (!candidates || candidates.length > MAX_CANDIDATE_COUNT) return;
+		if (state.distinctNameKeys.has(state.getNameKey(match.fileInvoice.clientName))) return;
 
 		const getMargin = (invoice: Invoice): number => {
 			const isClientPlausible = match.clientId
@@ -128,13 +137,15 @@ async function matchBySimilarity(
 export async function matchInvoices(
 	records: RecordCollections,
 	fileInvoices: readonly FileInvoice[],
+	distinctClientNames: readonly string[],
 	onProgress: ProgressHandler,
-): Promise<{ matches: InvoiceMatch[]; unmatchedInvoices: Invoice[] }> {
+): Promise<InvoiceMatch[]> {
 	const state: MatchState = {
 		records,
 		unmatchedInvoices: new Set(records.invoices),
 		clientIdsByAlias: new Map(),
 		getNameKey: memoize(getComparisonKey),
+		distinctNameKeys: new Set(distinctClientNames.map(getComparisonKey)),
 	};
 	const matches = fileInvoices.map((fileInvoice): InvoiceMatch => ({ fileInvoice }));
 	const getOpenMatches = (): InvoiceMatch[] => matches.filter((match) => !match.storedInvoice);
@@ -169,5 +180,5 @@ export async function matchInvoices(
 		await matchBySimilarity(state, matches, scaleProgress(onProgress, 0.6, 0.8));
 		await processInBatches(getOpenMatches(), completeMatch, scaleProgress(onProgress, 0.8, 1));
 	}
-	return { matches, unmatchedInvoices: [...state.unmatchedInvoices] };
+	return matches;
 }

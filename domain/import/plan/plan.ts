@@ -8,7 +8,7 @@ import {
 	getNextSourceId,
 } from '@/domain/import/plan/invoiceSources';
 import { type InvoiceMatch, matchInvoices } from '@/domain/import/plan/matching';
-import type { ChangeItem, UnchangedItem } from '@/domain/import/plan/planItems';
+import type { ChangeItem, ClientItem, UnchangedItem } from '@/domain/import/plan/planItems';
 import type { FileContents } from '@/domain/import/rows/fileContents';
 import { EXCLUDED_STATUS_MESSAGES, type SkippedRow } from '@/domain/import/rows/skippedRows';
 import type { IsoDate, RecordCollections } from '@/types/records';
@@ -18,6 +18,8 @@ import { groupByKey } from '@/utils/collections';
 interface PlanInput {
 	contents: Pick<FileContents, 'invoices' | 'warnings' | 'skippedRows'>;
 	layoutKey: string;
+	/** The items with `isIdentityAssumed` that the user unticked. Their rows get a client of their own. */
+	rejectedIdentities?: readonly ClientItem[];
 }
 
 export interface ImportPlan {
@@ -47,14 +49,6 @@ function findSkipReason({
 		: undefined;
 }
 
-function buildSkippedRows(matches: readonly InvoiceMatch[]): SkippedRow[] {
-	return matches.flatMap((match) => {
-		const { lineNumbers, clientName, fields } = match.fileInvoice;
-		const skipReason = findSkipReason(match);
-		return skipReason ? [{ lineNumbers, clientName, number: fields.number, ...skipReason }] : [];
-	});
-}
-
 function compareByLineNumber(first: SkippedRow, second: SkippedRow): number {
 	return (first.lineNumbers[0] ?? 0) - (second.lineNumbers[0] ?? 0);
 }
@@ -66,10 +60,11 @@ export async function planImport(
 	{ formatter }: QueryContext,
 	onProgress: ProgressHandler,
 ): Promise<ImportPlan> {
-	const { contents, layoutKey } = input;
-	const { matches, unmatchedInvoices } = await matchInvoices(
+	const { contents, layoutKey, rejectedIdentities = [] } = input;
+	const matches = await matchInvoices(
 		records,
 		contents.invoices,
+		rejectedIdentities.map(({ value }) => value),
 		scaleProgress(onProgress, 0, 0.4),
 	);
 	await onProgress(0.4);
@@ -89,11 +84,20 @@ export async function planImport(
 		formatter,
 	};
 
-	const usedMatches = matches.filter((match) => !findSkipReason(match));
+	const usedMatches: InvoiceMatch[] = [];
 	const invoiceItems: ChangeItem[] = [];
 	const unchangedItems: UnchangedItem[] = [];
+	const skippedRows = [...contents.skippedRows];
 
 	function addItem(match: InvoiceMatch): void {
+		const skipReason = findSkipReason(match);
+		if (skipReason) {
+			const { lineNumbers, clientName, fields } = match.fileInvoice;
+			skippedRows.push({ lineNumbers, clientName, number: fields.number, ...skipReason });
+			return;
+		}
+
+		usedMatches.push(match);
 		const item = match.storedInvoice
 			? buildStoredItem(match.fileInvoice, match.storedInvoice, itemContext)
 			: buildNewItem(match, itemContext);
@@ -101,7 +105,7 @@ export async function planImport(
 		else invoiceItems.push(item);
 	}
 
-	await processInBatches(usedMatches, addItem, scaleProgress(onProgress, 0.4, 1));
+	await processInBatches(matches, addItem, scaleProgress(onProgress, 0.4, 1));
 	return {
 		input,
 		records,
@@ -111,9 +115,10 @@ export async function planImport(
 		changeItems: [
 			...invoiceItems,
 			...buildClientItems(records, usedMatches),
-			...buildMissingItems(records, unmatchedInvoices, contents.skippedRows, previousSourceId),
+			...rejectedIdentities.map((item) => ({ ...item, isSuggested: false })),
+			...buildMissingItems(records, matches, contents.skippedRows, previousSourceId),
 		],
 		unchangedItems,
-		skippedRows: [...contents.skippedRows, ...buildSkippedRows(matches)].sort(compareByLineNumber),
+		skippedRows: skippedRows.sort(compareByLineNumber),
 	};
 }

@@ -8,6 +8,8 @@ interface BaseItem {
 	key: string;
 	/** Why the item needs a look, in the user's words. */
 	warnings: readonly string[];
+	/** How an earlier choice of the user makes Dueward differ from the file, in the user's words. */
+	knownDifference?: string;
 }
 
 interface SelectableItem extends BaseItem {
@@ -34,7 +36,8 @@ export interface UpdateItem extends SelectableItem, QueueEffect {
 	/** A `missing` invoice has left the file, and its change pays it in full. */
 	kind: 'changed' | 'missing';
 	stored: InvoiceRecords;
-	values: FileValues;
+	/** Absent for a `missing` invoice that no file has matched. */
+	values?: FileValues;
 	changes: InvoiceChanges;
 	paidDate?: IsoDate;
 }
@@ -42,8 +45,11 @@ export interface UpdateItem extends SelectableItem, QueueEffect {
 export interface ClientItem extends SelectableItem {
 	kind: 'client';
 	client: Client;
-	field: 'name' | 'email';
+	/** An `alias` is the file's name for a client that keeps its own. */
+	field: 'name' | 'alias' | 'email';
 	value: string;
+	/** True when unticking the item means that `value` names another client. */
+	isIdentityAssumed?: boolean;
 }
 
 export interface UnchangedItem extends BaseItem {

@@ -1,53 +1,50 @@
 import type { CommandContext } from '@/domain/context';
 import { appendEvent } from '@/domain/history/events';
-import type { BalanceChanges } from '@/domain/import/plan/balanceMerge';
+import {
+	type BalanceChanges,
+	getImportedPayments,
+	getWriteOffs,
+} from '@/domain/import/plan/balanceMerge';
+import { isBadDebt } from '@/domain/invoices/balance';
 import { removePayment } from '@/domain/payments/payments';
 import { removeWriteOff } from '@/domain/payments/writeOffs';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { setInvoiceFields } from '@/domain/records/recordUpdates';
-import type { WriteOff } from '@/types/records';
+import type { Payment, WriteOff } from '@/types/records';
 import { replaceItem } from '@/utils/collections';
 
-/** Takes `totalMinor` from `items`, last first, and returns the items that it lowered. */
-function deductAmount<Item extends { amountMinor: number }>(
-	items: readonly Item[],
-	totalMinor: number,
-): Item[] {
-	const loweredItems: Item[] = [];
-	let remainingMinor = totalMinor;
-	for (const item of items.toReversed()) {
-		const deductedMinor = Math.min(remainingMinor, item.amountMinor);
-		if (deductedMinor > 0)
-			loweredItems.push({ ...item, amountMinor: item.amountMinor - deductedMinor });
-		remainingMinor -= deductedMinor;
-	}
-	return loweredItems;
-}
-
-function lowerImportedPayments(invoiceRecords: InvoiceRecords, totalMinor: number): InvoiceRecords {
-	const importedPayments = invoiceRecords.payments.filter(({ isImported }) => isImported);
-	let updatedRecords = invoiceRecords;
-	for (const payment of deductAmount(importedPayments, totalMinor)) {
-		updatedRecords =
-			payment.amountMinor === 0
-				? removePayment(updatedRecords, payment.id)
-				: { ...updatedRecords, payments: replaceItem(updatedRecords.payments, payment) };
-	}
-	return updatedRecords;
-}
-
-function lowerWriteOffs(
+/** Sets the amount of a payment or write-off, and removes it at 0. */
+function setAmount(
 	invoiceRecords: InvoiceRecords,
-	reason: WriteOff['reason'],
+	record: Payment | WriteOff,
+	amountMinor: number,
+): InvoiceRecords {
+	const { payments, writeOffs } = invoiceRecords;
+	if ('reason' in record) {
+		if (amountMinor === 0) return removeWriteOff(invoiceRecords, record.id);
+		return { ...invoiceRecords, writeOffs: replaceItem(writeOffs, { ...record, amountMinor }) };
+	}
+	if (amountMinor === 0) return removePayment(invoiceRecords, record.id);
+	return { ...invoiceRecords, payments: replaceItem(payments, { ...record, amountMinor }) };
+}
+
+/** Takes `totalMinor` from `records`, the last first. */
+function deductAmount(
+	invoiceRecords: InvoiceRecords,
+	records: readonly (Payment | WriteOff)[],
 	totalMinor: number,
 ): InvoiceRecords {
-	const writeOffs = invoiceRecords.writeOffs.filter((writeOff) => writeOff.reason === reason);
 	let updatedRecords = invoiceRecords;
-	for (const writeOff of deductAmount(writeOffs, totalMinor)) {
-		updatedRecords =
-			writeOff.amountMinor === 0
-				? removeWriteOff(updatedRecords, writeOff.id)
-				: { ...updatedRecords, writeOffs: replaceItem(updatedRecords.writeOffs, writeOff) };
+	let remainingMinor = totalMinor;
+	for (const record of records.toReversed()) {
+		if (remainingMinor <= 0) break;
+
+		updatedRecords = setAmount(
+			updatedRecords,
+			record,
+			Math.max(0, record.amountMinor - remainingMinor),
+		);
+		remainingMinor -= record.amountMinor;
 	}
 	return updatedRecords;
 }
@@ -56,9 +53,14 @@ function lowerWriteOffs(
 function recoverBadDebt(invoiceRecords: InvoiceRecords, recoveredMinor: number): InvoiceRecords {
 	if (recoveredMinor === 0) return invoiceRecords;
 
-	const updatedRecords = lowerWriteOffs(invoiceRecords, 'bad_debt', recoveredMinor);
-	const hasBadDebt = updatedRecords.writeOffs.some(({ reason }) => reason === 'bad_debt');
-	return hasBadDebt ? updatedRecords : setInvoiceFields(updatedRecords, { status: 'paid' });
+	const updatedRecords = deductAmount(
+		invoiceRecords,
+		getWriteOffs(invoiceRecords, 'bad_debt'),
+		recoveredMinor,
+	);
+	return isBadDebt(updatedRecords)
+		? updatedRecords
+		: setInvoiceFields(updatedRecords, { status: 'paid' });
 }
 
 /** Lowers the payments and write-offs that `changes` take back. */
@@ -71,9 +73,9 @@ export function applyReversals(
 	const amountMinor = reversedPaymentMinor + reversedCreditMinor;
 	if (amountMinor === 0) return recoveredRecords;
 
-	const loweredRecords = lowerWriteOffs(
-		lowerImportedPayments(recoveredRecords, reversedPaymentMinor),
-		'credit',
+	const loweredRecords = deductAmount(
+		deductAmount(recoveredRecords, getImportedPayments(invoiceRecords), reversedPaymentMinor),
+		getWriteOffs(invoiceRecords, 'credit'),
 		reversedCreditMinor,
 	);
 	return appendEvent(loweredRecords, { kind: 'payment_reversed', amountMinor }, context);

@@ -46,6 +46,14 @@ describe('mergeBalance', () => {
 			]);
 		});
 
+		it('should keep naming a balance that still differs in the next file', async () => {
+			const scenario = await importAndLogPayment();
+
+			expect((await scenario.planFile([{ Paid: '0' }])).unchangedItems).toMatchObject([
+				{ knownDifference: 'The file shows €1,000.00 owed. What you entered in Dueward is kept' },
+			]);
+		});
+
 		it('should lower the amount no further than to what was received', async () => {
 			const scenario = await importAndLogPayment();
 
@@ -101,6 +109,25 @@ describe('mergeBalance', () => {
 			const scenario = await importFiles([{ Paid: '1000' }], [{ Amount: '950', Paid: '950' }]);
 
 			expect(scenario.getBalance()).toMatchObject({ amountMinor: 95_000, receivedMinor: 95_000 });
+		});
+	});
+
+	describe('with a full payment from a format 1 import', () => {
+		function createPaidScenario() {
+			return createImportScenario({
+				invoices: [buildInvoice({ status: 'paid' })],
+				payments: [buildPayment({ amountMinor: 100_000, isImported: true })],
+			});
+		}
+
+		it('should offer to take back what the file does not show', async () => {
+			expect((await createPaidScenario().planFile([{ Paid: '400' }])).changeItems).toMatchObject([
+				{ changes: { reversedPaymentMinor: 60_000 }, outstandingMinor: 60_000 },
+			]);
+		});
+
+		it('should keep it when the file has no column for payments', async () => {
+			expect((await createPaidScenario().planFile([{}])).changeItems).toEqual([]);
 		});
 	});
 

@@ -53,13 +53,16 @@ describe('import memory', () => {
 		]);
 	});
 
-	it('should offer a deleted invoice unticked', async () => {
-		const scenario = await importFiles([{}]);
-		scenario.runCommand(excludeStoredInvoice, 'invoice-1');
-		scenario.runCommand(deleteInvoice, 'invoice-1');
+	it.each(['Acme Studio', 'Acme Studio Ltd'])(
+		'should offer a deleted invoice unticked under the name %s',
+		async (name) => {
+			const scenario = await importFiles([{}, {}]);
+			scenario.runCommand(excludeStoredInvoice, 'invoice-1');
+			scenario.runCommand(deleteInvoice, 'invoice-1');
 
-		expect((await scenario.planFile([{}])).changeItems).toMatchObject([
-			{ kind: 'new', isSuggested: false },
-		]);
-	});
+			const { changeItems } = await scenario.planFile([{ Client: name }, { Client: name }]);
+
+			expect(changeItems[0]).toMatchObject({ kind: 'new', isSuggested: false });
+		},
+	);
 });

@@ -1,11 +1,14 @@
-import { buildInvoice } from '@/__tests__/support/builders';
+import { buildClient, buildInvoice } from '@/__tests__/support/builders';
 import { createImportScenario, importFiles } from '@/__tests__/support/importScenario';
+import { buildInvoices } from '@/__tests__/support/scenario';
 import type { ImportPlan } from '@/domain/import/plan/plan';
 
 const OTHER_SOURCE_CELLS = { Client: 'Birch', Number: 'B-1' };
 
 function getMissingNumbers({ changeItems }: ImportPlan): string[] {
-	return changeItems.flatMap((item) => (item.kind === 'missing' ? [item.values.number] : []));
+	return changeItems.flatMap((item) =>
+		item.kind === 'missing' ? [item.stored.invoice.number] : [],
+	);
 }
 
 describe('invoices that are not in the file', () => {
@@ -38,6 +41,19 @@ describe('invoices that are not in the file', () => {
 		const scenario = await importFiles([{}]);
 
 		expect(getMissingNumbers(await scenario.planFile([{ Number: 'INV-2' }]))).toEqual(['INV-1']);
+	});
+
+	it('should be offered again after a file that had only new invoices of their client', async () => {
+		const scenario = await importFiles([{}], [{ Number: 'INV-2' }]);
+
+		expect(getMissingNumbers(await scenario.planFile([{ Number: 'INV-2' }]))).toEqual(['INV-1']);
+	});
+
+	it('should be offered again after a report without open invoices', async () => {
+		const emptyReport = 'Client,Number,Amount,Due date\nTotal,,0.00,';
+		const scenario = await importFiles([{}], emptyReport);
+
+		expect(getMissingNumbers(await scenario.planFile(emptyReport))).toEqual(['INV-1']);
 	});
 
 	it('should be offered by another report of the same source', async () => {
@@ -100,5 +116,44 @@ describe('invoices that are not in the file', () => {
 		const scenario = await importFiles([{}, {}]);
 
 		expect(getMissingNumbers(await scenario.planFile([{}, { Amount: '' }]))).toEqual([]);
+	});
+
+	describe('after a format 1 import of two clients', () => {
+		function createLegacyScenario() {
+			return createImportScenario({
+				clients: [buildClient(), buildClient({ id: 'client-2', name: 'Cedar' })],
+				invoices: buildInvoices(
+					{ isLegacyImport: true },
+					{ isLegacyImport: true, clientId: 'client-2' },
+				),
+			});
+		}
+
+		it('should be offered by a file that lists one of the clients', async () => {
+			const plan = await createLegacyScenario().planFile([{ Number: 'INV-3' }]);
+
+			expect(getMissingNumbers(plan)).toEqual(['INV-1', 'INV-2']);
+		});
+
+		it('should still be offered by the next file', async () => {
+			const scenario = createLegacyScenario();
+			await scenario.importFile([{}]);
+
+			expect(getMissingNumbers(await scenario.planFile([{}]))).toEqual(['INV-2']);
+		});
+
+		it('should be paid when ticked', async () => {
+			const scenario = createLegacyScenario();
+
+			await scenario.importFile([{ Number: 'INV-3' }], { ticks: { missing: true } });
+
+			expect(scenario.getInvoice().status).toBe('paid');
+		});
+
+		it('should not be offered by a file of other clients', async () => {
+			expect(
+				getMissingNumbers(await createLegacyScenario().planFile([OTHER_SOURCE_CELLS])),
+			).toEqual([]);
+		});
 	});
 });

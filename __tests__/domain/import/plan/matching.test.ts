@@ -50,6 +50,45 @@ describe('matchInvoices', () => {
 			expect(scenario.getRecords().invoices).toMatchObject([{ amountMinor: 90_000 }]);
 		});
 
+		it('should match a part-paid invoice by its balance in a report without amounts', async () => {
+			const header = 'Client,Number,Due date,Open balance';
+
+			const scenario = await importFiles(
+				`${header}\nAcme Studio,INV-1,2027-03-01,500.00`,
+				`${header}\nAcme Studio,INV-1,2027-03-01,300.00`,
+				`${header}\nZenith,INV-1,2027-03-01,300.00`,
+			);
+
+			expect(scenario.getClientNames()).toEqual(['Zenith']);
+		});
+
+		it.each([
+			['Acme Studio Ltd', []],
+			['Zenith', ['Untick it if these are two different clients']],
+		])('should give the name %s the warnings %j', async (name, warnings) => {
+			const scenario = await importFiles([{}]);
+
+			expect((await scenario.planFile([{ Client: name }])).changeItems).toMatchObject([
+				{ field: 'name', isSuggested: true, warnings },
+			]);
+		});
+
+		it('should offer an unrelated name as an alias of a typed one', async () => {
+			const scenario = createImportScenario({ invoices: [buildInvoice()] });
+
+			expect((await scenario.planFile([{ Client: 'Zenith' }])).changeItems).toMatchObject([
+				{ field: 'alias', value: 'Zenith', isIdentityAssumed: true },
+			]);
+		});
+
+		it('should leave the client as it is for an alias', async () => {
+			const scenario = createImportScenario({ invoices: [buildInvoice()] });
+
+			const { before, after } = await scenario.importFile([{ Client: 'Zenith' }]);
+
+			expect(after.clients).toEqual(before.clients);
+		});
+
 		it('should flag a possible rename that has too little evidence', async () => {
 			const scenario = await importFiles([{}]);
 
