@@ -9,7 +9,7 @@ import {
 	runAction,
 } from '@/__tests__/support/interactions';
 import { type RenderAppOptions, renderInvoiceDetail } from '@/__tests__/support/renderApp';
-import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
+import { buildInvoices } from '@/__tests__/support/scenario';
 
 describe('correcting', () => {
 	describe('a payment', () => {
@@ -35,8 +35,13 @@ describe('correcting', () => {
 		});
 
 		it('should keep its written-off remainder when only the method changes', async () => {
-			const { after } = createScenario().logPayment(98_500, { shouldWriteOffRemainder: true });
-			await renderInvoiceDetail(after);
+			const payment = buildPayment({ amountMinor: 98_500 });
+			const { id: paymentId, invoiceId, date, createdAt } = payment;
+			const writeOff = { id: 'write-off-1', paymentId, invoiceId, date, createdAt };
+			await renderInvoiceDetail({
+				payments: [payment],
+				writeOffs: [{ ...writeOff, reason: 'discount', amountMinor: 1500 }],
+			});
 
 			await pressButton(/^Edit payment of €985\.00/);
 			await enterText('Method (optional)', 'Wire');
