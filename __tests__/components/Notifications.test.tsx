@@ -225,6 +225,16 @@ describe('Notifications', () => {
 			expect(isDateTimePickerOpen()).toBe(false);
 		});
 
+		it('should close the date picker of a screen that it removes', async () => {
+			const { services } = await renderApp({ invoices, route: '/invoices/invoice-1' });
+			await pressButton('Edit');
+			await pressButton(/^Due date/);
+
+			await runAction(() => services.notifier.tapDeliveredNotice('invoice-1'));
+
+			expect(isDateTimePickerOpen()).toBe(false);
+		});
+
 		it('should keep the edits of the form that it covers', async () => {
 			const { services } = await renderApp({ invoices, route: '/invoices/new' });
 			await enterText('Amount', '250');

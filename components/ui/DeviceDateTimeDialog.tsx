@@ -48,8 +48,9 @@ function AndroidDateTimeDialog(props: DateTimeDialogProps): ReactNode {
 	// A native dialog would also cover the screen that a notification opens.
 	const isScreenFocused = useIsFocused();
 	useEffect(() => {
-		if (isScreenFocused) openDialog();
-		else void DateTimePickerAndroid.dismiss(mode);
+		if (!isScreenFocused) return undefined;
+		openDialog();
+		return () => void DateTimePickerAndroid.dismiss(mode);
 	}, [isScreenFocused, mode]);
 	return null;
 }
