@@ -10,12 +10,14 @@ const format1InvoiceSchema = z.looseObject({
 	id: z.string(),
 	amountMinor: z.number(),
 	pause: format1PauseSchema.optional(),
+	createdAt: z.string(),
 });
 
 const format1PaymentSchema = z.looseObject({
 	invoiceId: z.string(),
 	date: z.iso.date(),
 	amountMinor: z.number(),
+	note: z.string().optional(),
 	createdAt: z.string().optional(),
 });
 

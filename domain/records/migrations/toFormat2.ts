@@ -1,3 +1,5 @@
+import { countBy } from 'es-toolkit/array';
+
 import {
 	type Format1Event,
 	type Format1Invoice,
@@ -8,9 +10,20 @@ import { migrateEvent } from '@/domain/records/migrations/toFormat2Events';
 import { migratePromises } from '@/domain/records/migrations/toFormat2Promises';
 import { migrateTemplate } from '@/domain/records/migrations/toFormat2Templates';
 import { parseCollections, type ParseOptions } from '@/domain/records/parseCollections';
+import type { Payment } from '@/types/records';
 import { mapInBatches, scaleProgress } from '@/utils/batches';
 import { countDaysBetween, getLaterDate, toIsoDate, toLocalInstant } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
+
+const IMPORTED_PAYMENT_NOTE = 'Imported';
+
+/** Only an import added several invoices at one instant. */
+function markImportedInvoices(invoices: readonly Format1Invoice[]): Format1Invoice[] {
+	const countsByCreatedAt = countBy(invoices, ({ createdAt }) => createdAt);
+	return invoices.map((invoice) =>
+		countsByCreatedAt[invoice.createdAt] === 1 ? invoice : { ...invoice, isLegacyImport: true },
+	);
+}
 
 /** Format 1 moved `startDate` back by the days of earlier pauses. Its event has the true date. */
 function migrateInvoice(invoice: Format1Invoice, events: readonly Format1Event[]): unknown {
@@ -24,8 +37,11 @@ function migrateInvoice(invoice: Format1Invoice, events: readonly Format1Event[]
 }
 
 /** In format 1, a payment without `createdAt` counted as logged at the end of its date. */
-function migratePayment(payment: Format1Payment): Format1Payment & { createdAt: string } {
+function migratePayment(
+	payment: Format1Payment,
+): Format1Payment & Pick<Payment, 'createdAt' | 'isImported'> {
 	const createdAt = payment.createdAt ?? toLocalInstant(payment.date, '23:59').toISOString();
+	if (payment.note === IMPORTED_PAYMENT_NOTE) return { ...payment, createdAt, isImported: true };
 	return { ...payment, createdAt };
 }
 
@@ -50,7 +66,7 @@ export async function migrateToFormat2(
 		writeOffs: [],
 		...records,
 		invoices: await mapInBatches(
-			records.invoices,
+			markImportedInvoices(records.invoices),
 			(invoice) => migrateInvoice(invoice, getEvents(invoice.id)),
 			scaleProgress(onProgress, 0.55, 0.6),
 		),
