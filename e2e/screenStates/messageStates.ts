@@ -45,10 +45,11 @@ export const MESSAGE_STATES: ScreenState[] = [
 	{ name: 'message-early', route: '/invoices/inv-0144/message', expectedText: 'would be early' },
 	{
 		name: 'message-combined',
-		route: '/invoices/inv-0148/message',
+		route: '/invoices/inv-0140/message',
 		setUp: (page) => page.getByRole('switch').check(),
 		expectedText: 'Include 3 other overdue invoices',
 	},
+	{ name: 'message-omitted', route: '/invoices/inv-0148/message', expectedText: 'but left out' },
 	{
 		name: 'message-conflict',
 		route,
