@@ -58,7 +58,8 @@ export function validateAmountWithinBalance(
 
 /** Throws a `ValidationError` for the first field that has a message. */
 export function assertValid(fieldErrors: FieldErrors): void {
-	for (const [field, message] of Object.entries(fieldErrors)) {
+	for (const field in fieldErrors) {
+		const message = fieldErrors[field];
 		if (message !== undefined) throw new ValidationError(field, message);
 	}
 }

@@ -34,28 +34,20 @@ export function detectDateOrder(
 		([, { dayFirst, monthFirst, yearFirst }]) => dayFirst !== monthFirst || dayFirst !== yearFirst,
 	);
 	const orders: DateOrder[] = ['dayFirst', 'monthFirst'];
-	if (dependentCells.every(([, candidates]) => isYearFirstPlausible(candidates, today))) {
+	if (dependentCells.every(([, dates]) => isYearFirstPlausible(dates, today)))
 		orders.push('yearFirst');
-	}
 
-	const validCells = dependentCells.filter(([, candidates]) =>
-		orders.some((order) => candidates[order]),
-	);
-	const validOrders = orders.filter((order) =>
-		validCells.every(([, candidates]) => candidates[order]),
-	);
-	const plausibleOrders =
-		validCells.length > 0 && validOrders.length > 1 ? validOrders.filter(isPlausible) : [];
-	const consistentOrders = plausibleOrders.length > 0 ? plausibleOrders : validOrders;
-	const hasConflict = consistentOrders.length === 0;
-	const candidateOrders = hasConflict ? orders : consistentOrders;
-	const ambiguousCell = validCells.find(
-		([, candidates]) => countDistinctDates(candidates, candidateOrders) > 1,
-	);
-	const example = ambiguousCell ?? (hasConflict ? validCells[0] : undefined);
-	if (!example) return { value: consistentOrders[0] };
+	const cells = dependentCells.filter(([, dates]) => countDistinctDates(dates, orders) > 0);
+	const [firstCell] = cells;
+	if (!firstCell) return { value: 'dayFirst' };
 
-	const [exampleCell, candidates] = example;
-	const choices = candidateOrders.map((order) => ({ order, date: candidates[order] }));
+	const validOrders = orders.filter((order) => cells.every(([, dates]) => dates[order]));
+	const plausibleOrders = validOrders.length > 1 ? validOrders.filter(isPlausible) : [];
+	const bestOrders = [plausibleOrders, validOrders].find(({ length }) => length > 0) ?? orders;
+	const ambiguousCell = cells.find(([, dates]) => countDistinctDates(dates, bestOrders) > 1);
+	if (!ambiguousCell && validOrders.length > 0) return { value: bestOrders[0] };
+
+	const [exampleCell, dates] = ambiguousCell ?? firstCell;
+	const choices = bestOrders.map((order) => ({ order, date: dates[order] }));
 	return { question: { exampleCell, choices } };
 }

@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import { hasConcept } from '@/domain/import/columns/headers';
 import { type ColumnProfile, isNumeric } from '@/domain/import/columns/profiles';
 import { assignColumn, IMPORT_FIELDS, type ImportField } from '@/domain/import/vocabulary/fields';
@@ -9,6 +11,8 @@ export type ColumnAnswers = Pick<ImportAnswers, 'columns' | 'addedColumns'>;
 export interface Layout extends Partial<Record<ImportField, ColumnProfile>> {
 	/** A column such as `Deposit paid?`, when `paid` is a deposit. */
 	depositFlag?: ColumnProfile;
+	/** Every column that a field reads: the field's own, followed by those that add to it. */
+	usedColumns: { field: ImportField; column: ColumnProfile }[];
 	unusedColumns: ColumnProfile[];
 }
 
@@ -21,23 +25,29 @@ export interface Assignment {
 
 export type ColumnRule = (layout: Layout) => Assignment | undefined;
 
+function isDepositFlag(column: ColumnProfile, { paid }: Layout): boolean {
+	if (!paid || !hasConcept(paid, 'deposit')) return false;
+	return hasConcept(column, 'deposit') && hasConcept(column, 'paid') && !isNumeric(column);
+}
+
 export function getLayout(
 	profiles: readonly ColumnProfile[],
 	{ columns, addedColumns }: ColumnAnswers,
 ): Layout {
-	const usedIndexes = Object.values(columns);
-	for (const { index, targetIndex } of addedColumns) {
-		if (usedIndexes.includes(targetIndex)) usedIndexes.push(index);
+	const layout: Layout = { usedColumns: [], unusedColumns: [] };
+	const findField = (index?: number): ImportField | undefined =>
+		IMPORT_FIELDS.find((field) => index !== undefined && columns[field] === index);
+	for (const field of IMPORT_FIELDS) {
+		const column = profiles.find(({ index }) => index === columns[field]);
+		if (column) layout.usedColumns.push({ field, column });
+		layout[field] = column;
 	}
-
-	const layout: Layout = { unusedColumns: [] };
-	for (const field of IMPORT_FIELDS) layout[field] = profiles[columns[field] ?? -1];
-
-	const hasDeposit = layout.paid && hasConcept(layout.paid, 'deposit');
-	for (const column of profiles.filter(({ index }) => !usedIndexes.includes(index))) {
-		const isFlag =
-			hasConcept(column, 'deposit') && hasConcept(column, 'paid') && !isNumeric(column);
-		if (hasDeposit && isFlag) layout.depositFlag = column;
+	for (const column of profiles.filter(({ index }) => !findField(index))) {
+		const { targetIndex, isPercent } =
+			addedColumns.find(({ index }) => index === column.index) ?? {};
+		const field = findField(targetIndex);
+		if (field) layout.usedColumns.push({ field, column: { ...column, isPercent } });
+		else if (isDepositFlag(column, layout)) layout.depositFlag = column;
 		else layout.unusedColumns.push(column);
 	}
 	return layout;
@@ -52,10 +62,9 @@ export function applyAssignment(
 	{ field, column, addends = [] }: Assignment,
 ): ColumnAnswers {
 	const targetIndex = column.index;
+	const newColumns = addends.map(({ index, isPercent }) => ({ index, targetIndex, isPercent }));
 	return {
 		columns: assignColumn(columns, field, targetIndex),
-		addedColumns: addedColumns.concat(
-			addends.map(({ index, isPercent }) => ({ index, targetIndex, isPercent })),
-		),
+		addedColumns: uniqBy([...newColumns, ...addedColumns], ({ index }) => index),
 	};
 }

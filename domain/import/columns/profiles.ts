@@ -24,8 +24,9 @@ export interface ColumnProfile extends Header {
 
 /** A row with fewer non-empty cells is a title, not a header or an invoice. */
 const MIN_CELL_COUNT = 3;
-const LEADING_ROW_COUNT = 100;
+const LEADING_ROW_COUNT = 50;
 const DISTINCT_CELL_COUNT = 12;
+const FIGURE_KINDS = new Set<CellKind | undefined>(['integer', 'money', 'percent', 'code']);
 
 export function hasMinCellCount({ cells }: CsvRow): boolean {
 	return cells.filter(Boolean).length >= MIN_CELL_COUNT;
@@ -87,7 +88,8 @@ export function buildColumnProfiles(
 		const kinds = cells.map((cell) => (cell === '' ? undefined : getKind(cell)));
 		// A second `Date` or `Amount` means something that its name does not say.
 		const header = parseHeader(columnNames.indexOf(name) === index ? name : '');
-		return { ...header, index, name, cells, kinds, amounts: parseAmounts(cells) };
+		const figures = cells.map((cell, rowIndex) => (FIGURE_KINDS.has(kinds[rowIndex]) ? cell : '0'));
+		return { ...header, index, name, cells, kinds, amounts: parseAmounts(figures) };
 	});
 }
 

@@ -6,7 +6,6 @@ import type { Layout } from '@/domain/import/columns/layout';
 import { findAddendSets, findFigures, MAX_GROSS_RATIO } from '@/domain/import/columns/moneyColumns';
 import { type ColumnProfile, isFilled, isNumeric } from '@/domain/import/columns/profiles';
 import type { Interpretation } from '@/domain/import/rows/interpretations';
-import type { TableContext } from '@/domain/import/rows/readContext';
 
 function canReplaceAmount(column: ColumnProfile, amount: ColumnProfile): boolean {
 	if (!canNameField(column, 'amount') || !isFilled(column) || column.cells.includes('0'))
@@ -22,13 +21,14 @@ function canReplaceAmount(column: ColumnProfile, amount: ColumnProfile): boolean
 }
 
 function isGrossColumn(amount: ColumnProfile, layout: Layout): boolean {
-	if (hasConcept(amount, 'payable', 'due')) return true;
+	const hasAddends = layout.usedColumns.filter(({ field }) => field === 'amount').length > 1;
+	if (hasAddends || hasConcept(amount, 'payable', 'due')) return true;
 	if (hasConcept(amount, 'net')) return false;
 	return hasConcept(amount, 'total', 'gross', 'grand') || findFigures(layout, 'net').length > 0;
 }
 
 /** Returns the other ways to read each invoice's amount. */
-export function findAmountInterpretations({ layout, options }: TableContext): Interpretation[] {
+export function findAmountInterpretations(layout: Layout): Interpretation[] {
 	const { amount, paid, balance, unusedColumns } = layout;
 	if (!amount) return [];
 
@@ -46,16 +46,14 @@ export function findAmountInterpretations({ layout, options }: TableContext): In
 		return largerColumns.map((column) => ({ field: 'amount', column }));
 
 	const isPart = (column: ColumnProfile): boolean =>
-		isSum(amount, figures) || [...parts, ...figures].some((part) => isSum(amount, [column, part]));
-	const isGross =
-		isGrossColumn(amount, layout) ||
-		options.addedColumns.some(({ targetIndex }) => targetIndex === amount.index);
+		isSum(amount, figures) ||
+		[...parts, ...figures].some((part) => part !== column && isSum(amount, [column, part]));
 	return [
 		...figures
 			.filter((column) => !isPart(column) && canReplaceAmount(column, amount))
 			.map((column): Interpretation => ({ field: 'amount', column })),
 		...findAddendSets(layout, amount)
-			.filter((addends) => !isGross && !addends.some(isPart))
+			.filter((addends) => !isGrossColumn(amount, layout) && !addends.some(isPart))
 			.map((addends): Interpretation => ({ field: 'amount', column: amount, addends })),
 	];
 }

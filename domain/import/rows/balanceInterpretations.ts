@@ -70,10 +70,7 @@ function isExplained(
 	amount: ColumnProfile,
 	{ paid, unusedColumns }: Layout,
 ): boolean {
-	const knownParts = compact([
-		paid,
-		...unusedColumns.filter((part) => part !== column && !isUnknownHeader(part)),
-	]);
+	const knownParts = unusedColumns.filter((part) => part !== column && !isUnknownHeader(part));
 	if (paid && isSum(paid, [column])) return true;
 	return knownParts.some((part) => hasAmounts(part) && isSum(amount, [column, part]));
 }

@@ -1,5 +1,5 @@
 import { ValidationError } from '@/domain/errors';
-import { type AmountUnit, readAmount } from '@/domain/import/rows/amountReader';
+import { readAmount } from '@/domain/import/rows/amountReader';
 import { readOptionalDate } from '@/domain/import/rows/dateReader';
 import type { ReadContext } from '@/domain/import/rows/readContext';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
@@ -27,31 +27,21 @@ export interface FileBalance {
 	isOverpaid?: boolean;
 }
 
-function readFigure(
-	{ rows, values, amounts }: RowGroup,
-	field: 'paid' | 'credited' | 'balance',
-	unit: AmountUnit,
-	context: ReadContext,
-): number | undefined {
-	// Text in place of a figure gets a warning, and the invoice is read without it.
-	if (values[field] && !amounts[field]) return undefined;
-
-	// Statements write what lowers the balance as a negative number.
-	const amountMinor = readAmount(rows, field, unit, context);
-	return amountMinor && field !== 'balance' ? Math.abs(amountMinor) : amountMinor;
+/** Statements write what lowers the balance as a negative number. */
+function toUnsigned(amountMinor: number | undefined): number | undefined {
+	return amountMinor && Math.abs(amountMinor);
 }
 
 /** Returns undefined for a row without an amount. Without an amount column, the other figures add up to it. */
 export function readFigures(
-	group: RowGroup,
+	{ rows }: RowGroup,
 	currency: string,
 	context: ReadContext,
 ): Figures | undefined {
 	const amountField = getAmountField(context.options.columns);
-	const baseMinor = readAmount(group.rows, amountField, { currency }, context);
-	const unit = { currency, baseMinor };
-	const paidMinor = readFigure(group, 'paid', unit, context);
-	const creditedMinor = readFigure(group, 'credited', unit, context);
+	const baseMinor = readAmount(rows, amountField, currency, context);
+	const paidMinor = toUnsigned(readAmount(rows, 'paid', currency, context, baseMinor));
+	const creditedMinor = toUnsigned(readAmount(rows, 'credited', currency, context, baseMinor));
 	if (amountField === 'balance' && (baseMinor ?? paidMinor) !== undefined) {
 		const amountMinor = (baseMinor ?? 0) + (paidMinor ?? 0) + (creditedMinor ?? 0);
 		return { currency, amountMinor, paidMinor, creditedMinor };
@@ -59,7 +49,7 @@ export function readFigures(
 	if (baseMinor === undefined) return undefined;
 
 	// A negative balance is an overpayment or a debt with its sign reversed. The paid amount tells which.
-	const statedMinor = readFigure(group, 'balance', unit, context);
+	const statedMinor = readAmount(rows, 'balance', currency, context, baseMinor);
 	const balanceMinor = (statedMinor ?? 0) < 0 && context.layout.paid ? undefined : statedMinor;
 	return { currency, amountMinor: baseMinor, paidMinor, creditedMinor, balanceMinor };
 }

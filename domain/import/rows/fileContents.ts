@@ -4,9 +4,10 @@ import { ValidationError } from '@/domain/errors';
 import type { Layout } from '@/domain/import/columns/layout';
 import { getColumnLabel, isEmpty } from '@/domain/import/columns/profiles';
 import { type FormatQuestions } from '@/domain/import/rows/fileFormat';
-import { findFileNotes, type InvoiceEntry } from '@/domain/import/rows/fileNotes';
+import { findFileNotes } from '@/domain/import/rows/fileNotes';
 import {
 	type FileInvoice,
+	type InvoiceEntry,
 	readInvoice,
 	readValidInvoice,
 } from '@/domain/import/rows/invoiceReader';
@@ -17,7 +18,6 @@ import { getLineNumbers, type GroupedRows, type RowGroup } from '@/domain/import
 import {
 	EXCLUDED_STATUS_MESSAGES,
 	findExcludedStatus,
-	isExcludedStatus,
 	type SkippedReason,
 	type SkippedRow,
 } from '@/domain/import/rows/skippedRows';
@@ -82,7 +82,7 @@ export function findGroupQuestions(
 
 /** Returns true for a draft, void or zero version, which gives way to another with its number. */
 function canBeSuperseded({ status, rows }: RowGroup): boolean {
-	return isExcludedStatus(status) || rows.every(hasZeroAmount);
+	return findExcludedStatus(status) !== undefined || rows.every(hasZeroAmount);
 }
 
 /** Reads each group as an invoice, or lists it as skipped. */

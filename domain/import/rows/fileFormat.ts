@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
 import { normalizeEmailList, validateEmailList } from '@/domain/clients/contacts';
@@ -13,7 +14,7 @@ import {
 	detectDecimalSeparator,
 } from '@/domain/import/cells/decimalSeparator';
 import type { FileFormat, TableContext } from '@/domain/import/rows/readContext';
-import { createTokenFinder, getCurrenciesBySymbol } from '@/domain/import/rows/rowCurrency';
+import { findPrimaryToken, getCurrenciesBySymbol } from '@/domain/import/rows/rowCurrency';
 import type { GroupedRows, RowGroup } from '@/domain/import/rows/rowGroups';
 import { processInBatches, type ProgressHandler } from '@/utils/batches';
 
@@ -36,18 +37,19 @@ export async function detectFileFormat(
 	onProgress: ProgressHandler,
 ): Promise<{ format?: FileFormat; questions: FormatQuestions }> {
 	const { table, options, today } = context;
-	const findCurrencyTokens = createTokenFinder(layoutRows, context);
+	const totalTokens = uniq(layoutRows.flatMap(({ currencyTokens }) => currencyTokens));
+	const totalToken = totalTokens.length === 1 ? totalTokens[0] : undefined;
 	const datesByCell = new Map<string, DateCandidates>();
 	const numberTexts: string[] = [];
 	const tokens = new Set<CurrencyToken | undefined>();
 
 	function addEvidence(group: RowGroup): void {
-		tokens.add(findCurrencyTokens(group)[0]);
-		for (const { values, amounts } of group.rows) {
+		tokens.add(findPrimaryToken(group.currencyTokens) ?? totalToken);
+		for (const { values, figures } of group.rows) {
 			for (const cell of [values.issueDate, values.dueDate, values.paidDate, values.promisedDate]) {
 				if (cell && !datesByCell.has(cell)) datesByCell.set(cell, parseDateCell(cell));
 			}
-			for (const { numberText } of Object.values(amounts)) numberTexts.push(numberText);
+			for (const { amount } of figures) if (amount) numberTexts.push(amount.numberText);
 		}
 	}
 
@@ -74,6 +76,9 @@ export async function detectFileFormat(
 	if (!dateOrder || !decimalSeparator) return { questions };
 
 	const parseDate = (cell: string): DateCandidates => datesByCell.get(cell) ?? parseDateCell(cell);
-	const parsers = { parseDate, findCurrencyTokens, parseEmail: memoize(parseEmailCell) };
-	return { questions, format: { ...parsers, dateOrder, decimalSeparator, currenciesBySymbol } };
+	const parseEmail = memoize(parseEmailCell);
+	return {
+		questions,
+		format: { dateOrder, decimalSeparator, currenciesBySymbol, totalToken, parseDate, parseEmail },
+	};
 }

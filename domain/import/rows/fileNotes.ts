@@ -1,26 +1,17 @@
 import { compact } from 'es-toolkit/array';
 
-import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
+import type { InvoiceEntry } from '@/domain/import/rows/invoiceReader';
 import { quoteCell, type ReadContext } from '@/domain/import/rows/readContext';
-import type { RowGroup } from '@/domain/import/rows/rowGroups';
-import { getAmountField } from '@/domain/import/vocabulary/fields';
 import { getCurrencyExponent } from '@/utils/currencies';
 import { parseDigits, roundToMinor } from '@/utils/parseAmount';
 
-/** An invoice with the rows that it was read from. */
-export interface InvoiceEntry {
-	invoice: FileInvoice;
-	group: RowGroup;
-}
-
 function findRoundingNote(
 	entries: readonly InvoiceEntry[],
-	{ format, options, formatter }: ReadContext,
+	{ format, formatter }: ReadContext,
 ): string | undefined {
-	const amountField = getAmountField(options.columns);
 	for (const { invoice, group } of entries) {
 		const { currency } = invoice.fields;
-		const numberText = group.amounts[amountField]?.numberText ?? '';
+		const numberText = group.rows[0]?.figures[0]?.amount?.numberText ?? '';
 		if (/\D/.test(numberText.slice(-1 - getCurrencyExponent(currency)))) continue;
 
 		const digits = parseDigits(numberText, format.decimalSeparator);

@@ -47,6 +47,12 @@ export interface FileInvoice extends FileBalance {
 	isVoid: boolean;
 }
 
+/** An invoice with the rows that it was read from. */
+export interface InvoiceEntry {
+	invoice: FileInvoice;
+	group: RowGroup;
+}
+
 /** `101.0`, as a program writes a number that it holds in floating point. */
 const DECIMAL_INTEGER = /^\d+\.0$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;

@@ -42,8 +42,9 @@ function hasDescription({ source }: MappedRow): boolean {
 	);
 }
 
-export function hasZeroAmount({ amounts }: MappedRow): boolean {
-	return ZERO_NUMBER.test(amounts.amount?.numberText ?? '');
+export function hasZeroAmount({ figures }: MappedRow): boolean {
+	const figure = figures.find(({ field }) => field === 'amount');
+	return ZERO_NUMBER.test(figure?.amount?.numberText ?? '');
 }
 
 /** Returns true for a row that is part of the sheet's layout and describes no invoice. */

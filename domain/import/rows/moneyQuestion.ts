@@ -1,19 +1,24 @@
-import { maxBy, partition, sortBy, union, uniqBy } from 'es-toolkit/array';
+import { maxBy, partition, union, uniqBy } from 'es-toolkit/array';
 
-import { getLayout } from '@/domain/import/columns/layout';
-import { findAmountInterpretations } from '@/domain/import/rows/amountInterpretations';
-import { findBalanceInterpretations } from '@/domain/import/rows/balanceInterpretations';
-import type { InvoiceEntry } from '@/domain/import/rows/fileNotes';
 import {
 	applyInterpretation,
 	describeInterpretation,
 	getInterpretationKey,
-	type Interpretation,
 } from '@/domain/import/rows/interpretations';
-import { type FileInvoice, readValidInvoice } from '@/domain/import/rows/invoiceReader';
+import {
+	type FileInvoice,
+	type InvoiceEntry,
+	readValidInvoice,
+} from '@/domain/import/rows/invoiceReader';
+import {
+	findPlausibleOutcomes,
+	getSubjectMinor,
+	type Outcome,
+	readOutcomes,
+	type Subject,
+} from '@/domain/import/rows/outcomes';
 import type { ReadContext } from '@/domain/import/rows/readContext';
-import { remapGroup, type RowGroup } from '@/domain/import/rows/rowGroups';
-import { createRowMapper } from '@/domain/import/rows/rowMapping';
+import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import { findExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { type ImportAnswers, MAX_ANSWER_COUNT } from '@/types/records/importAnswers';
 
@@ -29,92 +34,19 @@ interface MoneyChoice {
 
 /** A question about one row, whose answer determines how every row is read. */
 export interface MoneyQuestion {
-	subject: 'amount' | 'outstanding';
+	subject: Subject;
 	clientName: string;
 	number: string;
 	message: string;
 	choices: MoneyChoice[];
 }
 
-type Subject = MoneyQuestion['subject'];
-
-/** An interpretation, with the value that it gives each sample. A row that contradicts it has none. */
-interface Outcome extends Interpretation {
-	values: (number | undefined)[];
-}
-
-function getSubjectMinor(invoice: FileInvoice, subject: Subject): number {
-	return subject === 'amount' ? invoice.fields.amountMinor : invoice.outstandingMinor;
-}
-
-function getInterpretedContext(context: ReadContext, interpretation: Interpretation): ReadContext {
-	const options = { ...context.options, ...applyInterpretation(context.options, interpretation) };
-	return { ...context, options, layout: getLayout(context.table.profiles, options) };
-}
-
-/** Reads `samples` in each way that no earlier answer has ruled out. */
-function readOutcomes(
-	subject: Subject,
-	samples: readonly InvoiceEntry[],
-	context: ReadContext,
-): Outcome[] {
-	const hasPaidInvoice = samples.some(({ invoice }) => invoice.outstandingMinor === 0);
-	const interpretations =
-		subject === 'amount'
-			? findAmountInterpretations(context)
-			: findBalanceInterpretations(context, hasPaidInvoice);
-	return interpretations
-		.slice(0, MAX_ANSWER_COUNT / 2)
-		.filter((candidate) => !context.options.rejectedKeys.includes(getInterpretationKey(candidate)))
-		.map((interpretation) => {
-			const nextContext = getInterpretedContext(context, interpretation);
-			const mapRow = createRowMapper(nextContext);
-			const values = samples.map(({ group }) => {
-				const invoice = readValidInvoice(remapGroup(group, mapRow), nextContext);
-				const isConsistent = invoice && !invoice.hasPaidStatusConflict && !invoice.isOverpaid;
-				return isConsistent ? getSubjectMinor(invoice, subject) : undefined;
-			});
-			return { ...interpretation, values };
-		});
-}
-
-function countContradictions({ values }: Outcome): number {
-	return values.filter((value) => value === undefined).length;
-}
-
-/** An outcome matters when it changes a value, and at least as many rows as contradict it. */
-function isPlausible(outcome: Outcome, currentValues: readonly number[]): boolean {
-	const changes = outcome.values.filter(
-		(value, index) => value !== undefined && value !== currentValues[index],
-	);
-	return changes.length > 0 && changes.length >= countContradictions(outcome);
-}
-
-/** Returns the answers for a user who says that `sample` has the value of the `matches`. */
-function getChoiceAnswers(
-	subject: Subject,
-	sample: InvoiceEntry,
-	amountMinor: number,
-	{ matches, others }: Record<'matches' | 'others', Outcome[]>,
-	context: ReadContext,
+function rejectOutcomes(
+	outcomes: readonly Outcome[],
+	{ options }: ReadContext,
 ): Partial<ImportAnswers> {
-	// While the matches differ in another row, the next question decides between them.
-	const isDecided =
-		amountMinor !== getSubjectMinor(sample.invoice, subject) &&
-		uniqBy(matches, ({ values }) => values.join()).length === 1;
-	const match = isDecided ? matches[0] : undefined;
-	// The answer also rules out whatever would change the sample again, once `match` applies.
-	const rejected = match
-		? readOutcomes(subject, [sample], getInterpretedContext(context, match))
-				.filter(({ values }) => values[0] !== amountMinor)
-				// A column can have two words for paid, so the other words stay open, unless only one is left.
-				.concat(others.filter(({ paidWord }) => !(paidWord && match.paidWord && others.length > 1)))
-		: others;
-	const rejectedKeys = union(context.options.rejectedKeys, rejected.map(getInterpretationKey));
-	return {
-		...(match && applyInterpretation(context.options, match)),
-		rejectedKeys: rejectedKeys.slice(-MAX_ANSWER_COUNT),
-	};
+	const keys = union(options.rejectedKeys, outcomes.map(getInterpretationKey));
+	return { rejectedKeys: keys.slice(-MAX_ANSWER_COUNT) };
 }
 
 function describeCurrentValue(invoice: FileInvoice, subject: Subject): string {
@@ -128,10 +60,7 @@ function findQuestion(
 	samples: readonly InvoiceEntry[],
 	context: ReadContext,
 ): MoneyQuestion | undefined {
-	const currentValues = samples.map(({ invoice }) => getSubjectMinor(invoice, subject));
-	const outcomes = sortBy(readOutcomes(subject, samples, context), [countContradictions]).filter(
-		(outcome) => isPlausible(outcome, currentValues),
-	);
+	const outcomes = findPlausibleOutcomes(subject, samples, context);
 	const examples = samples.map((sample, index) => {
 		const currentMinor = getSubjectMinor(sample.invoice, subject);
 		const values = outcomes.map((outcome) => outcome.values[index] ?? currentMinor);
@@ -149,17 +78,33 @@ function findQuestion(
 	const formatMoney = (amountMinor: number): string =>
 		context.formatter.formatMoney(amountMinor, fields.currency);
 
-	function buildChoice(amountMinor: number): MoneyChoice {
-		const [matches, others] = partition(
-			outcomes,
-			(_outcome, index) => values[index] === amountMinor,
+	function getAnswers(amountMinor: number): Partial<ImportAnswers> {
+		const [matches, others] = partition(outcomes, (_, index) => values[index] === amountMinor);
+		const [match, otherMatch] = uniqBy(matches, (outcome) => outcome.values.join());
+		// While the matches differ in another row, the next question decides between them.
+		if (!match || otherMatch || amountMinor === currentMinor)
+			return rejectOutcomes(others, context);
+
+		// A column can have two words for paid, so its other words stay open, unless only one is left.
+		const canAddWord = match.paidWord && others.length > 1;
+		const alternatives = others.filter(({ paidWord }) => !(canAddWord && paidWord));
+		// Once `match` applies, nothing may change the sample again.
+		const additions = readOutcomes(subject, [sample], match.context).filter(
+			(outcome) => outcome.values[0] !== amountMinor,
 		);
-		const match = amountMinor === currentMinor ? undefined : matches[0];
+		return {
+			...applyInterpretation(context.options, match),
+			...rejectOutcomes([...alternatives, ...additions], context),
+		};
+	}
+
+	function buildChoice(amountMinor: number): MoneyChoice {
+		const match = amountMinor === currentMinor ? undefined : outcomes[values.indexOf(amountMinor)];
 		return {
 			amountMinor,
 			label: amountMinor === 0 ? 'Nothing' : formatMoney(amountMinor),
 			detail: match ? describeInterpretation(match) : describeCurrentValue(sample.invoice, subject),
-			answers: getChoiceAnswers(subject, sample, amountMinor, { matches, others }, context),
+			answers: getAnswers(amountMinor),
 		};
 	}
 

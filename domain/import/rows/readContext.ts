@@ -1,25 +1,13 @@
 import type { QueryContext } from '@/domain/context';
 import { ValidationError } from '@/domain/errors';
-import type { AmountCell } from '@/domain/import/cells/amountCells';
 import type { CurrencyToken } from '@/domain/import/cells/currencyTokens';
 import type { DateCandidates, DateOrder } from '@/domain/import/cells/dateCells';
 import type { Layout } from '@/domain/import/columns/layout';
 import type { ImportTable } from '@/domain/import/columns/table';
 import type { ImportOptions } from '@/domain/import/rows/options';
-import {
-	FIELD_LABELS,
-	type FieldValues,
-	type ImportField,
-} from '@/domain/import/vocabulary/fields';
+import { FIELD_LABELS, type ImportField } from '@/domain/import/vocabulary/fields';
 import type { DecimalSeparator } from '@/types/locale';
 import { truncateText } from '@/utils/text';
-
-export interface RowCells {
-	/** A date in any payment column is in `paidDate`. A status word in one is not a value. */
-	values: FieldValues;
-	/** The `values` of the money fields that are readable as amounts. */
-	amounts: Partial<Record<ImportField, AmountCell>>;
-}
 
 /** How one file writes its values. */
 export interface FileFormat {
@@ -27,9 +15,9 @@ export interface FileFormat {
 	decimalSeparator: DecimalSeparator;
 	/** The currency of each ambiguous symbol, such as `$`. */
 	currenciesBySymbol: Record<string, string>;
+	/** Some reports write the currency's symbol only in their totals. */
+	totalToken?: CurrencyToken;
 	parseDate: (cell: string) => DateCandidates;
-	/** Returns the row's tokens, the most specific first. */
-	findCurrencyTokens: (row: RowCells) => CurrencyToken[];
 	/** Returns undefined for a cell that is not a list of addresses. */
 	parseEmail: (cell: string) => string | undefined;
 }

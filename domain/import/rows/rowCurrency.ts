@@ -1,23 +1,18 @@
-import { compact, uniq } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { compact, minBy } from 'es-toolkit/array';
 
 import { ValidationError } from '@/domain/errors';
-import type { AmountCell } from '@/domain/import/cells/amountCells';
 import {
 	canDenoteCurrency,
 	type CurrencyToken,
 	parseCurrencyCell,
 } from '@/domain/import/cells/currencyTokens';
-import type { Header } from '@/domain/import/columns/headers';
 import {
-	type FileFormat,
 	type ReadContext,
 	rejectCell,
 	rejectMissingCell,
-	type RowCells,
 	type TableContext,
 } from '@/domain/import/rows/readContext';
-import { getAmountField } from '@/domain/import/vocabulary/fields';
+import type { RowGroup } from '@/domain/import/rows/rowGroups';
 
 /** In `currenciesBySymbol`, the key for amounts without a token. */
 export const NO_SYMBOL = '';
@@ -27,30 +22,8 @@ function getTokenRank({ sharedBy, ambiguousSymbol }: CurrencyToken): number {
 	return compact([sharedBy, ambiguousSymbol]).length;
 }
 
-function findToken(cell?: AmountCell, header?: Header): CurrencyToken | undefined {
-	return cell && (cell.currencyToken ?? header?.currencyToken);
-}
-
-export function createTokenFinder(
-	layoutRows: readonly RowCells[],
-	{ layout, options }: TableContext,
-): FileFormat['findCurrencyTokens'] {
-	const parseCurrency = memoize(parseCurrencyCell);
-	const amountField = getAmountField(options.columns);
-	// Some reports write the currency's symbol only in their totals.
-	const totalTokens = uniq(
-		compact(layoutRows.map((row) => row.amounts[amountField]?.currencyToken)),
-	);
-	return ({ values, amounts }) => {
-		const tokens = compact([
-			values.currency && parseCurrency(values.currency),
-			findToken(amounts[amountField], layout[amountField]),
-			findToken(amounts.paid, layout.paid),
-			findToken(amounts.balance, layout.balance),
-		]);
-		if (tokens.length === 0 && totalTokens.length === 1) return totalTokens;
-		return tokens.sort((first, second) => getTokenRank(first) - getTokenRank(second));
-	};
+export function findPrimaryToken(tokens: CurrencyToken[]): CurrencyToken | undefined {
+	return tokens.length > 1 ? minBy(tokens, getTokenRank) : tokens[0];
 }
 
 /** Returns the answer or default for each ambiguous symbol, and for `NO_SYMBOL` if a token is undefined. */
@@ -73,12 +46,10 @@ export function getCurrenciesBySymbol(
 }
 
 export function readCurrency(
-	row: RowCells,
+	{ values: { currency: cell }, currencyTokens: tokens }: RowGroup,
 	{ format }: ReadContext,
 ): { currency: string; isCurrencyStated: boolean } {
-	const cell = row.values.currency;
-	const tokens = format.findCurrencyTokens(row);
-	const token = tokens[0];
+	const token = findPrimaryToken(tokens) ?? format.totalToken;
 	if (cell && cell !== token?.currency && !parseCurrencyCell(cell)) {
 		rejectCell('currency', cell, 'Use a three-letter code, like USD');
 	}

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { union, uniq } from 'es-toolkit/array';
 
 import { findHeading, hasClientHeadings } from '@/domain/import/columns/clientHeadings';
 import { hasPaymentColumn } from '@/domain/import/columns/layout';
@@ -8,9 +8,9 @@ import {
 	isUnnumberedLineItem,
 	parseSectionStatus,
 } from '@/domain/import/rows/layoutRows';
-import type { RowCells, TableContext } from '@/domain/import/rows/readContext';
+import type { TableContext } from '@/domain/import/rows/readContext';
 import { createRowMapper, type MappedRow } from '@/domain/import/rows/rowMapping';
-import { isExcludedStatus } from '@/domain/import/rows/skippedRows';
+import { findExcludedStatus } from '@/domain/import/rows/skippedRows';
 import { assertInvoiceCount } from '@/domain/import/sources/file';
 import type { FieldValues } from '@/domain/import/vocabulary/fields';
 import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
@@ -18,11 +18,14 @@ import { processInBatches, type ProgressHandler } from '@/utils/batches';
 import type { CsvRow } from '@/utils/csv';
 import { getComparisonKey } from '@/utils/text';
 
-/** The rows of one invoice: a single row, or one per line item. Each value is from the first row that has it. */
-export interface RowGroup extends RowCells {
+/** The rows of one invoice: a single row, or one per line item. */
+export interface RowGroup {
 	/** Equal for an invoice and its draft or voided version. */
 	invoiceKey: string;
 	rows: MappedRow[];
+	/** The first value that the rows have for each field. */
+	values: FieldValues;
+	currencyTokens: MappedRow['currencyTokens'];
 	status?: RowStatus;
 	/** The status that a heading above the rows gives, such as `Paid`. Their own takes precedence. */
 	sectionStatus?: RowStatus;
@@ -53,13 +56,15 @@ export function getLineNumbers({ rows }: RowGroup): number[] {
 }
 
 function createGroup(invoiceKey: string, sectionStatus?: RowStatus): RowGroup {
-	return { invoiceKey, sectionStatus, rows: [], values: {}, amounts: {}, status: undefined };
+	return { invoiceKey, sectionStatus, rows: [], values: {}, currencyTokens: [], status: undefined };
 }
 
 function addGroupRow(group: RowGroup, row: MappedRow): void {
 	const isFirstRow = group.rows.length === 0;
 	group.values = isFirstRow ? row.values : { ...row.values, ...group.values };
-	group.amounts = isFirstRow ? row.amounts : { ...row.amounts, ...group.amounts };
+	group.currencyTokens = isFirstRow
+		? row.currencyTokens
+		: union(group.currencyTokens, row.currencyTokens);
 	group.status ??= row.status ?? group.sectionStatus;
 	group.rows.push(row);
 }
@@ -83,7 +88,7 @@ function getInvoiceKey({ values, source }: MappedRow, previousGroup?: RowGroup):
 /** A payment, a credit note or a voided version, which can be just a zero, can have an invoice's number. */
 function getVersionKey(row: MappedRow, previousGroup?: RowGroup): string {
 	const status = row.status ?? (row.values.client ? undefined : previousGroup?.status);
-	if (isExcludedStatus(status)) return `\0${status}`;
+	if (findExcludedStatus(status)) return `\0${status}`;
 	return hasZeroAmount(row) && !row.values.lineAmount ? '\0zero' : '';
 }
 
@@ -120,7 +125,7 @@ export async function groupRows(
 			headingClient = row.values.client && heading;
 			sectionStatus = hasPaymentColumn(layout) ? undefined : parseSectionStatus(heading);
 			// A total ends the line items of an invoice.
-			if (row.amounts.lineAmount) previousGroup = undefined;
+			if (row.values.lineAmount) previousGroup = undefined;
 			layoutRows.push(row);
 			return;
 		}

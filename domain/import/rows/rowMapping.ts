@@ -1,7 +1,8 @@
 import { memoize } from 'es-toolkit/function';
 
-import { splitAmountCell } from '@/domain/import/cells/amountCells';
+import { type AmountCell, splitAmountCell } from '@/domain/import/cells/amountCells';
 import { isPlaceholderCell } from '@/domain/import/cells/cellKinds';
+import { type CurrencyToken, parseCurrencyCell } from '@/domain/import/cells/currencyTokens';
 import { isDateCell } from '@/domain/import/cells/dateCells';
 import {
 	isAffirmativeCell,
@@ -10,11 +11,10 @@ import {
 	type StatusCell,
 } from '@/domain/import/cells/statusCells';
 import { hasConcept } from '@/domain/import/columns/headers';
-import { isBinary } from '@/domain/import/columns/profiles';
-import type { RowCells, TableContext } from '@/domain/import/rows/readContext';
+import { type ColumnProfile, isBinary } from '@/domain/import/columns/profiles';
+import type { TableContext } from '@/domain/import/rows/readContext';
 import {
 	type FieldValues,
-	IMPORT_FIELDS,
 	type ImportField,
 	MONEY_FIELDS,
 } from '@/domain/import/vocabulary/fields';
@@ -22,8 +22,22 @@ import { toKeyword } from '@/domain/import/vocabulary/keywords';
 import { type RowStatus, TYPE_CODES } from '@/domain/import/vocabulary/statusWords';
 import type { CsvRow } from '@/utils/csv';
 
-export interface MappedRow extends RowCells {
+/** A cell of a money field. */
+export interface Figure {
+	field: ImportField;
+	cell: string;
+	/** Undefined for text. */
+	amount?: AmountCell;
+	isPercent?: boolean;
+}
+
+export interface MappedRow {
 	source: CsvRow;
+	/** A date in any payment column is in `paidDate`. A status word in one is in `status` alone. */
+	values: FieldValues;
+	figures: Figure[];
+	/** The distinct tokens in the currency cell, the figures and their column names. */
+	currencyTokens: CurrencyToken[];
 	status?: RowStatus;
 	/** True when one column says paid and another says unpaid or partly paid. */
 	hasStatusConflict?: boolean;
@@ -63,48 +77,63 @@ function parseStatus(
 	return { status: isPaid ? 'paid' : 'unknown' };
 }
 
-/** Returns a function that maps a row's cells to the fields of `context.layout`. */
-export function createRowMapper(context: TableContext): (row: CsvRow) => MappedRow {
+function addStatus(row: MappedRow, status: RowStatus): void {
+	const statuses = [row.status, status];
+	row.status = row.status ? STATUS_PRECEDENCE.find((other) => statuses.includes(other)) : status;
+	row.hasStatusConflict ||=
+		statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('partial'));
+}
+
+function addCurrencyToken({ currencyTokens }: MappedRow, token: CurrencyToken | undefined): void {
+	if (token && !currencyTokens.includes(token)) currencyTokens.push(token);
+}
+
+/** Returns a function that adds the cell of `column` to a row. It parses each distinct word once. */
+function createCellMapper(
+	field: ImportField,
+	column: ColumnProfile,
+	context: TableContext,
+): (row: MappedRow) => void {
 	const { table, layout, options } = context;
-	const { depositFlag } = layout;
-	const mappedColumns = IMPORT_FIELDS.flatMap((field) => {
-		const column = layout[field];
-		if (!column) return [];
+	const hasStatuses = STATUS_FIELDS.includes(field);
+	const hasFlags = hasStatuses && isBinary(column) && !table.isOwnExport;
+	const isMoney = MONEY_FIELDS.includes(field);
+	const isLiteral = LITERAL_FIELDS.includes(field);
+	const blankValue = field === 'balance' && options.isBlankBalanceZero ? '0' : '';
+	const depositFlag = field === 'paid' && layout.depositFlag;
+	const parseCurrency = memoize(parseCurrencyCell);
+	const parseWord = memoize((cell: string) =>
+		parseStatus(hasFlags ? (BINARY_FLAGS.get(cell) ?? cell) : cell, field, context),
+	);
 
-		const hasStatuses = STATUS_FIELDS.includes(field);
-		const hasFlags = hasStatuses && isBinary(column) && !table.isOwnExport;
-		const parseCell = memoize((cell: string) =>
-			parseStatus(hasFlags ? (BINARY_FLAGS.get(cell) ?? cell) : cell, field, context),
-		);
-		const isMoney = MONEY_FIELDS.includes(field) && !hasFlags;
-		const isLiteral = LITERAL_FIELDS.includes(field);
-		return { field, index: column.index, isLiteral, isMoney, hasStatuses, parseCell };
-	});
+	return (row) => {
+		const { cells } = row.source;
+		const cell = cells[column.index] || blankValue;
+		if (!cell || (!isLiteral && isPlaceholderCell(cell))) return;
+		if (depositFlag && !isAffirmativeCell(cells[depositFlag.index] ?? '')) return;
 
+		const amount = isMoney && !hasFlags ? splitAmountCell(cell) : undefined;
+		const word = hasStatuses && !amount ? parseWord(cell) : undefined;
+		if (word?.status) addStatus(row, word.status);
+		if (word?.dateText) row.values.paidDate ??= word.dateText;
+		if (word && field !== 'status') return;
+
+		row.values[field] = cell;
+		if (field === 'currency') addCurrencyToken(row, parseCurrency(cell));
+		if (amount) addCurrencyToken(row, amount.currencyToken ?? column.currencyToken);
+		if (isMoney)
+			row.figures.push({ field, cell, amount, isPercent: column.isPercent ?? amount?.isPercent });
+	};
+}
+
+/** Returns a function that maps a row's cells to the fields of `context.layout`. */
+export function createRowMapper(context: TableContext): (source: CsvRow) => MappedRow {
+	const cellMappers = context.layout.usedColumns.map(({ field, column }) =>
+		createCellMapper(field, column, context),
+	);
 	return (source) => {
-		const values: FieldValues = {};
-		const amounts: MappedRow['amounts'] = {};
-		const statuses: RowStatus[] = [];
-		const isDepositUnpaid =
-			depositFlag && !isAffirmativeCell(source.cells[depositFlag.index] ?? '');
-		for (const { field, index, isLiteral, isMoney, hasStatuses, parseCell } of mappedColumns) {
-			const cell =
-				source.cells[index] || (field === 'balance' && options.isBlankBalanceZero ? '0' : '');
-			if (!cell || (!isLiteral && isPlaceholderCell(cell))) continue;
-			if (field === 'paid' && isDepositUnpaid) continue;
-
-			const amountCell = isMoney ? splitAmountCell(cell) : undefined;
-			const statusCell = hasStatuses && !amountCell ? parseCell(cell) : undefined;
-			if (amountCell) amounts[field] = amountCell;
-			if (!statusCell || field === 'status') values[field] = cell;
-			if (statusCell?.status) statuses.push(statusCell.status);
-			if (statusCell?.dateText) values.paidDate ??= statusCell.dateText;
-		}
-		if (statuses.length < 2) return { source, values, amounts, status: statuses[0] };
-
-		const status = STATUS_PRECEDENCE.find((candidate) => statuses.includes(candidate));
-		const hasStatusConflict =
-			statuses.includes('paid') && (statuses.includes('unpaid') || statuses.includes('partial'));
-		return { source, values, amounts, status, hasStatusConflict };
+		const row: MappedRow = { source, values: {}, figures: [], currencyTokens: [] };
+		cellMappers.forEach((mapCell) => mapCell(row));
+		return row;
 	};
 }

@@ -21,14 +21,14 @@ export interface SkippedRow {
 	message: string;
 }
 
-export function isExcludedStatus(status: RowStatus | undefined): status is ExcludedStatus {
+function isExcludedStatus(status: RowStatus | undefined): status is ExcludedStatus {
 	return status !== undefined && status in EXCLUDED_STATUS_MESSAGES;
 }
 
 /** Returns why a row with `status` is not money owed, if it is not. */
 export function findExcludedStatus(
 	status: RowStatus | undefined,
-	shouldIncludeDrafts: boolean,
+	shouldIncludeDrafts = false,
 ): ExcludedStatus | undefined {
 	return isExcludedStatus(status) && !(status === 'draft' && shouldIncludeDrafts)
 		? status

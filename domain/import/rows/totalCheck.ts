@@ -6,6 +6,7 @@ import { readAmount } from '@/domain/import/rows/amountReader';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
 import { hasZeroAmount } from '@/domain/import/rows/layoutRows';
 import { attemptRead, type ReadContext } from '@/domain/import/rows/readContext';
+import { findPrimaryToken } from '@/domain/import/rows/rowCurrency';
 import type { RowGroup } from '@/domain/import/rows/rowGroups';
 import type { MappedRow } from '@/domain/import/rows/rowMapping';
 import { getAmountField, type ImportField } from '@/domain/import/vocabulary/fields';
@@ -42,10 +43,10 @@ export function checkTotals(
 			field: ImportField,
 		): number[] =>
 			groups.flatMap((group) => {
-				const [token] = context.format.findCurrencyTokens(group);
+				const token = findPrimaryToken(group.currencyTokens) ?? context.format.totalToken;
 				if (token ? !canDenoteCurrency(token, currency) : invoicesByCurrency.size > 1) return [];
 
-				const amountMinor = attemptRead(() => readAmount(group.rows, field, { currency }, context));
+				const amountMinor = attemptRead(() => readAmount(group.rows, field, currency, context));
 				return typeof amountMinor === 'number' ? amountMinor : [];
 			});
 

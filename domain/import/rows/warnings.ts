@@ -1,6 +1,5 @@
-import { compact } from 'es-toolkit/array';
-
 import { hasConcept } from '@/domain/import/columns/headers';
+import { isIgnoredFigure } from '@/domain/import/rows/amountReader';
 import { readOptionalDate } from '@/domain/import/rows/dateReader';
 import { getPaidWordKey } from '@/domain/import/rows/interpretations';
 import type { FileInvoice } from '@/domain/import/rows/invoiceReader';
@@ -46,20 +45,8 @@ function findStatusWarning(
 	);
 }
 
-function findUnreadableFields(
-	{ values, amounts }: RowGroup,
-	invoice: FileInvoice,
-	context: ReadContext,
-): ImportField[] {
-	return compact<ImportField | '' | false | undefined>([
-		values.paid && !amounts.paid && 'paid',
-		values.balance && !amounts.balance && 'balance',
-		values.credited && !amounts.credited && 'credited',
-		values.paidDate && !readOptionalDate(values, 'paidDate', context) && 'paidDate',
-		values.promisedDate && !invoice.promisedDate && 'promisedDate',
-		values.terms && !invoice.isDueDateStated && 'terms',
-		values.email && !invoice.email && 'email',
-	]);
+function describeUnreadableCell(field: ImportField, cell: string): string {
+	return `${FIELD_LABELS[field]} ${quoteCell(cell)} can't be read and won't be saved`;
 }
 
 /** Describes each cell of `group` that `invoice` does not reflect as written. */
@@ -70,7 +57,8 @@ export function findWarnings(
 ): string[] {
 	const { rows, values } = group;
 	const { dueDate, notes } = invoice.fields;
-	const warnings = compact([findStatusWarning(group, invoice, context)]);
+	const statusWarning = findStatusWarning(group, invoice, context);
+	const warnings = statusWarning ? [statusWarning] : [];
 	if (group.sectionStatus === 'paid')
 		warnings.push("It's under a heading that says paid, so it's listed as paid");
 	if (!values.amount && rows.some((row) => !row.values.number))
@@ -84,10 +72,18 @@ export function findWarnings(
 		const dateText = context.formatter.formatMediumDate(dueDate);
 		warnings.push(`Its due date is a number, which is read as ${dateText}`);
 	}
-	for (const field of findUnreadableFields(group, invoice, context)) {
-		const cell = quoteCell(values[field] ?? '');
-		warnings.push(`${FIELD_LABELS[field]} ${cell} can't be read and won't be saved`);
+	for (const { figures } of rows) {
+		const figure = figures.find((candidate) => isIgnoredFigure(candidate, context));
+		const warning = figure && describeUnreadableCell(figure.field, figure.cell);
+		if (warning && !warnings.includes(warning)) warnings.push(warning);
 	}
+	if (values.paidDate && !readOptionalDate(values, 'paidDate', context))
+		warnings.push(describeUnreadableCell('paidDate', values.paidDate));
+	if (values.promisedDate && !invoice.promisedDate)
+		warnings.push(describeUnreadableCell('promisedDate', values.promisedDate));
+	if (values.terms && !invoice.isDueDateStated)
+		warnings.push(describeUnreadableCell('terms', values.terms));
+	if (values.email && !invoice.email) warnings.push(describeUnreadableCell('email', values.email));
 	if (values.notes !== notes) warnings.push('Its notes are too long and will be shortened');
 	return warnings;
 }

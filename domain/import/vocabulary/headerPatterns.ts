@@ -29,7 +29,7 @@ export const HEADER_PATTERNS: Record<ImportField, FieldPatterns> = {
 			'client unknown',
 			'company unknown',
 		],
-		optional: ['name', 'company', 'billed', 'invoice'],
+		optional: ['name', 'company', 'billed', 'invoice', 'last'],
 	},
 	number: {
 		names: ['invoice number', 'invoice reference', 'billed number'],
@@ -74,7 +74,7 @@ export const HEADER_PATTERNS: Record<ImportField, FieldPatterns> = {
 	paidDate: {
 		names: ['paid date', 'payment date'],
 		hints: ['paid', 'payment'],
-		optional: ['invoice', 'payment'],
+		optional: ['invoice', 'payment', 'last'],
 	},
 	status: {
 		names: ['payment status', 'paid status', 'invoice status', 'status'],

@@ -3,8 +3,8 @@
  * of these words need no entry. No field reads a column with an `other` word.
  */
 export const HEADER_WORDS = {
-	filler: `of the a in is for and or utc full display primary main your so far already last fully still yet original sales signed
-		der die das bereits noch zu letzte letzter de du des d l la le deja del el en por ya di da della dell il gia
+	filler: `of the a in is for and or utc full display primary main your so far already fully still yet original sales signed
+		der die das bereits noch zu de du des d l la le deja del el en por ya di da della dell il gia
 		van het te nog reeds do em ja`,
 	client: `client customer cust debtor payer recipient buyer partner kunde kunden kundin auftraggeber empfanger empfaenger
 		debitor destinataire tiers cliente deudor destinatario receptor committente cessionario intestatario
@@ -25,6 +25,7 @@ export const HEADER_WORDS = {
 	reference: 'reference ref referenz referencia riferimento rif referentie kenmerk',
 	order: 'po order purchase bestell bestellung commande bon pedido ordine encomenda',
 	date: 'date dated dt on at when datum am bis fecha data op',
+	last: 'last latest letzte letzter dernier ultimo laatste',
 	issue: `issue issued raised posting ausstellung ausgestellt gestellt emission emise emision expedicion emissione emessa emissao`,
 	sent: 'sent versendet gesendet envoi envoyee enviada envio inviata verzonden verstuurd',
 	created: 'created creation erstellt creacion creazione aangemaakt criacao',
@@ -96,7 +97,6 @@ export type Concept = keyof typeof HEADER_WORDS | 'unknown';
 /** Lower-case phrases that mean something else than their words, with the words that replace them. */
 export const HEADER_PHRASES: [RegExp, string][] = [
 	[/^(no|nr|n°|#)\.?$/, 'id number'],
-	[/(last|next) payment/, 'single payment'],
 	[/\d(st|nd|rd|th)\b/, ''],
 	[/late (fee|charge)s?/, 'surcharge'],
 	[/ritenuta d\W?i? ?acconto/, 'withholding'],

@@ -67,6 +67,12 @@ describe('import amount columns', () => {
 		expect(invoices).toMatchObject([{ outstandingMinor }]);
 	});
 
+	it('should ask about an ambiguous number in an added column', async () => {
+		const { questions } = await importColumns('Total,Payment 1,Payment 2', '2000,500,1.250');
+
+		expect(questions.decimalSeparator).toEqual({ exampleNumber: '1.250' });
+	});
+
 	it('should not suggest a column of cents as the amount', async () => {
 		expect((await importColumns('amount_cents', '100000')).isComplete).toBe(false);
 	});

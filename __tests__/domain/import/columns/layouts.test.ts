@@ -113,12 +113,16 @@ describe('import columns', () => {
 		expect(suggestedColumns).toEqual({ number: 0, amount: 5, client: 6 });
 	});
 
-	it('should give a layout the same key whatever its title, case, delimiter and rows', async () => {
-		const { layoutKey } = await readTextTable(
-			`March\n${HEADER.toUpperCase()},\n${FIRST_ROW},`.replaceAll(',', ';'),
-		);
+	it.each([
+		['a title', `March\n${CLEAN_TEXT}`],
+		['upper-case names', CLEAN_TEXT.toUpperCase()],
+		['another delimiter', CLEAN_TEXT.replaceAll(',', ';')],
+		['a trailing delimiter', `${HEADER},\n${FIRST_ROW},\n${SECOND_ROW},`],
+		['other rows', `${HEADER}\n${FIRST_ROW}`],
+	])('should keep the layout key of a file with %s', async (_name, text) => {
+		const { layoutKey } = await readTextTable(text);
 
-		expect(layoutKey).toBe((await readTextTable(CLEAN_TEXT)).layoutKey);
+		expect(layoutKey).toBe('client,invoicenumber,issuedate,duedate,amount');
 	});
 
 	it('should not infer the field of a single unnamed date column', async () => {

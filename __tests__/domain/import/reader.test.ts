@@ -1,4 +1,5 @@
-import { readFixture } from '@/__tests__/support/readCsv';
+import { buildCsv } from '@/__tests__/support/importCsv';
+import { readCsv, readFixture } from '@/__tests__/support/readCsv';
 
 describe('readFileContents', () => {
 	it.each<[string, object[]]>([
@@ -108,6 +109,14 @@ describe('readFileContents', () => {
 			outstandingMinor: 124_000,
 			warnings: [],
 		});
+	});
+
+	it('should read the paid date from Last payment date', async () => {
+		const { invoices } = await readCsv(
+			buildCsv({ Paid: '400', 'Last payment date': '2027-02-20' }),
+		);
+
+		expect(invoices).toMatchObject([{ paidDate: '2027-02-20' }]);
 	});
 
 	it('should ignore the filler rows of a template', async () => {
