@@ -20,10 +20,12 @@ import { MAX_ANSWER_COUNT } from '@/types/records/importAnswers';
 
 export type Subject = 'amount' | 'outstanding';
 
-/** An interpretation, with the value that it gives each sample. A row that contradicts it has none. */
+/** An interpretation, applied to the samples. */
 export interface Outcome extends Interpretation {
 	context: ReadContext;
-	values: (number | undefined)[];
+	/** One per sample. A sample that contradicts the interpretation keeps its own value. */
+	values: number[];
+	contradictionCount: number;
 }
 
 export function getSubjectMinor(invoice: FileInvoice, subject: Subject): number {
@@ -51,17 +53,15 @@ export function readOutcomes(
 			};
 			const context = { ...current, options, layout: getLayout(current.table.profiles, options) };
 			const mapRow = createRowMapper(context);
-			const values = samples.map(({ group }) => {
-				const invoice = readValidInvoice(remapGroup(group, mapRow), context);
+			let contradictionCount = 0;
+			const values = samples.map((sample) => {
+				const invoice = readValidInvoice(remapGroup(sample.group, mapRow), context);
 				const isConsistent = invoice && !invoice.hasPaidStatusConflict && !invoice.isOverpaid;
-				return isConsistent ? getSubjectMinor(invoice, subject) : undefined;
+				if (!isConsistent) contradictionCount += 1;
+				return getSubjectMinor(isConsistent ? invoice : sample.invoice, subject);
 			});
-			return { ...interpretation, context, values };
+			return { ...interpretation, context, values, contradictionCount };
 		});
-}
-
-function countContradictions({ values }: Outcome): number {
-	return values.filter((value) => value === undefined).length;
 }
 
 /** Returns the outcomes that change at least as many samples as contradict them, the likeliest first. */
@@ -71,11 +71,11 @@ export function findPlausibleOutcomes(
 	context: ReadContext,
 ): Outcome[] {
 	const currentValues = samples.map(({ invoice }) => getSubjectMinor(invoice, subject));
-	const outcomes = readOutcomes(subject, samples, context).filter((outcome) => {
-		const changes = currentValues.filter(
-			(value, index) => value !== (outcome.values[index] ?? value),
-		);
-		return changes.length > 0 && changes.length >= countContradictions(outcome);
-	});
-	return sortBy(outcomes, [countContradictions]);
+	const outcomes = readOutcomes(subject, samples, context).filter(
+		({ values, contradictionCount }) => {
+			const changeCount = values.filter((value, index) => value !== currentValues[index]).length;
+			return changeCount > 0 && changeCount >= contradictionCount;
+		},
+	);
+	return sortBy(outcomes, ['contradictionCount']);
 }
