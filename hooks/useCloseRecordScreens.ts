@@ -5,6 +5,11 @@ interface StackRoute {
 	params?: { id?: string };
 }
 
+/** After a deep link, Expo Router also gives the link's `id` to the Queue's route. */
+function isRecordScreen({ name, params }: StackRoute, recordId: string): boolean {
+	return name.includes('[id]') && params?.id === recordId;
+}
+
 function isSameScreen(route: StackRoute, otherRoute: StackRoute | undefined): boolean {
 	return route.name === otherRoute?.name && route.params?.id === otherRoute.params?.id;
 }
@@ -15,7 +20,7 @@ export function useCloseRecordScreens(): (recordId: string) => void {
 	return (recordId) => {
 		const state = navigation.getState();
 		const routes = (state?.routes ?? [])
-			.filter(({ params }: StackRoute) => params?.id !== recordId)
+			.filter((route) => !isRecordScreen(route, recordId))
 			.filter((route, index, keptRoutes) => !isSameScreen(route, keptRoutes[index - 1]));
 		if (routes.length === 0) {
 			router.replace('/');

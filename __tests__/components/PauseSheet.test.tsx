@@ -39,10 +39,13 @@ describe('Pause Sheet', () => {
 		expect(notifier.getScheduledNotices()[0]).toMatchObject({ fireAt: '2027-04-05T09:00:00.000Z' });
 	});
 
-	it('should add the pause to the history', async () => {
+	it('should keep an ended pause in the history', async () => {
 		await saveDispute();
 
-		expect(screen.getByText('Disputed until Apr 5 · Hours queried')).toBeOnTheScreen();
+		await pressButton('Resume');
+
+		expect(screen.getByText('Disputed until Apr 5')).toBeOnTheScreen();
+		expect(screen.getByText('Hours queried')).toBeOnTheScreen();
 	});
 
 	it('should say beforehand that it clears a promise', async () => {

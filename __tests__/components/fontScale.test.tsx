@@ -5,6 +5,7 @@ describe('getMaxNumberFontScale', () => {
 		['an amount', '$999,999,999.99', 1.44],
 		['an amount in a sentence', ['Only ', '$999,999,999.99', ' is left'], 1.44],
 		['an amount with its currency code', 'KWD\u00a0999,999,999.990', 1.13],
+		['each part of an invoice number', 'PROJECT-2026-DECEMBER-0001', 5.39],
 		['a usual amount', '$11,690.00', 2.16],
 	])('should fit %s on one line', (_description, children, expectedScale) => {
 		expect(getMaxNumberFontScale(children, 16)).toBeCloseTo(expectedScale);

@@ -71,7 +71,9 @@ export function InvoiceRow({
 					className={isTextLarge ? 'w-full' : 'grow basis-24'}>
 					{title}
 				</AppText>
-				<AppText variant='amount'>{amount}</AppText>
+				<AppText variant='amount' color={invoice.status === 'active' ? 'text' : 'textMuted'}>
+					{amount}
+				</AppText>
 			</SpreadRow>
 			<View
 				aria-hidden

@@ -17,7 +17,7 @@ interface ClientLinkProps {
 	invoice: Invoice;
 }
 
-/** The invoice's client and dates. It opens Client Detail. */
+/** The invoice's client, status and dates. It opens Client Detail. */
 export function ClientLink({ invoice }: ClientLinkProps): ReactNode {
 	const { formatShortDate } = useFormatter();
 	const { isCompact } = useLayout();
@@ -35,7 +35,7 @@ export function ClientLink({ invoice }: ClientLinkProps): ReactNode {
 				</AppText>
 				<AppText variant='footnote' color='textMuted'>
 					{joinDetails(
-						invoice.status === 'active' ? STATUS_LABELS.active : undefined,
+						STATUS_LABELS[invoice.status],
 						`Issued ${formatShortDate(invoice.issueDate)}`,
 						`Due ${formatShortDate(invoice.dueDate)}`,
 					)}

@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { ActiveInvoiceActions } from '@/components/InvoiceDetail/ActiveInvoiceActions';
 import { HistorySection } from '@/components/InvoiceDetail/HistorySection';
-import { InvoiceCard } from '@/components/InvoiceDetail/InvoiceCard';
 import { InvoiceDetailSheet } from '@/components/InvoiceDetail/InvoiceDetailSheet';
+import { InvoiceOverview } from '@/components/InvoiceDetail/InvoiceOverview';
 import { NextStepCard } from '@/components/InvoiceDetail/NextStepCard';
 import { PaidCard } from '@/components/InvoiceDetail/PaidCard';
 import { PaymentsSection } from '@/components/InvoiceDetail/PaymentsSection';
@@ -85,7 +85,7 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
 				{isCollected && (
 					<PaidCard invoiceRecords={invoiceRecords} isNewlyPaid={initialStatus === 'active'} />
 				)}
-				<InvoiceCard balance={balance} hasAmounts={!isCollected} />
+				<InvoiceOverview balance={balance} hasAmounts={!isCollected} />
 				{status === 'active' && (
 					<NextStepCard invoiceRecords={invoiceRecords} onOpenSheet={setSheet} />
 				)}

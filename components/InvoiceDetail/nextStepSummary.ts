@@ -10,7 +10,7 @@ import { getEffectiveStep, FINAL_STEP, STEP_STAGES } from '@/domain/followUp/seq
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { describeRemainingPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import type { PaymentPromise, PlanInterval, ReminderStep } from '@/types/records';
+import type { IsoDate, PaymentPromise, PlanInterval, ReminderStep } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
 interface NextStepSummary extends Appearance {
@@ -44,6 +44,9 @@ export function getNextStepSummary(
 	context: QueryContext,
 ): NextStepSummary {
 	const { today, isPro, formatter } = context;
+	const describeDate = (date: IsoDate): string =>
+		date <= today ? 'today' : formatter.formatShortDate(date);
+
 	switch (action.kind) {
 		case 'send_reminder':
 			return getStepSummary(getEffectiveStep(action.step, isPro), 'today');
@@ -66,7 +69,7 @@ export function getNextStepSummary(
 			return {
 				...STAGE_APPEARANCES.promise_follow_up,
 				title: 'Promise broken',
-				subtitle: `${describeRemainingPromise(invoiceRecords, action.promise, context)}\nFollow-up due today`,
+				subtitle: `${describeRemainingPromise(invoiceRecords, action.promise, context)}\nFollow-up due ${describeDate(action.date)}`,
 			};
 		case 'paused':
 			return {
@@ -75,27 +78,25 @@ export function getNextStepSummary(
 				title: describePause(action.pause, formatter),
 				subtitle: action.pause.note ?? 'Follow-ups wait until then',
 			};
-		case 'upgrade': {
-			const dateText = action.date <= today ? 'today' : formatter.formatShortDate(action.date);
+		case 'upgrade':
 			return {
 				icon: 'lock-outline',
 				tone: 'neutral',
 				title: 'Log payment or upgrade',
-				subtitle: `Step ${action.step}, due ${dateText}, is part of Pro`,
+				subtitle: `Step ${action.step}, due ${describeDate(action.date)}, is part of Pro`,
 			};
-		}
 		case 'log_payment':
 			return {
 				icon: 'flag-checkered',
 				tone: 'neutral',
-				title: 'All reminders sent',
+				title: 'All steps done',
 				subtitle: `Log the payment when it arrives, or decide what's next on ${formatter.formatShortDate(action.date)}`,
 			};
 		case 'decide':
 			return {
 				icon: 'flag-checkered',
 				tone: 'warning',
-				title: 'Still unpaid after the final reminder',
+				title: 'Still unpaid after the final step',
 				subtitle: 'Call, wait a little longer or write it off',
 			};
 	}

@@ -7,13 +7,17 @@ import { QueuePrompt } from '@/components/Queue/QueuePrompt';
 import { QueueSummary } from '@/components/Queue/QueueSummary';
 import { usePrompt } from '@/components/Queue/usePrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Queue } from '@/domain/followUp/queue';
+import type { Queue, QueueSection } from '@/domain/followUp/queue';
 import { useLayout } from '@/hooks/useLayout';
 
 interface ActiveQueueProps {
 	queue: Queue;
 	onOpenSheet: (sheet: QueueSheet) => void;
 }
+
+const DUE_SECTIONS: QueueSection[] = ['needsAction'];
+const LATER_SECTIONS: QueueSection[] = ['promised', 'upcoming'];
+const ALL_SECTIONS = [...DUE_SECTIONS, ...LATER_SECTIONS];
 
 export function ActiveQueue(props: ActiveQueueProps): ReactNode {
 	const { isTablet } = useLayout();
@@ -27,22 +31,15 @@ export function ActiveQueue(props: ActiveQueueProps): ReactNode {
 	) : undefined;
 
 	if (!isTablet) {
-		return (
-			<QueueList
-				{...props}
-				sections={['needsAction', 'promised', 'upcoming']}
-				header={header}
-				footer={footer}
-			/>
-		);
+		return <QueueList {...props} sections={ALL_SECTIONS} header={header} footer={footer} />;
 	}
 
 	return (
 		<View className='flex-1 flex-row'>
-			<QueueList {...props} sections={['needsAction']} header={header} footer={footer} />
+			<QueueList {...props} sections={DUE_SECTIONS} header={header} footer={footer} />
 			<QueueList
 				{...props}
-				sections={['promised', 'upcoming']}
+				sections={LATER_SECTIONS}
 				emptyState={
 					<EmptyState
 						icon='calendar-blank-outline'

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
 
 import type { FlashListRef } from '@shopify/flash-list';
 
@@ -44,31 +44,36 @@ export function QueueList({
 	const { formatNumber } = useFormatter();
 	const listRef = useRef<FlashListRef<QueueListRow>>(null);
 	const { displayedQueue: queue, isTransitioning } = useQueueTransition(latestQueue, listRef);
-	const rows = sections
-		.filter((section) => queue[section].length > 0)
-		.flatMap((section): QueueListRow[] => [section, ...queue[section]]);
 
-	function renderItem(item: QueueItem): ReactElement {
-		return (
-			<GroupedRow
-				isFirst={sections.some((section) => queue[section][0] === item)}
-				isLast={sections.some((section) => queue[section].at(-1) === item)}>
-				<QueueRow
-					item={item}
-					isProminent={queue.needsAction.includes(item)}
-					onOpenSheet={onOpenSheet}
-				/>
-			</GroupedRow>
-		);
-	}
-
-	function renderRow(row: QueueListRow): ReactElement {
-		if (typeof row !== 'string') return renderItem(row);
-
-		const tone = row === 'needsAction' ? 'primary' : 'neutral';
-		const badge = <Badge label={formatNumber(queue[row].length)} tone={tone} />;
-		return <SectionHeader title={SECTION_TITLES[row]} badge={badge} />;
-	}
+	// Memoized, so that the start and the end of a transition render no row.
+	const rows = useMemo(
+		() =>
+			sections
+				.filter((section) => queue[section].length > 0)
+				.flatMap((section): QueueListRow[] => [section, ...queue[section]]),
+		[queue, sections],
+	);
+	const renderRow = useCallback(
+		(row: QueueListRow): ReactElement => {
+			if (typeof row === 'string') {
+				const tone = row === 'needsAction' ? 'primary' : 'neutral';
+				const badge = <Badge label={formatNumber(queue[row].length)} tone={tone} />;
+				return <SectionHeader title={SECTION_TITLES[row]} badge={badge} />;
+			}
+			return (
+				<GroupedRow
+					isFirst={sections.some((section) => queue[section][0] === row)}
+					isLast={sections.some((section) => queue[section].at(-1) === row)}>
+					<QueueRow
+						item={row}
+						isProminent={queue.needsAction.includes(row)}
+						onOpenSheet={onOpenSheet}
+					/>
+				</GroupedRow>
+			);
+		},
+		[queue, sections, formatNumber, onOpenSheet],
+	);
 
 	return (
 		<VirtualList

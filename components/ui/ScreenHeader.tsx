@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { closeScreen } from '@/hooks/navigation';
+import { useLayout } from '@/hooks/useLayout';
 
 interface ScreenHeaderProps {
 	title?: string;
@@ -28,8 +29,9 @@ export function ScreenHeader({
 	children,
 	onBack = closeScreen,
 }: ScreenHeaderProps): ReactNode {
+	const { isCompact } = useLayout();
 	// Both sides have one width, which keeps the title centered while there is room.
-	const sideClassName = children ? 'w-[88px]' : 'w-11';
+	const sideClassName = children && !isCompact ? 'w-[88px]' : 'min-w-11';
 	return (
 		<View className='min-h-14 flex-row items-center px-1.5'>
 			<View className={link ? 'w-11 max-w-[104px] grow' : sideClassName}>

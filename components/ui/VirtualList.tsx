@@ -48,6 +48,7 @@ export function VirtualList<Item>({
 	const defaultRef = useRef<FlashListRef<Item>>(null);
 	const listRef = ref ?? defaultRef;
 	const hasRow = useCallback((index: number) => !!listRef.current?.getLayout(index), [listRef]);
+	const renderItem = useCallback(({ item }: { item: Item }) => renderRow(item), [renderRow]);
 
 	useEffect(() => {
 		listRef.current?.scrollToTop({ animated: false });
@@ -62,7 +63,7 @@ export function VirtualList<Item>({
 						data={items}
 						keyExtractor={getKey}
 						getItemType={getType}
-						renderItem={({ item }) => renderRow(item)}
+						renderItem={renderItem}
 						CellRendererComponent={ListCell}
 						ListHeaderComponent={header}
 						ListFooterComponent={footer}

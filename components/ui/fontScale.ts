@@ -12,7 +12,11 @@ const CHARACTER_WIDTH_RATIO = 0.58;
  * A formatted amount has only non-breaking spaces, so it is one word together with its currency.
  */
 export function getMaxNumberFontScale(children: ReactNode, fontSize: number): number {
-	const words = [children].flat().filter(isString).join('').split(/[ \n]/);
+	const words = [children]
+		.flat()
+		.filter(isString)
+		.join('')
+		.split(/[ \n/-]/);
 	const numberLengths = words.filter((word) => /\d/.test(word)).map((word) => word.length);
 	const numberWidth = Math.max(0, ...numberLengths) * CHARACTER_WIDTH_RATIO * fontSize;
 	return Math.max(1, MIN_COLUMN_WIDTH / numberWidth);

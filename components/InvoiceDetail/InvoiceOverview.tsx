@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import type { InvoiceBalance } from '@/domain/invoices/balance';
 
-interface InvoiceCardProps {
+interface InvoiceOverviewProps {
 	balance: InvoiceBalance;
 	/** False when a `PaidCard` shows the amounts. */
 	hasAmounts: boolean;
@@ -30,7 +30,7 @@ function renderIdentifier(label: string, value: string): ReactNode {
 	);
 }
 
-export function InvoiceCard({ balance, hasAmounts }: InvoiceCardProps): ReactNode {
+export function InvoiceOverview({ balance, hasAmounts }: InvoiceOverviewProps): ReactNode {
 	const { number, reference, notes } = balance.invoice;
 	const isNumberLong = number.length > MAX_HEADER_NUMBER_LENGTH;
 	return (
