@@ -12,14 +12,14 @@ export interface ImportSetup extends Partial<ImportOptions> {
 	records?: RecordCollections;
 	context?: Partial<CommandContext>;
 	/** Ticks or unticks every item of a kind. */
-	ticks?: Partial<Record<ChangeItem['kind'], boolean>>;
+	choicesByKind?: Partial<Record<ChangeItem['kind'], boolean>>;
 }
 
 async function ignoreProgress() {}
 
 /** Reads and plans a file as the preview does, by default for empty records with EUR, on Pro. */
 export async function planCsv(lines: string | string[], setup: ImportSetup = {}) {
-	const { records = buildRecords(), context: overrides, ticks = {}, ...answers } = setup;
+	const { records = buildRecords(), context: overrides, choicesByKind = {}, ...answers } = setup;
 	const context = buildContext(overrides);
 	const table = await readTextTable([lines].flat().join('\n'));
 	const options = { ...getInitialOptions(table, records.settings), ...answers };
@@ -30,10 +30,10 @@ export async function planCsv(lines: string | string[], setup: ImportSetup = {})
 		context,
 		ignoreProgress,
 	);
-	const chosenItems = plan.changeItems.filter(({ kind }) => kind in ticks);
+	const chosenItems = plan.changeItems.filter(({ kind }) => kind in choicesByKind);
 	const input: ImportInput = {
 		plan,
-		choices: new Map(chosenItems.map(({ key, kind }) => [key, !!ticks[kind]])),
+		choices: new Map(chosenItems.map(({ key, kind }) => [key, !!choicesByKind[kind]])),
 		answers: getAnswers(options, contents.questions),
 		onProgress: ignoreProgress,
 	};

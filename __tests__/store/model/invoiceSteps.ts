@@ -22,8 +22,8 @@ export const INVOICE_STEPS: Record<keyof InvoiceActions, RunStep> = {
 			'Promised date': values.date,
 		};
 		const text = buildCsv({ ...cells, Number: 'R-1' }, { ...cells, Number: `N-${values.index}` });
-		const ticks = values.isAlternative ? { changed: true, missing: true } : {};
-		const { input } = await planCsv(text, { records, context: { today }, ticks });
+		const choicesByKind = values.isAlternative ? { changed: true, missing: true } : {};
+		const { input } = await planCsv(text, { records, context: { today }, choicesByKind });
 		return actions.importInvoices(input);
 	},
 	saveClient: ({ actions, index }) =>

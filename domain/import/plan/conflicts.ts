@@ -21,7 +21,7 @@ function isEarlierImportReverted({ events }: InvoiceRecords, changes: InvoiceCha
 }
 
 /** Returns why `changes` start unticked, in the user's words, if they do. */
-export function findObjection(
+export function findDeselectionReason(
 	stored: InvoiceRecords,
 	values: FileValues,
 	changes: InvoiceChanges,

@@ -69,7 +69,10 @@ function getFigures(fileInvoice: FileInvoice, invoice: Invoice | undefined): Fig
 	if (fileInvoice.isVoid) return { amountMinor, paidMinor, creditedMinor };
 	if (!fileInvoice.isAmountStated)
 		return deriveFigures(invoice, getFileOutstandingMinor(rowFigures));
-	return fileInvoice.isBalanceStated ? rowFigures : { ...rowFigures, paidMinor, creditedMinor };
+	if (fileInvoice.isBalanceStated) return rowFigures;
+
+	// A file without a column for payments can still have one for credits.
+	return { ...rowFigures, paidMinor, creditedMinor: rowFigures.creditedMinor || creditedMinor };
 }
 
 /** Returns what the row says. A value that it does not state stays as the last file had it. */

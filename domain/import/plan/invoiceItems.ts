@@ -4,7 +4,7 @@ import { getMergedOutstandingMinor, NO_BALANCE_CHANGES } from '@/domain/import/p
 import {
 	findAmountWarning,
 	findBalanceDifference,
-	findObjection,
+	findDeselectionReason,
 	findOverwriteWarning,
 } from '@/domain/import/plan/conflicts';
 import {
@@ -112,12 +112,12 @@ export function buildStoredItem(
 		return { kind: 'unchanged', key, warnings: rowWarnings, knownDifference: difference, invoice };
 	}
 
-	const objection = changes && findObjection(stored, values, changes);
+	const deselectionReason = changes && findDeselectionReason(stored, values, changes);
 	const hasNewFigures = !hasSameFigures(values, invoice.importedValues);
 	const knownDifference = hasNewFigures ? undefined : difference;
 	const warnings = compact([
 		...rowWarnings,
-		objection ?? (changes && findOverwriteWarning(stored, changes)),
+		deselectionReason ?? (changes && findOverwriteWarning(stored, changes)),
 		findAmountWarning(stored, values, changes, formatter),
 		hasNewFigures && difference,
 	]);
@@ -128,7 +128,7 @@ export function buildStoredItem(
 		key,
 		warnings,
 		knownDifference,
-		isSuggested: !objection,
+		isSuggested: !deselectionReason,
 		...getQueueEffect(stored, changes),
 		stored,
 		values,

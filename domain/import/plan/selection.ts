@@ -44,14 +44,14 @@ function rankActivatingItems(
 	capacity: number,
 ): ChangeItem[] {
 	const itemsByKey = new Map(items.map((item) => [item.key, item]));
-	const tickedItems = [...choices].flatMap(([key, isTicked]) =>
-		isTicked ? (itemsByKey.get(key) ?? []) : [],
+	const chosenItems = [...choices].flatMap(([key, isSelected]) =>
+		isSelected ? (itemsByKey.get(key) ?? []) : [],
 	);
 	const suggestedItems = items
 		.filter(({ isSuggested }) => isSuggested)
 		.sort((first, second) => compareDates(first.dueDate, second.dueDate))
 		.slice(0, capacity);
-	return [...tickedItems.reverse(), ...suggestedItems.filter(({ key }) => !choices.has(key))];
+	return [...chosenItems.reverse(), ...suggestedItems.filter(({ key }) => !choices.has(key))];
 }
 
 /** Returns the items to import: the suggested ones as the user changed them, within the Free limit. */

@@ -33,7 +33,7 @@ describe('mergeBalance', () => {
 			const scenario = await importAndLogPayment();
 			await scenario.importFile([{ Paid: '650' }]);
 
-			await scenario.importFile([{ Paid: '0' }], { ticks: { changed: true } });
+			await scenario.importFile([{ Paid: '0' }], { choicesByKind: { changed: true } });
 
 			expect(scenario.getPaymentAmounts()).toEqual([40_000]);
 		});
@@ -92,7 +92,7 @@ describe('mergeBalance', () => {
 		it('should take back the latest payments first', async () => {
 			const scenario = await importFiles([{ Paid: '400' }], [{ Paid: '1000' }]);
 
-			await scenario.importFile([{ Paid: '300' }], { ticks: { changed: true } });
+			await scenario.importFile([{ Paid: '300' }], { choicesByKind: { changed: true } });
 
 			expect(scenario.getPaymentAmounts()).toEqual([30_000]);
 		});
@@ -100,7 +100,7 @@ describe('mergeBalance', () => {
 		it('should add a history entry for what it takes back', async () => {
 			const scenario = await importFiles([{ Paid: '400' }]);
 
-			await scenario.importFile([{ Paid: '0' }], { ticks: { changed: true } });
+			await scenario.importFile([{ Paid: '0' }], { choicesByKind: { changed: true } });
 
 			expect(scenario.getEventKinds()).toEqual(['payment_reversed']);
 		});
@@ -139,6 +139,12 @@ describe('mergeBalance', () => {
 				receivedMinor: 10_000,
 				writtenOffMinor: 30_000,
 			});
+		});
+
+		it('should apply it from a file without a column for payments', async () => {
+			const scenario = await importFiles([{ Credited: '' }], [{ Credited: '100' }]);
+
+			expect(scenario.getBalance().outstandingMinor).toBe(90_000);
 		});
 
 		it('should not turn it into a payment under a layout without a paid column', async () => {
@@ -193,7 +199,7 @@ describe('mergeBalance', () => {
 		])('should replace it with a ticked payment of %s', async (paid, status, writeOffs) => {
 			const scenario = await importAndWriteOff();
 
-			await scenario.importFile([{ Paid: paid }], { ticks: { changed: true } });
+			await scenario.importFile([{ Paid: paid }], { choicesByKind: { changed: true } });
 
 			expect(scenario.getInvoiceRecords()).toMatchObject({ invoice: { status }, writeOffs });
 		});

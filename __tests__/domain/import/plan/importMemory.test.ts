@@ -46,7 +46,7 @@ describe('import memory', () => {
 
 	it('should offer an invoice that was left out unticked', async () => {
 		const scenario = createImportScenario();
-		await scenario.importFile([{}], { ticks: { new: false } });
+		await scenario.importFile([{}], { choicesByKind: { new: false } });
 
 		expect((await scenario.planFile([{}])).changeItems).toMatchObject([
 			{ kind: 'new', isSuggested: false },

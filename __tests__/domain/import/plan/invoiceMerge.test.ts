@@ -135,7 +135,7 @@ describe('mergeInvoice', () => {
 		it('should be taken back when the user ticks it', async () => {
 			const scenario = await importFiles([{}], [{ Status: 'Void' }]);
 
-			await scenario.importFile([{ Status: 'Sent' }], { ticks: { changed: true } });
+			await scenario.importFile([{ Status: 'Sent' }], { choicesByKind: { changed: true } });
 
 			expect(scenario.getInvoice().status).toBe('active');
 		});
@@ -144,7 +144,7 @@ describe('mergeInvoice', () => {
 	describe('an unticked change', () => {
 		async function declineAmountChange() {
 			const scenario = await importFiles([{}]);
-			await scenario.importFile([{ Amount: '950' }], { ticks: { changed: false } });
+			await scenario.importFile([{ Amount: '950' }], { choicesByKind: { changed: false } });
 			return scenario;
 		}
 

@@ -23,14 +23,16 @@ describe('invoices that are not in the file', () => {
 	it('should be paid when ticked', async () => {
 		const scenario = await importFiles([{}, {}]);
 
-		await scenario.importFile([{ Number: 'INV-2' }], { ticks: { missing: true } });
+		await scenario.importFile([{ Number: 'INV-2' }], { choicesByKind: { missing: true } });
 
 		expect(scenario.getInvoice().status).toBe('paid');
 	});
 
 	it('should be offered for reopening when a file lists them again', async () => {
 		const scenario = await importFiles([{ Balance: '1000' }, { Balance: '1000' }]);
-		await scenario.importFile([{ Number: 'INV-2', Balance: '1000' }], { ticks: { missing: true } });
+		await scenario.importFile([{ Number: 'INV-2', Balance: '1000' }], {
+			choicesByKind: { missing: true },
+		});
 
 		const { changeItems } = await scenario.planFile([{ Balance: '1000' }, { Balance: '1000' }]);
 
@@ -145,7 +147,7 @@ describe('invoices that are not in the file', () => {
 		it('should be paid when ticked', async () => {
 			const scenario = createLegacyScenario();
 
-			await scenario.importFile([{ Number: 'INV-3' }], { ticks: { missing: true } });
+			await scenario.importFile([{ Number: 'INV-3' }], { choicesByKind: { missing: true } });
 
 			expect(scenario.getInvoice().status).toBe('paid');
 		});

@@ -10,7 +10,7 @@ type ImportScenario = Awaited<ReturnType<typeof importFiles>>;
 type Cells = Record<string, string>;
 
 const invoiceId = 'invoice-1';
-const TICK_ALL = { ticks: { changed: true } };
+const SELECT_CHANGES = { choicesByKind: { changed: true } };
 
 const EDITS: ((scenario: ImportScenario) => unknown)[] = [
 	() => undefined,
@@ -45,7 +45,7 @@ const stepsArbitrary = fc.array(
 	fc.record({
 		applyEdit: fc.constantFrom(...EDITS),
 		cells: fc.option(cellsArbitrary),
-		isTicked: fc.boolean(),
+		isSelected: fc.boolean(),
 	}),
 	{ maxLength: 6 },
 );
@@ -54,9 +54,9 @@ const stepsArbitrary = fc.array(
 async function checkNextImport(check: (scenario: ImportScenario, cells: Cells) => Promise<void>) {
 	const property = fc.asyncProperty(stepsArbitrary, cellsArbitrary, async (steps, nextCells) => {
 		const scenario = await importFiles([{}]);
-		for (const { applyEdit, cells, isTicked } of steps) {
+		for (const { applyEdit, cells, isSelected } of steps) {
 			if (scenario.getInvoice().status === 'active') applyEdit(scenario);
-			if (cells) await scenario.importFile([cells], { ticks: { changed: isTicked } });
+			if (cells) await scenario.importFile([cells], { choicesByKind: { changed: isSelected } });
 		}
 		await check(scenario, nextCells);
 	});
@@ -68,7 +68,7 @@ describe('an import after random edits and imports', () => {
 		checkNextImport(async (scenario, cells) => {
 			const { records, changeItems } = await scenario.planFile([cells]);
 
-			await scenario.importFile([cells], TICK_ALL);
+			await scenario.importFile([cells], SELECT_CHANGES);
 
 			expect(getImportTotals(records, changeItems)).toMatchObject([
 				{ outstandingMinor: scenario.getQueue().totals[0]?.outstandingMinor ?? 0 },
@@ -77,7 +77,7 @@ describe('an import after random edits and imports', () => {
 
 	it('should leave records that a restore accepts', () =>
 		checkNextImport(async (scenario, cells) => {
-			const { after } = await scenario.importFile([cells], TICK_ALL);
+			const { after } = await scenario.importFile([cells], SELECT_CHANGES);
 			const onProblem = jest.fn();
 
 			await enforceIntegrity(recordCollectionsSchema.parse(after), onProblem, () =>
@@ -89,7 +89,7 @@ describe('an import after random edits and imports', () => {
 
 	it('should keep every payment that was logged by hand', () =>
 		checkNextImport(async (scenario, cells) => {
-			const { before, after } = await scenario.importFile([cells], TICK_ALL);
+			const { before, after } = await scenario.importFile([cells], SELECT_CHANGES);
 
 			expect(after.payments).toEqual(
 				expect.arrayContaining(before.payments.filter(({ isImported }) => !isImported)),

@@ -48,11 +48,11 @@ describe('selectItems on Free', () => {
 		[false, []],
 	])(
 		'should count a stored invoice by whether its full payment is ticked: %s',
-		async (isTicked, expectedKeys) => {
+		async (isSelected, expectedKeys) => {
 			const records = buildRecords({ invoices: buildInvoices({}, {}, {}) });
 			const text = buildCsv({ Status: 'Paid' }, {}, {}, {});
 
-			expect(await selectOnFree(text, [['invoice-1', isTicked]], { records })).toEqual(
+			expect(await selectOnFree(text, [['invoice-1', isSelected]], { records })).toEqual(
 				expectedKeys,
 			);
 		},
