@@ -1,6 +1,6 @@
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 
 import { NextMessageScreen } from '@/components/Message/NextMessageScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,14 +21,13 @@ interface FollowUpDoneScreenProps {
 /** Offers the next message that is due today, and closes itself when there is none. */
 export function FollowUpDoneScreen({ invoice, isInSeries }: FollowUpDoneScreenProps): ReactNode {
 	const progress = findDailyProgress(useRecords(), useQueue(), useQueryContext().today);
-	const hasNextMessage = progress !== undefined;
-	useFocusEffect(
-		useCallback(() => {
-			if (hasNextMessage) return;
-			if (isInSeries) returnToQueue();
-			else closeScreen();
-		}, [hasNextMessage, isInSeries]),
-	);
+	// Not `useFocusEffect`, which renders its caller again after it mounts.
+	const shouldClose = useIsFocused() && !progress;
+	useEffect(() => {
+		if (!shouldClose) return;
+		if (isInSeries) returnToQueue();
+		else closeScreen();
+	}, [shouldClose, isInSeries]);
 
 	if (progress)
 		return <NextMessageScreen progress={progress} isAfterPayment={invoice.status === 'paid'} />;

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { PaymentSheet } from '@/components/InvoiceSheets/PaymentSheet';
 import { PromiseSheet } from '@/components/InvoiceSheets/PromiseSheet';
 import { CallSheet } from '@/components/Message/CallSheet';
+import { DiscardGuard } from '@/components/Message/DiscardGuard';
 import { FollowUpDoneScreen } from '@/components/Message/FollowUpDoneScreen';
 import { LanguageSheet } from '@/components/Message/LanguageSheet';
 import { MessageActions } from '@/components/Message/MessageActions';
@@ -23,7 +24,7 @@ import { getContacts } from '@/domain/history/events';
 import { getClient, getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import type { RecordChange } from '@/domain/records/undo';
 import { useRecords } from '@/hooks/useAppState';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 import type { Channel, MessageLanguage } from '@/types/records';
@@ -52,7 +53,8 @@ export function MessagePreview({
 	// Undo removes the event or the payment, which brings the editor back with its text.
 	const [followUpEventId, setFollowUpEventId] = useState<string>();
 	const isDone = invoice.status !== 'active' || events.some(({ id }) => id === followUpEventId);
-	const { confirmDiscard } = useDiscardGuard(draft.isEdited && !isDone);
+	const hasEdits = draft.isEdited && !isDone;
+	const confirmDiscard = useConfirmDiscard(hasEdits);
 
 	function openSheet(name: MessageSheetName): void {
 		Keyboard.dismiss();
@@ -75,7 +77,7 @@ export function MessagePreview({
 	}
 
 	async function handleLogCall(input: CallInput): Promise<void> {
-		const change = await logCall(input);
+		const change = await logCall({ ...input, includedInvoiceIds: draft.input.includedInvoiceIds });
 		if (input.outcome !== 'no_answer') finishFollowUp(change);
 		setSheetName(input.outcome === 'promised' ? 'promise' : undefined);
 		showSavedToast('Call logged', change);
@@ -128,6 +130,7 @@ export function MessagePreview({
 					onLogCall={() => openSheet('call')}
 				/>
 			}>
+			<DiscardGuard hasEdits={hasEdits} />
 			{/* A save publishes its records one render before `isDone` is set. */}
 			<FrozenContent isFrozen={isBusy}>
 				<ScrollContent>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import { FrozenContent } from '@/components/ui/FrozenContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -43,6 +44,9 @@ export function FormScreen<Values extends FieldValues, Input>({
 	}
 
 	const { isBusy, submitForm } = useFormSubmit(form, handleSave, findConfirmation);
+	// `useForm` renders twice before the first frame, and the first result is not needed.
+	if (!form.formState.isReady) return null;
+
 	return (
 		<Screen
 			header={<ScreenHeader title={title} />}
@@ -53,7 +57,9 @@ export function FormScreen<Values extends FieldValues, Input>({
 					<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />
 				</>
 			}>
-			<ScrollContent>{children}</ScrollContent>
+			<FrozenContent isFrozen={isBusy}>
+				<ScrollContent>{children}</ScrollContent>
+			</FrozenContent>
 		</Screen>
 	);
 }

@@ -34,9 +34,13 @@ export function FormSheet<Values extends FieldValues, Input>({
 		(input) => onSave(input).then(onClose),
 		findConfirmation,
 	);
+	// `useForm` renders twice before the first frame, and the first result is not needed.
+	if (!form.formState.isReady) return null;
+
 	return (
 		<Sheet
 			{...sheetProps}
+			isSaving={isBusy}
 			canSwipeToClose={!isDirty}
 			onClose={() => confirmDiscard(onClose)}
 			footer={<Button label={saveLabel} isBusy={isBusy} onPress={submitForm} />}

@@ -26,9 +26,6 @@ interface ScreenProps {
 	sheet?: ReactNode;
 }
 
-/** A closing sheet uncovers whatever is at the position of its Save button. */
-const COVERED_KEY = 'covered';
-
 export function Screen({
 	header,
 	children,
@@ -55,7 +52,7 @@ export function Screen({
 					<FrozenContent isFrozen={isCovered}>{header}</FrozenContent>
 				</View>
 				<TouchGuard
-					contentKey={isCovered ? COVERED_KEY : undefined}
+					isCovered={isCovered}
 					isBlockingOnMount={false}
 					className='w-full max-w-wide flex-1 self-center'>
 					<FooterContext value={footer ? footerHeight : 0}>
@@ -79,7 +76,8 @@ export function Screen({
 							className='border-t border-border bg-background'
 							style={{ paddingBottom: insets.bottom }}>
 							<TouchGuard
-								contentKey={isCovered ? COVERED_KEY : footerKey}
+								contentKey={footerKey}
+								isCovered={isCovered}
 								isBlockingOnMount={isFooterGuardedOnMount}
 								className='w-full max-w-column gap-2 self-center px-4 py-3'
 								onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Backdrop } from '@/components/ui/Backdrop';
+import { FrozenContent } from '@/components/ui/FrozenContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetBackground } from '@/components/ui/SheetBackground';
 import { SheetFooter } from '@/components/ui/SheetFooter';
@@ -31,6 +32,8 @@ interface SheetProps {
 	footer?: ReactNode;
 	/** Set it to false when `onClose` can decline to close: a swipe cannot be cancelled. */
 	canSwipeToClose?: boolean;
+	/** While it is true, only `footer` is updated. */
+	isSaving?: boolean;
 	onClose: () => void;
 }
 
@@ -44,6 +47,7 @@ export function Sheet({
 	children,
 	footer,
 	canSwipeToClose = true,
+	isSaving = false,
 	onClose,
 }: SheetProps): ReactNode {
 	const insets = useSafeAreaInsets();
@@ -79,41 +83,43 @@ export function Sheet({
 			<TouchGuard className='flex-1'>
 				<Backdrop onPress={onClose} />
 				<SheetContext value={{ footer, setFooterHeight, revealField }}>
-					<BottomSheet
-						accessible={false}
-						accessibilityRole='none'
-						accessibilityLabel={null}
-						animationConfigs={ANIMATION_CONFIG}
-						topInset={insets.top + 8}
-						enablePanDownToClose={canSwipeToClose}
-						keyboardBlurBehavior='restore'
-						onClose={onClose}
-						handleComponent={SheetHandle}
-						backgroundComponent={SheetBackground}
-						footerComponent={SheetFooter}
-						style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
-						<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
-							<View
-								ref={contentRef}
-								className='gap-3 px-4'
-								style={{ paddingBottom: footerHeight + 8 }}>
-								<View className='-mr-2 flex-row items-center'>
-									<View className='flex-1'>
-										<AppText role='heading' variant='heading'>
-											{title}
-										</AppText>
-										{!!subtitle && (
-											<AppText variant='footnote' color='textMuted'>
-												{subtitle}
+					<FrozenContent isFrozen={isSaving}>
+						<BottomSheet
+							accessible={false}
+							accessibilityRole='none'
+							accessibilityLabel={null}
+							animationConfigs={ANIMATION_CONFIG}
+							topInset={insets.top + 8}
+							enablePanDownToClose={canSwipeToClose}
+							keyboardBlurBehavior='restore'
+							onClose={onClose}
+							handleComponent={SheetHandle}
+							backgroundComponent={SheetBackground}
+							footerComponent={SheetFooter}
+							style={{ marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }}>
+							<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled'>
+								<View
+									ref={contentRef}
+									className='gap-3 px-4'
+									style={{ paddingBottom: footerHeight + 8 }}>
+									<View className='-mr-2 flex-row items-center'>
+										<View className='flex-1'>
+											<AppText role='heading' variant='heading'>
+												{title}
 											</AppText>
-										)}
+											{!!subtitle && (
+												<AppText variant='footnote' color='textMuted'>
+													{subtitle}
+												</AppText>
+											)}
+										</View>
+										<IconButton icon='close' label='Close' onPress={onClose} />
 									</View>
-									<IconButton icon='close' label='Close' onPress={onClose} />
+									<ScrollContext value={scrollToView}>{children}</ScrollContext>
 								</View>
-								<ScrollContext value={scrollToView}>{children}</ScrollContext>
-							</View>
-						</BottomSheetScrollView>
-					</BottomSheet>
+							</BottomSheetScrollView>
+						</BottomSheet>
+					</FrozenContent>
 				</SheetContext>
 			</TouchGuard>
 		</Animated.View>

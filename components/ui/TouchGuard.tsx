@@ -7,6 +7,8 @@ export const TOUCH_GUARD_DURATION_MS = 350;
 interface TouchGuardProps extends ViewProps {
 	/** Identifies the content. When it changes, touches are blocked again. */
 	contentKey?: string;
+	/** True below a sheet. Closing it uncovers whatever is at the position of its Save button. */
+	isCovered?: boolean;
 	isBlockingOnMount?: boolean;
 }
 
@@ -16,6 +18,7 @@ interface TouchGuardProps extends ViewProps {
  */
 export function TouchGuard({
 	contentKey = '',
+	isCovered = false,
 	isBlockingOnMount = true,
 	style,
 	...viewProps
@@ -23,11 +26,12 @@ export function TouchGuard({
 	const [enabledKey, setEnabledKey] = useState(isBlockingOnMount ? undefined : contentKey);
 
 	useEffect(() => {
-		const timer = setTimeout(() => setEnabledKey(contentKey), TOUCH_GUARD_DURATION_MS);
+		const nextKey = isCovered ? undefined : contentKey;
+		const timer = setTimeout(() => setEnabledKey(nextKey), TOUCH_GUARD_DURATION_MS);
 		return () => clearTimeout(timer);
-	}, [contentKey]);
+	}, [contentKey, isCovered]);
 
-	const isBlocking = enabledKey !== contentKey;
+	const isBlocking = !isCovered && enabledKey !== contentKey;
 	return (
 		<View
 			{...viewProps}

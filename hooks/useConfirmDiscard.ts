@@ -1,0 +1,20 @@
+import { useShowDialog } from '@/context/DialogContext';
+
+/** Calls `onDiscard` at once when there are no edits, and otherwise after the user agrees. */
+export type ConfirmDiscard = (onDiscard: () => void) => void;
+
+export function useConfirmDiscard(hasEdits: boolean): ConfirmDiscard {
+	const showDialog = useShowDialog();
+	return (onDiscard) => {
+		if (!hasEdits) {
+			onDiscard();
+			return;
+		}
+		showDialog({
+			title: 'Discard changes?',
+			message: "What you entered hasn't been saved.",
+			choices: [{ label: 'Discard', variant: 'danger', onPress: onDiscard }],
+			cancelLabel: 'Keep editing',
+		});
+	};
+}
