@@ -51,6 +51,16 @@ describe('one message per client', () => {
 		expect(getQueueRows()).toEqual(['Upcoming', 'INV-1', 'INV-2', 'INV-3']);
 	});
 
+	it('should count a call for every included invoice', async () => {
+		await openFirstMessage({ invoices });
+		await pressRadio('Call');
+
+		await pressButton('Log a call');
+		await pressButton(/^We spoke/);
+
+		expect(getQueueRows()).toEqual(['Upcoming', 'INV-1', 'INV-2', 'INV-3']);
+	});
+
 	it('should list no other invoice with Include off', async () => {
 		await openFirstMessage({ invoices });
 
