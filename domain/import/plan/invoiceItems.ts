@@ -102,8 +102,13 @@ export function buildStoredItem(
 	if (fileInvoice.isArchived && invoice.status === 'active')
 		rowWarnings.push('The file lists it as archived, but it stays active here');
 
-	const stored = joinInvoiceRecords(records, invoice);
 	const isRowUnchanged = hasSameValues(values, invoice.importedValues);
+	// Most rows of a full export are paid on both sides, and joining their records is slow.
+	if (isRowUnchanged && invoice.status === 'paid' && getFileOutstandingMinor(values) === 0) {
+		return { kind: 'unchanged', key, warnings: [], invoice };
+	}
+
+	const stored = joinInvoiceRecords(records, invoice);
 	const changes = isRowUnchanged ? undefined : mergeInvoice(stored, values, fileInvoice);
 	const difference = fileInvoice.isBalanceStated
 		? findBalanceDifference(stored, values, changes, formatter)
