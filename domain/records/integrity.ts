@@ -1,6 +1,6 @@
 import { updateInvoicesInBatches } from '@/domain/records/batchUpdates';
 import { enforceInvoiceIntegrity } from '@/domain/records/invoiceIntegrity';
-import { findClient, findInvoice } from '@/domain/records/recordIndex';
+import { findClient } from '@/domain/records/recordIndex';
 import { type ProblemHandler, RECORD_NOUNS } from '@/domain/records/recordProblems';
 import { replaceInvoiceRecords } from '@/domain/records/recordUpdates';
 import {
@@ -90,12 +90,12 @@ const renumberDuplicateInvoices: IntegrityRule = (records, onProblem) => {
 };
 
 const removeOrphans: IntegrityRule = (records, onProblem) => {
+	const invoiceIds = new Set(records.invoices.map(({ id }) => id));
 	const missingInvoiceIds = new Set<string>();
 	for (const name of CHILD_COLLECTION_NAMES) {
 		const description = `one of the ${RECORD_NOUNS[name]}s belongs to no invoice`;
-		for (const { invoiceId } of records[name]) {
-			if (findInvoice(records, invoiceId)) continue;
-
+		const orphans = records[name].filter(({ invoiceId }) => !invoiceIds.has(invoiceId));
+		for (const { invoiceId } of orphans) {
 			onProblem({ recordType: name, repair: 'dropped', description });
 			missingInvoiceIds.add(invoiceId);
 		}

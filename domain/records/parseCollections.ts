@@ -54,7 +54,13 @@ async function parseCollection(
 
 	// Anything but an array counts as one invalid record.
 	const items: unknown[] = Array.isArray(records) ? records : [undefined];
-	return (await mapBatches(items, parseBatch, options.onProgress)).flat();
+	const [firstBatch = [], ...otherBatches] = await mapBatches(
+		items,
+		parseBatch,
+		options.onProgress,
+	);
+	// `flat` takes many times as long.
+	return firstBatch.concat(...otherBatches);
 }
 
 /**
