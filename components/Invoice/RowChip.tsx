@@ -26,7 +26,8 @@ export function RowChip({
 			accessibilityHint={`For invoice ${invoiceNumber}`}
 			onPress={onPress}
 			className={clsx(
-				'-mb-[7px] max-w-full active:opacity-60',
+				// Yoga ignores the margins of a child that is centered in a wrapping row.
+				'-mb-[7px] max-w-full self-end active:opacity-60',
 				isProminent ? '-mt-[3px] pb-[11px] pt-[7px]' : '-mt-[11px] pb-[7px] pt-[11px]',
 			)}>
 			<Badge {...badgeProps} />
