@@ -3,7 +3,12 @@ import { compact } from 'es-toolkit/array';
 import { getRatios, isSum, isSumInSomeRow } from '@/domain/import/columns/arithmetic';
 import { canNameField, hasConcept, isUnknownHeader } from '@/domain/import/columns/headers';
 import type { Layout } from '@/domain/import/columns/layout';
-import { findAddendSets, findFigures, MAX_GROSS_RATIO } from '@/domain/import/columns/moneyColumns';
+import {
+	findAddendSets,
+	findFigures,
+	isAmountDueColumn,
+	MAX_GROSS_RATIO,
+} from '@/domain/import/columns/moneyColumns';
 import { type ColumnProfile, isFilled, isNumeric } from '@/domain/import/columns/profiles';
 import type { Interpretation } from '@/domain/import/rows/interpretations';
 
@@ -32,12 +37,13 @@ export function findAmountInterpretations(layout: Layout): Interpretation[] {
 	const { amount, paid, balance, unusedColumns } = layout;
 	if (!amount) return [];
 
-	// Two unnamed columns that were equal in an earlier file can have been remembered in reverse.
+	// An amount without a clear name can be a part of a larger figure, even of a mapped one.
 	const parts = compact([paid, balance]);
 	const figures = unusedColumns.filter(isNumeric);
 	const largerColumns = [...parts, ...figures].filter(
 		(column) =>
-			[column, amount].every(isUnknownHeader) &&
+			isUnknownHeader(column) &&
+			(isUnknownHeader(amount) || isAmountDueColumn(amount)) &&
 			!isSum(amount, [column]) &&
 			column.amounts.every((value, index) => value >= (amount.amounts[index] ?? 0)),
 	);

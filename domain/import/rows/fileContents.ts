@@ -34,7 +34,7 @@ export interface ImportQuestions extends FormatQuestions {
 	draftCount: number;
 }
 
-export interface ImportWarning {
+interface ImportWarning {
 	invoice: FileInvoice;
 	message: string;
 }

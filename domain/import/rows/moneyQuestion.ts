@@ -1,10 +1,6 @@
 import { maxBy, partition, union, uniqBy } from 'es-toolkit/array';
 
-import {
-	applyInterpretation,
-	describeInterpretation,
-	getInterpretationKey,
-} from '@/domain/import/rows/interpretations';
+import { describeInterpretation, getInterpretationKey } from '@/domain/import/rows/interpretations';
 import {
 	type FileInvoice,
 	type InvoiceEntry,
@@ -92,10 +88,7 @@ function findQuestion(
 		const additions = readOutcomes(subject, [sample], match.context).filter(
 			(outcome) => outcome.values[0] !== amountMinor,
 		);
-		return {
-			...applyInterpretation(context.options, match),
-			...rejectOutcomes([...alternatives, ...additions], context),
-		};
+		return { ...match.answers, ...rejectOutcomes([...alternatives, ...additions], context) };
 	}
 
 	function buildChoice(amountMinor: number): MoneyChoice {

@@ -1,6 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { getLayout } from '@/domain/import/columns/layout';
+import { isSum } from '@/domain/import/columns/arithmetic';
+import { isUnknownHeader } from '@/domain/import/columns/headers';
+import { getLayout, type Layout } from '@/domain/import/columns/layout';
 import { findAmountInterpretations } from '@/domain/import/rows/amountInterpretations';
 import { findBalanceInterpretations } from '@/domain/import/rows/balanceInterpretations';
 import {
@@ -16,12 +18,13 @@ import {
 import type { ReadContext } from '@/domain/import/rows/readContext';
 import { remapGroup } from '@/domain/import/rows/rowGroups';
 import { createRowMapper } from '@/domain/import/rows/rowMapping';
-import { MAX_ANSWER_COUNT } from '@/types/records/importAnswers';
+import { type ImportAnswers, MAX_ANSWER_COUNT } from '@/types/records/importAnswers';
 
 export type Subject = 'amount' | 'outstanding';
 
 /** An interpretation, applied to the samples. */
 export interface Outcome extends Interpretation {
+	answers: Partial<ImportAnswers>;
 	context: ReadContext;
 	/** One per sample. A sample that contradicts the interpretation keeps its own value. */
 	values: number[];
@@ -32,26 +35,37 @@ export function getSubjectMinor(invoice: FileInvoice, subject: Subject): number 
 	return subject === 'amount' ? invoice.fields.amountMinor : invoice.outstandingMinor;
 }
 
+function applyAnswers(context: ReadContext, answers: Partial<ImportAnswers>): ReadContext {
+	const options = { ...context.options, ...answers };
+	return { ...context, options, layout: getLayout(context.table.profiles, options) };
+}
+
+/** In a file in which everything is paid, any copy of the amount passes for the paid amount. */
+function isPaidColumnUnproven({ amount, paid }: Layout): boolean {
+	return Boolean(amount && paid && isUnknownHeader(paid) && isSum(amount, [paid]));
+}
+
 /** Reads `samples` in each way that no earlier answer has ruled out. */
 export function readOutcomes(
 	subject: Subject,
 	samples: readonly InvoiceEntry[],
 	current: ReadContext,
 ): Outcome[] {
-	const hasPaidInvoice = samples.some(({ invoice }) => invoice.outstandingMinor === 0);
+	const shouldUnmapPaid = subject === 'outstanding' && isPaidColumnUnproven(current.layout);
+	const columns = { ...current.options.columns, paid: undefined };
+	const base = shouldUnmapPaid ? applyAnswers(current, { columns }) : current;
+	const hasPaidInvoice =
+		!shouldUnmapPaid && samples.some(({ invoice }) => invoice.outstandingMinor === 0);
 	const interpretations =
 		subject === 'amount'
-			? findAmountInterpretations(current.layout)
-			: findBalanceInterpretations(current, hasPaidInvoice);
+			? findAmountInterpretations(base.layout)
+			: findBalanceInterpretations(base, hasPaidInvoice);
 	return interpretations
 		.slice(0, MAX_ANSWER_COUNT / 2)
-		.filter((candidate) => !current.options.rejectedKeys.includes(getInterpretationKey(candidate)))
+		.filter((candidate) => !base.options.rejectedKeys.includes(getInterpretationKey(candidate)))
 		.map((interpretation) => {
-			const options = {
-				...current.options,
-				...applyInterpretation(current.options, interpretation),
-			};
-			const context = { ...current, options, layout: getLayout(current.table.profiles, options) };
+			const answers = applyInterpretation(base.options, interpretation);
+			const context = applyAnswers(base, answers);
 			const mapRow = createRowMapper(context);
 			let contradictionCount = 0;
 			const values = samples.map((sample) => {
@@ -60,7 +74,7 @@ export function readOutcomes(
 				if (!isConsistent) contradictionCount += 1;
 				return getSubjectMinor(isConsistent ? invoice : sample.invoice, subject);
 			});
-			return { ...interpretation, context, values, contradictionCount };
+			return { ...interpretation, answers, context, values, contradictionCount };
 		});
 }
 

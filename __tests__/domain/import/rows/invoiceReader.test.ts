@@ -63,6 +63,12 @@ describe('a file invoice', () => {
 		]);
 	});
 
+	it('should not come from postings to several accounts', async () => {
+		const text = buildCsv({ Account: 'Accounts Receivable' }, { Account: 'Sales' });
+
+		await expect(readCsv(text)).rejects.toThrow('This is a ledger');
+	});
+
 	it('should not come from a list whose payments are separate rows', async () => {
 		await expect(readCsv(buildCsv({ Type: 'Invoice' }, { Type: 'Payment' }))).rejects.toThrow(
 			'This is a ledger',

@@ -104,6 +104,30 @@ describe('the money question', () => {
 		expect((await answerQuestion(lines, '$1,400.00')).isComplete).toBe(true);
 	});
 
+	it('should be asked again when two columns that were equal differ in a later file', async () => {
+		const { questions } = await readCsv(buildLines('Veroton,Maksettu', '1800,1800', '2400,2400'));
+		const answers = questions.money?.choices.find(({ label }) => label === 'Nothing')?.answers;
+
+		const later = await readCsv(buildLines('Veroton,Maksettu', '1800,1800', '2400,1000'), answers);
+
+		expect(later.questions.money?.choices).toMatchObject([
+			{ label: '$1,400.00' },
+			{ label: 'Nothing' },
+		]);
+	});
+
+	it('should be asked about a larger figure beside an amount due', async () => {
+		const { questions } = await readCsv([
+			'Client,Invoice,Date,Amount due,Kwota,Date paid',
+			'Alder,1,2027-01-14,500,1000,2027-02-01',
+		]);
+
+		expect(questions.money?.choices).toMatchObject([
+			{ amountMinor: 100_000 },
+			{ amountMinor: 50_000 },
+		]);
+	});
+
 	it('should be asked about a column of zeros', async () => {
 		const { questions } = await readCsv(buildLines('Net,Avoinna', '1800,0', '2400,0'));
 

@@ -35,6 +35,10 @@ describe('import rows', () => {
 			{ Status: 'Paid', Paid: '400' },
 		],
 		['Amount is “1.8E+03”, which the spreadsheet may have rounded', { Amount: '1.8E+03' }],
+		[
+			'It has a paid date, but only its deposit is listed as paid',
+			{ Deposit: '400', 'Paid date': '2027-03-01' },
+		],
 		['It shows more paid than its amount', { Paid: '1000.01' }],
 		["Its notes say “paid in cash”, but it's listed as unpaid", { Notes: 'paid in cash' }],
 		['It has a paid date, but is listed as unpaid', { Status: 'Open', 'Paid date': '2027-03-01' }],
