@@ -54,6 +54,14 @@ describe('Client Detail', () => {
 		expect(getListedNumbers()).toEqual(['INV-1', 'INV-3']);
 	});
 
+	it('should offer its actions on a tablet', async () => {
+		await renderClient({ invoices: buildInvoices({}), window: { width: 820, height: 1180 } });
+
+		await pressButton('Log payment');
+
+		expect(screen.getByLabelText('Amount received')).toBeOnTheScreen();
+	});
+
 	describe('invoice rows', () => {
 		const now = '2027-03-21';
 

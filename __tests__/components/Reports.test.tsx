@@ -99,6 +99,12 @@ describe('Reports', () => {
 			]);
 		});
 
+		it('should list the months in place of the chart with large text', async () => {
+			await renderReports({ window: { fontScale: 2 } });
+
+			expect(screen.getByLabelText('Feb: €35.00')).toBeOnTheScreen();
+		});
+
 		it('should say how late the client who owes most is', async () => {
 			await renderReports();
 

@@ -7,8 +7,7 @@ import { PaymentHistoryCard } from '@/components/Clients/PaymentHistoryCard';
 import { InvoiceRows } from '@/components/Invoice/InvoiceRows';
 import { TotalsCard } from '@/components/Invoice/TotalsCard';
 import { Badge } from '@/components/ui/Badge';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
@@ -54,20 +53,20 @@ export function ClientOverview({ client, onEdit }: ClientOverviewProps): ReactNo
 				header={
 					<>
 						{!isTablet && <View className='mb-1.5 gap-3'>{summary}</View>}
-						<SectionHeader
-							title='Invoices'
-							badge={<Badge label={formatter.formatNumber(invoices.length)} />}
-						/>
+						{invoices.length > 0 && (
+							<SectionHeader
+								title='Invoices'
+								badge={<Badge label={formatter.formatNumber(invoices.length)} />}
+							/>
+						)}
 					</>
 				}
 				emptyState={
-					<RowGroup>
-						<ListRow
-							icon='file-document-outline'
-							title='No invoices yet'
-							subtitle='Add their first invoice to follow it here.'
-						/>
-					</RowGroup>
+					<EmptyState
+						icon='file-document-outline'
+						title='No invoices yet'
+						message='Add their first invoice to follow it here.'
+					/>
 				}
 			/>
 		</View>

@@ -28,6 +28,14 @@ interface AmountChartProps {
 }
 
 const CHART_HEIGHT = 132;
+/** The mean width of a date's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.55;
+
+/** Returns the font size at which the longest label, such as `15 de jan.`, fits below its bar. */
+function getMaxLabelSize(periods: readonly ChartPeriod[], chartWidth: number): number {
+	const maxLength = Math.max(...periods.map(({ axisLabel }) => axisLabel.length));
+	return chartWidth / periods.length / (maxLength * CHARACTER_WIDTH_RATIO);
+}
 
 /** With large text, whose labels cannot fit below the bars, it lists the amounts instead. */
 export function AmountChart({
@@ -52,6 +60,7 @@ export function AmountChart({
 	}
 
 	const maxAmountMinor = Math.max(1, ...periods.map(({ amountMinor }) => amountMinor));
+	const axisLabelSize = Math.min(isCompact ? 12 : 13, getMaxLabelSize(periods, width));
 	const description = periods
 		.map(({ label, amountMinor }) => `${label} ${formatter.formatMoney(amountMinor, currency)}`)
 		.join(', ');
@@ -83,7 +92,7 @@ export function AmountChart({
 							background: 'transparent',
 							plotBackground: 'transparent',
 							mutedText: palette.textMuted,
-							typography: { fontFamily: FONT_FAMILIES.regular, axisLabelSize: isCompact ? 12 : 13 },
+							typography: { fontFamily: FONT_FAMILIES.regular, axisLabelSize },
 						}}
 						renderBar={({ bar }) => (
 							<ChartBar
