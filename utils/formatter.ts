@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 
-import type { IsoDate, IsoDateTime } from '@/types/records';
-import { countDaysBetween, toIsoDate } from '@/utils/calendar';
+import type { IsoDate } from '@/types/records';
+import { countDaysBetween } from '@/utils/calendar';
 import { findAmbiguousCurrencies, getCurrencyExponent } from '@/utils/currencies';
 import { toMajorUnits } from '@/utils/money';
 
@@ -25,8 +25,6 @@ export interface Formatter {
 	formatMonth: (date: IsoDate) => string;
 	/** `4:12 PM` */
 	formatTime: (instant: Date) => string;
-	/** `Jan 8, 4:12 PM` */
-	formatDateTime: (instant: IsoDateTime) => string;
 }
 
 interface FormatterOptions {
@@ -100,7 +98,5 @@ export function createFormatter({ languageTag, today, currencies }: FormatterOpt
 		formatWeekdayDate: (date) => formatDate(date, 'weekday'),
 		formatMonth: (date) => formatDate(date, 'month'),
 		formatTime,
-		formatDateTime: (instant) =>
-			`${formatShortDate(toIsoDate(instant))}, ${formatTime(new Date(instant))}`,
 	};
 }

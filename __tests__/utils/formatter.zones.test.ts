@@ -60,9 +60,7 @@ describe('createFormatter', () => {
 		});
 
 		it('should show an instant in local time', () => {
-			expect(
-				buildFormatter('en-GB').formatDateTime(new Date(2027, 2, 14, 23, 30).toISOString()),
-			).toBe('14 Mar, 23:30');
+			expect(buildFormatter('en-GB').formatTime(new Date(2027, 2, 14, 23, 30))).toBe('23:30');
 		});
 	});
 });
