@@ -57,7 +57,7 @@ describe('Reports', () => {
 		it('should list the invoices of an aging bucket', async () => {
 			await renderReports();
 
-			await pressButton('8–30 days: €200.00, 1 invoice');
+			await pressButton('8–30 days, 1 invoice: €200.00');
 
 			expect(getListedNumbers()).toEqual(['INV-1']);
 		});

@@ -76,7 +76,7 @@ export function AgingRow({ bucket, currency }: AgingRowProps): ReactNode {
 	return (
 		<Touchable
 			role='button'
-			aria-label={`${label}: ${amount}, ${countText}`}
+			aria-label={`${label}, ${countText}: ${amount}`}
 			onPress={handlePress}
 			className='active:opacity-60'>
 			{content}
