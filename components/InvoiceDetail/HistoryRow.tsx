@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Appearance } from '@/components/Invoice/invoiceAppearance';
@@ -22,7 +22,7 @@ interface HistoryRowProps extends Appearance {
 
 const ROW_CLASS_NAME = 'min-h-11 flex-row items-start gap-2.5 py-2';
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
 	icon,
 	tone,
 	title,
@@ -66,4 +66,4 @@ export function HistoryRow({
 			{content}
 		</Touchable>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,7 @@ interface AvatarProps {
 }
 
 /** Decorative: the name beside it carries the meaning. */
-export function Avatar({ name }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({ name }: AvatarProps): ReactNode {
 	return (
 		<View
 			aria-hidden
@@ -19,4 +19,4 @@ export function Avatar({ name }: AvatarProps): ReactNode {
 			</AppText>
 		</View>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,7 +12,7 @@ export interface BadgeProps {
 	icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
 	const palette = usePalette();
 	const { foreground, background } = TONE_COLORS[tone];
 	return (
@@ -25,4 +25,4 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
 			</AppText>
 		</View>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -11,7 +11,10 @@ interface IconCircleProps {
 }
 
 /** Marks a row of a dense list, where an `IconTile` would be too heavy. */
-export function IconCircle({ icon, tone = 'neutral' }: IconCircleProps): ReactNode {
+export const IconCircle = memo(function IconCircle({
+	icon,
+	tone = 'neutral',
+}: IconCircleProps): ReactNode {
 	const palette = usePalette();
 	const { foreground, background } = TONE_COLORS[tone];
 	return (
@@ -21,4 +24,4 @@ export function IconCircle({ icon, tone = 'neutral' }: IconCircleProps): ReactNo
 			<Icon name={icon} size={16} color={foreground} />
 		</View>
 	);
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { clsx } from 'clsx';
@@ -13,7 +13,11 @@ interface IconTileProps {
 	isLarge?: boolean;
 }
 
-export function IconTile({ icon, tone = 'neutral', isLarge = false }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({
+	icon,
+	tone = 'neutral',
+	isLarge = false,
+}: IconTileProps): ReactNode {
 	const palette = usePalette();
 	const { foreground, background } = TONE_COLORS[tone];
 	return (
@@ -26,4 +30,4 @@ export function IconTile({ icon, tone = 'neutral', isLarge = false }: IconTilePr
 			<Icon name={icon} size={isLarge ? 40 : 21} color={foreground} />
 		</View>
 	);
-}
+});

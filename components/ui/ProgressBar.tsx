@@ -19,11 +19,12 @@ interface ProgressBarProps {
 const MIN_FILLED_PERCENT = 2.5;
 const GROWTH_DURATION_MS = 400;
 
+// The fill slides in, because an animated width would run layout on every frame.
 const GROWTH_STYLE: CSSStyle<ViewStyle> = {
-	animationName: { from: { width: '0%' } },
+	animationName: { from: { transform: [{ translateX: '-100%' }] } },
 	animationDuration: GROWTH_DURATION_MS,
 	animationTimingFunction: 'ease-out',
-	transitionProperty: 'width',
+	transitionProperty: 'transform',
 	transitionDuration: GROWTH_DURATION_MS,
 };
 
@@ -43,7 +44,12 @@ export function ProgressBar({
 			<View className={clsx('absolute inset-0', trackClassName)} />
 			<Animated.View
 				style={[
-					{ flex: 1, width: `${filledPercent}%`, borderRadius: 4, backgroundColor: palette[color] },
+					{
+						flex: 1,
+						transform: [{ translateX: `${filledPercent - 100}%` }],
+						borderRadius: 4,
+						backgroundColor: palette[color],
+					},
 					!isMotionReduced && GROWTH_STYLE,
 				]}
 			/>
