@@ -1,11 +1,7 @@
 import { type CallInput, logCall } from '@/domain/followUp/calls';
+import { type ContactRemoval, removeLastContact } from '@/domain/followUp/contacts';
 import { type PauseInput, pauseInvoice, resumeInvoice } from '@/domain/followUp/pauses';
-import {
-	markMessageSent,
-	type MessageInput,
-	type ContactRemoval,
-	removeLastContact,
-} from '@/domain/followUp/reminders';
+import { markMessageSent, type MessageInput } from '@/domain/followUp/reminders';
 import type { Schedule } from '@/domain/followUp/schedule';
 import { saveSchedule } from '@/domain/settings/scheduleSettings';
 import { bindCommand, type RecordAction } from '@/store/bindCommand';

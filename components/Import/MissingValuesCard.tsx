@@ -4,7 +4,7 @@ import type { AnswerProps } from '@/components/Import/answerProps';
 import { Card } from '@/components/ui/Card';
 import { CurrencyField } from '@/components/ui/CurrencyField';
 import { SelectField } from '@/components/ui/SelectField';
-import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
+import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceTerms';
 import { NO_SYMBOL } from '@/domain/import/rows/rowCurrency';
 import { useLayout } from '@/hooks/useLayout';
 

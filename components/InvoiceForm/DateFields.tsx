@@ -6,8 +6,11 @@ import { useController } from 'react-hook-form';
 import type { InvoiceFormProps } from '@/components/InvoiceForm/invoiceFormProps';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { DateField } from '@/components/ui/DateField';
-import { describePaymentTerm, PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceForm';
-import type { TermChoices } from '@/domain/forms/invoiceTerms';
+import {
+	describePaymentTerm,
+	PAYMENT_TERM_DAYS,
+	type TermChoices,
+} from '@/domain/forms/invoiceTerms';
 import { useLayout } from '@/hooks/useLayout';
 import { countDaysBetween } from '@/utils/calendar';
 

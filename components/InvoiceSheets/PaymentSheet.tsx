@@ -18,11 +18,15 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActions } from '@/context/AppContext';
 import type { Dialog } from '@/context/DialogContext';
 import { parseAmountField } from '@/domain/forms/formSchema';
-import { createPaymentFormSchema, getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
+import { createPaymentFormSchema } from '@/domain/forms/paymentForm';
 import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import { isBeforeIssueDate, type PaymentEdit, removePayment } from '@/domain/payments/payments';
 import { findRemainderWriteOff } from '@/domain/payments/writeOffs';
-import { findLatestPromise, findUnpaidPromise } from '@/domain/promises/promiseState';
+import {
+	findLatestPromise,
+	findUnpaidPromise,
+	getExpectedPaymentMinor,
+} from '@/domain/promises/promiseState';
 import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordIndex';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';

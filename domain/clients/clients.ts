@@ -1,4 +1,8 @@
-import { normalizeEmailList, validateEmailList, validatePhone } from '@/domain/clients/contacts';
+import {
+	normalizeEmailList,
+	validateEmailList,
+	validatePhone,
+} from '@/domain/clients/contactDetails';
 import type { CommandContext } from '@/domain/context';
 import { ConflictError, type FieldErrors } from '@/domain/errors';
 import { findClient, getClientInvoices } from '@/domain/records/recordIndex';

@@ -1,4 +1,4 @@
-import { removePhonePunctuation } from '@/domain/clients/contacts';
+import { removePhonePunctuation } from '@/domain/clients/contactDetails';
 
 /**
  * Returns `phone` in E.164 form, such as `+447700900123`. A local number takes the country code of

@@ -1,8 +1,8 @@
 import type { CommandContext, QueryContext } from '@/domain/context';
 import type { FieldErrors } from '@/domain/errors';
+import { type ContactScope, getIncludedInvoices } from '@/domain/followUp/combinedMessages';
 import { appendContact } from '@/domain/followUp/contacts';
 import { getNextAction } from '@/domain/followUp/nextAction';
-import { type ContactScope, getIncludedInvoices } from '@/domain/followUp/reminders';
 import { getEffectiveStep } from '@/domain/followUp/sequence';
 import {
 	getActiveInvoiceRecords,

@@ -1,14 +1,25 @@
+import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import type { QueryContext } from '@/domain/context';
-import { findPendingPromise } from '@/domain/followUp/nextAction';
 import { findActivePause } from '@/domain/followUp/pauseState';
+import { findPendingPromise } from '@/domain/followUp/pendingPromise';
 import { isMessageDue, type Queue } from '@/domain/followUp/queue';
-import { getOtherOverdueInvoices } from '@/domain/followUp/reminders';
 import { getRecordedStep, STEP_STAGES } from '@/domain/followUp/sequence';
 import { getCurrentStep, getStageSteps } from '@/domain/followUp/stages';
 import { findLastFollowUp } from '@/domain/history/events';
-import type { InvoiceBalance } from '@/domain/invoices/balance';
-import { type InvoiceRecords, joinInvoiceRecords } from '@/domain/records/recordIndex';
+import { type InvoiceBalance } from '@/domain/invoices/balance';
+import {
+	getInvoiceRecords,
+	type InvoiceRecords,
+	joinInvoiceRecords,
+} from '@/domain/records/recordIndex';
 import type { Invoice, IsoDate, Pause, RecordCollections, ReminderStep } from '@/types/records';
+
+/** The invoices that a message or call is about. */
+export interface ContactScope {
+	invoiceId: string;
+	/** Other invoices of the same client. */
+	includedInvoiceIds?: readonly string[];
+}
 
 export type OmissionReason = Pause['reason'] | 'promised' | 'payment_plan' | 'later_stage';
 
@@ -20,6 +31,29 @@ export interface OmittedInvoice extends InvoiceBalance {
 export interface OtherInvoiceGroups {
 	includable: InvoiceBalance[];
 	omitted: OmittedInvoice[];
+}
+
+/** Returns the client's other overdue invoices, oldest first. */
+function getOtherOverdueInvoices(
+	records: RecordCollections,
+	invoice: Invoice,
+	today: IsoDate,
+): InvoiceBalance[] {
+	return getActiveBalances(records, invoice.clientId, today).filter(
+		(other) => other.invoice.id !== invoice.id && other.daysOverdue > 0,
+	);
+}
+
+/** Returns those of `includedInvoiceIds` that are other overdue invoices of the client. */
+export function getIncludedInvoices(
+	records: RecordCollections,
+	{ invoiceId, includedInvoiceIds }: ContactScope,
+	today: IsoDate,
+): InvoiceBalance[] {
+	const includedIds = new Set(includedInvoiceIds);
+	const mainInvoice = getInvoiceRecords(records, invoiceId).invoice;
+	const balances = getOtherOverdueInvoices(records, mainInvoice, today);
+	return balances.filter(({ invoice }) => includedIds.has(invoice.id));
 }
 
 function findOmissionReason(

@@ -1,6 +1,6 @@
 import type { QueryContext } from '@/domain/context';
-import { findPendingBrokenPromise } from '@/domain/followUp/brokenPromise';
 import { findActivePause } from '@/domain/followUp/pauseState';
+import { findPendingBrokenPromise, findPendingPromise } from '@/domain/followUp/pendingPromise';
 import { applyWeekendRule } from '@/domain/followUp/schedule';
 import {
 	getDecisionDate,
@@ -68,16 +68,6 @@ export function getNextAction(invoiceRecords: InvoiceRecords, context: QueryCont
 	}
 
 	return getSequenceAction(invoiceRecords, context);
-}
-
-/** Returns the open or broken promise whose follow-up comes before the next step. */
-export function findPendingPromise(
-	invoiceRecords: InvoiceRecords,
-	today: IsoDate,
-): PaymentPromise | undefined {
-	return (
-		findOpenPromise(invoiceRecords.promises) ?? findPendingBrokenPromise(invoiceRecords, today)
-	);
 }
 
 function getUnpausedFollowUpDate(invoiceRecords: InvoiceRecords, context: QueryContext): IsoDate {

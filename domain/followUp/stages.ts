@@ -1,5 +1,5 @@
 import type { QueryContext } from '@/domain/context';
-import { findPendingBrokenPromise } from '@/domain/followUp/brokenPromise';
+import { findPendingBrokenPromise } from '@/domain/followUp/pendingPromise';
 import {
 	FINAL_STEP,
 	findNextStep,

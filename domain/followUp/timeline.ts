@@ -1,5 +1,6 @@
 import type { QueryContext } from '@/domain/context';
-import { getNextFollowUpDate, findPendingPromise } from '@/domain/followUp/nextAction';
+import { getNextFollowUpDate } from '@/domain/followUp/nextAction';
+import { findPendingPromise } from '@/domain/followUp/pendingPromise';
 import {
 	getEffectiveStep,
 	findNextStep,

@@ -9,8 +9,6 @@ import type { Invoice, RecordCollections } from '@/types/records';
 import { isCurrencyCode } from '@/utils/currencies';
 import { toDecimalText } from '@/utils/money';
 
-export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
-
 const valuesSchema = z.object({
 	isNewClient: z.boolean(),
 	clientId: z.string(),
@@ -25,10 +23,6 @@ const valuesSchema = z.object({
 });
 
 export type InvoiceFormValues = z.infer<typeof valuesSchema>;
-
-export function describePaymentTerm(dayCount: number): string {
-	return dayCount === 0 ? 'On receipt' : `${dayCount} days`;
-}
 
 export function getNewInvoiceValues(
 	records: RecordCollections,

@@ -3,6 +3,8 @@ import type { Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { addCalendarDays, countDaysBetween } from '@/utils/calendar';
 import { findLatest } from '@/utils/collections';
 
+export const PAYMENT_TERM_DAYS = [0, 7, 14, 30];
+
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 
 type InvoiceTerms = Pick<Invoice, 'issueDate' | 'dueDate' | 'currency'>;
@@ -10,6 +12,10 @@ type InvoiceTerms = Pick<Invoice, 'issueDate' | 'dueDate' | 'currency'>;
 /** The values that the user has picked or saved. The others follow from these and the client. */
 export interface TermChoices extends Partial<InvoiceTerms> {
 	termDays?: number;
+}
+
+export function describePaymentTerm(dayCount: number): string {
+	return dayCount === 0 ? 'On receipt' : `${dayCount} days`;
 }
 
 /** The invoices of one import share `createdAt`, so `issueDate` breaks the tie. */

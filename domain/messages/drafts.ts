@@ -1,4 +1,4 @@
-import { splitEmailList } from '@/domain/clients/contacts';
+import { splitEmailList } from '@/domain/clients/contactDetails';
 import { findInternationalNumber, getDialNumber } from '@/domain/clients/phoneNumbers';
 import type { Message } from '@/domain/messages/messages';
 

@@ -1,5 +1,6 @@
 import type { QueryContext } from '@/domain/context';
-import { getIncludedInvoices, type MessageInput } from '@/domain/followUp/reminders';
+import { getIncludedInvoices } from '@/domain/followUp/combinedMessages';
+import type { MessageInput } from '@/domain/followUp/reminders';
 import { findStageStep } from '@/domain/followUp/stages';
 import { getEventDate, getFollowUps } from '@/domain/history/events';
 import { getInvoiceBalance, type InvoiceBalance } from '@/domain/invoices/balance';

@@ -1,4 +1,5 @@
 import type { QueryContext } from '@/domain/context';
+import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { getPromisedAmounts } from '@/domain/promises/instalments';
 import { getPromiseProgress } from '@/domain/promises/promiseProgress';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -40,6 +41,15 @@ export function findUnpaidBrokenPromise(
 /** Returns the promise that the client still has to pay, whether it is open or broken. */
 export function findUnpaidPromise(invoiceRecords: InvoiceRecords): PaymentPromise | undefined {
 	return findOpenPromise(invoiceRecords.promises) ?? findUnpaidBrokenPromise(invoiceRecords);
+}
+
+/** Returns what is overdue of a promise, else its next instalment, else the whole balance. */
+export function getExpectedPaymentMinor(invoiceRecords: InvoiceRecords, today: IsoDate): number {
+	const promise = findUnpaidPromise(invoiceRecords);
+	if (!promise) return getOutstandingMinor(invoiceRecords);
+
+	const { overdueMinor, remainingMinor } = getPromisedAmounts(invoiceRecords, promise, today);
+	return Math.max(overdueMinor, remainingMinor);
 }
 
 export function describePromise(

@@ -1,8 +1,8 @@
 import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
 import { ValidationError } from '@/domain/errors';
 import { type CallInput, logCall } from '@/domain/followUp/calls';
+import { removeLastContact } from '@/domain/followUp/contacts';
 import { findDailyProgress } from '@/domain/followUp/dailyProgress';
-import { removeLastContact } from '@/domain/followUp/reminders';
 import { buildTimeline } from '@/domain/followUp/timeline';
 
 function runLogCall(scenario: Scenario, outcome: CallInput['outcome'], note?: string) {

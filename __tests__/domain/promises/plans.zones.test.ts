@@ -1,12 +1,12 @@
 import { createScenario } from '@/__tests__/support/scenario';
 import { createExport } from '@/domain/export/exports';
 import { planNotices } from '@/domain/followUp/notices';
-import { getExpectedPaymentMinor } from '@/domain/forms/paymentForm';
 import { archiveInvoice } from '@/domain/invoices/invoices';
 import { deletePayment } from '@/domain/payments/payments';
 import { getPayableInstalments, getPromisedAmounts } from '@/domain/promises/instalments';
 import { countPromiseOutcomes } from '@/domain/promises/promiseOutcomes';
 import { clearPromise, previewInstalments } from '@/domain/promises/promises';
+import { getExpectedPaymentMinor } from '@/domain/promises/promiseState';
 import { toIsoDate } from '@/utils/calendar';
 
 /** 1,000.00 is promised as 400.00 monthly from 31 March. */

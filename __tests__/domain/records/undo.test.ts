@@ -3,7 +3,7 @@ import { buildInvoiceInput, buildInvoices, createScenario } from '@/__tests__/su
 import { deleteClient, saveClient } from '@/domain/clients/clients';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
 import { archiveInvoice, deleteInvoice, saveInvoice } from '@/domain/invoices/invoices';
-import { undoChange } from '@/domain/records/undo';
+import { findChangedInvoice, undoChange } from '@/domain/records/undo';
 import { updateSettings } from '@/domain/settings/settings';
 
 describe('undoChange', () => {
@@ -138,5 +138,18 @@ describe('undoChange', () => {
 			scenario.runCommand(undoChange, change);
 			expect(scenario.getPromiseStates()).toEqual(['broken']);
 		});
+	});
+});
+
+describe('findChangedInvoice', () => {
+	it.each([
+		['INV-1', []],
+		[undefined, ['invoice-2']],
+	])('should return %s for a message that includes %j', (expectedNumber, includedInvoiceIds) => {
+		const scenario = createScenario({ invoices: buildInvoices({}, {}) });
+
+		const change = scenario.markSent('friendly', { includedInvoiceIds });
+
+		expect(findChangedInvoice(change)?.number).toBe(expectedNumber);
 	});
 });

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
-import { normalizeEmailList, validateEmailList } from '@/domain/clients/contacts';
+import { normalizeEmailList, validateEmailList } from '@/domain/clients/contactDetails';
 import type { CurrencyToken } from '@/domain/import/cells/currencyTokens';
 import {
 	type DateCandidates,

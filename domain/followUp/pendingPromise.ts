@@ -1,5 +1,5 @@
 import { findLastFollowUpDate } from '@/domain/history/events';
-import { findUnpaidBrokenPromise } from '@/domain/promises/promiseState';
+import { findOpenPromise, findUnpaidBrokenPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import type { IsoDate, PaymentPromise } from '@/types/records';
 
@@ -13,4 +13,14 @@ export function findPendingBrokenPromise(
 
 	const lastFollowUpDate = findLastFollowUpDate(invoiceRecords.events, today);
 	return lastFollowUpDate && lastFollowUpDate > promise.promisedDate ? undefined : promise;
+}
+
+/** Returns the open or broken promise whose follow-up comes before the next step. */
+export function findPendingPromise(
+	invoiceRecords: InvoiceRecords,
+	today: IsoDate,
+): PaymentPromise | undefined {
+	return (
+		findOpenPromise(invoiceRecords.promises) ?? findPendingBrokenPromise(invoiceRecords, today)
+	);
 }
