@@ -30,6 +30,9 @@ const MAX_RECORD_COUNTS: Record<CollectionName, number> = {
 	templates: 32,
 };
 
+/** Above the chunk count of an edit to one invoice, which is therefore serialized without yielding. */
+export const CHUNK_BATCH_SIZE = 16;
+
 /** Divides `records` into the stored chunks that are intact and the runs between them. */
 function findSegments(records: readonly unknown[], storedChunks: readonly Chunk[]): Segment[] {
 	const chunksByFirstRecord = new Map(storedChunks.map((chunk) => [chunk.records[0], chunk]));

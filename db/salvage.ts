@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import * as z from 'zod';
 
+import { CHUNK_BATCH_SIZE } from '@/db/chunks';
 import { type Manifest, manifestSchema } from '@/db/manifest';
 import { throwReadError } from '@/db/repository';
 import {
@@ -22,8 +23,6 @@ import { COLLECTION_NAMES, type CollectionName } from '@/types/records';
 import type { KeyValueStorage } from '@/types/storage';
 import { processInBatches, type ProgressHandler, getStepProgress } from '@/utils/batches';
 import { getJsonFields, parseIntactField, parseIntactObjects, parseJson } from '@/utils/json';
-
-const CHUNK_BATCH_SIZE = 16;
 
 const formatVersionSchema = z.int().min(1).max(FORMAT_VERSION);
 

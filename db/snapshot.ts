@@ -1,4 +1,4 @@
-import { type Chunk, planChunks } from '@/db/chunks';
+import { type Chunk, CHUNK_BATCH_SIZE, planChunks } from '@/db/chunks';
 import type { Manifest } from '@/db/manifest';
 import { EMPTY_REVISION, getManifestKey } from '@/db/storageKeys';
 import { FORMAT_VERSION } from '@/domain/records/migrations/migrations';
@@ -20,9 +20,6 @@ interface CommitPlan {
 	/** The keys and values of the changed chunks and of the manifest. */
 	entries: [string, string][];
 }
-
-/** Above the chunk count of an edit to one invoice, which is therefore serialized without yielding. */
-const CHUNK_BATCH_SIZE = 16;
 
 export const EMPTY_SNAPSHOT: Snapshot = { revision: EMPTY_REVISION, chunks: [] };
 

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { delay } from 'es-toolkit';
 import * as z from 'zod';
 
 import {
@@ -88,7 +89,7 @@ export function createFakeBilling({
 
 	async function waitForReply(): Promise<void> {
 		if (connection === 'unreachable') throw new StoreUnavailable('connection is unreachable');
-		if (connection === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_REPLY_MS));
+		if (connection === 'slow') await delay(SLOW_REPLY_MS);
 	}
 
 	function listProducts(): Product[] {

@@ -1,8 +1,8 @@
 import { delay } from 'es-toolkit/promise';
 
 import { useServices } from '@/context/AppContext';
-import type { PdfFile } from '@/domain/messages/documents';
 import { useTask } from '@/hooks/useTask';
+import type { PdfFile } from '@/types/files';
 
 interface PdfSharing {
 	isBusy: boolean;

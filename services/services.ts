@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from '@/services/billing';
 import type { Notifier } from '@/services/notifier';
 import type { EntitlementCache } from '@/types/entitlement';
+import type { PdfFile, TextFile } from '@/types/files';
 import type { DeviceLocale } from '@/types/locale';
 import type { Logger } from '@/types/logger';
 import type { KeyValueStorage } from '@/types/storage';
@@ -18,9 +19,9 @@ export interface Sharing {
 	/** Only iOS reports `dismissed`. Neither result proves that a message was sent. */
 	shareText(message: { text: string; subject: string }): Promise<'shared' | 'dismissed'>;
 	/** Writes `text` as UTF-8 to a cache file and opens the share sheet. */
-	shareFile(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+	shareFile(file: TextFile): Promise<void>;
 	/** Renders `html` to a PDF cache file and opens the share sheet. */
-	sharePdf(file: { fileName: string; html: string }): Promise<void>;
+	sharePdf(file: PdfFile): Promise<void>;
 	/** Removes the cache files of earlier `shareFile` and `sharePdf` calls. Never throws. */
 	removeSharedFiles(): void;
 }

@@ -126,11 +126,13 @@ export function createRecordWriter({
 		}
 	}
 
-	async function writeRecords(
+	async function commitRecords(
 		update: RecordUpdate,
 		onProgress?: ProgressHandler,
 	): Promise<RecordChange> {
-		const { records, entitlement } = state.getState();
+		const { loadStatus, records, entitlement } = state.getState();
+		if (loadStatus !== 'ready') throw new Error(`loadStatus is ${loadStatus}, expected ready`);
+
 		const context = createCommandContext(records);
 		const isCurrent = readQueryContext(records, entitlement) === derivationContext;
 		const before = isCurrent ? records : refreshDerivedFields(records, context);
@@ -138,15 +140,6 @@ export function createRecordWriter({
 		await repository.commitRecords(after, onProgress);
 		publishRecords(after);
 		return { before, after };
-	}
-
-	function commitRecords(
-		update: RecordUpdate,
-		onProgress?: ProgressHandler,
-	): Promise<RecordChange> {
-		const { loadStatus } = state.getState();
-		if (loadStatus !== 'ready') throw new Error(`loadStatus is ${loadStatus}, expected ready`);
-		return writeRecords(update, onProgress);
 	}
 
 	async function replaceRecords(

@@ -3,3 +3,8 @@ export interface TextFile {
 	mimeType: string;
 	text: string;
 }
+
+export interface PdfFile {
+	fileName: string;
+	html: string;
+}

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { StorageFault } from '@/dev/storage.fake';
 
 /**
@@ -31,4 +33,4 @@ function listFaultsAtCall(callIndex: number): (StorageFault & { description: str
 }
 
 /** Every mode of failure at every storage call of one commit. */
-export const COMMIT_FAULTS = [...Array(MAX_COMMIT_CALL_COUNT).keys()].flatMap(listFaultsAtCall);
+export const COMMIT_FAULTS = range(MAX_COMMIT_CALL_COUNT).flatMap(listFaultsAtCall);

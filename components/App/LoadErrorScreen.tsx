@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorScreen } from '@/components/App/ErrorScreen';
+import { READ_FAILED_MESSAGE } from '@/components/Recovery/recoveryTexts';
 import { useActions } from '@/context/AppContext';
 import type { LoadFailure } from '@/db/repository';
 
@@ -9,8 +10,7 @@ interface LoadErrorScreenProps {
 }
 
 const FAILURE_MESSAGES: Record<LoadFailure, string> = {
-	read_failed:
-		"The device's storage didn't respond, and nothing was changed. If Retry doesn't help, restart your device.",
+	read_failed: READ_FAILED_MESSAGE,
 	corrupt:
 		'Part of the saved data is missing or damaged. See what can be recovered before anything changes.',
 	newer_format: 'They were saved by a newer version of Dueward. Update the app to open them.',

@@ -17,7 +17,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActions } from '@/context/AppContext';
 import type { Dialog } from '@/context/DialogContext';
-import { parseAmountField } from '@/domain/forms/formSchema';
+import { formatAmountField, parseAmountField } from '@/domain/forms/formSchema';
 import { createPaymentFormSchema } from '@/domain/forms/paymentForm';
 import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import { isBeforeIssueDate, type PaymentEdit, removePayment } from '@/domain/payments/payments';
@@ -31,7 +31,6 @@ import { getInvoiceRecords, type InvoiceRecords } from '@/domain/records/recordI
 import { useQueryContext } from '@/hooks/useAppState';
 import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';
 import { useSavedToast } from '@/hooks/useSavedToast';
-import { toDecimalText } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 interface PaymentSheetProps extends InvoiceSheetProps {
@@ -53,7 +52,7 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 	const showSavedToast = useSavedToast();
 	const canActivateInvoice = useCanActivateInvoice();
 	const context = useQueryContext();
-	const { today, locale, formatter } = context;
+	const { today, formatter } = context;
 	const { invoice } = invoiceRecords;
 	const { currency } = invoice;
 	const payment = invoiceRecords.payments.find(({ id }) => id === paymentId);
@@ -65,7 +64,7 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 	const form = useForm({
 		resolver: zodResolver(createPaymentFormSchema(otherRecords, context)),
 		defaultValues: {
-			amount: toDecimalText(initialMinor, currency, locale.decimalSeparator),
+			amount: formatAmountField(initialMinor, currency, context),
 			date: payment?.date ?? today,
 			note: payment?.note ?? '',
 			shouldWriteOffRemainder: remainderWriteOff !== undefined,
@@ -80,7 +79,7 @@ export function PaymentSheet({ invoiceRecords, paymentId, onClose }: PaymentShee
 
 	function buildAmountChoice(name: string, choiceMinor: number): Choice<string> {
 		return {
-			value: toDecimalText(choiceMinor, currency, locale.decimalSeparator),
+			value: formatAmountField(choiceMinor, currency, context),
 			label: joinDetails(name, formatter.formatMoney(choiceMinor, currency)),
 		};
 	}

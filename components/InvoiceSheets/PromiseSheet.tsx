@@ -18,6 +18,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { describePause, findActivePause } from '@/domain/followUp/pauseState';
+import { formatAmountField } from '@/domain/forms/formSchema';
 import { createPromiseFormSchema } from '@/domain/forms/promiseForm';
 import {
 	findEditedPromise,
@@ -27,7 +28,6 @@ import {
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
-import { toDecimalText } from '@/utils/money';
 
 interface PromiseSheetProps extends InvoiceSheetProps {
 	/** Edits the broken promise. The default records a new one after it. */
@@ -43,7 +43,7 @@ export function PromiseSheet({
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
 	const context = useQueryContext();
-	const { today, locale, formatter } = context;
+	const { today, formatter } = context;
 	const { id: invoiceId, currency } = invoiceRecords.invoice;
 	const pause = findActivePause(invoiceRecords.invoice, today);
 	const promise = findEditedPromise(invoiceRecords, isCorrection);
@@ -53,7 +53,7 @@ export function PromiseSheet({
 		resolver: zodResolver(createPromiseFormSchema(invoiceRecords, context)),
 		defaultValues: {
 			promisedDate: promise?.promisedDate ?? getDateInOneWeek(today),
-			amount: promisedMinor ? toDecimalText(promisedMinor, currency, locale.decimalSeparator) : '',
+			amount: promisedMinor ? formatAmountField(promisedMinor, currency, context) : '',
 			interval: promise?.plan?.interval ?? null,
 			note: promise?.note ?? '',
 			isCorrection,

@@ -12,25 +12,21 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { useActions } from '@/context/AppContext';
+import { formatAmountField } from '@/domain/forms/formSchema';
 import { createWriteOffFormSchema } from '@/domain/forms/writeOffForm';
 import { getOutstandingMinor, isSmallRemainder } from '@/domain/invoices/balance';
 import { WRITE_OFF_REASON_LABELS, type WriteOffInput } from '@/domain/payments/writeOffs';
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
-import { toDecimalText } from '@/utils/money';
 
 export function WriteOffSheet({ invoiceRecords, onClose }: InvoiceSheetProps): ReactNode {
 	const { writeOffInvoice } = useActions();
 	const showSavedToast = useSavedToast();
 	const context = useQueryContext();
-	const { locale, formatter } = context;
+	const { formatter } = context;
 	const { invoice } = invoiceRecords;
 	const outstandingMinor = getOutstandingMinor(invoiceRecords);
-	const outstandingText = toDecimalText(
-		outstandingMinor,
-		invoice.currency,
-		locale.decimalSeparator,
-	);
+	const outstandingText = formatAmountField(outstandingMinor, invoice.currency, context);
 	const archiveEffects = describeArchiveEffects(invoiceRecords, context);
 
 	const form = useForm({

@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeDueStatus, SHORT_STAGE_LABELS } from '@/components/Invoice/invoiceAppearance';
-import { CHANNEL_APPEARANCES } from '@/components/Message/channels';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { findLastContact } from '@/domain/followUp/lastContact';
 import { FINAL_STEP, getRecordedStep } from '@/domain/followUp/sequence';
+import { CHANNEL_NAMES } from '@/domain/history/eventDescriptions';
 import { type ContactEvent, getEventDate } from '@/domain/history/events';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -29,7 +29,7 @@ function describeContactKind(contact: ContactEvent): string {
 		return contact.outcome === 'no_answer' ? 'unanswered call' : 'call';
 	}
 
-	const noun = contact.channel ? CHANNEL_APPEARANCES[contact.channel].noun : 'message';
+	const noun = contact.channel ? CHANNEL_NAMES[contact.channel] : 'message';
 	return `${SHORT_STAGE_LABELS[contact.stage].toLowerCase()} ${noun}`;
 }
 

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
 import { getClientLanguage, LANGUAGE_LABELS } from '@/domain/messages/languages';
-import { findTemplate } from '@/domain/messages/templates';
+import { findTemplate, hasLanguageMismatch } from '@/domain/messages/templates';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useTask } from '@/hooks/useTask';
 import type { Client, MessageStage } from '@/types/records';
@@ -22,7 +22,7 @@ export function TemplateLanguageBanner({ client, stage }: TemplateLanguageBanner
 	const { runTask } = useTask();
 	const language = getClientLanguage(client, locale);
 	const template = findTemplate(templates, { stage, language }, locale);
-	if (!isPro || !template || template.language || language === 'en') return null;
+	if (!isPro || !template || !hasLanguageMismatch(template, language)) return null;
 
 	const { body } = template;
 

@@ -4,8 +4,6 @@ import type { Channel } from '@/types/records';
 interface ChannelAppearance {
 	label: string;
 	icon: IconName;
-	/** Follows a tone, as in "firm email". */
-	noun: string;
 	buttonLabel: string;
 	missingAppTitle: string;
 }
@@ -14,28 +12,24 @@ export const CHANNEL_APPEARANCES: Record<Channel, ChannelAppearance> = {
 	email: {
 		label: 'Email',
 		icon: 'email-outline',
-		noun: 'email',
 		buttonLabel: 'Open in Email',
 		missingAppTitle: 'No email app found',
 	},
 	text: {
 		label: 'Text',
 		icon: 'message-text-outline',
-		noun: 'text',
 		buttonLabel: 'Open in Messages',
 		missingAppTitle: "Can't text from this device",
 	},
 	whatsapp: {
 		label: 'WhatsApp',
 		icon: 'whatsapp',
-		noun: 'WhatsApp',
 		buttonLabel: 'Open in WhatsApp',
 		missingAppTitle: "WhatsApp isn't installed",
 	},
 	call: {
 		label: 'Call',
 		icon: 'phone-outline',
-		noun: 'call',
 		buttonLabel: 'Call now',
 		// iOS also reports a failure when the user cancels its confirmation.
 		missingAppTitle: "The call didn't start",

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useRestore } from '@/components/Backup/useRestore';
 import { RecoveryReport } from '@/components/Recovery/RecoveryReport';
+import { READ_FAILED_MESSAGE } from '@/components/Recovery/recoveryTexts';
 import { useInspection } from '@/components/Recovery/useInspection';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -131,11 +132,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 				{state.status === 'ready' ? (
 					<RecoveryReport inspection={state.inspection} isNewerFormat={isNewerFormat} />
 				) : (
-					<Banner
-						icon='database-alert-outline'
-						tone='warning'
-						message="The device's storage didn't respond, and nothing was changed. If Retry doesn't help, restart your device."
-					/>
+					<Banner icon='database-alert-outline' tone='warning' message={READ_FAILED_MESSAGE} />
 				)}
 				<View>
 					<SectionHeader title='Other options' />

@@ -3,6 +3,9 @@ import { RECORD_NOUNS, type RecordType } from '@/domain/records/recordProblems';
 import type { ProblemGroup, RecoverySummary } from '@/domain/recovery/recoverySummary';
 import type { Formatter } from '@/utils/formatter';
 
+export const READ_FAILED_MESSAGE =
+	"The device's storage didn't respond, and nothing was changed. If Retry doesn't help, restart your device.";
+
 const MAX_LISTED_INVOICE_COUNT = 6;
 
 export function describeRecordCount(

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { TextButton } from '@/components/ui/TextButton';
 import { LANGUAGE_LABELS } from '@/domain/messages/languages';
+import { hasLanguageMismatch } from '@/domain/messages/templates';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import type { MessageLanguage, Template } from '@/types/records';
@@ -25,7 +26,7 @@ export function TemplateBanner({ template, language }: TemplateBannerProps): Rea
 			</Banner>
 		);
 	}
-	if (!template || template.language || language === 'en') return null;
+	if (!template || !hasLanguageMismatch(template, language)) return null;
 
 	const label = LANGUAGE_LABELS[language];
 	return (

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { partition } from 'es-toolkit';
+
 import type { FieldProps } from '@/components/ui/FieldFrame';
 import { SelectField } from '@/components/ui/SelectField';
 import { getUsedCurrencies } from '@/domain/records/recordIndex';
@@ -17,9 +19,6 @@ const OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${cod
 /** Lists the currencies in use first, because the native pickers have no search. */
 export function CurrencyField(props: CurrencyFieldProps): ReactNode {
 	const usedCurrencies = getUsedCurrencies(useRecords().invoices);
-	const options = [
-		...OPTIONS.filter(({ value }) => usedCurrencies.includes(value)),
-		...OPTIONS.filter(({ value }) => !usedCurrencies.includes(value)),
-	];
+	const options = partition(OPTIONS, ({ value }) => usedCurrencies.includes(value)).flat();
 	return <SelectField {...props} label='Currency' options={options} valueText={props.value} />;
 }

@@ -1,5 +1,7 @@
 import type * as z from 'zod';
 
+import { parseJson } from '@/utils/json';
+
 interface PersistedValue<Value> {
 	/** Returns undefined when the value is absent or invalid. */
 	readValue: () => Value | undefined;
@@ -14,13 +16,7 @@ export function createPersistedValue<Value>(
 	const key = `dev.${name}`;
 
 	return {
-		readValue() {
-			try {
-				return schema.parse(JSON.parse(localStorage.getItem(key) ?? ''));
-			} catch {
-				return undefined;
-			}
-		},
+		readValue: () => schema.safeParse(parseJson(localStorage.getItem(key) ?? '')).data,
 		writeValue: (value) => localStorage.setItem(key, JSON.stringify(value)),
 	};
 }

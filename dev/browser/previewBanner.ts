@@ -1,3 +1,5 @@
+import { truncateText } from '@/utils/text';
+
 const HOST_ID = 'preview-banner';
 const VISIBLE_DURATION_MS = 5000;
 const MAX_DETAIL_LENGTH = 140;
@@ -12,10 +14,9 @@ const BANNER_STYLE = `
 /** Reports what a phone would pass to another app. The banner takes no clicks and no focus. */
 export function showPreviewBanner(title: string, detail = ''): void {
 	const detailLine = detail.replace(/\s+/g, ' ');
-	const ellipsis = detailLine.length > MAX_DETAIL_LENGTH ? '…' : '';
 	const banner = document.createElement('div');
 	banner.style.cssText = BANNER_STYLE;
-	banner.textContent = `${title}\n${detailLine.slice(0, MAX_DETAIL_LENGTH)}${ellipsis}`;
+	banner.textContent = `${title}\n${truncateText(detailLine, MAX_DETAIL_LENGTH)}`;
 
 	// A closed shadow root keeps the text from matching the locators of browser tests.
 	const host = document.createElement('div');

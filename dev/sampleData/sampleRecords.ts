@@ -11,6 +11,7 @@ import { logCall } from '@/domain/followUp/calls';
 import { pauseInvoice } from '@/domain/followUp/pauses';
 import { markMessageSent } from '@/domain/followUp/reminders';
 import { DEFAULT_SCHEDULE } from '@/domain/followUp/schedule';
+import { DEFAULT_PAYMENT_TERM_DAYS } from '@/domain/forms/invoiceTerms';
 import { addNote } from '@/domain/history/notes';
 import { archiveInvoice, saveInvoice } from '@/domain/invoices/invoices';
 import { logPayment } from '@/domain/payments/payments';
@@ -24,7 +25,6 @@ import { addCalendarDays, toLocalInstant } from '@/utils/calendar';
 import { createFormatter } from '@/utils/formatter';
 
 const MAIN_CURRENCY = 'USD';
-const PAYMENT_TERM_DAYS = 30;
 const BACKUP_DAY = -6;
 const CLIENT_CREATION_DAY = -210;
 const ACTIVITY_TIME = '16:12';
@@ -75,7 +75,7 @@ function addSampleInvoice(
 	{ dueDay, activities = [], ...fields }: SampleInvoice,
 	getContext: GetContext,
 ): RecordCollections {
-	const issueContext = getContext(dueDay - PAYMENT_TERM_DAYS);
+	const issueContext = getContext(dueDay - DEFAULT_PAYMENT_TERM_DAYS);
 	const invoice = {
 		id: fields.number.toLowerCase(),
 		client: { id: fields.clientId },

@@ -7,12 +7,10 @@ import { applyWeekendRule, type Schedule } from '@/domain/followUp/schedule';
 import { findLastFollowUpDate, getContacts } from '@/domain/history/events';
 import { findKeptPromiseDate } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
-import { type Invoice, type IsoDate, type MessageStage, type ReminderStep } from '@/types/records';
+import type { Invoice, IsoDate, MessageStage, ReminderStep, SequenceStep } from '@/types/records';
 import { addCalendarDays, countDaysBetween, getLaterDate } from '@/utils/calendar';
 
 export type ReminderStage = Extract<MessageStage, 'friendly' | 'firm' | 'final'>;
-
-type SequenceStep = Invoice['sequenceStep'];
 
 export interface ScheduledStep {
 	step: ReminderStep;
@@ -30,7 +28,7 @@ export const STEP_STAGES: Record<ReminderStep, ReminderStage> = {
 	4: 'final',
 };
 
-const PRE_DUE_OFFSET_DAYS = -3;
+export const PRE_DUE_OFFSET_DAYS = -3;
 export const MIN_REMINDER_INTERVAL_DAYS = 5;
 const LAST_FREE_STEP: ReminderStep = 1;
 

@@ -12,23 +12,32 @@ export type FormSchema<Values, Input> = z.ZodType<Input, Values>;
 
 const EXAMPLE_AMOUNT_MINOR = 125_050;
 
+/** Returns the text of an amount field, which `parseAmountField` reads back as `amountMinor`. */
+export function formatAmountField(
+	amountMinor: number,
+	currency: string,
+	{ locale }: QueryContext,
+): string {
+	return toDecimalText(amountMinor, currency, locale.decimalSeparator);
+}
+
 export function describeAmountError(
 	error: AmountError,
 	currency: string,
-	{ locale, formatter }: QueryContext,
+	context: QueryContext,
 ): string {
 	const exponent = getCurrencyExponent(currency);
 	switch (error) {
 		case 'empty':
 			return 'Enter an amount';
 		case 'malformed':
-			return `Enter a number, like ${toDecimalText(EXAMPLE_AMOUNT_MINOR, currency, locale.decimalSeparator)}`;
+			return `Enter a number, like ${formatAmountField(EXAMPLE_AMOUNT_MINOR, currency, context)}`;
 		case 'negative':
 			return POSITIVE_AMOUNT_MESSAGE;
 		case 'too_precise':
 			return `${currency} amounts have ${exponent === 0 ? 'no' : `at most ${exponent}`} decimals`;
 		case 'too_large':
-			return describeMaxAmount(currency, formatter);
+			return describeMaxAmount(currency, context.formatter);
 	}
 }
 

@@ -1,13 +1,17 @@
 import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
-import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
+import {
+	addFieldErrors,
+	formatAmountField,
+	type FormSchema,
+	parseAmountField,
+} from '@/domain/forms/formSchema';
 import { resolveInvoiceTerms } from '@/domain/forms/invoiceTerms';
 import { suggestInvoiceNumber } from '@/domain/invoices/invoiceNumber';
 import { type InvoiceInput, validateInvoice } from '@/domain/invoices/invoiceValidation';
 import type { Invoice, RecordCollections } from '@/types/records';
 import { isCurrencyCode } from '@/utils/currencies';
-import { toDecimalText } from '@/utils/money';
 
 const valuesSchema = z.object({
 	isNewClient: z.boolean(),
@@ -41,13 +45,13 @@ export function getNewInvoiceValues(
 	};
 }
 
-export function getInvoiceValues(invoice: Invoice, { locale }: QueryContext): InvoiceFormValues {
+export function getInvoiceValues(invoice: Invoice, context: QueryContext): InvoiceFormValues {
 	return {
 		isNewClient: false,
 		clientId: invoice.clientId,
 		clientName: '',
 		number: invoice.number,
-		amount: toDecimalText(invoice.amountMinor, invoice.currency, locale.decimalSeparator),
+		amount: formatAmountField(invoice.amountMinor, invoice.currency, context),
 		currency: invoice.currency,
 		issueDate: invoice.issueDate,
 		dueDate: invoice.dueDate,

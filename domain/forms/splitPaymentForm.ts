@@ -2,12 +2,17 @@ import { compact } from 'es-toolkit/array';
 import * as z from 'zod';
 
 import type { QueryContext } from '@/domain/context';
-import { addFieldErrors, type FormSchema, parseAmountField } from '@/domain/forms/formSchema';
+import {
+	addFieldErrors,
+	formatAmountField,
+	type FormSchema,
+	parseAmountField,
+} from '@/domain/forms/formSchema';
 import { getCurrencyTotal, type InvoiceBalance } from '@/domain/invoices/balance';
 import { validatePaymentDetails } from '@/domain/payments/payments';
 import { type PayableInvoices, type SplitPaymentInput } from '@/domain/payments/splitPayments';
 import { validateAmountWithinBalance } from '@/domain/validation';
-import { sumAmounts, toDecimalText } from '@/utils/money';
+import { sumAmounts } from '@/utils/money';
 
 /** Only what the user typed. `resolveSplit` derives the rest from the current balances. */
 const valuesSchema = z.object({
@@ -75,8 +80,7 @@ function resolveAllocations(
 
 		const amountMinor = Math.min(balance.outstandingMinor, remainingMinor);
 		remainingMinor -= amountMinor;
-		const text =
-			amountMinor > 0 ? toDecimalText(amountMinor, currency, context.locale.decimalSeparator) : '';
+		const text = amountMinor > 0 ? formatAmountField(amountMinor, currency, context) : '';
 		return { balance, text, amountMinor };
 	});
 }
@@ -113,7 +117,7 @@ export function resolveSplit(
 	const assignedMinor = sumAmounts(allocations);
 	const totalMinor = typedTotal?.amountMinor ?? assignedMinor;
 	const total = {
-		text: amount ?? toDecimalText(totalMinor, currency, context.locale.decimalSeparator),
+		text: amount ?? formatAmountField(totalMinor, currency, context),
 		amountMinor: totalMinor,
 		error: typedTotal?.error ?? validateTotal(totalMinor, assignedMinor, payable, context),
 	};

@@ -7,7 +7,7 @@ import type { Formatter } from '@/utils/formatter';
 
 type EventOfKind<Kind> = Extract<FollowUpEvent, { kind: Kind }>;
 
-const CHANNEL_NAMES = { email: 'email', text: 'text', whatsapp: 'WhatsApp' };
+export const CHANNEL_NAMES = { email: 'email', text: 'text', whatsapp: 'WhatsApp' };
 const INTERVAL_TEXTS = { weekly: 'a week', biweekly: 'every 2 weeks', monthly: 'a month' };
 const CAUSE_TEXTS = { pause: 'by the pause', promise: 'by the promise', archive: 'by archiving' };
 const CALL_DESCRIPTIONS: Record<CallEvent['outcome'], string> = {

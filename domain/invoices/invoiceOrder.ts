@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import type { Invoice } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import { memoizeByReference } from '@/utils/memoize';
@@ -7,8 +9,9 @@ export const sortInvoices = memoizeByReference((invoices: readonly Invoice[]): I
 	const oldestFirst = [...invoices].sort((first, second) =>
 		compareDates(first.dueDate, second.dueDate),
 	);
-	return [
-		...oldestFirst.filter(({ status }) => status === 'active'),
-		...oldestFirst.filter(({ status }) => status !== 'active').reverse(),
-	];
+	const [activeInvoices, otherInvoices] = partition(
+		oldestFirst,
+		({ status }) => status === 'active',
+	);
+	return [...activeInvoices, ...otherInvoices.reverse()];
 });

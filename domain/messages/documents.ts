@@ -5,11 +5,6 @@ import type { Client, IsoDate, Payment, Settings, WriteOff } from '@/types/recor
 
 // What the statement and the invoice history share. Notes are private, so neither contains one.
 
-export interface PdfFile {
-	fileName: string;
-	html: string;
-}
-
 export const EMPTY_CELL = '–';
 
 export function buildDocumentHeader(

@@ -1,4 +1,5 @@
 import type { QueryContext } from '@/domain/context';
+import { PRE_DUE_OFFSET_DAYS } from '@/domain/followUp/sequence';
 import { getStageSteps } from '@/domain/followUp/stages';
 import { createLocalizer } from '@/domain/messages/localizer';
 import type { MessageFacts } from '@/domain/messages/messageFacts';
@@ -8,13 +9,12 @@ import type { SenderDetails } from '@/domain/settings/settings';
 import type { MessageStage, RecordCollections } from '@/types/records';
 import { addCalendarDays } from '@/utils/calendar';
 
-const HEADS_UP_DAYS_OVERDUE = -3;
 const PROMISE_DAYS_OVERDUE = 12;
 
 function getExampleDaysOverdue(stage: MessageStage, { schedule }: QueryContext): number {
 	const [step] = getStageSteps(stage);
 	if (step) return schedule.stepDays[step];
-	return stage === 'pre_due' ? HEADS_UP_DAYS_OVERDUE : PROMISE_DAYS_OVERDUE;
+	return stage === 'pre_due' ? PRE_DUE_OFFSET_DAYS : PROMISE_DAYS_OVERDUE;
 }
 
 /** Returns an example invoice in the user's currency, with none of the optional facts. */

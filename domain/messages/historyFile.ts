@@ -1,12 +1,13 @@
 import type { QueryContext } from '@/domain/context';
 import { getBalance } from '@/domain/invoices/balance';
-import { buildDocumentHeader, omitBadDebt, type PdfFile } from '@/domain/messages/documents';
+import { buildDocumentHeader, omitBadDebt } from '@/domain/messages/documents';
 import { getHistoryEntries } from '@/domain/messages/historyEntries';
 import { getInvoiceLabel } from '@/domain/messages/invoiceList';
 import { getClientLanguage } from '@/domain/messages/languages';
 import { createLocalizer } from '@/domain/messages/localizer';
 import { getClient, getInvoiceRecords } from '@/domain/records/recordIndex';
 import { type DocumentTable, renderDocumentHtml } from '@/templates/documentHtml';
+import type { PdfFile } from '@/types/files';
 import type { RecordCollections } from '@/types/records';
 
 /** Returns one invoice's dated reminders, calls, promises and payments, in the client's language. */

@@ -88,6 +88,11 @@ export function findTemplate(
 	return templates.findLast((template) => isTemplateFor(template, key, locale));
 }
 
+/** Returns true when `template` has no language, so its placeholders are English and not `language`. */
+export function hasLanguageMismatch(template: Template, language: MessageLanguage): boolean {
+	return template.language === undefined && language !== 'en';
+}
+
 function validatePlaceholders({ stage, body }: Template): string | undefined {
 	const token = findInvalidPlaceholder(body, getStagePlaceholders(stage));
 	if (!token) return undefined;

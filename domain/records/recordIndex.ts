@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { ConflictError, RecordNotFoundError } from '@/domain/errors';
 import {
 	type WriteOff,
@@ -39,7 +41,7 @@ export const getActiveInvoices = memoizeByReference((invoices: Invoice[]): Invoi
 
 /** Returns the distinct currencies of `invoices`, ordered by code. */
 export const getUsedCurrencies = memoizeByReference((invoices: Invoice[]): string[] =>
-	[...new Set(invoices.map((invoice) => invoice.currency))].sort(),
+	uniq(invoices.map((invoice) => invoice.currency)).sort(),
 );
 
 export function findClient(records: RecordCollections, clientId: string): Client | undefined {

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { sortBy } from 'es-toolkit/array';
 
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
@@ -9,12 +10,11 @@ import {
 	sumOutstanding,
 } from '@/domain/invoices/balance';
 import {
+	buildDocumentHeader,
 	EMPTY_CELL,
 	formatPaymentDate,
 	getWriteOffLabel,
-	buildDocumentHeader,
 	omitBadDebt,
-	type PdfFile,
 } from '@/domain/messages/documents';
 import { getInvoiceLabel } from '@/domain/messages/invoiceList';
 import { getClientLanguage } from '@/domain/messages/languages';
@@ -27,6 +27,7 @@ import {
 	type DocumentTable,
 	renderDocumentHtml,
 } from '@/templates/documentHtml';
+import type { PdfFile } from '@/types/files';
 import type { Invoice, IsoDate, Payment, RecordCollections, WriteOff } from '@/types/records';
 import { addCalendarDays } from '@/utils/calendar';
 import { sumAmounts } from '@/utils/money';
@@ -69,7 +70,7 @@ function getAccounts(
 	const currencies = (listedInvoices.length > 0 ? listedInvoices : invoices).map(
 		({ currency }) => currency,
 	);
-	return [...new Set(currencies)].map((currency) => {
+	return uniq(currencies).map((currency) => {
 		const isInCurrency = (item: { invoice: Invoice }): boolean =>
 			item.invoice.currency === currency;
 		return {

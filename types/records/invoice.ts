@@ -61,5 +61,5 @@ export const PAUSE_REASONS = pauseReasonSchema.options;
 export type Invoice = z.infer<typeof invoiceRecordSchema>;
 export type InvoiceStatus = Invoice['status'];
 export type Pause = z.infer<typeof pauseRecordSchema>;
-type SequenceStep = z.infer<typeof sequenceStepSchema>;
+export type SequenceStep = z.infer<typeof sequenceStepSchema>;
 export type ReminderStep = Exclude<SequenceStep, 0>;

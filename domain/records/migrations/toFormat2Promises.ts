@@ -1,28 +1,21 @@
+import type {
+	Format1Invoice,
+	Format1Payment,
+	Format1Promise,
+} from '@/domain/records/migrations/format1';
 import { toIsoDate } from '@/utils/calendar';
 import { groupByKey, indexById } from '@/utils/collections';
 import { sumAmounts } from '@/utils/money';
 
-interface PaymentFields {
-	invoiceId: string;
-	date: string;
-	amountMinor: number;
-	createdAt: string;
-}
-
-interface PromiseFields {
-	invoiceId: string;
-	promisedDate: string;
-	state: string;
-	createdAt: string;
-}
+type TimestampedPayment = Format1Payment & { createdAt: string };
 
 interface SourceRecords {
-	invoices: readonly { id: string; amountMinor: number }[];
-	payments: readonly PaymentFields[];
-	promises: readonly PromiseFields[];
+	invoices: readonly Format1Invoice[];
+	payments: readonly TimestampedPayment[];
+	promises: readonly Format1Promise[];
 }
 
-function isAfterRecording(payment: PaymentFields, { createdAt }: PromiseFields): boolean {
+function isAfterRecording(payment: TimestampedPayment, { createdAt }: Format1Promise): boolean {
 	return payment.createdAt >= createdAt && payment.date >= toIsoDate(createdAt);
 }
 
