@@ -13,6 +13,7 @@ import { bindCommand, type RecordAction } from '@/store/bindCommand';
 import type { RecordWriter } from '@/store/recordWriter';
 import type { Client, Invoice } from '@/types/records';
 import { scaleProgress } from '@/utils/batches';
+import { createIdSequence } from '@/utils/idSequence';
 
 export interface InvoiceActions {
 	saveInvoice: RecordAction<InvoiceInput>;
@@ -31,7 +32,11 @@ const BUILD_FRACTION = 0.6;
 function commitImport(writer: RecordWriter, input: ImportInput): Promise<RecordChange> {
 	const onProgress = scaleProgress(input.onProgress, 0, BUILD_FRACTION);
 	return writer.commitRecords(
-		(records, context) => importInvoices(records, { ...input, onProgress }, context),
+		(records, context) => {
+			// A UUID for each record would take a sixth of a first import's time.
+			const createId = createIdSequence(context.createId());
+			return importInvoices(records, { ...input, onProgress }, { ...context, createId });
+		},
 		scaleProgress(input.onProgress, BUILD_FRACTION, 1),
 	);
 }

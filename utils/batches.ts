@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit/promise';
 /** Receives the completed fraction, from 0 to 1. Work resumes when the promise resolves. */
 export type ProgressHandler = (fraction: number) => Promise<void>;
 
-const DEFAULT_BATCH_SIZE = 500;
+const DEFAULT_BATCH_SIZE = 250;
 const TIME_SLICE_MS = 12;
 
 /** Calls `processItem` for each item, and awaits `onProgress` between batches. */
