@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise';
 import * as z from 'zod';
 
 import {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array';
 
 import type { FieldProps } from '@/components/ui/FieldFrame';
 import { SelectField } from '@/components/ui/SelectField';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 
 import { ConflictError, RecordNotFoundError } from '@/domain/errors';
 import {

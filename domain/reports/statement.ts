@@ -1,5 +1,4 @@
-import { uniq } from 'es-toolkit';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniq } from 'es-toolkit/array';
 
 import { getActiveBalances } from '@/domain/clients/clientSummaries';
 import type { QueryContext } from '@/domain/context';
