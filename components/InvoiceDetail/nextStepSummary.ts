@@ -6,7 +6,7 @@ import {
 import type { QueryContext } from '@/domain/context';
 import type { NextAction } from '@/domain/followUp/nextAction';
 import { describePause } from '@/domain/followUp/pauseState';
-import { getEffectiveStep, FINAL_STEP, STEP_STAGES } from '@/domain/followUp/sequence';
+import { describeStep, type ReminderStage, STEP_STAGES } from '@/domain/followUp/sequence';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { describeRemainingPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -24,12 +24,15 @@ const PLAN_NAMES: Record<PlanInterval, string> = {
 	monthly: 'Monthly plan',
 };
 
-function getStepSummary(step: ReminderStep, dateText: string): NextStepSummary {
-	const stage = STEP_STAGES[step];
+function getStepSummary(
+	step: ReminderStep,
+	stage: ReminderStage,
+	dateText: string,
+): NextStepSummary {
 	return {
 		...STAGE_APPEARANCES[stage],
 		title: `Next: ${STAGE_LABELS[stage].toLowerCase()}`,
-		subtitle: joinDetails(`Step ${step} of ${FINAL_STEP}`, `due ${dateText}`),
+		subtitle: joinDetails(describeStep(step), `due ${dateText}`),
 	};
 }
 
@@ -43,15 +46,19 @@ export function getNextStepSummary(
 	invoiceRecords: InvoiceRecords,
 	context: QueryContext,
 ): NextStepSummary {
-	const { today, isPro, formatter } = context;
+	const { today, formatter } = context;
 	const describeDate = (date: IsoDate): string =>
 		date <= today ? 'today' : formatter.formatShortDate(date);
 
 	switch (action.kind) {
 		case 'send_reminder':
-			return getStepSummary(getEffectiveStep(action.step, isPro), 'today');
+			return getStepSummary(action.effectiveStep, action.stage, 'today');
 		case 'wait_for_step':
-			return getStepSummary(action.step, formatter.formatShortDate(action.date));
+			return getStepSummary(
+				action.step,
+				STEP_STAGES[action.step],
+				formatter.formatShortDate(action.date),
+			);
 		case 'send_pre_due_note':
 			return {
 				...STAGE_APPEARANCES.pre_due,

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { SpreadRow } from '@/components/ui/SpreadRow';
 import { findLastContact } from '@/domain/followUp/lastContact';
-import { FINAL_STEP, getRecordedStep } from '@/domain/followUp/sequence';
+import { describeStep, getRecordedStep } from '@/domain/followUp/sequence';
 import { CHANNEL_NAMES } from '@/domain/history/eventDescriptions';
 import { type ContactEvent, getEventDate } from '@/domain/history/events';
 import { getInvoiceBalance } from '@/domain/invoices/balance';
@@ -50,9 +50,7 @@ export const ClientLine = memo(function ClientLine({
 	const balance = getInvoiceBalance(invoiceRecords, today);
 	const lastContact = findLastContact(useRecords(), client.id, today);
 	const details = joinDetails(
-		step && step > getRecordedStep(invoiceRecords, today)
-			? `Step ${step} of ${FINAL_STEP}`
-			: undefined,
+		step && step > getRecordedStep(invoiceRecords, today) ? describeStep(step) : undefined,
 		lastContact
 			? describeLastContact(lastContact, formatter)
 			: describeDueStatus(balance, context).label,

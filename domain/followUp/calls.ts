@@ -3,7 +3,6 @@ import type { FieldErrors } from '@/domain/errors';
 import { type ContactScope, getIncludedInvoices } from '@/domain/followUp/combinedMessages';
 import { appendContact } from '@/domain/followUp/contacts';
 import { getNextAction } from '@/domain/followUp/nextAction';
-import { getEffectiveStep } from '@/domain/followUp/sequence';
 import {
 	getActiveInvoiceRecords,
 	type InvoiceRecords,
@@ -32,7 +31,7 @@ function findDueStep(
 	context: QueryContext,
 ): ReminderStep | undefined {
 	const action = getNextAction(invoiceRecords, context);
-	return action.kind === 'send_reminder' ? getEffectiveStep(action.step, context.isPro) : undefined;
+	return action.kind === 'send_reminder' ? action.effectiveStep : undefined;
 }
 
 function appendCall(

@@ -22,8 +22,8 @@ export type NextAction =
 	/** `date` is ahead only on a weekend that the schedule skips. */
 	| { kind: 'follow_up_promise'; promise: PaymentPromise; date: IsoDate }
 	| { kind: 'send_pre_due_note' }
-	/** `step` follows the invoice's age. `stage` is the text that this tier sends for it. */
-	| { kind: 'send_reminder'; step: ReminderStep; stage: ReminderStage }
+	/** `step` follows the invoice's age. This tier sends `effectiveStep`, whose text is `stage`. */
+	| { kind: 'send_reminder'; step: ReminderStep; effectiveStep: ReminderStep; stage: ReminderStage }
 	| { kind: 'wait_for_step'; step: ReminderStep; date: IsoDate }
 	/** On Free, the next step needs Pro. */
 	| { kind: 'upgrade'; step: ReminderStep; date: IsoDate }
@@ -47,7 +47,8 @@ function getSequenceAction(invoiceRecords: InvoiceRecords, context: QueryContext
 	const { step, date, isFirst } = nextStep;
 	if (isStepLocked(step, isPro) && !isFirst) return { kind: 'upgrade', step, date };
 	if (date <= today) {
-		return { kind: 'send_reminder', step, stage: STEP_STAGES[getEffectiveStep(step, isPro)] };
+		const effectiveStep = getEffectiveStep(step, isPro);
+		return { kind: 'send_reminder', step, effectiveStep, stage: STEP_STAGES[effectiveStep] };
 	}
 	if (isPreDueNoteSuggested(invoiceRecords, today)) return { kind: 'send_pre_due_note' };
 	return { kind: 'wait_for_step', step, date };

@@ -32,6 +32,10 @@ export const PRE_DUE_OFFSET_DAYS = -3;
 export const MIN_REMINDER_INTERVAL_DAYS = 5;
 const LAST_FREE_STEP: ReminderStep = 1;
 
+export function describeStep(step: ReminderStep): string {
+	return `Step ${step} of ${FINAL_STEP}`;
+}
+
 export function isStepLocked(step: ReminderStep, isPro: boolean): boolean {
 	return !isPro && step > LAST_FREE_STEP;
 }

@@ -23,7 +23,12 @@ describe('logCall', () => {
 	it('should leave the step due after no answer', () => {
 		const scenario = createScenario({ today: '2027-03-12' });
 		runLogCall(scenario, 'no_answer');
-		expect(scenario.getNextAction()).toEqual({ kind: 'send_reminder', step: 2, stage: 'firm' });
+		expect(scenario.getNextAction()).toEqual({
+			kind: 'send_reminder',
+			step: 2,
+			effectiveStep: 2,
+			stage: 'firm',
+		});
 	});
 
 	it('should add a call with its note to the history', () => {

@@ -47,6 +47,7 @@ describe('corrections', () => {
 			expect(scenario.getNextAction()).toEqual({
 				kind: 'send_reminder',
 				step: 1,
+				effectiveStep: 1,
 				stage: 'friendly',
 			});
 		});

@@ -185,6 +185,7 @@ describe('sequence', () => {
 			expect(createScenario({ today, isPro: false }).getNextAction()).toEqual({
 				kind: 'send_reminder',
 				step,
+				effectiveStep: 1,
 				stage,
 			});
 		});
