@@ -1,9 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 
-interface StackRoute {
-	name: string;
-	params?: { id?: string };
-}
+import type { StackRoute } from '@/hooks/navigation';
 
 /** After a deep link, Expo Router also gives the link's `id` to the Queue's route. */
 function isRecordScreen({ name, params }: StackRoute, recordId: string): boolean {

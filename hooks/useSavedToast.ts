@@ -3,7 +3,7 @@ import { useToast } from '@/context/ToastContext';
 import { ConflictError, FreeLimitError } from '@/domain/errors';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import { findChangedInvoice, type RecordChange } from '@/domain/records/undo';
-import { describeUnexpectedError } from '@/hooks/useTask';
+import { describeUnexpectedError } from '@/hooks/errorMessages';
 
 /** Returns a function that confirms a save. With `undoableChange`, its toast offers Undo. */
 export function useSavedToast(): (message: string, undoableChange?: RecordChange) => void {

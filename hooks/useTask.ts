@@ -2,42 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/context/AppContext';
 import { useToast } from '@/context/ToastContext';
-import { SaveError } from '@/db/repository';
-import {
-	ConflictError,
-	FreeLimitError,
-	ProRequiredError,
-	RecordNotFoundError,
-	ValidationError,
-} from '@/domain/errors';
+import { FreeLimitError, ProRequiredError } from '@/domain/errors';
+import { describeExpectedError, describeUnexpectedError } from '@/hooks/errorMessages';
 import { openPaywall } from '@/hooks/navigation';
-import { StoreUnavailable } from '@/services/billing';
-
-export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
-const SAVE_FAILED_MESSAGE = "Couldn't save, try again";
-const STORAGE_FULL_MESSAGE = `${SAVE_FAILED_MESSAGE}. Storage is full, so free up some space first.`;
 
 interface TaskRunner {
 	isBusy: boolean;
 	/** Ignored while a task is running. `failureMessage` replaces the text for an unexpected error. */
 	runTask: (task: () => Promise<unknown>, failureMessage?: string) => void;
-}
-
-function describeExpectedError(error: unknown): string | undefined {
-	if (error instanceof ValidationError) return error.userMessage;
-	if (error instanceof StoreUnavailable) return STORE_UNAVAILABLE_MESSAGE;
-	if (error instanceof ConflictError || error instanceof RecordNotFoundError) {
-		return 'This changed in the meantime, so nothing was saved';
-	}
-	return undefined;
-}
-
-export function describeUnexpectedError(
-	error: unknown,
-	failureMessage = 'Something went wrong',
-): string {
-	if (!(error instanceof SaveError)) return failureMessage;
-	return error.isStorageFull ? STORAGE_FULL_MESSAGE : SAVE_FAILED_MESSAGE;
 }
 
 /** Runs one task per double tap, and shows its failure as a toast or the Paywall. */

@@ -98,3 +98,8 @@ export const TABLET_MIN_WIDTH = 768;
 
 /** Maximum width in points of forms, sheets and other single-column content. */
 export const COLUMN_MAX_WIDTH = 560;
+
+/** Keeps a small non-zero value visible in a horizontal bar. */
+export const MIN_BAR_PERCENT = 2.5;
+
+export const BAR_GROWTH_DURATION_MS = 400;

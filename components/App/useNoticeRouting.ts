@@ -7,12 +7,7 @@ import { useAppStore, useServices } from '@/context/AppContext';
 import { useCloseDialog } from '@/context/DialogContext';
 import { useToast } from '@/context/ToastContext';
 import { findInvoice } from '@/domain/records/recordIndex';
-import { openInvoice, returnToQueue } from '@/hooks/navigation';
-
-interface StackRoute {
-	name: string;
-	params?: { id?: string };
-}
+import { getInvoiceHref, openInvoice, returnToQueue, type StackRoute } from '@/hooks/navigation';
 
 const DETAIL_ROUTE_NAME = '(stack)/invoices/[id]/index';
 
@@ -25,7 +20,7 @@ function showInvoice(invoiceId: string, routes: readonly StackRoute[]): void {
 		const coveringCount = routes.length - 1 - detailIndex;
 		if (coveringCount > 0) router.dismiss(coveringCount);
 	} else if (routes.at(-1)?.name === DETAIL_ROUTE_NAME) {
-		router.replace({ pathname: '/invoices/[id]', params: { id: invoiceId } });
+		router.replace(getInvoiceHref(invoiceId));
 	} else {
 		openInvoice(invoiceId);
 	}

@@ -7,11 +7,7 @@ import { useClientForm } from '@/components/Clients/useClientForm';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
-import {
-	getDefaultLanguage,
-	LANGUAGE_LABELS,
-	MESSAGE_LANGUAGES,
-} from '@/domain/messages/languages';
+import { getDefaultLanguage, LANGUAGE_LABELS, LANGUAGE_OPTIONS } from '@/domain/messages/languages';
 import { useQueryContext } from '@/hooks/useAppState';
 import type { Client } from '@/types/records';
 
@@ -27,7 +23,7 @@ export function ClientSheet({ client, onClose }: ClientSheetProps): ReactNode {
 	const defaultLanguage = getDefaultLanguage(useQueryContext().locale);
 	const languageOptions = [
 		{ value: '', label: `Default (${LANGUAGE_LABELS[defaultLanguage]})` },
-		...MESSAGE_LANGUAGES.map((value) => ({ value, label: LANGUAGE_LABELS[value] })),
+		...LANGUAGE_OPTIONS,
 	];
 
 	return (

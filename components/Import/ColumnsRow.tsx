@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DisclosureRow } from '@/components/Import/DisclosureRow';
-import type { ImportDraft } from '@/components/Import/importSource';
+import type { ImportDraft } from '@/components/Import/importDraft';
 import { describeUnusedColumns } from '@/components/Import/importTexts';
 
 interface ColumnsRowProps {

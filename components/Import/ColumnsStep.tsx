@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ColumnFields } from '@/components/Import/ColumnFields';
-import type { ImportDraft } from '@/components/Import/importSource';
+import type { ImportDraft } from '@/components/Import/importDraft';
 import { MissingValuesCard } from '@/components/Import/MissingValuesCard';
 import { StepScreen } from '@/components/Import/StepScreen';
 import { AppText } from '@/components/ui/AppText';

@@ -1,11 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { ChooseFileStep } from '@/components/Import/ChooseFileStep';
-import {
-	describeSourceError,
-	type ImportDraft,
-	type ImportSource,
-} from '@/components/Import/importSource';
+import type { ImportDraft } from '@/components/Import/importDraft';
+import { describeSourceError, type ImportSource } from '@/components/Import/importSource';
 import { PasteStep } from '@/components/Import/PasteStep';
 import { ReviewSteps } from '@/components/Import/ReviewSteps';
 import { SheetStep } from '@/components/Import/SheetStep';

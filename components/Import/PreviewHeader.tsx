@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FreeLimitBanner } from '@/components/Import/FreeLimitBanner';
 import { ImportChoices } from '@/components/Import/ImportChoices';
-import { areColumnsGuessed, type ImportDraft } from '@/components/Import/importSource';
+import { areColumnsGuessed, type ImportDraft } from '@/components/Import/importDraft';
 import { ImportTotalsCard } from '@/components/Import/ImportTotalsCard';
 import { MissingValuesCard } from '@/components/Import/MissingValuesCard';
 import type { ImportReview } from '@/components/Import/useImportReview';

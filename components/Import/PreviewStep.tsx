@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { ColumnsRow } from '@/components/Import/ColumnsRow';
-import { type ImportDraft, setItemsSelected } from '@/components/Import/importSource';
+import { type ImportDraft, setItemsSelected } from '@/components/Import/importDraft';
 import { describeImportAction, describeImportResult } from '@/components/Import/importTexts';
 import { PreviewHeader } from '@/components/Import/PreviewHeader';
 import { PreviewList } from '@/components/Import/PreviewList';

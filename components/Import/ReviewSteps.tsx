@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { ColumnsStep } from '@/components/Import/ColumnsStep';
-import type { ImportDraft } from '@/components/Import/importSource';
+import type { ImportDraft } from '@/components/Import/importDraft';
 import { PreviewStep } from '@/components/Import/PreviewStep';
 import { findOpenQuestion } from '@/components/Import/questions';
 import { QuestionStep } from '@/components/Import/QuestionStep';

@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { RowSection } from '@/components/ui/RowSection';
 import { Touchable } from '@/components/ui/Touchable';
 import { WRITE_OFF_REASON_LABELS } from '@/domain/payments/writeOffs';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
@@ -99,11 +98,8 @@ export function PaymentsSection({
 	}
 
 	return (
-		<View>
-			<SectionHeader title={writeOffs.length > 0 ? 'Payments and write-offs' : 'Payments'} />
-			<RowGroup>
-				{entries.map((entry) => ('reason' in entry ? renderWriteOff(entry) : renderPayment(entry)))}
-			</RowGroup>
-		</View>
+		<RowSection title={writeOffs.length > 0 ? 'Payments and write-offs' : 'Payments'}>
+			{entries.map((entry) => ('reason' in entry ? renderWriteOff(entry) : renderPayment(entry)))}
+		</RowSection>
 	);
 }

@@ -5,6 +5,7 @@ import { Redirect, router } from 'expo-router';
 import { InvoiceEditor } from '@/components/InvoiceForm/InvoiceEditor';
 import { useServices } from '@/context/AppContext';
 import { getNewInvoiceValues } from '@/domain/forms/invoiceForm';
+import { getInvoiceHref, getPaywallHref } from '@/hooks/navigation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useCanActivateInvoice } from '@/hooks/useCanActivateInvoice';
 
@@ -19,14 +20,14 @@ export function NewInvoiceScreen({ clientId }: NewInvoiceScreenProps): ReactNode
 	const [defaultValues] = useState(() => getNewInvoiceValues(records, clientId, context));
 	// Read once: saving the last invoice that Free allows must not turn the form into the Paywall.
 	const [canAddInvoice] = useState(useCanActivateInvoice());
-	if (!canAddInvoice) return <Redirect href='/paywall?reason=limit' />;
+	if (!canAddInvoice) return <Redirect href={getPaywallHref('limit')} />;
 
 	return (
 		<InvoiceEditor
 			isNewInvoice
 			invoiceId={invoiceId}
 			defaultValues={defaultValues}
-			onSaved={() => router.replace({ pathname: '/invoices/[id]', params: { id: invoiceId } })}
+			onSaved={() => router.replace(getInvoiceHref(invoiceId))}
 		/>
 	);
 }

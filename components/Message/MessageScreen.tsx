@@ -4,6 +4,7 @@ import { Redirect } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { MessagePreview } from '@/components/Message/MessagePreview';
+import { getInvoiceHref } from '@/hooks/navigation';
 import { useInvoiceRecords } from '@/hooks/useInvoiceRecords';
 import type { Channel } from '@/types/records';
 
@@ -20,7 +21,7 @@ export function MessageScreen({ invoiceId, ...previewProps }: MessageScreenProps
 
 	if (!invoiceRecords) return <NotFoundScreen subject='invoice' />;
 	if (initialStatus !== 'active') {
-		return <Redirect href={{ pathname: '/invoices/[id]', params: { id: invoiceId } }} />;
+		return <Redirect href={getInvoiceHref(invoiceId)} />;
 	}
 	return <MessagePreview invoiceRecords={invoiceRecords} {...previewProps} />;
 }

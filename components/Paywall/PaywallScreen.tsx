@@ -14,10 +14,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TextButton } from '@/components/ui/TextButton';
+import { STORE_UNAVAILABLE_MESSAGE } from '@/hooks/errorMessages';
 import { closeScreen } from '@/hooks/navigation';
 import { useAppState, useQueryContext } from '@/hooks/useAppState';
 import { useRestorePurchases } from '@/hooks/useRestorePurchases';
-import { STORE_UNAVAILABLE_MESSAGE } from '@/hooks/useTask';
 
 interface PaywallScreenProps {
 	reason?: string;

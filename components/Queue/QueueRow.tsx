@@ -5,7 +5,8 @@ import { shallow } from 'zustand/shallow';
 import { InvoiceRow } from '@/components/Invoice/InvoiceRow';
 import { RowChip } from '@/components/Invoice/RowChip';
 import { getActionChip, type QueueSheet } from '@/components/Queue/actionChip';
-import { findPromisedPartMinor, type QueueItem } from '@/domain/followUp/queue';
+import type { QueueItem } from '@/domain/followUp/queue';
+import { findPromisedPartMinor } from '@/domain/promises/promiseState';
 import { joinInvoiceRecords } from '@/domain/records/recordIndex';
 import { openInvoice, openMessage } from '@/hooks/navigation';
 import { useAppState, useQueryContext } from '@/hooks/useAppState';
@@ -35,6 +36,7 @@ export const QueueRow = memo(function QueueRow({
 }: QueueRowProps): ReactNode {
 	const { invoice } = item;
 	const context = useQueryContext();
+	// Not a field of `QueueItem`, so that only visible rows derive their instalments.
 	const promisedMinor = useAppState(({ records }) =>
 		findPromisedPartMinor(joinInvoiceRecords(records, invoice), context.today),
 	);

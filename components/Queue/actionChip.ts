@@ -12,7 +12,7 @@ import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { joinDetails } from '@/utils/text';
 
 export interface QueueSheet {
-	name: 'payment' | 'decision';
+	name: 'payment' | 'whatsNext';
 	invoiceId: string;
 }
 
@@ -68,7 +68,7 @@ export function getActionChip(
 				label: "Decide what's next",
 				icon: 'sign-direction',
 				tone: 'warning',
-				destination: 'decision',
+				destination: 'whatsNext',
 			};
 	}
 }

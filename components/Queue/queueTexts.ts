@@ -1,19 +1,11 @@
+import { daysInWeek } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+
 import type { QueryContext } from '@/domain/context';
 import { getPreDueItems, type Queue } from '@/domain/followUp/queue';
 import type { IsoDate } from '@/types/records';
 import { countDaysBetween, toLocalInstant } from '@/utils/calendar';
 import type { Formatter } from '@/utils/formatter';
-
-/** In the order of `Date.prototype.getDay`. They are part of an English sentence on every device. */
-const WEEKDAY_NAMES = [
-	'Sunday',
-	'Monday',
-	'Tuesday',
-	'Wednesday',
-	'Thursday',
-	'Friday',
-	'Saturday',
-];
 
 export function getOfferTitle(
 	nextDate: IsoDate | undefined,
@@ -23,10 +15,10 @@ export function getOfferTitle(
 
 	const dayCount = countDaysBetween(today, nextDate);
 	if (dayCount === 1) return 'Get a nudge tomorrow?';
+	if (dayCount >= daysInWeek) return `Get a nudge on ${formatter.formatShortDate(nextDate)}?`;
 
-	const isWithinWeek = dayCount < WEEKDAY_NAMES.length;
-	const weekdayName = isWithinWeek ? WEEKDAY_NAMES[toLocalInstant(nextDate).getDay()] : undefined;
-	return `Get a nudge on ${weekdayName ?? formatter.formatShortDate(nextDate)}?`;
+	// The weekday is part of an English sentence, so it does not follow the device's locale.
+	return `Get a nudge on ${format(toLocalInstant(nextDate), 'EEEE')}?`;
 }
 
 /** Names `nextDate`, and on a second line any heads-ups that can be sent today. */

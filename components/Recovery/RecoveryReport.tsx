@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
 
 import {
 	describeRecordCount,
@@ -10,8 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { RowSection } from '@/components/ui/RowSection';
 import type { RecordType } from '@/domain/records/recordProblems';
 import { summarizeRecovery } from '@/domain/recovery/recoverySummary';
 import { useFormatter } from '@/hooks/useAppState';
@@ -71,34 +69,26 @@ export function RecoveryReport({ inspection, isNewerFormat }: RecoveryReportProp
 					message={warning}
 				/>
 			)}
-			<View>
-				<SectionHeader title='Can be read' />
-				<RowGroup>
-					<ListRow
-						icon={invoiceCount > 0 ? 'check-all' : 'file-question-outline'}
-						tone={invoiceCount > 0 ? 'success' : 'neutral'}
-						title={
-							invoiceCount > 0 ? formatter.formatCount(invoiceCount, 'invoice') : 'No invoices'
-						}
-						subtitle={otherCounts.join(', ')}
-					/>
-				</RowGroup>
-			</View>
+			<RowSection title='Can be read'>
+				<ListRow
+					icon={invoiceCount > 0 ? 'check-all' : 'file-question-outline'}
+					tone={invoiceCount > 0 ? 'success' : 'neutral'}
+					title={invoiceCount > 0 ? formatter.formatCount(invoiceCount, 'invoice') : 'No invoices'}
+					subtitle={otherCounts.join(', ')}
+				/>
+			</RowSection>
 			{summary.problemGroups.length > 0 && (
-				<View>
-					<SectionHeader title="Can't be read" />
-					<RowGroup>
-						{summary.problemGroups.map((group) => (
-							<ListRow
-								key={`${group.recordType} ${group.repair}`}
-								icon={RECORD_ICONS[group.recordType]}
-								tone={group.repair === 'dropped' ? 'danger' : 'warning'}
-								title={describeRecordCount(group.recordType, group.recordCount, formatter)}
-								subtitle={describeRepair(group)}
-							/>
-						))}
-					</RowGroup>
-				</View>
+				<RowSection title="Can't be read">
+					{summary.problemGroups.map((group) => (
+						<ListRow
+							key={`${group.recordType} ${group.repair}`}
+							icon={RECORD_ICONS[group.recordType]}
+							tone={group.repair === 'dropped' ? 'danger' : 'warning'}
+							title={describeRecordCount(group.recordType, group.recordCount, formatter)}
+							subtitle={describeRepair(group)}
+						/>
+					))}
+				</RowSection>
 			)}
 		</>
 	);

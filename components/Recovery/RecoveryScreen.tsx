@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useRestore } from '@/components/Backup/useRestore';
 import { RecoveryReport } from '@/components/Recovery/RecoveryReport';
@@ -10,11 +9,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QuietActions } from '@/components/ui/QuietActions';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { RowSection } from '@/components/ui/RowSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useActions, useServices } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
@@ -134,24 +132,21 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 				) : (
 					<Banner icon='database-alert-outline' tone='warning' message={READ_FAILED_MESSAGE} />
 				)}
-				<View>
-					<SectionHeader title='Other options' />
-					<RowGroup>
-						<ListRow
-							icon='backup-restore'
-							title='Restore a backup'
-							subtitle='Use a backup file instead'
-							onPress={restore.restoreBackup}
-						/>
-						<ListRow
-							icon='trash-can-outline'
-							tone='danger'
-							title='Start again'
-							subtitle='Erase everything in Dueward'
-							onPress={confirmErase}
-						/>
-					</RowGroup>
-				</View>
+				<RowSection title='Other options'>
+					<ListRow
+						icon='backup-restore'
+						title='Restore a backup'
+						subtitle='Use a backup file instead'
+						onPress={restore.restoreBackup}
+					/>
+					<ListRow
+						icon='trash-can-outline'
+						tone='danger'
+						title='Start again'
+						subtitle='Erase everything in Dueward'
+						onPress={confirmErase}
+					/>
+				</RowSection>
 			</ScrollContent>
 		</Screen>
 	);

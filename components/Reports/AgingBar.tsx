@@ -8,13 +8,11 @@ import { AGING_COLORS } from '@/components/Reports/agingColors';
 import { useGrowthProgress } from '@/components/Reports/useGrowthProgress';
 import { usePalette } from '@/context/ThemeContext';
 import type { AgingBucket } from '@/domain/reports/aging';
+import { MIN_BAR_PERCENT } from '@/utils/theme';
 
 interface AgingBarProps {
 	buckets: readonly Pick<AgingBucket, 'id' | 'outstandingMinor'>[];
 }
-
-/** Keeps a small bucket visible. */
-const MIN_SEGMENT_PERCENT = 2.5;
 
 /** Decorative: the rows below it are its legend and hold its values. */
 export function AgingBar({ buckets }: AgingBarProps): ReactNode {
@@ -32,7 +30,7 @@ export function AgingBar({ buckets }: AgingBarProps): ReactNode {
 						key={id}
 						className='rounded-[5px]'
 						style={{
-							flexGrow: Math.max(MIN_SEGMENT_PERCENT, (100 * outstandingMinor) / totalMinor),
+							flexGrow: Math.max(MIN_BAR_PERCENT, (100 * outstandingMinor) / totalMinor),
 							backgroundColor: palette[AGING_COLORS[id]],
 						}}
 					/>

@@ -7,11 +7,11 @@ import {
 	withTiming,
 } from 'react-native-reanimated';
 
-const GROWTH_DURATION_MS = 400;
+import { BAR_GROWTH_DURATION_MS } from '@/utils/theme';
 
 /** Rises from 0 to 1 after mounting. Under Reduce Motion it starts at 1. */
 export function useGrowthProgress(): SharedValue<number> {
 	const progress = useSharedValue(useReducedMotion() ? 1 : 0);
-	useEffect(() => progress.set(withTiming(1, { duration: GROWTH_DURATION_MS })), [progress]);
+	useEffect(() => progress.set(withTiming(1, { duration: BAR_GROWTH_DURATION_MS })), [progress]);
 	return progress;
 }

@@ -3,10 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { Redirect } from 'expo-router';
 
 import { ScheduleForm } from '@/components/Schedule/ScheduleForm';
+import { getPaywallHref } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 
 export function ScheduleScreen(): ReactNode {
 	// A lapse while the form is open keeps its edits. Saving then opens the Paywall.
 	const [isOpenedOnPro] = useState(useQueryContext().isPro);
-	return isOpenedOnPro ? <ScheduleForm /> : <Redirect href='/paywall?reason=sequence' />;
+	return isOpenedOnPro ? <ScheduleForm /> : <Redirect href={getPaywallHref('sequence')} />;
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { router } from 'expo-router';
 
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSection } from '@/components/ui/RowSection';
 import { useActions } from '@/context/AppContext';
 import { useShowDialog } from '@/context/DialogContext';
 import { returnToQueue } from '@/hooks/navigation';
@@ -41,7 +41,7 @@ export function DataSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Your data'>
+		<RowSection title='Your data'>
 			<ListRow
 				icon='tray-arrow-down'
 				tone='success'
@@ -70,6 +70,6 @@ export function DataSettings(): ReactNode {
 				trailing={null}
 				onPress={confirmErase}
 			/>
-		</SettingsGroup>
+		</RowSection>
 	);
 }

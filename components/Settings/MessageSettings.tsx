@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { router } from 'expo-router';
 
 import { ProBadge } from '@/components/Paywall/ProBadge';
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSection } from '@/components/ui/RowSection';
 import type { Schedule } from '@/domain/followUp/schedule';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext, useSettings } from '@/hooks/useAppState';
@@ -30,7 +30,7 @@ export function MessageSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Messages'>
+		<RowSection title='Messages'>
 			<ListRow
 				icon='account-edit-outline'
 				tone='info'
@@ -54,6 +54,6 @@ export function MessageSettings(): ReactNode {
 				trailing={isPro ? undefined : <ProBadge />}
 				onPress={handleSchedulePress}
 			/>
-		</SettingsGroup>
+		</RowSection>
 	);
 }

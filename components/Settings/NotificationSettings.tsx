@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import { PermissionBanner } from '@/components/Settings/PermissionBanner';
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSection } from '@/components/ui/RowSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActions, useServices } from '@/context/AppContext';
 import { useFormatter, useSettings } from '@/hooks/useAppState';
@@ -32,7 +32,7 @@ export function NotificationSettings(): ReactNode {
 	return (
 		<>
 			<PermissionBanner />
-			<SettingsGroup title='Notifications'>
+			<RowSection title='Notifications'>
 				<SwitchRow
 					icon='bell-outline'
 					tone='warning'
@@ -59,7 +59,7 @@ export function NotificationSettings(): ReactNode {
 					value={promiseRemindersOn}
 					onChange={(isOn) => runTask(() => updateSettings({ promiseRemindersOn: isOn }))}
 				/>
-			</SettingsGroup>
+			</RowSection>
 			{isTimeDialogOpen && (
 				<DateTimeDialog
 					mode='time'

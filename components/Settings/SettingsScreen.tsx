@@ -6,10 +6,10 @@ import { AppearanceSettings } from '@/components/Settings/AppearanceSettings';
 import { DataSettings } from '@/components/Settings/DataSettings';
 import { MessageSettings } from '@/components/Settings/MessageSettings';
 import { NotificationSettings } from '@/components/Settings/NotificationSettings';
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { SubscriptionSettings } from '@/components/Settings/SubscriptionSettings';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSection } from '@/components/ui/RowSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
 				<SubscriptionSettings />
 				<DataSettings />
 				<AppearanceSettings />
-				<SettingsGroup title='About'>
+				<RowSection title='About'>
 					{LEGAL_PAGES.map(({ id, title }) => (
 						<ListRow
 							key={id}
@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactNode {
 						/>
 					))}
 					<ListRow title='Version' trailing={<AppText color='textMuted'>{appVersion}</AppText>} />
-				</SettingsGroup>
+				</RowSection>
 			</ScrollContent>
 		</Screen>
 	);

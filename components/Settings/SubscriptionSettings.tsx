@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { SettingsGroup } from '@/components/Settings/SettingsGroup';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowSection } from '@/components/ui/RowSection';
 import { useServices } from '@/context/AppContext';
 import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import { getActiveInvoices } from '@/domain/records/recordIndex';
@@ -26,7 +26,7 @@ export function SubscriptionSettings(): ReactNode {
 	}
 
 	return (
-		<SettingsGroup title='Subscription'>
+		<RowSection title='Subscription'>
 			{isPro ? (
 				<ListRow
 					icon='star-four-points-outline'
@@ -60,6 +60,6 @@ export function SubscriptionSettings(): ReactNode {
 				trailing={<Icon name='open-in-new' color='textMuted' />}
 				onPress={handleManage}
 			/>
-		</SettingsGroup>
+		</RowSection>
 	);
 }

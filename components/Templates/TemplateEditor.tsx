@@ -16,7 +16,7 @@ import { useShowDialog } from '@/context/DialogContext';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { createTemplateFormSchema } from '@/domain/forms/textForms';
 import { buildTemplateExample } from '@/domain/messages/exampleMessages';
-import { LANGUAGE_LABELS, MESSAGE_LANGUAGES } from '@/domain/messages/languages';
+import { LANGUAGE_LABELS, LANGUAGE_OPTIONS } from '@/domain/messages/languages';
 import { findTemplate, getDefaultBody, type Placeholder } from '@/domain/messages/templates';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
@@ -33,11 +33,6 @@ interface TextSelection {
 	start: number;
 	end: number;
 }
-
-const LANGUAGE_OPTIONS = MESSAGE_LANGUAGES.map((value) => ({
-	value,
-	label: LANGUAGE_LABELS[value],
-}));
 
 export function TemplateEditor({
 	stage,

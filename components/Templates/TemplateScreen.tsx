@@ -5,6 +5,7 @@ import { Redirect } from 'expo-router';
 import { NotFoundScreen } from '@/components/App/NotFoundScreen';
 import { TemplateEditor } from '@/components/Templates/TemplateEditor';
 import { getDefaultLanguage } from '@/domain/messages/languages';
+import { getPaywallHref } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
 import { MESSAGE_STAGES } from '@/types/records';
 
@@ -19,7 +20,7 @@ export function TemplateScreen({ stageName }: TemplateScreenProps): ReactNode {
 	const [isProAtOpening] = useState(isPro);
 	const stage = MESSAGE_STAGES.find((candidate) => candidate === stageName);
 	if (!stage) return <NotFoundScreen subject='page' />;
-	if (!isProAtOpening) return <Redirect href='/paywall?reason=templates' />;
+	if (!isProAtOpening) return <Redirect href={getPaywallHref('templates')} />;
 	return (
 		<TemplateEditor
 			key={language}

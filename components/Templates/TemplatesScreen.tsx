@@ -13,6 +13,7 @@ import type { Schedule } from '@/domain/followUp/schedule';
 import { getStageSteps, STAGE_LABELS } from '@/domain/followUp/stages';
 import { LANGUAGE_LABELS, MESSAGE_LANGUAGES } from '@/domain/messages/languages';
 import { findTemplate } from '@/domain/messages/templates';
+import { getPaywallHref } from '@/hooks/navigation';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
 import { MESSAGE_STAGES, type MessageStage } from '@/types/records';
 import { joinDetails } from '@/utils/text';
@@ -28,7 +29,7 @@ function describeTiming(stage: MessageStage, { stepDays }: Schedule): string {
 export function TemplatesScreen(): ReactNode {
 	const { isPro, schedule, locale } = useQueryContext();
 	const { templates } = useRecords();
-	if (!isPro) return <Redirect href='/paywall?reason=templates' />;
+	if (!isPro) return <Redirect href={getPaywallHref('templates')} />;
 
 	function describeEdits(stage: MessageStage): string | undefined {
 		const labels = MESSAGE_LANGUAGES.filter((language) =>

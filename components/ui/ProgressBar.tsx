@@ -5,7 +5,7 @@ import { clsx } from 'clsx';
 import Animated, { type CSSStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '@/context/ThemeContext';
-import type { ColorToken } from '@/utils/theme';
+import { BAR_GROWTH_DURATION_MS, type ColorToken, MIN_BAR_PERCENT } from '@/utils/theme';
 
 interface ProgressBarProps {
 	value: number;
@@ -15,17 +15,13 @@ interface ProgressBarProps {
 	trackClassName?: string;
 }
 
-/** Keeps a small non-zero value visible. */
-const MIN_FILLED_PERCENT = 2.5;
-const GROWTH_DURATION_MS = 400;
-
 // The fill slides in, because an animated width would run layout on every frame.
 const GROWTH_STYLE: CSSStyle<ViewStyle> = {
 	animationName: { from: { transform: [{ translateX: '-100%' }] } },
-	animationDuration: GROWTH_DURATION_MS,
+	animationDuration: BAR_GROWTH_DURATION_MS,
 	animationTimingFunction: 'ease-out',
 	transitionProperty: 'transform',
-	transitionDuration: GROWTH_DURATION_MS,
+	transitionDuration: BAR_GROWTH_DURATION_MS,
 };
 
 /** Grows when it mounts and when `value` changes. Decorative: the text beside it has the values. */
@@ -38,7 +34,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactNode {
 	const palette = usePalette();
 	const isMotionReduced = useReducedMotion();
-	const filledPercent = value > 0 ? Math.max(MIN_FILLED_PERCENT, (100 * value) / total) : 0;
+	const filledPercent = value > 0 ? Math.max(MIN_BAR_PERCENT, (100 * value) / total) : 0;
 	return (
 		<View aria-hidden className={clsx('h-2 overflow-hidden rounded-full', className)}>
 			<View className={clsx('absolute inset-0', trackClassName)} />

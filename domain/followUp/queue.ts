@@ -4,17 +4,9 @@ import {
 	type CurrencyTotal,
 	getCurrencyTotals,
 	getInvoiceBalance,
-	getOutstandingMinor,
 	type InvoiceBalance,
 } from '@/domain/invoices/balance';
-import { getPromisedAmounts } from '@/domain/promises/instalments';
-import { findOpenPromise } from '@/domain/promises/promiseState';
-import {
-	getActiveInvoices,
-	getClient,
-	type InvoiceRecords,
-	joinInvoiceRecords,
-} from '@/domain/records/recordIndex';
+import { getActiveInvoices, getClient, joinInvoiceRecords } from '@/domain/records/recordIndex';
 import type { Client, Invoice, IsoDate, RecordCollections } from '@/types/records';
 import { compareDates } from '@/utils/calendar';
 import { groupByKey } from '@/utils/collections';
@@ -124,21 +116,6 @@ export function getDueMessageItems(queue: Queue): QueueItem[] {
 /** Returns the items whose optional heads-up can be sent today, in queue order. */
 export function getPreDueItems(queue: Queue): QueueItem[] {
 	return queue.upcoming.filter(({ action }) => action.kind === 'send_pre_due_note');
-}
-
-/**
- * Returns what is left of the open promise or its current instalment, unless that is the whole
- * balance. It is not a field of `QueueItem`, so that only visible rows derive their instalments.
- */
-export function findPromisedPartMinor(
-	invoiceRecords: InvoiceRecords,
-	today: IsoDate,
-): number | undefined {
-	const promise = findOpenPromise(invoiceRecords.promises);
-	if (!promise) return undefined;
-
-	const { remainingMinor } = getPromisedAmounts(invoiceRecords, promise, today);
-	return remainingMinor < getOutstandingMinor(invoiceRecords) ? remainingMinor : undefined;
 }
 
 /** Returns the first date on which an item that is waiting today needs action. */

@@ -13,6 +13,11 @@ export const LANGUAGE_LABELS: Record<MessageLanguage, string> = {
 	pt: 'Portuguese',
 };
 
+export const LANGUAGE_OPTIONS = MESSAGE_LANGUAGES.map((value) => ({
+	value,
+	label: LANGUAGE_LABELS[value],
+}));
+
 /** The language, script and region subtags of BCP 47. Hermes has no built-in parser for them. */
 const LANGUAGE_TAG_PATTERN = /^([a-z]{2,3})(?:-[A-Z][a-z]{3})?(?:-([A-Z]{2}|\d{3}))?(?:-|$)/;
 

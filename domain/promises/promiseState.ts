@@ -52,6 +52,18 @@ export function getExpectedPaymentMinor(invoiceRecords: InvoiceRecords, today: I
 	return Math.max(overdueMinor, remainingMinor);
 }
 
+/** Returns what is left of the open promise's current instalment, unless it is the whole balance. */
+export function findPromisedPartMinor(
+	invoiceRecords: InvoiceRecords,
+	today: IsoDate,
+): number | undefined {
+	const promise = findOpenPromise(invoiceRecords.promises);
+	if (!promise) return undefined;
+
+	const { remainingMinor } = getPromisedAmounts(invoiceRecords, promise, today);
+	return remainingMinor < getOutstandingMinor(invoiceRecords) ? remainingMinor : undefined;
+}
+
 export function describePromise(
 	{ promisedDate, amountMinor }: Pick<PaymentPromise, 'promisedDate' | 'amountMinor'>,
 	currency: string,

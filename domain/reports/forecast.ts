@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { findActiveDispute } from '@/domain/followUp/pauseState';
 import { getOutstandingMinor } from '@/domain/invoices/balance';
 import { getPayableInstalments, type Instalment } from '@/domain/promises/instalments';
@@ -8,7 +10,6 @@ import { addCalendarDays, getLaterDate } from '@/utils/calendar';
 import { sumAmounts } from '@/utils/money';
 
 const WEEK_INDEXES = [0, 1, 2, 3];
-const DAYS_PER_WEEK = 7;
 
 interface ExpectedPayment {
 	date: IsoDate;
@@ -83,12 +84,12 @@ export function buildForecast(
 	}
 
 	const weeks = WEEK_INDEXES.map((weekIndex) => {
-		const startDate = addCalendarDays(today, weekIndex * DAYS_PER_WEEK);
-		const endDate = addCalendarDays(startDate, DAYS_PER_WEEK - 1);
+		const startDate = addCalendarDays(today, weekIndex * daysInWeek);
+		const endDate = addCalendarDays(startDate, daysInWeek - 1);
 		const amountMinor = sumExpected((date) => date >= startDate && date <= endDate);
 		return { startDate, endDate, amountMinor };
 	});
-	const laterStartDate = addCalendarDays(today, WEEK_INDEXES.length * DAYS_PER_WEEK);
+	const laterStartDate = addCalendarDays(today, WEEK_INDEXES.length * daysInWeek);
 	return {
 		weeks,
 		laterMinor: sumExpected((date) => date >= laterStartDate),

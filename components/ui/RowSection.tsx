@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 
-interface SettingsGroupProps {
+interface RowSectionProps {
 	title: string;
 	children: ReactNode;
 }
 
-export function SettingsGroup({ title, children }: SettingsGroupProps): ReactNode {
+export function RowSection({ title, children }: RowSectionProps): ReactNode {
 	return (
 		<View>
 			<SectionHeader title={title} />
