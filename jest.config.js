@@ -5,36 +5,32 @@ const expoPreset = require('jest-expo/jest-preset');
 // Worker processes inherit these, so results do not depend on the machine's settings.
 process.env.TZ = 'UTC';
 process.env.LC_ALL = 'en_US.UTF-8';
+// Rendering allocates many short-lived objects. A larger young generation collects them less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
 
 /** `*.zones.test.ts` files run in each of these time zones, and in UTC as part of `unit`. */
 const TIME_ZONES = ['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland'];
 
 const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/jest/esbuildTransformer.js';
 
-/** Large dependencies without Flow syntax, on which Babel would spend most of a cold run. */
-const ESBUILD_DIRECTORIES = [
-	'@expo/vector-icons',
-	'expo/virtual',
-	'expo-router',
-	'react-native/Libraries/Renderer/implementations',
-	'react-native-chart-kit',
-	'react-native-css-interop',
-	'react-native-screens',
-	'react-native-svg',
+/** These need Babel, for Flow syntax or to hoist `jest.mock`. esbuild compiles all other files. */
+const BABEL_PATHS = [
+	'/node_modules/react-native/(?!Libraries/Renderer/implementations/)',
+	'/node_modules/@react-native',
+	'/node_modules/jest-expo/',
+	'/__tests__/support/device/',
+	'/services/device/',
 ];
 
-/** Jest runs CommonJS, so it must compile packages that ship only ES modules, and `import()`. */
+/** Jest runs CommonJS, so it must compile packages that ship only ES modules. */
 const ES_MODULE_PACKAGES = '@exodus/bytes|ensure-string';
-const COMMONJS_TRANSFORMER = [ESBUILD_TRANSFORMER, { supported: { 'dynamic-import': false } }];
-const ES_MODULE_TRANSFORMS = {
-	[`/node_modules/(${ES_MODULE_PACKAGES})/.+\\.js$`]: COMMONJS_TRANSFORMER,
-	'/domain/clients/phoneNumbers\\.ts$': COMMONJS_TRANSFORMER,
-	'/domain/import/sources/.+\\.ts$': COMMONJS_TRANSFORMER,
-};
 
 const commonOptions = {
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 	modulePathIgnorePatterns: ['<rootDir>/dist/'],
+	// Reading a global is slow in Jest's sandbox. Each module receives these as parameters instead.
+	sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
+	setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/stackTraceSetup.ts'],
 };
 
 const unitProject = {
@@ -42,7 +38,7 @@ const unitProject = {
 	displayName: 'unit',
 	testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
 	testPathIgnorePatterns: ['<rootDir>/__tests__/services/'],
-	transform: { ...ES_MODULE_TRANSFORMS, '\\.ts$': ESBUILD_TRANSFORMER },
+	transform: { '\\.[jt]s$': ESBUILD_TRANSFORMER },
 	transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
 };
 
@@ -54,6 +50,18 @@ function createTimeZoneProject(timeZone) {
 		testEnvironment: '<rootDir>/__tests__/support/jest/timeZoneEnvironment.js',
 		testEnvironmentOptions: { timeZone },
 	};
+}
+
+/** Omits the NativeWind and Worklets plugins of babel.config.js, since neither library runs in Jest. */
+function createBabelTransformer(platform) {
+	return [
+		'babel-jest',
+		{
+			configFile: false,
+			presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
+			caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+		},
+	];
 }
 
 function createPlatformProject(platform) {
@@ -71,13 +79,14 @@ function createPlatformProject(platform) {
 			pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
 		),
 		transform: {
-			...ES_MODULE_TRANSFORMS,
-			[`/node_modules/(${ESBUILD_DIRECTORIES.join('|')})/.+\\.(js|tsx?)$`]: [
+			[`(${BABEL_PATHS.join('|')}).*\\.[jt]sx?$`]: createBabelTransformer(platform),
+			'\\.[jt]sx?$': [
 				ESBUILD_TRANSFORMER,
-				{ sourcemap: false, define: { 'process.env.EXPO_OS': JSON.stringify(platform) } },
+				{ define: { 'process.env.EXPO_OS': JSON.stringify(platform) } },
 			],
 		},
 		setupFilesAfterEnv: [
+			...commonOptions.setupFilesAfterEnv,
 			'<rootDir>/__tests__/support/jest/nativeSetup.ts',
 			'<rootDir>/__tests__/support/jest/textDecoderSetup.ts',
 		],

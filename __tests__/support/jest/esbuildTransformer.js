@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const { transformSync } = require('esbuild');
 
-const LOADERS = { '.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
+const LOADERS = { '.js': 'jsx', '.jsx': 'jsx', '.ts': 'ts', '.tsx': 'tsx' };
 
 /** Compiles code that needs no Babel plugin, far faster. It does not hoist `jest.mock` calls. */
 module.exports = {
@@ -12,8 +12,9 @@ module.exports = {
 			jsx: 'automatic',
 			format: 'cjs',
 			target: 'node20',
+			supported: { 'dynamic-import': false },
 			sourcefile: sourcePath,
-			sourcemap: 'both',
+			sourcemap: !sourcePath.includes('node_modules') && 'both',
 			...transformerConfig,
 		});
 	},

@@ -34,5 +34,5 @@ jest.mock('react-native/Libraries/AppState/AppState', () =>
 	jest.requireActual<object>('@/__tests__/support/mocks/appState'),
 );
 
-// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 20;
+// React reads this clock for every component, and the preset's `jest.fn` retains every call.
+performance.now = Date.now;
