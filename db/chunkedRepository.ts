@@ -128,7 +128,7 @@ export function createChunkedRepository(storage: KeyValueStorage, logger: Logger
 		emptyRecords: RecordCollections,
 	): Promise<void> {
 		const revision = beginRevision(storedKeys);
-		// Until the old keys are gone, this empty revision keeps theirs from being the newest complete one.
+		// Until the old keys are removed, this empty revision keeps theirs from being the newest complete one.
 		const { entries } = await planCommit(
 			EMPTY_SNAPSHOT,
 			emptyRecords,

@@ -44,7 +44,7 @@ export async function readStoredValues(
 	return new Map(await Promise.all(keys.filter(isRepositoryKey).map(readEntry)));
 }
 
-/** Leaves out the keys of erased records, and those of a commit that never became live. */
+/** Omits the keys of erased records, and those of a commit that never became live. */
 function listCandidateKeys(storedValues: StoredValues): string[] {
 	const revisionText = storedValues.get(REVISION_KEY);
 	if (revisionText === EMPTY_MARKER) return [];

@@ -4,7 +4,7 @@ const DATA_KEY_PATTERN = /^dueward:(\d+):/;
 /** Holds the live revision's number, or EMPTY_MARKER. It is the only key that is overwritten. */
 export const REVISION_KEY = `${KEY_PREFIX}revision`;
 
-/** Says that every data key is obsolete. One corrupt digit cannot turn a number into it. */
+/** Marks every data key as obsolete. One corrupt digit cannot turn a number into it. */
 export const EMPTY_MARKER = 'empty';
 
 /** The revision of an install without a completed commit. It has no manifest. */

@@ -13,7 +13,6 @@ export interface FakeSharing extends Sharing {
 	getClipboardText: () => string | undefined;
 	/** Everything that reached the share sheet, oldest first. */
 	getSharedItems: () => SharedItem[];
-	/** The mail subject of the last shared message. */
 	/** Applies to one share. `failed` rejects without recording the item. */
 	setNextShareResult: (result: ShareResult) => void;
 }

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/types/records';
 
-/** The date of the fake services and of every test helper, unless a test sets another. */
+/** The date of the fake services and of the test builders, unless a test sets another. */
 export const DEFAULT_TODAY: IsoDate = '2027-03-02';
 
-/** The tier of the fake services and of every test helper, unless a test sets another. */
+/** The tier of the fake services and of the test builders, unless a test sets another. */
 export const DEFAULT_IS_PRO: boolean = true;

@@ -43,7 +43,7 @@ export function createAppStore(services: Services): AppStore {
 		const hasChanged = current.records !== previous.records || current.context !== previous.context;
 		if (hasChanged) void noticeActions.syncNotices();
 		// A purchase or a lapse can change the schedule.
-		if (current.context.isPro !== previous.context.isPro) void writer.refreshDate();
+		if (current.context.isPro !== previous.context.isPro) void writer.refreshRecords();
 	});
 
 	async function loadApp(): Promise<void> {
@@ -52,7 +52,7 @@ export function createAppStore(services: Services): AppStore {
 	}
 
 	async function refreshApp(): Promise<void> {
-		await writer.refreshDate();
+		await writer.refreshRecords();
 		await settleTasks(services.logger, 'refreshApp', [
 			noticeActions.refreshNotificationPermission(),
 			noticeActions.syncNotices(),

@@ -44,8 +44,8 @@ export interface RecordWriter {
 	eraseRecords: () => Promise<RecordChange>;
 	/** Finds what can be recovered from storage, and changes nothing. */
 	inspectStorage: (onProgress: ProgressHandler) => Promise<StorageInspection>;
-	/** Publishes the current date and the promises that have expired by it. A failure sets `loadStatus`. */
-	refreshDate: () => Promise<void>;
+	/** Updates the derived fields for the current date and tier. A failure sets `loadStatus`. */
+	refreshRecords: () => Promise<void>;
 }
 
 interface RecordWriterOptions {
@@ -91,14 +91,14 @@ export function createRecordWriter({
 
 	async function publishResolvedRecords(
 		records: RecordCollections,
-		refreshRecords: typeof refreshDerivedFields,
+		updateDerivedFields: typeof refreshDerivedFields,
 		onProgress = createProgressHandler(),
 	): Promise<void> {
 		const context = createCommandContext(records);
 		const isMigrated = repository.hasPendingMigration();
 		const resolvedRecords = isMigrated
 			? await reconcileInBatches(records, context, scaleProgress(onProgress, 0, 0.5))
-			: refreshRecords(records, context);
+			: updateDerivedFields(records, context);
 		if (isMigrated || resolvedRecords !== records) {
 			// Both follow from what is stored, so after a failed write they are shown and stored next time.
 			await repository
@@ -116,7 +116,7 @@ export function createRecordWriter({
 			const storedRecords = await repository.loadRecords(scaleProgress(onProgress, 0, 0.7));
 			await publishResolvedRecords(
 				storedRecords ?? createEmptyRecords(services.getLocale().currency),
-				// The `refreshDate` that follows a launch updates the other derived fields.
+				// The `refreshRecords` that follows a launch updates the other derived fields.
 				refreshPromiseStates,
 				scaleProgress(onProgress, 0.7, 1),
 			);
@@ -175,7 +175,7 @@ export function createRecordWriter({
 		};
 	}
 
-	async function refreshDate(): Promise<void> {
+	async function refreshRecords(): Promise<void> {
 		const { loadStatus, records } = state.getState();
 		if (loadStatus !== 'ready') return;
 
@@ -183,7 +183,7 @@ export function createRecordWriter({
 			await publishResolvedRecords(records, refreshDerivedFields);
 		} catch (error) {
 			// A corrupt record would also fail each later refresh and save, so the user needs recovery.
-			services.logger.logError('refreshDate', error);
+			services.logger.logError('refreshRecords', error);
 			publishFailure('unexpected');
 		}
 	}
@@ -194,6 +194,6 @@ export function createRecordWriter({
 		replaceRecords: (records, onProgress) => enqueueTask(() => replaceRecords(records, onProgress)),
 		eraseRecords: () => enqueueTask(eraseRecords),
 		inspectStorage: (onProgress) => enqueueTask(() => inspectStorage(onProgress)),
-		refreshDate: () => enqueueTask(refreshDate),
+		refreshRecords: () => enqueueTask(refreshRecords),
 	};
 }

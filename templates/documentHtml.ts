@@ -2,7 +2,7 @@ import { escape as escapeHtml } from 'es-toolkit/string';
 
 import { PALETTES } from '@/utils/theme';
 
-/** A field without a value is left out. */
+/** A field without a value is omitted. */
 interface DocumentField {
 	label: string;
 	value: string | undefined;
@@ -18,7 +18,7 @@ export interface DocumentColumn {
 	kind: 'invoice' | 'text' | 'amount';
 }
 
-/** A table without rows is left out. */
+/** A table without rows is omitted. */
 export interface DocumentTable {
 	title: string;
 	columns: DocumentColumn[];

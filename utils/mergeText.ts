@@ -8,7 +8,7 @@ export interface TextEdit {
 
 export interface MergedText {
 	text: string;
-	/** True when a change was left out, because the user had edited the same clause. */
+	/** True when a change was omitted, because the user had edited the same clause. */
 	hasConflict: boolean;
 }
 

@@ -101,7 +101,7 @@ describe('Recover my records', () => {
 		return { services, corruptEntries };
 	}
 
-	it('should say what cannot be read', async () => {
+	it('should list what cannot be read', async () => {
 		await openRecoveryWithoutPayments();
 
 		expect(getHeading("Can't be read")).toBeOnTheScreen();

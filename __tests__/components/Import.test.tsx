@@ -15,7 +15,7 @@ import {
 	getCheckbox,
 	pressCheckbox,
 	renderImport,
-	renderPreview,
+	renderImportPreview,
 } from '@/__tests__/support/renderImport';
 import {
 	getButton,
@@ -50,7 +50,7 @@ describe('Import', () => {
 		});
 
 		it('should remove the imported invoice on Undo', async () => {
-			await renderPreview(buildCsv({}));
+			await renderImportPreview(buildCsv({}));
 			await pressButton('Import 1 invoice');
 
 			await pressButton('Undo');
@@ -59,7 +59,7 @@ describe('Import', () => {
 		});
 
 		it('should keep the preview after a failed save', async () => {
-			const { services } = await renderPreview(buildCsv({}));
+			const { services } = await renderImportPreview(buildCsv({}));
 			services.storage.failNextWrite();
 
 			await pressButton('Import 1 invoice');
@@ -74,14 +74,14 @@ describe('Import', () => {
 			['a PDF', '%PDF-1.7', /PDF/],
 			['a file above the size limit', new Uint8Array(21 * 1024 * 1024), /larger than 20 MB/],
 		])('should show an error for %s', async (_name, bytes, expectedMessage) => {
-			await renderPreview(bytes);
+			await renderImportPreview(bytes);
 
 			expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 		});
 
 		it('should preview the chosen sheet of a workbook', async () => {
 			const header = 'Client,Number,Amount,Due date';
-			await renderPreview(
+			await renderImportPreview(
 				buildCsvWorkbook({
 					Studio: [header, 'Acme,S-1,80.00,2027-03-01'],
 					Workshops: [header, 'Birch,W-1,90.00,2027-03-01'],
@@ -116,7 +116,7 @@ describe('Import', () => {
 
 	describe('preview', () => {
 		it('should list a skipped row with its line and cause', async () => {
-			await renderPreview(buildCsv({}, { Amount: '' }));
+			await renderImportPreview(buildCsv({}, { Amount: '' }));
 
 			expect(screen.getByText('INV-2 · Line 3')).toBeOnTheScreen();
 			expect(screen.getByText('Amount is missing')).toBeOnTheScreen();
@@ -134,19 +134,19 @@ describe('Import', () => {
 				Balance: total,
 			};
 
-			await renderPreview(buildCsv({ Balance: '1000' }, totalCells));
+			await renderImportPreview(buildCsv({ Balance: '1000' }, totalCells));
 
 			expect(screen.getByText(expectedText)).toBeOnTheScreen();
 		});
 
 		it('should name the unused columns', async () => {
-			await renderPreview(buildCsv({ City: 'Leeds' }));
+			await renderImportPreview(buildCsv({ City: 'Leeds' }));
 
 			expect(screen.getByText('Not used: City')).toBeOnTheScreen();
 		});
 
 		it('should mount only a part of a long list', async () => {
-			await renderPreview(buildLongCsv(200));
+			await renderImportPreview(buildLongCsv(200));
 
 			expect(getListedNumbers()).toContain('INV-1');
 			expect(getListedNumbers().length).toBeLessThan(40);
@@ -163,15 +163,15 @@ describe('Import', () => {
 		});
 
 		it('should open the Paywall above the Free limit', async () => {
-			const { getPathname } = await renderPreview(buildLongCsv(4), { isPro: false });
+			const { getPathname } = await renderImportPreview(buildLongCsv(4), { isPro: false });
 
 			await pressButton('Import all with Pro');
 
 			expect(getPathname()).toBe('/paywall');
 		});
 
-		it('should swap a ticked invoice in above the Free limit', async () => {
-			await renderPreview(buildLongCsv(4), { isPro: false });
+		it('should replace another invoice with one that is selected above the Free limit', async () => {
+			await renderImportPreview(buildLongCsv(4), { isPro: false });
 
 			await pressCheckbox(/INV-4/);
 
@@ -179,15 +179,15 @@ describe('Import', () => {
 			expect(getCheckbox(/INV-3/)).not.toBeChecked();
 		});
 
-		it('should have nothing to import once every invoice is unticked', async () => {
-			await renderPreview(buildLongCsv(5));
+		it('should have nothing to import once every invoice is deselected', async () => {
+			await renderImportPreview(buildLongCsv(5));
 
 			await pressButton('Untick all');
 
 			expect(getButton('Nothing to import')).toBeDisabled();
 		});
 
-		it('should keep the file and its answers after Back', async () => {
+		it('should keep the answers for a file after Back', async () => {
 			await renderImport(buildCsv({ 'Due date': '02/01/2027' }), { route: '/' });
 			await pressButton('Import invoices');
 			await pressButton('Choose file');
@@ -202,7 +202,7 @@ describe('Import', () => {
 
 	describe('questions', () => {
 		it('should block the import until the date order is chosen', async () => {
-			await renderPreview(buildCsv({ 'Due date': '02/01/2027' }));
+			await renderImportPreview(buildCsv({ 'Due date': '02/01/2027' }));
 
 			expect(getButton('Continue')).toBeDisabled();
 		});
@@ -234,7 +234,7 @@ describe('Import', () => {
 				{ number: 'INV-1' },
 			],
 		])('should apply the chosen %s', async (_name, cells, answerQuestion, expectedInvoice) => {
-			const { getRecords } = await renderPreview(buildCsv(cells));
+			const { getRecords } = await renderImportPreview(buildCsv(cells));
 
 			await answerQuestion();
 			await pressButton('Import 1 invoice');
@@ -243,7 +243,7 @@ describe('Import', () => {
 		});
 
 		it('should import the balance that the user confirms', async () => {
-			const { getRecords } = await renderPreview(buildCsv({ Maksettu: '400.00' }));
+			const { getRecords } = await renderImportPreview(buildCsv({ Maksettu: '400.00' }));
 
 			await chooseAnswer(/^\$600.00/);
 			await pressButton('Import 1 invoice');
@@ -252,7 +252,7 @@ describe('Import', () => {
 		});
 
 		it('should apply a corrected column', async () => {
-			const { getRecords } = await renderPreview(buildCsv({ 'With tax': '1200' }));
+			const { getRecords } = await renderImportPreview(buildCsv({ 'With tax': '1200' }));
 			await pressButton(/Columns/);
 
 			await selectOption('Amount', '4');

@@ -26,7 +26,7 @@ async function renderUpdate(nextFile: string) {
 }
 
 describe('Import as an update', () => {
-	it("should take two taps and the picker from the Queue's card", async () => {
+	it("should import a picked file in 2 taps from the Queue's card", async () => {
 		const { getPathname, getRecords } = await renderQueue(SECOND_FILE);
 
 		await pressButton('Update');
@@ -49,7 +49,7 @@ describe('Import as an update', () => {
 		expect(getButton('1 unchanged')).toBeCollapsed();
 	});
 
-	it('should show the total that the ticked changes leave', async () => {
+	it('should show the total that the selected changes leave', async () => {
 		await renderUpdate(SECOND_FILE);
 
 		await pressCheckbox(/INV-3/);
@@ -57,7 +57,7 @@ describe('Import as an update', () => {
 		expect(screen.getByText('€1,670.00')).toBeOnTheScreen();
 	});
 
-	it('should leave out an unticked change', async () => {
+	it('should omit a deselected change', async () => {
 		const { getRecords } = await renderUpdate(SECOND_FILE);
 
 		await pressCheckbox(/INV-1/);
@@ -75,7 +75,7 @@ describe('Import as an update', () => {
 		expect(screen.queryByText(/^Last import/)).not.toBeOnTheScreen();
 	});
 
-	it('should not tick an invoice that was deleted', async () => {
+	it('should not select an invoice that was deleted', async () => {
 		const { store, getRecords } = await renderQueue(FIRST_FILE);
 		await runAction(() => store.actions.deleteInvoice(getRecords().invoices[0]?.id ?? ''));
 
@@ -88,7 +88,7 @@ describe('Import as an update', () => {
 	describe('with a name that can be a rename or another client', () => {
 		const RENAMED_FILE = buildCsv({ Client: 'Zenith', Paid: '0' });
 
-		it('should add a client when the rename is unticked', async () => {
+		it('should add a client when the rename is deselected', async () => {
 			const { getRecords } = await renderUpdate(RENAMED_FILE);
 
 			await pressCheckbox(/New name/);
@@ -97,7 +97,7 @@ describe('Import as an update', () => {
 			expect(getRecords().clients).toMatchObject([{ name: 'Acme Studio' }, { name: 'Zenith' }]);
 		});
 
-		it('should rename the client when it is ticked again', async () => {
+		it('should rename the client when it is selected again', async () => {
 			const { getRecords } = await renderUpdate(RENAMED_FILE);
 			await pressCheckbox(/New name/);
 

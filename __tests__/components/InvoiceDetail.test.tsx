@@ -82,7 +82,11 @@ describe('Invoice Detail', () => {
 	describe('history', () => {
 		it('should restore the step when the latest reminder is removed', async () => {
 			const invoices = buildInvoices({ sequenceStep: 1 });
-			await renderInvoiceDetail({ invoices, events: [buildEvent({ step: 1 })], now: '2027-03-03' });
+			await renderInvoiceDetail({
+				invoices,
+				events: [buildEvent({ step: 1 })],
+				now: '2027-03-03',
+			});
 
 			await pressButton('Remove reminder');
 			await pressButton('Remove');
@@ -110,7 +114,7 @@ describe('Invoice Detail', () => {
 				'Snoozed until Mar 10. Archiving ends this pause.',
 				{ invoices: buildInvoices({ pause: buildPause() }) },
 			],
-		])('should first say: %s', async (expectedMessage, records) => {
+		])('should first warn: %s', async (expectedMessage, records) => {
 			await renderInvoiceDetail(records);
 
 			await pressMenuItem('Archive');

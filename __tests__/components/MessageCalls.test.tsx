@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildClient } from '@/__tests__/support/builders';
 import { doublePressButton, enterText, pressButton } from '@/__tests__/support/interactions';
-import { renderPreview } from '@/__tests__/support/renderPreview';
+import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { getFieldValue, getHeading, getQueueRows } from '@/__tests__/support/screenQueries';
 
 function renderCall() {
 	const clients = [buildClient({ phone: '+1 202 555 0143' })];
-	return renderPreview({ clients, route: '/invoices/invoice-1/message?channel=call' });
+	return renderMessagePreview({ clients, route: '/invoices/invoice-1/message?channel=call' });
 }
 
 describe('a call from Message Preview', () => {

@@ -1,6 +1,6 @@
 import { buildClient, buildEvent } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
-import { renderPreview } from '@/__tests__/support/renderPreview';
+import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { getFieldValue, getHeading } from '@/__tests__/support/screenQueries';
 import { findLastChannel } from '@/domain/followUp/lastContact';
 
@@ -8,7 +8,7 @@ const clients = [buildClient({ email: 'a@example.com, b@example.com', phone: '+4
 
 describe('taps from the Queue', () => {
 	it('should reach the share sheet in 2 taps when no channel is known', async () => {
-		const { services } = await renderPreview({ route: '/' });
+		const { services } = await renderMessagePreview({ route: '/' });
 
 		await pressButton('Send firm reminder');
 		await pressButton('Share');
@@ -22,7 +22,7 @@ describe('taps from the Queue', () => {
 	] as const)(
 		'should reach the last channel %s in 2 taps',
 		async (channel, button, expectedUrl) => {
-			const { services } = await renderPreview({
+			const { services } = await renderMessagePreview({
 				route: '/',
 				clients,
 				events: [buildEvent({ channel })],
@@ -36,7 +36,7 @@ describe('taps from the Queue', () => {
 	);
 
 	it('should reach the last channel text in 2 taps', async () => {
-		const { services } = await renderPreview({
+		const { services } = await renderMessagePreview({
 			route: '/',
 			clients,
 			events: [buildEvent({ channel: 'text' })],
@@ -49,7 +49,7 @@ describe('taps from the Queue', () => {
 	});
 
 	it('should reach a first text without a stored number in 3 taps', async () => {
-		const { services } = await renderPreview({ route: '/' });
+		const { services } = await renderMessagePreview({ route: '/' });
 
 		await pressButton('Send firm reminder');
 		await pressRadio('Text');
@@ -62,7 +62,7 @@ describe('taps from the Queue', () => {
 
 describe('channels', () => {
 	it("should give a local number the region's country code for WhatsApp", async () => {
-		const { services } = await renderPreview({
+		const { services } = await renderMessagePreview({
 			clients: [buildClient({ phone: '07700 900123' })],
 			locale: { regionCode: 'GB' },
 		});
@@ -76,7 +76,7 @@ describe('channels', () => {
 	});
 
 	it('should shorten the text for Text', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		const longText = getFieldValue('Message');
 
 		await pressRadio('Text');
@@ -85,7 +85,7 @@ describe('channels', () => {
 	});
 
 	it('should keep an edited text in another channel', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		const editedText = `${getFieldValue('Message')} See you soon.`;
 		await enterText('Message', editedText);
 
@@ -95,7 +95,7 @@ describe('channels', () => {
 	});
 
 	it('should pass the edits to an email without an address', async () => {
-		const { services } = await renderPreview();
+		const { services } = await renderMessagePreview();
 		await pressRadio('Email');
 		await enterText('Subject', 'Q&A');
 		await enterText('Message', 'Hi');
@@ -111,7 +111,7 @@ describe('channels', () => {
 		['WhatsApp', 'Open in WhatsApp', 'whatsapp'],
 		['Email', 'Share', undefined],
 	])('should record %s with "%s" as channel %s', async (label, button, expectedChannel) => {
-		const { store } = await renderPreview({ clients });
+		const { store } = await renderMessagePreview({ clients });
 		await pressRadio(label);
 		await pressButton(button);
 		expect(getHeading('Mark as sent?')).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe('channels', () => {
 		['Text', 'Open in Messages', "Can't text from this device"],
 		['WhatsApp', 'Open in WhatsApp', "WhatsApp isn't installed"],
 	])('should offer Share when %s has no app', async (label, button, expectedTitle) => {
-		const { services } = await renderPreview({ clients });
+		const { services } = await renderMessagePreview({ clients });
 		services.appLauncher.setCanOpenUrls(false);
 		await pressRadio(label);
 		await pressButton(button);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildClient, buildEvent } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
-import { renderPreview } from '@/__tests__/support/renderPreview';
+import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import { getButton, getFieldValue } from '@/__tests__/support/screenQueries';
 
@@ -11,7 +11,7 @@ async function insertParagraph(paragraph: string) {
 	await enterText('Message', getFieldValue('Message').replace('\n\n', `\n\n${paragraph}\n\n`));
 }
 
-async function logPayment(amount: string) {
+async function submitPaymentFromPreview(amount: string) {
 	await pressButton('Already paid?');
 	await enterText('Amount', amount);
 	await pressButton('Save payment');
@@ -19,7 +19,7 @@ async function logPayment(amount: string) {
 
 describe('client line', () => {
 	it("should show the last contact about any of the client's invoices", async () => {
-		await renderPreview({
+		await renderMessagePreview({
 			invoices: buildInvoices({}, {}),
 			events: [buildEvent({ invoiceId: 'invoice-2', channel: 'email' })],
 		});
@@ -28,7 +28,7 @@ describe('client line', () => {
 	});
 
 	it("should show the client's note", async () => {
-		await renderPreview({ clients: [buildClient({ contactNote: 'Pays on Fridays' })] });
+		await renderMessagePreview({ clients: [buildClient({ contactNote: 'Pays on Fridays' })] });
 
 		expect(screen.getByText('Pays on Fridays')).toBeOnTheScreen();
 	});
@@ -36,7 +36,7 @@ describe('client line', () => {
 
 describe('details added in place', () => {
 	it("should put the sender's details into an edited text", async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await insertParagraph('I hope the launch went well.');
 
 		await pressButton('Add your name and how to pay');
@@ -48,7 +48,7 @@ describe('details added in place', () => {
 	});
 
 	it('should put the greeting name into an edited text', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await pressRadio('Email');
 		await insertParagraph('I hope the launch went well.');
 
@@ -60,7 +60,7 @@ describe('details added in place', () => {
 	});
 
 	it('should show a new address as the recipient', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await pressRadio('Email');
 
 		await pressButton(/^To, /);
@@ -73,7 +73,7 @@ describe('details added in place', () => {
 
 describe('language', () => {
 	it('should be stored with the client', async () => {
-		const { store } = await renderPreview();
+		const { store } = await renderMessagePreview();
 
 		await pressButton('Language, English');
 		await pressRadio('German');
@@ -82,7 +82,7 @@ describe('language', () => {
 	});
 
 	it('should replace an edited text only after a confirmation', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await enterText('Message', 'Any news?');
 		await pressButton('Language, English');
 
@@ -98,7 +98,7 @@ describe('a template without a language on a German device', () => {
 		["It's German", '1. März 2027: 20 Tagen'],
 		["It's English", 'March 1, 2027: 20 days'],
 	])('should be filled in one language after "%s"', async (button, expectedText) => {
-		await renderPreview({
+		await renderMessagePreview({
 			locale: { languageTag: 'de-DE' },
 			templates: [{ stage: 'firm', body: '{due_date}: {days_overdue}' }],
 		});
@@ -111,28 +111,28 @@ describe('a template without a language on a German device', () => {
 
 describe('Already paid?', () => {
 	it('should put the new balance into an edited text', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await insertParagraph('I hope the launch went well.');
 
-		await logPayment('400');
+		await submitPaymentFromPreview('400');
 
 		expect(getFieldValue('Message')).toMatch(/launch went well.*€600\.00/s);
 	});
 
 	it('should warn when a rewritten text cannot take the new balance', async () => {
-		await renderPreview();
+		await renderMessagePreview();
 		await enterText('Message', 'You owe me €1,000');
 
-		await logPayment('400');
+		await submitPaymentFromPreview('400');
 
 		expect(screen.getByText(/^Your wording is kept/)).toBeOnTheScreen();
 	});
 
 	it('should close an edited message after a full payment', async () => {
-		const { getPathname } = await renderPreview();
+		const { getPathname } = await renderMessagePreview();
 		await enterText('Message', 'Any news?');
 
-		await logPayment('1000');
+		await submitPaymentFromPreview('1000');
 
 		expect(getPathname()).toBe('/');
 	});

@@ -9,31 +9,31 @@ import {
 	pressButton,
 	pressRadio,
 } from '@/__tests__/support/interactions';
-import { renderPreview } from '@/__tests__/support/renderPreview';
+import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { getButton, getFieldValue, getHeading, getRadio } from '@/__tests__/support/screenQueries';
 
 describe('Message Preview', () => {
 	describe('text', () => {
 		it('should state the outstanding amount after a partial payment', async () => {
-			await renderPreview({ payments: [buildPayment({ amountMinor: 40_000 })] });
+			await renderMessagePreview({ payments: [buildPayment({ amountMinor: 40_000 })] });
 
 			expect(getFieldValue('Message')).toContain('€600.00');
 		});
 
 		it('should state the promised date after a broken promise', async () => {
-			await renderPreview({ promises: [buildPromise({ promisedDate: '2027-03-10' })] });
+			await renderMessagePreview({ promises: [buildPromise({ promisedDate: '2027-03-10' })] });
 
 			expect(getFieldValue('Message')).toContain('March 10, 2027');
 		});
 
 		it('should warn that a message during a promise is early', async () => {
-			await renderPreview({ promises: [buildPromise({ promisedDate: '2027-03-25' })] });
+			await renderMessagePreview({ promises: [buildPromise({ promisedDate: '2027-03-25' })] });
 
 			expect(screen.getByText(/promised for Mar 25.*early/)).toBeOnTheScreen();
 		});
 
 		it('should pass the same edited text to Copy and Share', async () => {
-			const { services } = await renderPreview();
+			const { services } = await renderMessagePreview();
 			await enterText('Message', 'Any news on INV-1?');
 
 			await pressButton('Copy');
@@ -44,8 +44,8 @@ describe('Message Preview', () => {
 			expect(services.sharing.getSharedItems()).toEqual([{ text: 'Any news on INV-1?' }]);
 		});
 
-		it('should disable Copy and Share for an empty text', async () => {
-			await renderPreview();
+		it('should disable the sharing actions for an empty text', async () => {
+			await renderMessagePreview();
 
 			await enterText('Message', ' ');
 
@@ -54,7 +54,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should request confirmation before discarding edits', async () => {
-			await renderPreview();
+			await renderMessagePreview();
 			await enterText('Message', 'Any news?');
 
 			await navigateBack();
@@ -65,13 +65,13 @@ describe('Message Preview', () => {
 
 	describe('tone', () => {
 		it('should preselect the tone of the due step', async () => {
-			await renderPreview();
+			await renderMessagePreview();
 
 			expect(getRadio('Firm')).toBeChecked();
 		});
 
 		it('should record the step of the chosen tone', async () => {
-			await renderPreview();
+			await renderMessagePreview();
 
 			await pressRadio('Friendly');
 			await pressButton('Mark as sent');
@@ -80,7 +80,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should replace an edited text only after a confirmation', async () => {
-			await renderPreview();
+			await renderMessagePreview();
 			await enterText('Message', 'Any news?');
 
 			await pressRadio('Final');
@@ -90,7 +90,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should preselect the friendly tone on Free', async () => {
-			await renderPreview({ isPro: false });
+			await renderMessagePreview({ isPro: false });
 
 			expect(getRadio('Friendly')).toBeChecked();
 		});
@@ -99,13 +99,13 @@ describe('Message Preview', () => {
 			['2027-03-21', 1],
 			['2027-03-03', 0],
 		])('should explain the Free text on %s in %i lines', async (now, expectedCount) => {
-			await renderPreview({ isPro: false, now });
+			await renderMessagePreview({ isPro: false, now });
 
 			expect(screen.queryAllByText(/^Free sends the friendly text/)).toHaveLength(expectedCount);
 		});
 
 		it('should open the Paywall for a firmer tone on Free', async () => {
-			const { getPathname } = await renderPreview({ isPro: false });
+			const { getPathname } = await renderMessagePreview({ isPro: false });
 
 			await pressRadio('Firm');
 
@@ -115,7 +115,7 @@ describe('Message Preview', () => {
 
 	describe('sharing', () => {
 		it('should record nothing when "Mark as sent?" is declined', async () => {
-			const { store } = await renderPreview();
+			const { store } = await renderMessagePreview();
 
 			await pressButton('Share');
 			await pressButton('Not yet');
@@ -124,7 +124,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should not prompt after a dismissed share sheet', async () => {
-			const { services } = await renderPreview();
+			const { services } = await renderMessagePreview();
 			services.sharing.setNextShareResult('dismissed');
 
 			await pressButton('Share');
@@ -133,7 +133,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should report a share sheet that fails to open', async () => {
-			const { services } = await renderPreview();
+			const { services } = await renderMessagePreview();
 			services.sharing.setNextShareResult('failed');
 
 			await pressButton('Share');
@@ -149,7 +149,7 @@ describe('Message Preview', () => {
 		}
 
 		it('should keep the text after a purchase', async () => {
-			await renderPreview({ isPro: false });
+			await renderMessagePreview({ isPro: false });
 			const freeText = getFieldValue('Message');
 
 			await startTrial();
@@ -158,7 +158,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should record an edited friendly text as friendly after a purchase', async () => {
-			const { store } = await renderPreview({ isPro: false });
+			const { store } = await renderMessagePreview({ isPro: false });
 			await enterText('Message', 'Any news?');
 			await startTrial();
 
@@ -168,7 +168,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should keep the text after midnight', async () => {
-			const { services } = await renderPreview({ now: '2027-03-08T23:59' });
+			const { services } = await renderMessagePreview({ now: '2027-03-08T23:59' });
 			const eveningText = getFieldValue('Message');
 
 			services.setNow('2027-03-09T00:01');
@@ -181,7 +181,7 @@ describe('Message Preview', () => {
 			['pre_due', '2027-03-01T23:59', '2027-03-02T00:01'],
 			['friendly', '2027-03-08T23:59', '2027-03-09T00:01'],
 		])('should record stage %s when it is confirmed after midnight', async (stage, now, later) => {
-			const { services, store } = await renderPreview({ now });
+			const { services, store } = await renderMessagePreview({ now });
 			await pressButton('Share');
 			services.setNow(later);
 			await returnToForeground();
@@ -192,7 +192,7 @@ describe('Message Preview', () => {
 		});
 
 		it("should update an earlier day's draft on request", async () => {
-			const { services } = await renderPreview({ now: '2027-03-08' });
+			const { services } = await renderMessagePreview({ now: '2027-03-08' });
 			services.setNow('2027-03-12');
 			await returnToForeground();
 
@@ -204,7 +204,7 @@ describe('Message Preview', () => {
 
 	describe('Mark as sent', () => {
 		it('should add one event on a double tap', async () => {
-			const { store } = await renderPreview();
+			const { store } = await renderMessagePreview();
 
 			await doublePressButton('Mark as sent');
 
@@ -212,7 +212,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should keep the edited text after a failed write', async () => {
-			const { services } = await renderPreview();
+			const { services } = await renderMessagePreview();
 			await enterText('Message', 'Any news?');
 			services.storage.failNextWrite();
 
@@ -223,7 +223,7 @@ describe('Message Preview', () => {
 		});
 
 		it('should close an edited message without a confirmation', async () => {
-			const { getPathname } = await renderPreview();
+			const { getPathname } = await renderMessagePreview();
 			await enterText('Message', 'Any news?');
 
 			await pressButton('Mark as sent');

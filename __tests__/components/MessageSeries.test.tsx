@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildClient, buildPause, buildPayment, buildPromise } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio, setSwitch } from '@/__tests__/support/interactions';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
-import { renderPreview } from '@/__tests__/support/renderPreview';
+import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { buildInvoices } from '@/__tests__/support/scenario';
 import {
 	getButton,
@@ -70,12 +70,12 @@ describe('one message per client', () => {
 	});
 
 	it("should start with Include off below the client's first row", async () => {
-		await renderPreview({ invoices, route: '/invoices/invoice-2/message' });
+		await renderMessagePreview({ invoices, route: '/invoices/invoice-2/message' });
 
 		expect(getSwitchValue('Include 2 other overdue invoices')).toBe(false);
 	});
 
-	it('should name an overdue invoice that is left out', async () => {
+	it('should name an overdue invoice that is omitted', async () => {
 		const pause = buildPause({ resumeDate: '2027-03-30' });
 
 		await openFirstMessage({

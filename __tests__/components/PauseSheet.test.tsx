@@ -48,7 +48,7 @@ describe('Pause Sheet', () => {
 		expect(screen.getByText('Hours queried')).toBeOnTheScreen();
 	});
 
-	it('should say beforehand that it clears a promise', async () => {
+	it('should warn that it clears a promise', async () => {
 		await renderInvoiceDetail({ promises: [buildPromise()] });
 
 		await pressMenuItem('Pause');

@@ -25,7 +25,7 @@ describe('Promise Sheet', () => {
 		expect(screen.getByLabelText('Promised date, Mar 5, 2027')).toBeOnTheScreen();
 	});
 
-	it('should say beforehand that it ends a pause', async () => {
+	it('should warn that it ends a pause', async () => {
 		await renderInvoiceDetail({ invoices: [buildInvoice({ pause: buildPause() })] });
 
 		await pressButton('Record promise');

@@ -58,7 +58,7 @@ describe('Queue prompt', () => {
 			expect(queryButton('Turn on')).toBeNull();
 		});
 
-		it('should hold back the backup hint until it is answered', async () => {
+		it('should defer the backup hint until it is answered', async () => {
 			await renderApp({ invoices, now: '2027-03-22' });
 			expect(queryButton('Back up now')).toBeNull();
 

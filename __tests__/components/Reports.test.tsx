@@ -105,7 +105,7 @@ describe('Reports', () => {
 			expect(screen.getByLabelText('Feb: €35.00')).toBeOnTheScreen();
 		});
 
-		it('should say how late the client who owes most is', async () => {
+		it('should show how late the client who owes most is', async () => {
 			await renderReports();
 
 			expect(getButton('Acme Studio')).toHaveTextContent(/10 days overdue€500\.00/);
@@ -125,7 +125,7 @@ describe('Reports', () => {
 			expect(screen.getByLabelText('Typically: 6 days late')).toBeOnTheScreen();
 		});
 
-		it('should say when nothing is outstanding', async () => {
+		it('should show when nothing is outstanding', async () => {
 			await renderReports(buildPaidInvoices([2]));
 
 			expect(screen.getByText('Nothing outstanding')).toBeOnTheScreen();

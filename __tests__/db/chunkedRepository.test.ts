@@ -11,6 +11,7 @@ import {
 } from '@/__tests__/support/builders';
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { createChunkedRepository } from '@/db/chunkedRepository';
+import type { Repository } from '@/db/repository';
 import { createFakeLogger } from '@/dev/logger.fake';
 import { createFakeStorage, getUtf8ByteCount } from '@/dev/storage.fake';
 import { deleteInvoice } from '@/domain/invoices/invoices';
@@ -77,6 +78,25 @@ function buildLargestRecords(): RecordCollections {
 		promises: repeatRecord(buildPromise({ note })),
 		events: repeatRecord(buildEvent({ summary: note })),
 	});
+}
+
+function buildClients(length: number) {
+	const { createId } = buildContext();
+	return Array.from({ length }, () => buildClient({ id: createId() }));
+}
+
+/** Commits once per splice, and resolves to the clients of the last commit. */
+async function commitClientSplices(
+	repository: Repository,
+	records: RecordCollections,
+	splices: readonly { index: number; removedCount: number; addedCount: number }[],
+) {
+	let { clients } = records;
+	for (const { index, removedCount, addedCount } of splices) {
+		clients = clients.toSpliced(index, removedCount, ...buildClients(addedCount));
+		await repository.commitRecords({ ...records, clients });
+	}
+	return clients;
 }
 
 describe('createChunkedRepository', () => {
@@ -239,19 +259,12 @@ describe('createChunkedRepository', () => {
 				removedCount: countArbitrary,
 				addedCount: countArbitrary,
 			});
-			const { createId } = buildContext();
-			const buildClients = (length: number) =>
-				Array.from({ length }, () => buildClient({ id: createId() }));
 
 			const property = fc.asyncProperty(fc.array(spliceArbitrary), async (splices) => {
 				const { repository, records, reloadRecords } = await createLoadedRepository(
 					buildRecords({ clients: buildClients(160) }),
 				);
-				let { clients } = records;
-				for (const { index, removedCount, addedCount } of splices) {
-					clients = clients.toSpliced(index, removedCount, ...buildClients(addedCount));
-					await repository.commitRecords({ ...records, clients });
-				}
+				const clients = await commitClientSplices(repository, records, splices);
 				expect((await reloadRecords())?.clients).toEqual(clients);
 			});
 			await fc.assert(property, { seed: 1, numRuns: 50 });

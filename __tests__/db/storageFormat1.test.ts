@@ -47,7 +47,7 @@ function createServices(entries: Record<string, string> = storedEntries) {
 	};
 }
 
-async function getQueueItems(section: QueueSection) {
+async function loadSectionItems(section: QueueSection) {
 	const items = selectQueue((await launchStore(createServices())).getState())[section];
 	return items.map(({ invoice, outstandingMinor, action }) => ({
 		...invoice,
@@ -86,14 +86,14 @@ describe('storage in format 1', () => {
 	it.each(['needsAction', 'promised', 'upcoming'] as const)(
 		'should give the released queue section %s',
 		async (section) => {
-			expect((await getQueueItems(section)).filter(isUnchanged)).toMatchObject(
+			expect((await loadSectionItems(section)).filter(isUnchanged)).toMatchObject(
 				releasedQueue[section].filter(isUnchanged),
 			);
 		},
 	);
 
 	it.each(REPLANNED_ITEMS)('should give $number the action $action', async (expectedItem) => {
-		expect(await getQueueItems('needsAction')).toContainEqual(
+		expect(await loadSectionItems('needsAction')).toContainEqual(
 			expect.objectContaining(expectedItem),
 		);
 	});

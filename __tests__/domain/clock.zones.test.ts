@@ -71,7 +71,7 @@ describe('clock', () => {
 		expect(scenario.getNextAction()).toMatchObject({ kind: 'send_reminder', step: 2 });
 	});
 
-	it('should keep a reminder through a visit to an earlier date', () => {
+	it('should keep a reminder while the clock is set back temporarily', () => {
 		const scenario = createScenario({ today: '2027-03-30' });
 		scenario.markSent('firm');
 		scenario.setToday('2026-03-30');

@@ -24,7 +24,7 @@ async function exportInvoices() {
 }
 
 /** Turns notifications on, and leaves a backup in the cache directory. Ends on Settings. */
-async function createBackup() {
+async function createDeviceWithBackup() {
 	const { device } = await renderOnDevice({ invoices });
 	await pressButton('Turn on');
 	await pressButton('Settings');
@@ -36,7 +36,7 @@ async function createBackup() {
 }
 
 async function restoreOnNewDevice() {
-	const [backup] = (await createBackup()).apps.sharedFiles;
+	const [backup] = (await createDeviceWithBackup()).apps.sharedFiles;
 	await terminateApp();
 	const { device } = await renderOnDevice({ route: '/settings/backup' });
 	setPickerResult(createCacheFile('backup.json', backup?.text ?? ''));
@@ -140,7 +140,7 @@ describe('files on the production services', () => {
 
 	describe('erasing', () => {
 		it('should remove a cached backup', async () => {
-			await createBackup();
+			await createDeviceWithBackup();
 			expect(listFileNames()).toHaveLength(1);
 
 			await eraseAllData();
@@ -149,7 +149,7 @@ describe('files on the production services', () => {
 		});
 
 		it('should withdraw a delivered notification', async () => {
-			const { notifications } = await createBackup();
+			const { notifications } = await createDeviceWithBackup();
 			notifications.deliverNotice();
 
 			await eraseAllData();

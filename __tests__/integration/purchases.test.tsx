@@ -63,7 +63,7 @@ describe('purchases on the production services', () => {
 			expect(device.store.getSubscription()).toMatchObject({ isAcknowledged: true });
 		});
 
-		it('should be gone on the day after it was declined', async () => {
+		it('should be cleared on the day after it was declined', async () => {
 			const { store } = await startTrial('pending');
 			store.declinePendingPurchase();
 			jest.setSystemTime(new Date('2027-03-03T12:30'));

@@ -27,7 +27,7 @@ describe('a file that iOS fails to read once', () => {
 });
 
 describe('a failed read that does not recur', () => {
-	it('should leave no mark on the inspection', async () => {
+	it('should not mark the inspection as possibly transient', async () => {
 		const { services } = await createTestStore();
 		services.storage.failNextRead();
 		const { actions } = await launchStore(services);

@@ -1,4 +1,5 @@
 import { buildContext, buildRecords } from '@/__tests__/support/builders';
+import { ignoreProgress } from '@/dev/recordInput';
 import type { CommandContext } from '@/domain/context';
 import { type ImportInput, importInvoices } from '@/domain/import/plan/importInvoices';
 import { getAnswers, getInitialOptions } from '@/domain/import/plan/importMemory';
@@ -11,11 +12,9 @@ import type { RecordCollections } from '@/types/records';
 export interface ImportSetup extends Partial<ImportOptions> {
 	records?: RecordCollections;
 	context?: Partial<CommandContext>;
-	/** Ticks or unticks every item of a kind. */
+	/** Selects or deselects every item of a kind. */
 	choicesByKind?: Partial<Record<ChangeItem['kind'], boolean>>;
 }
-
-async function ignoreProgress() {}
 
 /** Reads and plans a file as the preview does, by default for empty records with EUR, on Pro. */
 export async function planCsv(lines: string | string[], setup: ImportSetup = {}) {

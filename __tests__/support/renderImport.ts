@@ -10,7 +10,10 @@ export async function renderImport(contents: string | Uint8Array, options: Rende
 	return { ...app, getRecords: () => app.store.state.getState().records };
 }
 
-export async function renderPreview(contents: string | Uint8Array, options?: RenderAppOptions) {
+export async function renderImportPreview(
+	contents: string | Uint8Array,
+	options?: RenderAppOptions,
+) {
 	const app = await renderImport(contents, options);
 	await pressButton('Choose file');
 	return app;

@@ -16,7 +16,7 @@ interface PaymentHistoryCardProps {
 	clientId: string;
 }
 
-/** How the client pays, on Pro. It is absent until there is something to say. */
+/** How the client pays, on Pro. It is absent without a median delay or a promise outcome. */
 export function PaymentHistoryCard({ clientId }: PaymentHistoryCardProps): ReactNode {
 	const { isPro, formatter } = useQueryContext();
 	const { formatCount, formatNumber } = formatter;

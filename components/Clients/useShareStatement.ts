@@ -6,7 +6,7 @@ import { useSharePdf } from '@/hooks/useSharePdf';
 
 interface StatementSharing {
 	isBusy: boolean;
-	/** Opens the Paywall on Free, and asks first when the statement would leave out a debt. */
+	/** Opens the Paywall on Free, and asks first when the statement would omit a debt. */
 	shareStatement: () => void;
 }
 

@@ -10,7 +10,7 @@ interface ColumnsRowProps {
 	onPress: () => void;
 }
 
-function describeColumns({ table, options, areOptionsRemembered }: ImportDraft): string {
+function describeColumnUsage({ table, options, areOptionsRemembered }: ImportDraft): string {
 	if (areOptionsRemembered) return 'As last time';
 
 	const mappedCount = Object.values(options.columns).filter(Number.isInteger).length;
@@ -22,7 +22,7 @@ export function ColumnsRow({ draft, unusedColumnNames, onPress }: ColumnsRowProp
 		<DisclosureRow
 			title='Columns'
 			subtitle={describeUnusedColumns(unusedColumnNames)}
-			valueText={describeColumns(draft)}
+			valueText={describeColumnUsage(draft)}
 			onPress={onPress}
 		/>
 	);

@@ -10,7 +10,7 @@ interface DisclosureRowProps {
 	title: string;
 	subtitle?: string;
 	valueText?: string;
-	/** Defined when the row unfolds in place. */
+	/** Defined when the row expands in place. */
 	isExpanded?: boolean;
 	onPress: () => void;
 }

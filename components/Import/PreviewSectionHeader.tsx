@@ -13,7 +13,7 @@ interface PreviewSectionHeaderProps {
 	onSelect: (items: readonly ChangeItem[], isSelected: boolean) => void;
 }
 
-/** Fewer items are as quickly ticked one by one. */
+/** Fewer items are as quickly selected one by one. */
 const MIN_BULK_ITEM_COUNT = 5;
 
 export function PreviewSectionHeader({

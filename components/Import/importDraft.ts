@@ -5,7 +5,7 @@ import type { ChangeItem, ClientItem } from '@/domain/import/plan/planItems';
 import { type ItemChoices, setItemChoices } from '@/domain/import/plan/selection';
 import type { ImportOptions } from '@/domain/import/rows/options';
 
-/** One table, with everything that the user has answered and ticked for it. */
+/** One table, with everything that the user has answered and selected for it. */
 export interface ImportDraft {
 	fileName?: string;
 	table: ImportTable;

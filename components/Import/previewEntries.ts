@@ -12,13 +12,13 @@ export interface PreviewGroup {
 
 interface PreviewGroups {
 	sections: PreviewGroup[];
-	/** Each is one line until the user unfolds it. */
-	folds: PreviewGroup[];
+	/** Each is one line until the user expands it. */
+	disclosures: PreviewGroup[];
 }
 
 export type CardRow =
 	| { type: 'item'; key: string; item: PreviewItem }
-	| { type: 'more' | 'fold'; key: string; group: PreviewGroup }
+	| { type: 'more' | 'disclosure'; key: string; group: PreviewGroup }
 	| { type: 'last'; key: string };
 
 export type PreviewEntry =
@@ -27,11 +27,11 @@ export type PreviewEntry =
 
 const SECTION_TITLES = ['Needs a look', 'Changed', 'New', 'Not in this file'] as const;
 /** Each follows a count, as in "3 unchanged". */
-const FOLD_TITLES = ['different in Dueward', 'unchanged', 'skipped'] as const;
+const DISCLOSURE_TITLES = ['different in Dueward', 'unchanged', 'skipped'] as const;
 
-type GroupTitle = (typeof SECTION_TITLES | typeof FOLD_TITLES)[number];
+type GroupTitle = (typeof SECTION_TITLES | typeof DISCLOSURE_TITLES)[number];
 
-/** A longer section starts shortened, so that the sections below it are within reach. */
+/** A longer section starts collapsed, so that the sections below it need little scrolling. */
 const MAX_INITIAL_ROW_COUNT = 25;
 
 export function isChangeItem(item: PreviewItem): item is ChangeItem {
@@ -78,7 +78,7 @@ export function buildPreviewGroups(plan: ImportPlan): PreviewGroups {
 		});
 	}
 
-	return { sections: getGroups(SECTION_TITLES), folds: getGroups(FOLD_TITLES) };
+	return { sections: getGroups(SECTION_TITLES), disclosures: getGroups(DISCLOSURE_TITLES) };
 }
 
 function buildItemRows(items: readonly PreviewItem[]): CardRow[] {
@@ -103,18 +103,21 @@ function buildSectionRows(group: PreviewGroup, isExpanded: boolean): CardRow[] {
 	];
 }
 
-/** Flattens the groups for a virtualized list. The folds and the last row share one card. */
+/** Flattens the groups for a virtualized list. The disclosures and the last row share one card. */
 export function buildPreviewEntries(
-	{ sections, folds }: PreviewGroups,
+	{ sections, disclosures }: PreviewGroups,
 	expandedTitles: readonly string[],
 ): PreviewEntry[] {
 	const sectionEntries = sections.flatMap((group): PreviewEntry[] => [
 		{ type: 'header', key: group.title, group },
 		...buildCardEntries(buildSectionRows(group, expandedTitles.includes(group.title))),
 	]);
-	const foldRows = folds.flatMap((group): CardRow[] => [
-		{ type: 'fold', key: group.title, group },
+	const disclosureRows = disclosures.flatMap((group): CardRow[] => [
+		{ type: 'disclosure', key: group.title, group },
 		...buildItemRows(expandedTitles.includes(group.title) ? group.items : []),
 	]);
-	return [...sectionEntries, ...buildCardEntries([...foldRows, { type: 'last', key: 'last' }])];
+	return [
+		...sectionEntries,
+		...buildCardEntries([...disclosureRows, { type: 'last', key: 'last' }]),
+	];
 }

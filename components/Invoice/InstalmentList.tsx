@@ -36,8 +36,8 @@ export function InstalmentList({ instalments, currency }: InstalmentListProps): 
 		);
 	}
 
-	/** A single row needs no more space than the button that would stand for it. */
-	function renderCollapsed(
+	/** A single row needs no more space than the button that would replace it. */
+	function renderCollapsedRows(
 		rows: readonly Instalment[],
 		noun: string,
 		onExpand: () => void,
@@ -55,11 +55,11 @@ export function InstalmentList({ instalments, currency }: InstalmentListProps): 
 
 	return (
 		<View>
-			{renderCollapsed(instalments.slice(0, startIndex), 'earlier payment', () =>
+			{renderCollapsedRows(instalments.slice(0, startIndex), 'earlier payment', () =>
 				setEarlierRowCount(earlierRowCount + PAGE_ROW_COUNT),
 			)}
 			{instalments.slice(startIndex, endIndex).map(renderRow)}
-			{renderCollapsed(instalments.slice(endIndex, -1), 'more payment', () =>
+			{renderCollapsedRows(instalments.slice(endIndex, -1), 'more payment', () =>
 				setLaterRowCount(laterRowCount + PAGE_ROW_COUNT),
 			)}
 			{instalments.slice(-1).map(renderRow)}

@@ -21,7 +21,7 @@ const OMISSION_TEXTS: Record<OmissionReason, string> = {
 	later_stage: 'at a later step',
 };
 
-/** The client's other overdue invoices: those that the message can list, and those it leaves out. */
+/** The client's other overdue invoices: those that the message can list, and those it omits. */
 export function OtherInvoices({ draft, onIncludeChange }: OtherInvoicesProps): ReactNode {
 	const formatter = useFormatter();
 	const { includable, omitted } = draft.otherInvoices;

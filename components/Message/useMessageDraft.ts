@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import {
 	groupOtherInvoices,
-	isIncludeOnByDefault,
+	areOthersIncludedByDefault,
 	type OtherInvoiceGroups,
 } from '@/domain/followUp/combinedMessages';
 import { findLastChannel } from '@/domain/followUp/lastContact';
@@ -54,7 +54,7 @@ export function useMessageDraft(
 	const [context, setContext] = useState(currentContext);
 	const [options, setOptions] = useState<DraftOptions>(() => ({
 		stage: getDefaultStage(invoiceRecords, context),
-		areOthersIncluded: isIncludeOnByDefault(records, queue, invoice, context),
+		areOthersIncluded: areOthersIncludedByDefault(records, queue, invoice, context),
 	}));
 	const [channel, setChannel] = useState(
 		() => initialChannel ?? findLastChannel(records, invoice.clientId, context.today),

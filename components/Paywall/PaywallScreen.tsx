@@ -36,11 +36,11 @@ export function PaywallScreen({ reason }: PaywallScreenProps): ReactNode {
 	const isPending = pendingAt !== undefined && pendingAt !== declinedPendingAt;
 
 	// Closes after a purchase, a restore, or the approval of a pending purchase.
-	const [wasPro] = useState(isPro);
+	const [isInitiallyPro] = useState(isPro);
 	useFocusEffect(
 		useCallback(() => {
-			if (isPro && !wasPro) closeScreen();
-		}, [isPro, wasPro]),
+			if (isPro && !isInitiallyPro) closeScreen();
+		}, [isPro, isInitiallyPro]),
 	);
 
 	function renderMainAction(): ReactNode {

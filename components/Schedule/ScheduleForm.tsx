@@ -17,7 +17,7 @@ import { scheduleFormSchema, toScheduleValues } from '@/domain/forms/scheduleFor
 import { useQueryContext } from '@/hooks/useAppState';
 import { useSavedToast } from '@/hooks/useSavedToast';
 
-const STANDARD_VALUES = toScheduleValues(DEFAULT_SCHEDULE);
+const DEFAULT_SCHEDULE_VALUES = toScheduleValues(DEFAULT_SCHEDULE);
 
 export function ScheduleForm(): ReactNode {
 	const { saveSchedule } = useActions();
@@ -26,7 +26,7 @@ export function ScheduleForm(): ReactNode {
 		resolver: zodResolver(scheduleFormSchema),
 		defaultValues: toScheduleValues(useQueryContext().schedule),
 	});
-	const isStandard = shallow(useWatch({ control: form.control }), STANDARD_VALUES);
+	const isDefaultSchedule = shallow(useWatch({ control: form.control }), DEFAULT_SCHEDULE_VALUES);
 
 	async function handleSave(schedule: Schedule): Promise<void> {
 		await saveSchedule(schedule);
@@ -65,11 +65,11 @@ export function ScheduleForm(): ReactNode {
 					)}
 				/>
 			</RowGroup>
-			{!isStandard && (
+			{!isDefaultSchedule && (
 				<TextButton
 					label='Reset to default'
 					icon='restore'
-					onPress={() => form.reset(STANDARD_VALUES, { keepDefaultValues: true })}
+					onPress={() => form.reset(DEFAULT_SCHEDULE_VALUES, { keepDefaultValues: true })}
 				/>
 			)}
 		</FormScreen>

@@ -8,6 +8,6 @@ import { useQueryContext } from '@/hooks/useAppState';
 
 export function ScheduleScreen(): ReactNode {
 	// A lapse while the form is open keeps its edits. Saving then opens the Paywall.
-	const [isOpenedOnPro] = useState(useQueryContext().isPro);
-	return isOpenedOnPro ? <ScheduleForm /> : <Redirect href={getPaywallHref('sequence')} />;
+	const [isInitiallyPro] = useState(useQueryContext().isPro);
+	return isInitiallyPro ? <ScheduleForm /> : <Redirect href={getPaywallHref('sequence')} />;
 }

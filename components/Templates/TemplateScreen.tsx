@@ -17,10 +17,10 @@ export function TemplateScreen({ stageName }: TemplateScreenProps): ReactNode {
 	const { isPro, locale } = useQueryContext();
 	const [language, setLanguage] = useState(() => getDefaultLanguage(locale));
 	// A lapse must not close the editor over unsaved text. Saving then opens the Paywall.
-	const [isProAtOpening] = useState(isPro);
+	const [isInitiallyPro] = useState(isPro);
 	const stage = MESSAGE_STAGES.find((candidate) => candidate === stageName);
 	if (!stage) return <NotFoundScreen subject='page' />;
-	if (!isProAtOpening) return <Redirect href={getPaywallHref('templates')} />;
+	if (!isInitiallyPro) return <Redirect href={getPaywallHref('templates')} />;
 	return (
 		<TemplateEditor
 			key={language}

@@ -50,7 +50,7 @@ export function WhatsNextSheet({
 	const context = useQueryContext();
 	const records = useRecords();
 	const palette = usePalette();
-	const { isBusy: isPrinting, sharePdf } = useSharePdf();
+	const { isBusy: isSharing, sharePdf } = useSharePdf();
 	const { runTask } = useTask();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
@@ -115,7 +115,7 @@ export function WhatsNextSheet({
 					title='Share the history'
 					subtitle='Every reminder, promise and payment as a PDF'
 					trailing={
-						isPrinting ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined
+						isSharing ? <ActivityIndicator color={palette.primary} aria-hidden /> : undefined
 					}
 					onPress={() => sharePdf(() => buildHistoryFile(records, invoiceId, context))}
 				/>

@@ -108,7 +108,7 @@ function isInCombinedSequence(
  * Returns true for the client's first message of the day, if an includable invoice needs one too.
  * A reminder also keeps the invoices that were listed before, which would get a softer one after it.
  */
-export function isIncludeOnByDefault(
+export function areOthersIncludedByDefault(
 	records: RecordCollections,
 	queue: Queue,
 	invoice: Invoice,

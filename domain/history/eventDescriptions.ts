@@ -58,7 +58,7 @@ function describeImportEvent(
 	}
 }
 
-/** Words `event` for the user. Only for a note does the result contain `event.summary`. */
+/** Describes `event` for the user. Only for a note does the result contain `event.summary`. */
 export function describeEvent(
 	event: FollowUpEvent,
 	invoiceRecords: InvoiceRecords,

@@ -82,7 +82,7 @@ function hasRecordedTerms(promise: PaymentPromise, events: readonly FollowUpEven
 	);
 }
 
-/** Leaves out what happened while the invoice belonged to another client. */
+/** Omits what happened while the invoice belonged to another client. */
 function getContactEntries(invoiceRecords: InvoiceRecords, localizer: Localizer): HistoryEntry[] {
 	const { invoice, events, promises } = invoiceRecords;
 	const changeIndex = events.findLastIndex(({ kind }) => kind === 'client_changed');

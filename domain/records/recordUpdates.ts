@@ -68,7 +68,7 @@ function reconcileInvoices(
 	return replaceInvoiceRecords(records, invoiceIds, reconciledInvoices);
 }
 
-/** For records from outside the app, whose derived fields can be out of date. */
+/** For a change that can affect the derived fields of any invoice, such as a new schedule. */
 export function reconcileAllInvoices(
 	records: RecordCollections,
 	context: CommandContext,

@@ -20,8 +20,8 @@ type Fields = Record<string, unknown>;
 const PLACEHOLDER_INVOICE_NUMBER = 'No number';
 
 /**
- * Returns substitutes for the required fields without which a record is still worth keeping.
- * An amount has none, because a made-up one would be a wrong balance.
+ * Returns substitutes for the required fields without which a record is still usable.
+ * An amount has none, because a substitute would be a wrong balance.
  */
 function getFallbackFields(
 	recordType: RecordType,

@@ -79,21 +79,21 @@ export function buildForecast(
 		}
 	}
 
-	function sumExpected(isInPeriod: (date: IsoDate) => boolean): number {
+	function sumExpectedPayments(isInPeriod: (date: IsoDate) => boolean): number {
 		return sumAmounts(expectedPayments.filter(({ date }) => isInPeriod(date)));
 	}
 
 	const weeks = WEEK_INDEXES.map((weekIndex) => {
 		const startDate = addCalendarDays(today, weekIndex * daysInWeek);
 		const endDate = addCalendarDays(startDate, daysInWeek - 1);
-		const amountMinor = sumExpected((date) => date >= startDate && date <= endDate);
+		const amountMinor = sumExpectedPayments((date) => date >= startDate && date <= endDate);
 		return { startDate, endDate, amountMinor };
 	});
 	const laterStartDate = addCalendarDays(today, WEEK_INDEXES.length * daysInWeek);
 	return {
 		weeks,
-		laterMinor: sumExpected((date) => date >= laterStartDate),
-		pastExpectedMinor: sumExpected((date) => date < today),
+		laterMinor: sumExpectedPayments((date) => date >= laterStartDate),
+		pastExpectedMinor: sumExpectedPayments((date) => date < today),
 		disputedMinor,
 	};
 }

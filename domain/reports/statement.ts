@@ -171,7 +171,7 @@ function buildWriteOffTable({ currency, writeOffs }: Account, localizer: Localiz
 	};
 }
 
-/** Returns the debts that a statement leaves out, including those written off as "Won't be paid". */
+/** Returns the debts that a statement omits, including those written off as "Won't be paid". */
 export function getUnpaidArchivedInvoices(records: RecordCollections, clientId: string): Invoice[] {
 	return getClientInvoices(records, clientId)
 		.filter(({ status }) => status === 'archived')

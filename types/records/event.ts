@@ -18,7 +18,7 @@ const baseEventSchema = z.object({
 	id: idSchema,
 	invoiceId: idSchema,
 	at: dateTimeSchema,
-	/** What the user typed with the event, or ''. `describeEvent` words everything else. */
+	/** What the user typed with the event, or ''. `describeEvent` formats everything else. */
 	summary: shortNoteSchema,
 });
 

@@ -17,7 +17,7 @@ export const MAX_EXCLUDED_KEY_COUNT = 600;
 const sourceIdSchema = z.int().positive();
 const checksumSchema = z.string().length(8);
 
-/** What an imported file said about an invoice. A field that no file has stated is absent. */
+/** What an imported file stated about an invoice. A field that no file has stated is absent. */
 export const fileValuesSchema = z.object({
 	/** Shared by the invoices that came from one spreadsheet or invoicing tool. */
 	sourceId: sourceIdSchema,
@@ -46,7 +46,7 @@ const rememberedLayoutSchema = z.object({
 export const importMemorySchema = z.object({
 	/** The most recently imported layout comes first. */
 	layouts: z.array(rememberedLayoutSchema).max(MAX_REMEMBERED_LAYOUT_COUNT),
-	/** Checksums of the client and number of invoices that the user deleted or left out, newest first. */
+	/** Checksums of the client and number of invoices that the user deleted or deselected, newest first. */
 	excludedKeys: z.array(checksumSchema).max(MAX_EXCLUDED_KEY_COUNT),
 });
 

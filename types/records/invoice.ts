@@ -46,11 +46,11 @@ export const invoiceRecordSchema = z.object({
 	sequenceStep: sequenceStepSchema,
 	nextFollowUpDate: derivedDateSchema.nullish(),
 	pause: pauseRecordSchema.optional(),
-	/** What the last imported file said. The next import applies only what differs from it. */
+	/** What the last imported file stated. The next import applies only what differs from it. */
 	importedValues: fileValuesSchema.optional(),
 	/** A format 1 import added the invoice, so it has no `importedValues` until a file matches it. */
 	isLegacyImport: z.literal(true).optional(),
-	/** File values whose change the user unticked. They are offered unticked until they change. */
+	/** File values whose change the user deselected. They are offered deselected until they change. */
 	declinedValues: fileValuesSchema.optional(),
 	createdAt: dateTimeSchema,
 	updatedAt: dateTimeSchema,

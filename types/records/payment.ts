@@ -18,7 +18,7 @@ export const paymentRecordSchema = z.object({
 	isDateEstimated: z.boolean().optional(),
 	/** True when `date` is the day of the import that found the payment, which arrived by then. */
 	isDateApproximate: z.boolean().optional(),
-	/** A later import can take back only a payment that an import added. */
+	/** A later import can reverse only a payment that an import added. */
 	isImported: z.boolean().optional(),
 	createdAt: dateTimeSchema,
 });

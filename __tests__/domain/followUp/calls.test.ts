@@ -126,7 +126,7 @@ describe('logCall', () => {
 		).toMatchObject({ sentCount: 1, totalCount: 2 });
 	});
 
-	it('should give its step back when it is removed', () => {
+	it('should restore the previous step when it is removed', () => {
 		const scenario = createScenario();
 		runLogCall(scenario, 'spoke');
 		const eventId = scenario.getRecords().events[0]?.id ?? '';

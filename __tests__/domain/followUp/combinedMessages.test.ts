@@ -1,11 +1,11 @@
 import { buildClient, buildPause } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
-import { groupOtherInvoices, isIncludeOnByDefault } from '@/domain/followUp/combinedMessages';
+import { groupOtherInvoices, areOthersIncludedByDefault } from '@/domain/followUp/combinedMessages';
 
 const clients = [buildClient(), buildClient({ id: 'client-2', name: 'Birch' })];
 
 function getIncludeDefault({ getRecords, getQueue, getInvoice, getContext }: Scenario) {
-	return isIncludeOnByDefault(getRecords(), getQueue(), getInvoice(), getContext());
+	return areOthersIncludedByDefault(getRecords(), getQueue(), getInvoice(), getContext());
 }
 
 function getGroups({ getRecords, getInvoice, getContext }: Scenario) {
@@ -13,7 +13,7 @@ function getGroups({ getRecords, getInvoice, getContext }: Scenario) {
 }
 
 describe('combinedMessages', () => {
-	describe('isIncludeOnByDefault', () => {
+	describe('areOthersIncludedByDefault', () => {
 		it.each([
 			[true, 'needs a message', {}],
 			[false, 'comes first in the queue', { dueDate: '2027-02-01' }],

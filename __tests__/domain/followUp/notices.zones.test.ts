@@ -197,7 +197,7 @@ describe('planNotices', () => {
 				expect(getNotices(createScenario({ invoices }))).toHaveLength(60);
 			});
 
-			it('should drop the latest to leave room for the repeats', () => {
+			it('should drop the latest to reserve capacity for the repeats', () => {
 				expect(getSchedule(createScenario({ invoices })).at(-1)).toBe('follow_up 2027-04-29 09:00');
 			});
 		});

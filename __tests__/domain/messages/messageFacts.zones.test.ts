@@ -63,7 +63,7 @@ describe('the facts of a draft', () => {
 		);
 	});
 
-	it.each(MESSAGE_LANGUAGES)('should word steps 2 and 3 differently in %s', (language) => {
+	it.each(MESSAGE_LANGUAGES)('should phrase steps 2 and 3 differently in %s', (language) => {
 		const options = { today, clients: [buildClient({ language })] };
 		expect(renderMessage(options, { stage: 'firm', step: 3 }).text).not.toBe(
 			renderMessage(options, { stage: 'firm', step: 2 }).text,

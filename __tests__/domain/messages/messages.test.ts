@@ -110,7 +110,7 @@ describe('buildMessage', () => {
 			payments: [buildPayment({ invoiceId: 'invoice-2', amountMinor: 5000 })],
 		};
 
-		it('should word the total as that of the listed invoices', () => {
+		it('should describe the total as that of the listed invoices', () => {
 			const message = renderMessage(
 				{
 					...options,
@@ -142,7 +142,7 @@ describe('buildMessage', () => {
 			expect(text).toContain('\nAlso open: A-2. Total of these 2 invoices: €300.00.');
 		});
 
-		it('should say in the subject that a reminder is the final one', () => {
+		it('should state in the subject that a reminder is the final one', () => {
 			const { subject } = renderMessage(options, {
 				stage: 'final',
 				includedInvoiceIds: ['invoice-2'],

@@ -158,7 +158,7 @@ describe('a payment plan', () => {
 			expect(countPromiseOutcomes([scenario.getInvoiceRecords()]).brokenCount).toBe(1);
 		});
 
-		it('should reopen when the client catches up', () => {
+		it('should reopen when the overdue instalments are paid', () => {
 			const scenario = createPlanScenario('2027-04-05');
 			scenario.logPayment(40_000);
 			expect(scenario.getLatestPromise()).toMatchObject({

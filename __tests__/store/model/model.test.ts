@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import fc from 'fast-check';
 
 import { expectInvariants, getActiveIds } from '@/__tests__/store/model/invariants';
@@ -77,20 +78,26 @@ async function runCheckedStep(
 	return isAccepted;
 }
 
+/** Runs `steps` on a new store, and resolves to the names of those that it accepted. */
+async function runCheckedSteps(steps: readonly Step[]): Promise<Set<string>> {
+	const store = await createTestStore({ settings: { notificationsOn: true } });
+	const changes: RecordChange[] = [];
+	const acceptedNames = new Set<string>();
+	for (const step of steps) {
+		if (await runCheckedStep(store, changes, step)) acceptedNames.add(step.definition.name);
+	}
+	return acceptedNames;
+}
+
 describe('the store under random actions, day changes and tier changes', () => {
 	it(
 		'should hold every invariant after each step',
 		async () => {
-			const unexercisedNames = new Set(Object.keys(STEPS));
+			const acceptedNames: string[] = [];
 			// The size `max` makes runs STEPS_PER_RUN long on average, and a failing one can still shrink.
 			const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 2 * STEPS_PER_RUN, size: 'max' });
 			const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-				const store = await createTestStore({ settings: { notificationsOn: true } });
-				const changes: RecordChange[] = [];
-				for (const step of steps) {
-					if (await runCheckedStep(store, changes, step))
-						unexercisedNames.delete(step.definition.name);
-				}
+				acceptedNames.push(...(await runCheckedSteps(steps)));
 			});
 
 			await fc.assert(property, {
@@ -99,7 +106,7 @@ describe('the store under random actions, day changes and tier changes', () => {
 				unbiased: true,
 				endOnFailure: !SHOULD_SHRINK,
 			});
-			expect([...unexercisedNames]).toEqual([]);
+			expect(difference(Object.keys(STEPS), acceptedNames)).toEqual([]);
 		},
 		TIMEOUT_MS,
 	);

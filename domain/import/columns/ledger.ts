@@ -8,7 +8,7 @@ const RECEIVABLE_ACCOUNT =
 	/receivable|debtors|forderungen|debiteuren|^(crediti v\S+ )?client(s|es|i)$/i;
 const PAYMENT_TYPE_KEYWORDS = parseKeywords([PAYMENT_TYPE_WORDS, ...TYPE_CODES.keys()].join());
 
-/** A ledger spreads an invoice over postings and payment rows, so that no row says what is owed. */
+/** A ledger spreads an invoice over postings and payment rows, so that no row states what is owed. */
 export function isLedger(layout: Layout): boolean {
 	const { amount, credited, type, unusedColumns } = layout;
 	if (amount && hasPaymentColumn(layout)) return false;

@@ -11,7 +11,7 @@ import { getComparisonKey } from '@/utils/text';
 interface ClientRows {
 	client: Client;
 	matches: readonly InvoiceMatch[];
-	/** What earlier files said about each of the client's invoices. */
+	/** What earlier files stated about each of the client's invoices. */
 	previousValues: readonly FileValues[];
 }
 

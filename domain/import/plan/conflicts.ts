@@ -20,7 +20,7 @@ function isEarlierImportReverted({ events }: InvoiceRecords, changes: InvoiceCha
 	);
 }
 
-/** Returns why `changes` start unticked, in the user's words, if they do. */
+/** Returns why `changes` start deselected, in the user's words, if they do. */
 export function findDeselectionReason(
 	stored: InvoiceRecords,
 	values: FileValues,

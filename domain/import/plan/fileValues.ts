@@ -75,7 +75,7 @@ function getFigures(fileInvoice: FileInvoice, invoice: Invoice | undefined): Fig
 	return { ...rowFigures, paidMinor, creditedMinor: rowFigures.creditedMinor || creditedMinor };
 }
 
-/** Returns what the row says. A value that it does not state stays as the last file had it. */
+/** Returns what the row states. A value that it does not state stays as the last file had it. */
 export function getFileValues(
 	fileInvoice: FileInvoice,
 	storedInvoice: Invoice | undefined,

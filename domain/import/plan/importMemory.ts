@@ -65,7 +65,7 @@ export function getExclusionKeys({ clientName, number }: FileValues, clientId?: 
 	return compact([clientName, clientId]).map((client) => computeChecksum(`${client}\n${number}`));
 }
 
-/** Later imports offer the invoices with these `keys` unticked. */
+/** Later imports offer the invoices with these `keys` deselected. */
 export function addExclusionKeys(
 	records: RecordCollections,
 	keys: readonly string[],

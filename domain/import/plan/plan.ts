@@ -18,7 +18,7 @@ import { groupByKey } from '@/utils/collections';
 interface PlanInput {
 	contents: Pick<FileContents, 'invoices' | 'warnings' | 'skippedRows'>;
 	layoutKey: string;
-	/** The items with `isIdentityAssumed` that the user unticked. Their rows get a client of their own. */
+	/** The items with `isIdentityAssumed` that the user deselected. Their rows get a client of their own. */
 	rejectedIdentities?: readonly ClientItem[];
 }
 

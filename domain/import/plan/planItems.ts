@@ -48,7 +48,7 @@ export interface ClientItem extends SelectableItem {
 	/** An `alias` is the file's name for a client that keeps its own. */
 	field: 'name' | 'alias' | 'email';
 	value: string;
-	/** True when unticking the item means that `value` names another client. */
+	/** True when deselecting the item means that `value` names another client. */
 	isIdentityAssumed?: boolean;
 }
 
@@ -59,6 +59,6 @@ export interface UnchangedItem extends BaseItem {
 	values?: FileValues;
 }
 
-/** An item that the user can tick. */
+/** An item that the user can select. */
 export type ChangeItem = NewItem | UpdateItem | ClientItem;
 export type PlanItem = ChangeItem | UnchangedItem;

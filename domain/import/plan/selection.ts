@@ -5,7 +5,7 @@ import { FREE_ACTIVE_INVOICE_LIMIT } from '@/domain/invoices/limits';
 import { getActiveInvoices } from '@/domain/records/recordIndex';
 import { compareDates } from '@/utils/calendar';
 
-/** Whether the user ticked or unticked an item, by its key. The latest choice comes last. */
+/** Whether the user selected or deselected an item, by its key. The latest choice comes last. */
 export type ItemChoices = ReadonlyMap<string, boolean>;
 
 export interface ImportSelection {
@@ -37,7 +37,7 @@ export function setItemChoices(
 	return nextChoices;
 }
 
-/** Returns the user's ticks, the latest first, and then the most overdue of the suggested items. */
+/** Returns the user's selections, the latest first, and then the most overdue suggested items. */
 function rankActivatingItems(
 	items: readonly (NewItem | UpdateItem)[],
 	choices: ItemChoices,

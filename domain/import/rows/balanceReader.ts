@@ -54,7 +54,7 @@ export function readFigures(
 	return { currency, amountMinor: baseMinor, paidMinor, creditedMinor, balanceMinor };
 }
 
-/** Returns true when the row says that it is paid, and has no figure that could say otherwise. */
+/** Returns true when the row states that it is paid, and has no figure that could say otherwise. */
 function isPaidWithoutFigures(
 	{ values, status }: RowGroup,
 	figures: Figures,

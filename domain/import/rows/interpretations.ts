@@ -40,7 +40,7 @@ export function getInterpretationKey(interpretation: Interpretation): string {
 	return `${name}:${indexes.join('+')}`.slice(0, MAX_ANSWER_KEY_LENGTH);
 }
 
-/** Words `interpretation` for the user. */
+/** Describes `interpretation` for the user. */
 export function describeInterpretation(interpretation: Interpretation): string {
 	const { field, column, addends = [], isBlankZero, paidWord } = interpretation;
 	const labels = [column, ...addends].map(getColumnLabel).map(quoteCell).join(' plus ');

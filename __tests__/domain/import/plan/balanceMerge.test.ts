@@ -89,7 +89,7 @@ describe('mergeBalance', () => {
 			expect(scenario.getPaymentAmounts()).toEqual([]);
 		});
 
-		it('should take back the latest payments first', async () => {
+		it('should reverse the latest payments first', async () => {
 			const scenario = await importFiles([{ Paid: '400' }], [{ Paid: '1000' }]);
 
 			await scenario.importFile([{ Paid: '300' }], { choicesByKind: { changed: true } });
@@ -97,7 +97,7 @@ describe('mergeBalance', () => {
 			expect(scenario.getPaymentAmounts()).toEqual([30_000]);
 		});
 
-		it('should add a history entry for what it takes back', async () => {
+		it('should add a history entry for what it reverses', async () => {
 			const scenario = await importFiles([{ Paid: '400' }]);
 
 			await scenario.importFile([{ Paid: '0' }], { choicesByKind: { changed: true } });
@@ -120,7 +120,7 @@ describe('mergeBalance', () => {
 			});
 		}
 
-		it('should offer to take back what the file does not show', async () => {
+		it('should offer to reverse what the file does not show', async () => {
 			expect((await createPaidScenario().planFile([{ Paid: '400' }])).changeItems).toMatchObject([
 				{ changes: { reversedPaymentMinor: 60_000 }, outstandingMinor: 60_000 },
 			]);
@@ -185,7 +185,7 @@ describe('mergeBalance', () => {
 			expect((await scenario.planFile([{ Paid: '0' }])).changeItems).toEqual([]);
 		});
 
-		it('should offer a payment unticked', async () => {
+		it('should offer a payment deselected', async () => {
 			const scenario = await importAndWriteOff();
 
 			expect((await scenario.planFile([{ Paid: '1000' }])).changeItems).toMatchObject([
@@ -196,7 +196,7 @@ describe('mergeBalance', () => {
 		it.each([
 			['1000', 'paid', []],
 			['400', 'archived', [{ amountMinor: 60_000 }]],
-		])('should replace it with a ticked payment of %s', async (paid, status, writeOffs) => {
+		])('should replace it with a selected payment of %s', async (paid, status, writeOffs) => {
 			const scenario = await importAndWriteOff();
 
 			await scenario.importFile([{ Paid: paid }], { choicesByKind: { changed: true } });

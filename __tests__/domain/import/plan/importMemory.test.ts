@@ -44,7 +44,7 @@ describe('import memory', () => {
 		expect(scenario.getRecords().settings.importMemory?.layouts).toHaveLength(8);
 	});
 
-	it('should offer an invoice that was left out unticked', async () => {
+	it('should not suggest an invoice that was deselected before', async () => {
 		const scenario = createImportScenario();
 		await scenario.importFile([{}], { choicesByKind: { new: false } });
 
@@ -54,7 +54,7 @@ describe('import memory', () => {
 	});
 
 	it.each(['Acme Studio', 'Acme Studio Ltd'])(
-		'should offer a deleted invoice unticked under the name %s',
+		'should offer a deleted invoice deselected under the name %s',
 		async (name) => {
 			const scenario = await importFiles([{}, {}]);
 			scenario.runCommand(excludeStoredInvoice, 'invoice-1');

@@ -132,7 +132,7 @@ describe('mergeInvoice', () => {
 			expect((await scenario.planFile([{ Status: 'Void' }])).changeItems).toEqual([]);
 		});
 
-		it('should be taken back when the user ticks it', async () => {
+		it('should be reversed when the user selects it', async () => {
 			const scenario = await importFiles([{}], [{ Status: 'Void' }]);
 
 			await scenario.importFile([{ Status: 'Sent' }], { choicesByKind: { changed: true } });
@@ -141,7 +141,7 @@ describe('mergeInvoice', () => {
 		});
 	});
 
-	describe('an unticked change', () => {
+	describe('a deselected change', () => {
 		async function declineAmountChange() {
 			const scenario = await importFiles([{}]);
 			await scenario.importFile([{ Amount: '950' }], { choicesByKind: { changed: false } });
@@ -172,7 +172,7 @@ describe('mergeInvoice', () => {
 		{ 'Due date': '2027-03-31' },
 		{ Paid: '400' },
 		{ Status: 'Void' },
-	])('should leave an older file unticked after one with %j', async (cells) => {
+	])('should leave an older file deselected after one with %j', async (cells) => {
 		const olderCells = { Paid: '0', Status: 'Sent' };
 		const scenario = await importFiles([olderCells], [{ ...olderCells, ...cells }]);
 

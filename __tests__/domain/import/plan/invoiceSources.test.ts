@@ -12,7 +12,7 @@ function getMissingNumbers({ changeItems }: ImportPlan): string[] {
 }
 
 describe('invoices that are not in the file', () => {
-	it('should be offered unticked', async () => {
+	it('should be offered deselected', async () => {
 		const scenario = await importFiles([{}, {}]);
 
 		expect((await scenario.planFile([{ Number: 'INV-2' }])).changeItems).toMatchObject([
@@ -20,7 +20,7 @@ describe('invoices that are not in the file', () => {
 		]);
 	});
 
-	it('should be paid when ticked', async () => {
+	it('should be paid when selected', async () => {
 		const scenario = await importFiles([{}, {}]);
 
 		await scenario.importFile([{ Number: 'INV-2' }], { choicesByKind: { missing: true } });
@@ -144,7 +144,7 @@ describe('invoices that are not in the file', () => {
 			expect(getMissingNumbers(await scenario.planFile([{}]))).toEqual(['INV-2']);
 		});
 
-		it('should be paid when ticked', async () => {
+		it('should be paid when selected', async () => {
 			const scenario = createLegacyScenario();
 
 			await scenario.importFile([{ Number: 'INV-3' }], { choicesByKind: { missing: true } });

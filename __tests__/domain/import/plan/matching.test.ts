@@ -44,7 +44,7 @@ describe('matchInvoices', () => {
 			expect(scenario.getRecords().invoices).toHaveLength(2);
 		});
 
-		it('should match a new amount when the names start alike', async () => {
+		it('should match a new amount when the names share a prefix', async () => {
 			const scenario = await importFiles([{}], [{ Client: 'Acme Ltd', Amount: '900' }]);
 
 			expect(scenario.getRecords().invoices).toMatchObject([{ amountMinor: 90_000 }]);

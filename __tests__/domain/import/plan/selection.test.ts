@@ -27,7 +27,7 @@ describe('selectItems on Free', () => {
 		expect(await selectOnFree(FIVE_INVOICES)).toEqual(['line 3', 'line 5', 'line 6']);
 	});
 
-	it('should replace the least overdue of them with a ticked invoice', async () => {
+	it('should replace the least overdue of them with a selected invoice', async () => {
 		expect(await selectOnFree(FIVE_INVOICES, [['line 4', true]])).toEqual([
 			'line 3',
 			'line 4',
@@ -35,7 +35,7 @@ describe('selectItems on Free', () => {
 		]);
 	});
 
-	it('should select no other invoice for an unticked one', async () => {
+	it('should select no other invoice for a deselected one', async () => {
 		expect(await selectOnFree(FIVE_INVOICES, [['line 6', false]])).toEqual(['line 3', 'line 5']);
 	});
 
@@ -47,7 +47,7 @@ describe('selectItems on Free', () => {
 		[true, ['invoice-1', 'line 5']],
 		[false, []],
 	])(
-		'should count a stored invoice by whether its full payment is ticked: %s',
+		'should count a stored invoice by whether its full payment is selected: %s',
 		async (isSelected, expectedKeys) => {
 			const records = buildRecords({ invoices: buildInvoices({}, {}, {}) });
 			const text = buildCsv({ Status: 'Paid' }, {}, {}, {});
