@@ -18,6 +18,7 @@ import {
 } from '@/components/Import/previewEntries';
 import { PreviewRow } from '@/components/Import/PreviewRow';
 import { PreviewSectionHeader } from '@/components/Import/PreviewSectionHeader';
+import { GroupedRow } from '@/components/ui/GroupedRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { VirtualList } from '@/components/ui/VirtualList';
 import type { ImportPlan } from '@/domain/import/plan/plan';
@@ -94,14 +95,12 @@ export function PreviewList({
 		return (
 			<View
 				className={clsx(
-					'border-x border-border bg-surface px-4',
-					entry.isFirst && 'rounded-t-card border-t',
 					entry.isFirst && entry.row.type !== 'item' && 'mt-3',
-					entry.isLast && 'mb-1 rounded-b-card border-b',
+					entry.isLast && 'mb-1',
 				)}>
-				<View className={clsx('border-border', !entry.isFirst && 'border-t')}>
+				<GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>
 					{renderCardRow(entry.row)}
-				</View>
+				</GroupedRow>
 			</View>
 		);
 	}
