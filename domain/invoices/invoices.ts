@@ -39,13 +39,13 @@ function normalizeFields(fields: EditableFields): EditableFields {
 
 /** Returns a new invoice for `applyInvoiceUpdates`. `fields` must be valid. */
 export function buildNewInvoice(fields: EditableFields, { now }: CommandContext): InvoiceRecords {
-	const invoice: Invoice = {
-		...normalizeFields(fields),
+	// An import calls this for every row, and a spread would copy each invoice again.
+	const invoice: Invoice = Object.assign(normalizeFields(fields), {
 		status: 'active',
 		sequenceStep: 0,
 		createdAt: now,
 		updatedAt: now,
-	};
+	} as const);
 	return { invoice, payments: [], writeOffs: [], promises: [], events: [] };
 }
 
