@@ -39,6 +39,7 @@ interface SheetProps {
 
 const ESTIMATED_FOOTER_HEIGHT = 72;
 const ANIMATION_CONFIG = { duration: 240 };
+const EXIT_ANIMATION = FadeOut.duration(120);
 
 /** Open while mounted. Pass it to `Screen` as `sheet`. */
 export function Sheet({
@@ -74,16 +75,16 @@ export function Sheet({
 	}
 
 	return (
-		<Animated.View
-			exiting={FadeOut.duration(120)}
-			role='dialog'
-			aria-label={title}
-			style={StyleSheet.absoluteFill}
-			onAccessibilityEscape={onClose}>
-			<TouchGuard className='flex-1'>
-				<Backdrop onPress={onClose} />
-				<SheetContext value={{ footer, setFooterHeight, revealField }}>
-					<FrozenContent isFrozen={isSaving}>
+		<SheetContext value={{ footer, setFooterHeight, revealField }}>
+			<FrozenContent isFrozen={isSaving}>
+				<Animated.View
+					exiting={EXIT_ANIMATION}
+					role='dialog'
+					aria-label={title}
+					style={StyleSheet.absoluteFill}
+					onAccessibilityEscape={onClose}>
+					<TouchGuard className='flex-1'>
+						<Backdrop onPress={onClose} />
 						<BottomSheet
 							accessible={false}
 							accessibilityRole='none'
@@ -119,9 +120,9 @@ export function Sheet({
 								</View>
 							</BottomSheetScrollView>
 						</BottomSheet>
-					</FrozenContent>
-				</SheetContext>
-			</TouchGuard>
-		</Animated.View>
+					</TouchGuard>
+				</Animated.View>
+			</FrozenContent>
+		</SheetContext>
 	);
 }
