@@ -1,6 +1,8 @@
+import { ScrollView, View } from 'react-native';
+
 import { screen } from '@testing-library/react-native';
 
-import { swipeSheetDown } from '@/__tests__/support/deviceEvents';
+import { returnToForeground, swipeSheetDown } from '@/__tests__/support/deviceEvents';
 import {
 	dismissOverlay,
 	enterText,
@@ -86,5 +88,22 @@ describe('closing a sheet', () => {
 		await dismissOverlay('Add note');
 
 		expect(getHeading('Discard changes?')).toBeOnTheScreen();
+	});
+});
+
+describe('a sheet with an invalid date', () => {
+	it('should scroll to the date field on Save', async () => {
+		const { services } = await renderInvoiceDetail({ now: '2027-03-02' });
+		await pressButton('Record promise');
+		services.setNow(new Date('2027-04-01T12:00'));
+		await returnToForeground();
+		jest
+			.spyOn(View.prototype, 'measureLayout')
+			.mockImplementationOnce((_content, onSuccess) => onSuccess(0, 120, 300, 48));
+		const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+
+		await pressButton('Save promise');
+
+		expect(scrollTo).toHaveBeenLastCalledWith({ y: 112 });
 	});
 });
