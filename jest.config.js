@@ -13,10 +13,12 @@ const TIME_ZONES = ['America/Los_Angeles', 'America/New_York', 'Pacific/Auckland
 
 const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/jest/esbuildTransformer.js';
 
-/** These need Babel, for Flow syntax or to hoist `jest.mock`. esbuild compiles all other files. */
+/** esbuild compiles all other files, far faster. */
 const BABEL_PATHS = [
+	// These packages contain Flow syntax.
 	'/node_modules/react-native/(?!Libraries/Renderer/implementations/)',
 	'/node_modules/@react-native',
+	// Only Babel hoists `jest.mock`, and lets `import *` read exports that a mock adds later.
 	'/node_modules/jest-expo/',
 	'/__tests__/support/device/',
 	'/services/device/',
@@ -29,7 +31,7 @@ const commonOptions = {
 	moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 	modulePathIgnorePatterns: ['<rootDir>/dist/'],
 	// Reading a global is slow in Jest's sandbox. Each module receives these as parameters instead.
-	sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
+	sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
 	setupFilesAfterEnv: ['<rootDir>/__tests__/support/jest/stackTraceSetup.ts'],
 };
 
@@ -52,7 +54,7 @@ function createTimeZoneProject(timeZone) {
 	};
 }
 
-/** Omits the NativeWind and Worklets plugins of babel.config.js, since neither library runs in Jest. */
+/** Omits the NativeWind and Worklets plugins of babel.config.js, which no test needs. */
 function createBabelTransformer(platform) {
 	return [
 		'babel-jest',
@@ -95,7 +97,7 @@ function createPlatformProject(platform) {
 
 /** @type {import('jest').Config} */
 module.exports = {
-	// The first screen test of a run includes the Babel transform of lazily imported modules.
+	// The first screen test of a run includes the compilation of lazily imported modules.
 	testTimeout: 120_000,
 	// The default leaves one core idle, which is half of a two-core machine.
 	maxWorkers: Math.min(availableParallelism(), 8),

@@ -12,9 +12,10 @@ module.exports = {
 			jsx: 'automatic',
 			format: 'cjs',
 			target: 'node20',
+			// Jest runs CommonJS, so `import()` must become `require`.
 			supported: { 'dynamic-import': false },
 			sourcefile: sourcePath,
-			sourcemap: !sourcePath.includes('node_modules') && 'both',
+			sourcemap: sourcePath.includes('node_modules') ? false : 'both',
 			...transformerConfig,
 		});
 	},
