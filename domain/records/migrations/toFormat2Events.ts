@@ -55,6 +55,15 @@ function getPromiseFields(event: Format1Event, { events, promises }: InvoiceHist
 	return { kind: event.kind, promisedDate, amountMinor, summary: note };
 }
 
+/** An event without `promiseId` belongs to the last promise before it, if that one is broken. */
+function getBrokenPromiseFields(event: Format1Event, { promises }: InvoiceHistory): EventFields {
+	const { kind, promiseId, at } = event;
+	if (promiseId) return { kind, promiseId };
+
+	const promise = promises.findLast(({ createdAt }) => createdAt < at);
+	return promise?.state === 'broken' ? { kind, promiseId: promise.id } : getUntypedFields(event);
+}
+
 /** Format 1 stored three system events as notes. */
 function getNoteFields(event: Format1Event, history: InvoiceHistory): EventFields {
 	const { summary, promiseId } = event;
@@ -68,14 +77,14 @@ function getNoteFields(event: Format1Event, history: InvoiceHistory): EventField
 }
 
 function getEventFields(event: Format1Event, history: InvoiceHistory): EventFields {
-	const { kind, promiseId, paymentId } = event;
+	const { kind, paymentId } = event;
 	switch (kind) {
 		case 'reminder_sent':
 			return getReminderFields(event, history);
 		case 'promise_recorded':
 			return getPromiseFields(event, history);
 		case 'promise_broken':
-			return promiseId ? { kind, promiseId } : getUntypedFields(event);
+			return getBrokenPromiseFields(event, history);
 		case 'payment_logged':
 			return paymentId ? { kind, paymentId } : getUntypedFields(event);
 		case 'paused':

@@ -69,6 +69,21 @@ describe('migrateToFormat2', () => {
 		});
 	});
 
+	it('should link a promise_broken event without promiseId to its promise', async () => {
+		const events = backup.records.events
+			.filter(({ kind }) => kind === 'promise_broken')
+			.map((event) => ({ ...event, promiseId: undefined }));
+		expect(
+			await migrateRecords({ ...backup.records, events }, 1, { onProgress: ignoreProgress }),
+		).toMatchObject({
+			events: [
+				{ promiseId: 'generated-15' },
+				{ promiseId: 'generated-13' },
+				{ promiseId: 'generated-38' },
+			],
+		});
+	});
+
 	it('should not modify its argument', async () => {
 		const format1Records = structuredClone(backup.records);
 		await migrateRecords(format1Records, 1, { onProgress: ignoreProgress });
