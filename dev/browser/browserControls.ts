@@ -1,4 +1,5 @@
 import type { BrowserServices } from '@/dev/browser/browserServices';
+import { createFontScaleSetter } from '@/dev/browser/fontScale';
 import { createDevControls, type DevControls } from '@/dev/devControls';
 import type { NotificationPermission } from '@/dev/notifier.fake';
 import type { FakeSharing, SharedItem } from '@/dev/sharing.fake';
@@ -21,6 +22,8 @@ export interface BrowserControls extends DevControls {
 	getOpenedUrls: () => string[];
 	getSmsDrafts: () => SmsDraft[];
 	setCanOpenUrls: (canOpenUrls: boolean) => void;
+	/** Changes the layout only. A browser does not scale the text with it. */
+	setFontScale: (fontScale: number) => void;
 }
 
 declare global {
@@ -78,5 +81,6 @@ export function createBrowserControls(services: BrowserServices, store: AppStore
 		getOpenedUrls: appLauncher.getOpenedUrls,
 		getSmsDrafts: appLauncher.getSmsDrafts,
 		setCanOpenUrls: appLauncher.setCanOpenUrls,
+		setFontScale: createFontScaleSetter(),
 	};
 }

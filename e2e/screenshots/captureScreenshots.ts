@@ -59,11 +59,7 @@ async function captureScreenshot(browser: Browser, { variant, state }: Screensho
 	page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	try {
 		await openScreenState(page, state);
-		if (variant.adjustPage) {
-			// A list mounts its rows over several frames.
-			await page.waitForTimeout(ANIMATION_DURATION_MS);
-			await variant.adjustPage(page);
-		}
+		await variant.adjustPage?.(page);
 		await page.waitForTimeout(ANIMATION_DURATION_MS);
 		await page.screenshot({ path });
 		console.log(path);

@@ -3,6 +3,7 @@ import type { BrowserContextOptions, Page } from '@playwright/test';
 import { getMaxNumberFontScale } from '@/components/ui/fontScale';
 import { ALL_STATES } from '@/e2e/screenStates/allStates';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
+import { callDevControl } from '@/e2e/support/devControls';
 
 export interface Variant {
 	name: string;
@@ -11,6 +12,9 @@ export interface Variant {
 	/** Runs once the state is open. */
 	adjustPage?: (page: Page) => Promise<void>;
 }
+
+const LARGE_FONT_SCALE = 2;
+const LAYOUT_DURATION_MS = 600;
 
 const MAIN_STATES = ALL_STATES.filter(({ isMain }) => isMain);
 const LOCALE_STATES = ALL_STATES.filter(({ name }) =>
@@ -24,18 +28,23 @@ function buildSizeVariant(width: number, height: number): Variant {
 
 /** Approximates a phone at 200%, where `AppText` caps the growth of headings and long numbers. */
 async function enlargeText(page: Page): Promise<void> {
-	const locator = page.locator('[dir=auto], span, input, textarea');
-	const texts = await locator.evaluateAll((elements) =>
+	await callDevControl(page, 'setFontScale', LARGE_FONT_SCALE);
+	await page.waitForTimeout(LAYOUT_DURATION_MS);
+	// A handle keeps the same elements for both evaluations, also if a list mounts a row in between.
+	const elementsHandle = await page.evaluateHandle(() =>
+		Array.from(document.querySelectorAll<HTMLElement>('[dir=auto], span, input, textarea')),
+	);
+	const texts = await elementsHandle.evaluate((elements) =>
 		elements.map((element) => {
 			const { fontFamily, fontSize } = getComputedStyle(element);
 			return { text: element.textContent, fontFamily, fontSize: parseFloat(fontSize) };
 		}),
 	);
 	const enlargedSizes = texts.map(({ text, fontFamily, fontSize }) => {
-		const fontScale = Math.min(2, getMaxNumberFontScale(text, fontSize));
+		const fontScale = Math.min(LARGE_FONT_SCALE, getMaxNumberFontScale(text, fontSize));
 		return /Figtree|SpaceMono/.test(fontFamily) ? Math.min(fontScale * fontSize, 34) : undefined;
 	});
-	await locator.evaluateAll((elements, fontSizes) => {
+	await elementsHandle.evaluate((elements, fontSizes) => {
 		for (const [index, element] of elements.entries()) {
 			if (!fontSizes[index]) continue;
 			element.style.fontSize = `${fontSizes[index]}px`;
@@ -50,13 +59,7 @@ export const VARIANTS: Variant[] = [
 	buildSizeVariant(320, 568),
 	buildSizeVariant(820, 1180),
 	buildSizeVariant(1180, 820),
-	{
-		name: 'large-text',
-		states: MAIN_STATES,
-		// Narrow enough for the compact layout, which large text selects on a phone.
-		options: { viewport: { width: 349, height: 844 } },
-		adjustPage: enlargeText,
-	},
+	{ name: 'large-text', states: MAIN_STATES, options: {}, adjustPage: enlargeText },
 	...['de-DE', 'ja-JP', 'en-IN'].map((locale) => ({
 		name: locale,
 		states: LOCALE_STATES,
