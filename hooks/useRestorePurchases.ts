@@ -10,7 +10,7 @@ export function useRestorePurchases(): { isRestoring: boolean; restorePurchases:
 
 	async function requestRestore(): Promise<void> {
 		const result = await actions.restorePurchases();
-		if (result === 'cancelled') showToast({ kind: 'info', message: 'Restore cancelled' });
+		if (result === 'cancelled') showToast({ kind: 'info', message: 'Restore canceled' });
 		else if (result.isPro) showToast({ kind: 'success', message: 'Pro restored' });
 		else showToast({ kind: 'info', message: 'Nothing to restore on this store account' });
 	}

@@ -28,6 +28,10 @@ export function truncateText(text: string, maxLength: number): string {
 	return `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
 }
 
+export function preventLineBreaks(text: string): string {
+	return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts: (string | undefined)[]): string {
 	return parts.filter(Boolean).join(' · ');

@@ -140,7 +140,7 @@ describe('Client Detail', () => {
 
 			await pressMenuItem('Delete client');
 
-			expect(screen.getByText(/They have 1 invoice\./)).toBeOnTheScreen();
+			expect(screen.getByText(/They have 1 invoice,/)).toBeOnTheScreen();
 			expect(queryButton('Delete')).toBeNull();
 		});
 	});

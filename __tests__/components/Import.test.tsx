@@ -182,7 +182,7 @@ describe('Import', () => {
 		it('should have nothing to import once every invoice is deselected', async () => {
 			await renderImportPreview(buildLongCsv(5));
 
-			await pressButton('Untick all');
+			await pressButton('Deselect all');
 
 			expect(getButton('Nothing to import')).toBeDisabled();
 		});
@@ -224,7 +224,7 @@ describe('Import', () => {
 			[
 				'payment term',
 				{ Date: '2027-01-01', 'Due date': '' },
-				() => selectOption('Payment term', '7'),
+				() => selectOption('Payment terms', '7'),
 				{ dueDate: '2027-01-08' },
 			],
 			[

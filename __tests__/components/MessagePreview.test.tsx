@@ -101,7 +101,7 @@ describe('Message Preview', () => {
 		])('should explain the Free text on %s in %i lines', async (now, expectedCount) => {
 			await renderMessagePreview({ isPro: false, now });
 
-			expect(screen.queryAllByText(/^Free sends the friendly text/)).toHaveLength(expectedCount);
+			expect(screen.queryAllByText(/^Free uses the friendly tone/)).toHaveLength(expectedCount);
 		});
 
 		it('should open the Paywall for a firmer tone on Free', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildClient, buildPause, buildPayment, buildPromise } from '@/__tests__/support/builders';
+import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import { enterText, pressButton, pressRadio, setSwitch } from '@/__tests__/support/interactions';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
@@ -8,6 +9,7 @@ import { buildInvoices } from '@/__tests__/support/scenario';
 import {
 	getButton,
 	getFieldValue,
+	getHeading,
 	getQueueRows,
 	getSwitchValue,
 } from '@/__tests__/support/screenQueries';
@@ -29,6 +31,18 @@ async function openFirstMessage(options: RenderAppOptions = {}) {
 	await pressButton('Send firm reminder');
 	return app;
 }
+
+describe('a series that stays open overnight', () => {
+	it('should offer to continue in place of a count of 0', async () => {
+		const { services } = await openFirstMessage();
+		await pressButton('Mark as sent');
+
+		services.setNow('2027-03-22');
+		await returnToForeground();
+
+		expect(getHeading('Pick up where you left off')).toBeOnTheScreen();
+	});
+});
 
 describe('one message per client', () => {
 	const invoices = buildInvoices({ amountMinor: 10_000 }, recentInvoice, recentInvoice);

@@ -156,7 +156,7 @@ describe('Paywall', () => {
 		});
 
 		it.each([
-			['cancelled', /Purchase cancelled/],
+			['cancelled', /Purchase canceled/],
 			['failed', /didn't go through/],
 			['pending', /purchase is pending/],
 		] as const)('should stay on Free after a %s purchase', async (result, expectedMessage) => {

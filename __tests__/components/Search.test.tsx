@@ -44,6 +44,7 @@ describe('Search', () => {
 		await enterText('Search invoices', 'bakery');
 
 		expect(getHeading('No matches')).toBeOnTheScreen();
+		expect(screen.queryByText('0 invoices')).not.toBeOnTheScreen();
 	});
 
 	it('should open an archived invoice', async () => {

@@ -77,7 +77,7 @@ describe('purchases on the production services', () => {
 	describe('Restore Purchases', () => {
 		it.each([
 			['Pro restored', 'setRestorablePurchase'],
-			['Restore cancelled', 'cancelNextRestore'],
+			['Restore canceled', 'cancelNextRestore'],
 			['Store unavailable, try later', 'disconnectNetwork'],
 		] as const)('should report %p after %s', async (expectedText, storeControl) => {
 			const { device } = await renderOnDevice({ route });

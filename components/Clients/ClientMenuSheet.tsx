@@ -36,7 +36,7 @@ export function ClientMenuSheet({ client, onClose }: ClientMenuSheetProps): Reac
 		if (invoiceCount > 0) {
 			showDialog({
 				title: "Can't delete this client",
-				message: `They have ${formatCount(invoiceCount, 'invoice')}. Only a client without invoices, paid and archived ones included, can be deleted.`,
+				message: `They have ${formatCount(invoiceCount, 'invoice')}, counting paid and archived ones. Only a client with no invoices can be deleted.`,
 				choices: [],
 				cancelLabel: 'Close',
 			});

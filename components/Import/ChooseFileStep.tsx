@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { QuietActions } from '@/components/ui/QuietActions';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -68,11 +69,8 @@ export function ChooseFileStep({
 					) : (
 						<TaskProgress label='Reading the file' fraction={fraction} />
 					)}
-					<Button
-						label='Paste rows'
-						icon='content-paste'
-						variant='secondary'
-						onPress={onSwitchMethod}
+					<QuietActions
+						actions={[{ label: 'Paste rows', icon: 'content-paste', onPress: onSwitchMethod }]}
 					/>
 				</>
 			}>

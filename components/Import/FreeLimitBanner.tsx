@@ -18,7 +18,7 @@ export function FreeLimitBanner({
 	const limitText = `${formatCount(excessCount, 'invoice')} won't fit, because Free allows up to ${FREE_ACTIVE_INVOICE_LIMIT} active invoices.`;
 	const message =
 		capacity > 0
-			? `${limitText} The most overdue come first. Tick another to swap it in.`
+			? `${limitText} The most overdue come first. Select another to swap it in.`
 			: limitText;
 	return (
 		<Banner icon='lock-outline' tone='warning' message={message}>

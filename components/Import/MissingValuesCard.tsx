@@ -37,7 +37,7 @@ export function MissingValuesCard({ questions, options, onChange }: AnswerProps)
 			))}
 			{questions.hasMissingDueDates && (
 				<SelectField
-					label='Payment term'
+					label='Payment terms'
 					hint="If there's no due date"
 					options={PAYMENT_TERM_OPTIONS}
 					value={String(options.paymentTermDays)}

@@ -31,7 +31,7 @@ export function PreviewSectionHeader({
 			action={
 				changeItems.length >= MIN_BULK_ITEM_COUNT && (
 					<TextButton
-						label={hasSelectedItem ? 'Untick all' : 'Tick all'}
+						label={hasSelectedItem ? 'Deselect all' : 'Select all'}
 						onPress={() => onSelect(changeItems, !hasSelectedItem)}
 					/>
 				)

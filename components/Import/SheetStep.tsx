@@ -18,7 +18,7 @@ export function SheetStep({ source, chosenTable, onChoose, onBack }: SheetStepPr
 	const question: Question<ImportTable> = {
 		icon: 'table-multiple',
 		text: 'Which sheet should be imported?',
-		explanation: `${formatCount(source.tables.length, 'sheet')} in this workbook have invoices. You can import another afterwards.`,
+		explanation: `${formatCount(source.tables.length, 'sheet')} in this workbook have invoices. You can import another later.`,
 		choices: source.tables.map((table, index) => ({
 			label: table.sheetName ?? `Sheet ${index + 1}`,
 			detail: formatCount(table.rows.length, 'row'),

@@ -131,13 +131,17 @@ function describeChangedItem(
 }
 
 function describeMissingItem(storedTexts: ItemTexts, isSelected: boolean): ItemTexts {
-	if (!isSelected) return { ...storedTexts, detail: 'Tick if it was paid' };
+	if (!isSelected) return { ...storedTexts, detail: 'Select if it was paid' };
 	return { ...storedTexts, detail: `${storedTexts.badge.label} received`, badge: PAID_BADGE };
 }
 
 function describeClientItem({ client, field, value }: ClientItem): ItemTexts {
-	const label = { name: 'New name', alias: 'Same client', email: 'New email' }[field];
-	return { title: client.name, detail: value, badge: { label, tone: 'info' } };
+	const { label, detail } = {
+		name: { label: 'New name', detail: `Becomes ${value}` },
+		alias: { label: 'Same client', detail: `Also called ${value}` },
+		email: { label: 'New email', detail: value },
+	}[field];
+	return { title: client.name, detail, badge: { label, tone: 'info' } };
 }
 
 function describeSkippedRow({ clientName, number, lineNumbers, reason }: SkippedRow): ItemTexts {

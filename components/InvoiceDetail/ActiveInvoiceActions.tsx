@@ -50,13 +50,12 @@ export function ActiveInvoiceActions({
 	};
 	// While no message or decision is due, the invoice waits for its payment.
 	const primaryAction = primaryActions[nextAction.kind] ?? paymentAction;
+	const otherActions = without([messageAction, promiseAction, paymentAction], primaryAction);
 
 	return (
 		<>
 			<Button {...primaryAction} />
-			<QuietActions
-				actions={without([messageAction, promiseAction, paymentAction], primaryAction)}
-			/>
+			<QuietActions actions={otherActions} hasIcons={otherActions.length < 3} />
 		</>
 	);
 }

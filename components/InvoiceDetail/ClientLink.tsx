@@ -11,7 +11,7 @@ import { openClient } from '@/hooks/navigation';
 import { useFormatter, useRecords } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 import type { Invoice } from '@/types/records';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 
 interface ClientLinkProps {
 	invoice: Invoice;
@@ -36,8 +36,8 @@ export function ClientLink({ invoice }: ClientLinkProps): ReactNode {
 				<AppText variant='footnote' color='textMuted'>
 					{joinDetails(
 						STATUS_LABELS[invoice.status],
-						`Issued ${formatShortDate(invoice.issueDate)}`,
-						`Due ${formatShortDate(invoice.dueDate)}`,
+						`Issued ${preventLineBreaks(formatShortDate(invoice.issueDate))}`,
+						preventLineBreaks(`Due ${formatShortDate(invoice.dueDate)}`),
 					)}
 				</AppText>
 			</View>

@@ -72,7 +72,7 @@ export function HistorySection({ invoiceRecords, onOpenNote }: HistorySectionPro
 	function confirmRemoval(eventId: string): void {
 		showDialog({
 			title: `Remove this ${removableNoun}?`,
-			message: 'It leaves the history, and the invoice goes back to the step it was on before.',
+			message: "It's taken out of the history, and the invoice goes back to its previous step.",
 			choices: [
 				{ label: 'Remove', variant: 'danger', onPress: () => runTask(() => handleRemove(eventId)) },
 			],

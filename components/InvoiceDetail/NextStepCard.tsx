@@ -17,6 +17,7 @@ import { findUnpaidPromise } from '@/domain/promises/promiseState';
 import type { InvoiceRecords } from '@/domain/records/recordIndex';
 import { openPaywall } from '@/hooks/navigation';
 import { useQueryContext } from '@/hooks/useAppState';
+import { useLayout } from '@/hooks/useLayout';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { useTask } from '@/hooks/useTask';
 
@@ -30,9 +31,11 @@ export function NextStepCard({ invoiceRecords, onOpenSheet }: NextStepCardProps)
 	const { resumeInvoice } = useActions();
 	const showSavedToast = useSavedToast();
 	const { runTask } = useTask();
+	const { isCompact } = useLayout();
 	const context = useQueryContext();
 	const { invoice } = invoiceRecords;
 	const action = getNextAction(invoiceRecords, context);
+	const summary = getNextStepSummary(action, invoiceRecords, context);
 	const promise = findUnpaidPromise(invoiceRecords);
 
 	function handleResume(): void {
@@ -60,7 +63,7 @@ export function NextStepCard({ invoiceRecords, onOpenSheet }: NextStepCardProps)
 
 	return (
 		<Card className='px-4 pb-3 pt-0.5'>
-			<ListRow {...getNextStepSummary(action, invoiceRecords, context)} trailing={renderButton()} />
+			<ListRow {...summary} icon={isCompact ? undefined : summary.icon} trailing={renderButton()} />
 			{promise?.plan && (
 				<View className='mb-3.5 border-y border-border py-2'>
 					<InstalmentList

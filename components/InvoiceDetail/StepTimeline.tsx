@@ -11,6 +11,7 @@ import type { TimelineStep } from '@/domain/followUp/timeline';
 import { useFormatter } from '@/hooks/useAppState';
 import { useLayout } from '@/hooks/useLayout';
 import type { Formatter } from '@/utils/formatter';
+import { preventLineBreaks } from '@/utils/text';
 
 interface StepTimelineProps {
 	steps: TimelineStep[];
@@ -30,9 +31,7 @@ function describeStepState(step: TimelineStep, { formatShortDate }: Formatter): 
 		case 'sent':
 		case 'called': {
 			const verb = step.state === 'sent' ? 'Sent' : 'Called';
-			if (!step.date) return verb;
-			// Non-breaking spaces keep the date on one line.
-			return `${verb} ${formatShortDate(step.date).replaceAll(' ', '\u00a0')}`;
+			return step.date ? `${verb} ${preventLineBreaks(formatShortDate(step.date))}` : verb;
 		}
 		case 'skipped':
 			return 'Skipped';

@@ -63,7 +63,7 @@ export function getNextStepSummary(
 			return {
 				...STAGE_APPEARANCES.pre_due,
 				title: 'Next: heads-up',
-				subtitle: 'An optional note before the due date',
+				subtitle: "An optional note before it's overdue",
 			};
 		case 'check_promise':
 			return {

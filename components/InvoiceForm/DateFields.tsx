@@ -52,7 +52,7 @@ export function DateFields({ form, onDateChange, onTermChange }: DateFieldsProps
 				/>
 			</View>
 			<ChoiceChips
-				label='Payment term'
+				label='Payment terms'
 				choices={TERM_CHOICES}
 				value={termDays}
 				onChange={onTermChange}

@@ -71,7 +71,7 @@ export function InvoiceEditor({
 				control={form.control}
 				name='reference'
 				label='Reference or job (optional)'
-				placeholder='PO 7731, or water heater'
+				placeholder='PO number or job name'
 				hint='Your client sees this in messages and statements.'
 				onNext={() => form.setFocus('notes')}
 			/>
@@ -79,7 +79,7 @@ export function InvoiceEditor({
 				control={form.control}
 				name='notes'
 				label='Notes (optional)'
-				placeholder='Only you see these'
+				placeholder='Only you see this'
 				multiline
 			/>
 		</FormScreen>

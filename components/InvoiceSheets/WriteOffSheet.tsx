@@ -85,7 +85,7 @@ export function WriteOffSheet({ invoiceRecords, onClose }: InvoiceSheetProps): R
 				control={control}
 				name='note'
 				label='Note (optional)'
-				placeholder='Only you see it'
+				placeholder='Only you see this'
 			/>
 		</FormSheet>
 	);

@@ -26,7 +26,7 @@ const OUTCOME_ROWS: OutcomeRow[] = [
 	{
 		outcome: 'promised',
 		title: 'Promised a date',
-		subtitle: 'Reminders wait until then',
+		subtitle: 'Follow-ups wait until then',
 		icon: 'handshake-outline',
 		tone: 'success',
 	},

@@ -31,6 +31,9 @@ export function NextMessageScreen({ progress, isAfterPayment }: NextMessageScree
 	const { nextItem, sentCount, totalCount } = progress;
 	const context = useQueryContext();
 	const { formatCount, formatNumber } = context.formatter;
+	// The count returns to 0 when the screen stays open past midnight.
+	const progressTitle =
+		sentCount > 0 ? `${formatNumber(sentCount)} followed up today` : 'Pick up where you left off';
 
 	function handleNext(): void {
 		const params = { id: nextItem.invoice.id, series: 'true' };
@@ -54,9 +57,9 @@ export function NextMessageScreen({ progress, isAfterPayment }: NextMessageScree
 					<EmptyState
 						icon={isAfterPayment ? 'cash-check' : 'email-check-outline'}
 						tone='success'
-						title={isAfterPayment ? 'Paid in full' : `${formatNumber(sentCount)} followed up today`}
+						title={isAfterPayment ? 'Paid in full' : progressTitle}
 						message={`${formatCount(totalCount - sentCount, 'more invoice')} to follow up.`}>
-						<ProgressBar value={sentCount} total={totalCount} color='success' />
+						{sentCount > 0 && <ProgressBar value={sentCount} total={totalCount} color='success' />}
 					</EmptyState>
 					<SectionHeader
 						title='Up next'

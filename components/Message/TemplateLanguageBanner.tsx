@@ -39,7 +39,7 @@ export function TemplateLanguageBanner({ client, stage }: TemplateLanguageBanner
 	return (
 		<Banner
 			icon='translate'
-			message='Which language is your template in? Dates and words such as "days" will follow it.'>
+			message='Which language is your template in? Dates and words such as “days” will follow it.'>
 			<TextButton
 				label={`It's ${LANGUAGE_LABELS[language]}`}
 				onPress={() => runTask(saveInClientLanguage)}

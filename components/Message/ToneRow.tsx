@@ -74,7 +74,7 @@ export function ToneRow({
 			</SpreadRow>
 			{isToneLimited && (
 				<AppText variant='footnote' color='textMuted'>
-					Free sends the friendly text. Firmer tones are part of Pro.
+					Free uses the friendly tone. Firmer ones are part of Pro.
 				</AppText>
 			)}
 		</>

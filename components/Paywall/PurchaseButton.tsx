@@ -16,7 +16,7 @@ interface PurchaseButtonProps {
 
 const RESULT_TOASTS: Record<Exclude<PurchaseResult, 'pending'>, Toast> = {
 	purchased: { kind: 'success', message: 'Welcome to Dueward Pro' },
-	cancelled: { kind: 'info', message: 'Purchase cancelled' },
+	cancelled: { kind: 'info', message: 'Purchase canceled' },
 	failed: { kind: 'error', message: "The purchase didn't go through, try again" },
 };
 

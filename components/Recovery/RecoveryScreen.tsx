@@ -72,7 +72,7 @@ export function RecoveryScreen({ onBack, onResolved }: RecoveryScreenProps): Rea
 		showDialog({
 			title: 'Start again?',
 			message:
-				"This deletes all of Dueward's data from this device, including what can still be read. A subscription isn't cancelled.",
+				"This deletes all of Dueward's data from this device, including what can still be read. It doesn't cancel a subscription.",
 			choices: [
 				{
 					label: 'Erase and start again',

@@ -64,9 +64,11 @@ export function SearchScreen(): ReactNode {
 				invoices={invoices}
 				scrollResetKey={`${statusFilter}:${query}`}
 				header={
-					<AppText variant='caption' color='textMuted' className='mb-2'>
-						{resultCountText}
-					</AppText>
+					invoices.length > 0 ? (
+						<AppText variant='caption' color='textMuted' className='mb-2'>
+							{resultCountText}
+						</AppText>
+					) : undefined
 				}
 				emptyState={
 					<EmptyState

@@ -33,7 +33,7 @@ export function DataSettings(): ReactNode {
 		const counts = `${formatCount(invoices.length, 'invoice')}, ${formatCount(clients.length, 'client')}`;
 		showDialog({
 			title: 'Erase all data?',
-			message: `This deletes ${counts}, your templates and your settings from this device. Only a backup can bring them back. A subscription isn't cancelled.`,
+			message: `This deletes ${counts}, your templates and your settings from this device. Only a backup can bring them back. Erasing doesn't cancel a subscription.`,
 			choices: [
 				{ label: 'Erase everything', variant: 'danger', onPress: () => runTask(handleErase) },
 			],

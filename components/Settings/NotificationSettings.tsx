@@ -45,7 +45,7 @@ export function NotificationSettings(): ReactNode {
 					icon='clock-outline'
 					tone='warning'
 					title='Reminder time'
-					subtitle='They arrive at about this time'
+					subtitle='Roughly when they arrive'
 					trailing={<Badge label={formatTime(reminderInstant)} />}
 					onPress={() => setIsTimeDialogOpen(true)}
 				/>

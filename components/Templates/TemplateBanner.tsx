@@ -32,7 +32,7 @@ export function TemplateBanner({ template, language }: TemplateBannerProps): Rea
 	return (
 		<Banner
 			icon='translate'
-			message={`This template has no language yet, so its placeholders use English words such as "days". Save it to make it your ${label} template.`}
+			message={`This template has no language yet, so its placeholders use English words such as “days”. Save it to make it your ${label} template.`}
 		/>
 	);
 }

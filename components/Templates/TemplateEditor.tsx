@@ -130,10 +130,10 @@ export function TemplateEditor({
 				text={buildTemplateExample(records, { stage, language, body: body.trim() }, context)}
 			/>
 			<AppText variant='footnote' color='textMuted' className='px-1'>
-				A real message leaves out what does not apply. Without their placeholders, the invoice list
-				and your payment instructions go last.
+				A real message has only the parts that apply. Other invoices and your payment instructions
+				go at the end, unless you place them yourself.
 				{stage === 'promise_follow_up' &&
-					' A payment plan gets the default text if yours has {amount} but no {promised_amount}.'}
+					' If you use {amount}, add {promised_amount} too, or payment plans get the default text.'}
 			</AppText>
 		</FormScreen>
 	);

@@ -79,7 +79,7 @@ export function WhatsNextSheet({
 	function confirmWriteOff(): void {
 		showDialog({
 			title: `Write off ${amount}?`,
-			message: `${number} is archived and leaves your totals. To bring it back, delete the write-off on the invoice.`,
+			message: `${number} will be archived and leave your totals. You can reopen it later.`,
 			choices: [{ label: 'Write off', variant: 'danger', onPress: () => runTask(handleWriteOff) }],
 		});
 	}

@@ -31,14 +31,17 @@ export function ConfirmDialog({ dialog, onClose }: ConfirmDialogProps): ReactNod
 			<View
 				role='alertdialog'
 				aria-label={title}
-				className='w-full max-w-[380px] shrink rounded-sheet bg-background'>
-				<ScrollView alwaysBounceVertical={false} contentContainerClassName='gap-2 p-5'>
+				className='w-full max-w-[380px] shrink rounded-sheet bg-background py-5'>
+				<ScrollView
+					alwaysBounceVertical={false}
+					persistentScrollbar
+					contentContainerClassName='gap-2 px-5'>
 					<AppText role='heading' variant='heading'>
 						{title}
 					</AppText>
-					<AppText color='textMuted' className='mb-3'>
-						{message}
-					</AppText>
+					<AppText color='textMuted'>{message}</AppText>
+				</ScrollView>
+				<View className='gap-2 px-5 pt-5'>
 					{choices.map(({ label, variant, onPress }) => (
 						<Button
 							key={label}
@@ -51,7 +54,7 @@ export function ConfirmDialog({ dialog, onClose }: ConfirmDialogProps): ReactNod
 						/>
 					))}
 					<Button label={cancelLabel} variant='secondary' onPress={onClose} />
-				</ScrollView>
+				</View>
 			</View>
 		</TouchGuard>
 	);

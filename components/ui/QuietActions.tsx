@@ -19,13 +19,15 @@ export interface QuietAction {
 
 interface QuietActionsProps {
 	actions: readonly QuietAction[];
+	/** Set it to false when the labels alone fill the row. */
+	hasIcons?: boolean;
 }
 
 /** A footer must leave room for the content. */
 const MAX_LABEL_FONT_SCALE = 1.5;
 
 /** The row of secondary actions below a footer's primary button. It wraps when they do not fit. */
-export function QuietActions({ actions }: QuietActionsProps): ReactNode {
+export function QuietActions({ actions, hasIcons = true }: QuietActionsProps): ReactNode {
 	const palette = usePalette();
 	const { isTextLarge } = useLayout();
 	return (
@@ -39,11 +41,11 @@ export function QuietActions({ actions }: QuietActionsProps): ReactNode {
 					disabled={isDisabled || isBusy}
 					onPress={onPress}
 					className={clsx(
-						'min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 px-1.5 active:opacity-50',
+						'min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 px-1 active:opacity-50',
 						isDisabled && 'opacity-50',
 					)}>
 					{isBusy && <ActivityIndicator color={palette.primary} aria-hidden />}
-					{!isBusy && !isTextLarge && <Icon name={icon} color='primary' />}
+					{!isBusy && hasIcons && !isTextLarge && <Icon name={icon} color='primary' />}
 					<AppText
 						variant='smallLabel'
 						className='shrink'

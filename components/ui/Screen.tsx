@@ -59,7 +59,7 @@ export function Screen({
 						<FrozenContent isFrozen={isCovered}>{children}</FrozenContent>
 					</FooterContext>
 					{!isCovered && isToastAtTop && (
-						<View style={[styles.floatingLayer, { top: 0 }]}>
+						<View style={[styles.floatingLayer, { top: -8 }]}>
 							<ToastView />
 						</View>
 					)}

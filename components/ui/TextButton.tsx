@@ -28,7 +28,7 @@ export function TextButton({
 			aria-label={label}
 			onPress={onPress}
 			className={clsx(
-				'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 active:opacity-50',
+				'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 py-1.5 active:opacity-50',
 				className,
 			)}>
 			{icon && <Icon name={icon} size={18} color={color} />}

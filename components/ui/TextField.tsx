@@ -61,7 +61,7 @@ export function TextField({
 					accessibilityHint={error ?? hint}
 					placeholderTextColor={palette.textMuted}
 					cursorColor={palette.primary}
-					maxFontSizeMultiplier={2}
+					maxFontSizeMultiplier={variant === 'largeAmount' ? 1.3 : 2}
 					{...inputProps}
 					onFocus={handleFocus}
 					onBlur={() => setIsFocused(false)}

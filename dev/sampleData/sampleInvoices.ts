@@ -173,7 +173,7 @@ const ARCHIVED_INVOICE: SampleInvoice = {
 	amountMinor: 22_000,
 	activities: [
 		{ day: -129, kind: 'reminder', stage: 'friendly' },
-		{ day: -120, kind: 'note', text: 'Event cancelled. Agreed to waive the fee.' },
+		{ day: -120, kind: 'note', text: 'Event canceled. Agreed to waive the fee.' },
 		{ day: -120, kind: 'archive' },
 	],
 };

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildCsvWorkbook } from '@/__tests__/support/csvWorkbook';
 import type { ScreenState } from '@/e2e/screenStates/screenState';
 import { setPickedFile } from '@/e2e/support/devControls';
-import { fillField, getVisibleText, pressButton } from '@/e2e/support/interactions';
+import { fillField, getVisibleText, pressButton, pressButtons } from '@/e2e/support/interactions';
 
 const CLEAN_LINES = [
 	'Client,Invoice number,Issue date,Due date,Amount,Currency,Paid',
@@ -75,12 +75,24 @@ async function chooseCsv(page: Page, lines: string[]): Promise<void> {
 	await pressButton(page, 'Choose file');
 }
 
-async function chooseUpdate(page: Page, lines: string[]): Promise<void> {
+async function importFirstWeek(page: Page): Promise<void> {
 	await chooseCsv(page, FIRST_WEEK_LINES);
 	await pressButton(page, 'Import 5 invoices');
 	await getVisibleText(page, '5 invoices imported').waitFor();
-	await page.goto('/import?devMenu=off');
+}
+
+async function chooseUpdate(page: Page, lines: string[]): Promise<void> {
+	await importFirstWeek(page);
+	await page.goto('/import');
 	await chooseCsv(page, lines);
+}
+
+async function chooseSameFileAfterPayment(page: Page): Promise<void> {
+	await importFirstWeek(page);
+	await pressButtons(page, /^Lumen Labs/, 'Log payment', 'Save payment');
+	await getVisibleText(page, 'Paid in full').waitFor();
+	await page.goto('/import');
+	await chooseCsv(page, FIRST_WEEK_LINES);
 }
 
 async function pasteRows(page: Page, text: string): Promise<void> {
@@ -160,7 +172,7 @@ export const IMPORT_STATES: ScreenState[] = [
 		route,
 		isMain: true,
 		setUp: (page) => chooseCsv(page, IRREGULAR_LINES),
-		expectedText: 'Payment term',
+		expectedText: 'Payment terms',
 	},
 	{
 		name: 'import-skipped-rows',
@@ -192,6 +204,15 @@ export const IMPORT_STATES: ScreenState[] = [
 		isPro: true,
 		setUp: (page) => chooseUpdate(page, CONFLICTING_LINES),
 		expectedText: 'Needs a look',
+	},
+	{
+		name: 'import-differences',
+		route,
+		records: {},
+		isPro: true,
+		setUp: chooseSameFileAfterPayment,
+		buttons: ['1 different in Dueward'],
+		expectedText: 'What you entered in Dueward is kept',
 	},
 	{
 		name: 'import-unchanged',

@@ -156,7 +156,7 @@ const SHEET_STATES: ScreenState[] = [
 	{
 		name: 'sheet-note-edit',
 		route: '/invoices/inv-0131',
-		buttons: [/^Event cancelled/],
+		buttons: [/^Event canceled/],
 		expectedText: 'Delete note',
 	},
 	{ name: 'sheet-menu', route, buttons: ['More actions'], expectedText: 'View client' },

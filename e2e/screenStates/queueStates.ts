@@ -62,6 +62,12 @@ export const QUEUE_STATES: ScreenState[] = [
 		expectedText: 'Get a nudge on Tuesday?',
 	},
 	{
+		name: 'detail-whats-next',
+		records: AFTER_FINAL_REMINDER,
+		route: '/invoices/invoice-1',
+		expectedText: 'Still unpaid after the final step',
+	},
+	{
 		name: 'sheet-whats-next',
 		isMain: true,
 		records: AFTER_FINAL_REMINDER,

@@ -36,9 +36,9 @@ export const SETTINGS_STATES: ScreenState[] = [
 		route: '/settings/templates/firm',
 		setUp: async (page) => {
 			await page.getByRole('combobox', { name: 'Language' }).selectOption('de');
-			await getVisibleText(page, 'A real message leaves out').scrollIntoViewIfNeeded();
+			await getVisibleText(page, 'A real message has only').scrollIntoViewIfNeeded();
 		},
-		expectedText: 'A real message leaves out',
+		expectedText: 'A real message has only',
 	},
 	{
 		name: 'template-pro-ended',

@@ -57,7 +57,7 @@ function buildNameItems(
 		}
 		return {
 			...buildClientItem(client, canRename ? 'name' : 'alias', name, true),
-			warnings: ['Untick it if these are two different clients'],
+			warnings: ['Deselect it if these are two different clients'],
 			isIdentityAssumed: true,
 		};
 	});

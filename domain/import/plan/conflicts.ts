@@ -26,15 +26,15 @@ export function findDeselectionReason(
 	values: FileValues,
 	changes: InvoiceChanges,
 ): string | undefined {
-	if (hasSameValues(values, stored.invoice.declinedValues)) return 'You unticked this last time';
-	if (changes.recoveredMinor > 0) return 'You wrote this off. Tick it if the money did arrive';
+	if (hasSameValues(values, stored.invoice.declinedValues)) return 'You left this out last time';
+	if (changes.recoveredMinor > 0) return 'You wrote this off. Select it if the money did arrive';
 
 	const hasReversal = changes.reversedPaymentMinor + changes.reversedCreditMinor > 0;
 	if (hasReversal && getMergedOutstandingMinor(stored, changes) > getOutstandingMinor(stored)) {
-		return 'An earlier import showed more paid. Tick it if this file is the newer one';
+		return 'An earlier import showed more paid. Select it if this file is the newer one';
 	}
 	return isEarlierImportReverted(stored, changes)
-		? 'This undoes an earlier import. Tick it if this file is the newer one'
+		? 'This undoes an earlier import. Select it if this file is the newer one'
 		: undefined;
 }
 

@@ -147,6 +147,6 @@ export async function importInvoices(
 		plan.input.layoutKey,
 		{ sourceId: plan.sourceId, importDate: context.today, answers },
 	);
-	// Above the Free limit, the user unticks an invoice only to make room for another.
+	// Above the Free limit, the user deselects an invoice only to make room for another.
 	return excessCount > 0 ? nextRecords : excludeNewItems(nextRecords, declinedItems);
 }

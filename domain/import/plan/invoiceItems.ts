@@ -48,7 +48,7 @@ export function buildNewItem(
 	const warnings = getRowWarnings(fileInvoice);
 	if (similarInvoice && !isExcluded) {
 		const { name } = getClient(records, similarInvoice.clientId);
-		warnings.push(`Untick it if it's the same as ${similarInvoice.number} of ${name}`);
+		warnings.push(`Deselect it if it's the same as ${similarInvoice.number} of ${name}`);
 	}
 	return {
 		kind: 'new',

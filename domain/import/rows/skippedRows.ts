@@ -2,7 +2,7 @@ import type { RowStatus } from '@/domain/import/vocabulary/statusWords';
 
 export const EXCLUDED_STATUS_MESSAGES = {
 	draft: "It hasn't been sent yet",
-	void: 'It was cancelled or written off',
+	void: 'It was canceled or written off',
 	credit_note: "It isn't money owed to you",
 	not_invoice: "It's a payment, a bill or a quote",
 };

@@ -189,7 +189,7 @@ describe('mergeBalance', () => {
 			const scenario = await importAndWriteOff();
 
 			expect((await scenario.planFile([{ Paid: '1000' }])).changeItems).toMatchObject([
-				{ isSuggested: false, warnings: ['You wrote this off. Tick it if the money did arrive'] },
+				{ isSuggested: false, warnings: ['You wrote this off. Select it if the money did arrive'] },
 			]);
 		});
 

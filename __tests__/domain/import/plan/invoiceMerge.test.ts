@@ -179,7 +179,7 @@ describe('mergeInvoice', () => {
 		expect((await scenario.planFile([olderCells])).changeItems).toMatchObject([
 			{
 				isSuggested: false,
-				warnings: [expect.stringContaining('Tick it if this file is the newer one')],
+				warnings: [expect.stringContaining('Select it if this file is the newer one')],
 			},
 		]);
 	});

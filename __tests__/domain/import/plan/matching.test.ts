@@ -64,7 +64,7 @@ describe('matchInvoices', () => {
 
 		it.each([
 			['Acme Studio Ltd', []],
-			['Zenith', ['Untick it if these are two different clients']],
+			['Zenith', ['Deselect it if these are two different clients']],
 		])('should give the name %s the warnings %j', async (name, warnings) => {
 			const scenario = await importFiles([{}]);
 
@@ -96,7 +96,7 @@ describe('matchInvoices', () => {
 
 			expect(changeItems[0]).toMatchObject({
 				kind: 'new',
-				warnings: ["Untick it if it's the same as INV-1 of Acme Studio"],
+				warnings: ["Deselect it if it's the same as INV-1 of Acme Studio"],
 			});
 		});
 
