@@ -26,7 +26,10 @@ function buildSizeVariant(width: number, height: number): Variant {
 	return { name: `${width}x${height}`, states: MAIN_STATES, options };
 }
 
-/** Approximates a phone at 200%, where `AppText` caps the growth of headings and long numbers. */
+/**
+ * Approximates a phone at 200%, where `AppText` caps the growth of headings and long numbers.
+ * The DOM lacks `maxFontSizeMultiplier`, so headers and buttons are larger here than on a phone.
+ */
 async function enlargeText(page: Page): Promise<void> {
 	await callDevControl(page, 'setFontScale', LARGE_FONT_SCALE);
 	await page.waitForTimeout(LAYOUT_DURATION_MS);
