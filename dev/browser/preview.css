@@ -17,11 +17,11 @@ div:has(+ input[role='switch']) {
 
 /*
  * A covered screen keeps its layout on a phone. With `display: none`, FlashList would measure every
- * row as 0 points high and mount all of them.
+ * row as 0 points high and mount all of them. `visibility` would restyle every descendant.
  */
 div[aria-hidden='true'][style*='display: none'] {
 	display: flex !important;
-	visibility: hidden;
+	content-visibility: hidden;
 }
 
 /* A phone breaks a word that is wider than its line. */
