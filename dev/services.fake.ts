@@ -4,6 +4,7 @@ import { createFakeEntitlementStorage } from '@/dev/entitlementStorage.fake';
 import { createFakeFilePicker, type FakeFilePicker } from '@/dev/filePicker.fake';
 import { createFakeHaptics, type FakeHaptics } from '@/dev/haptics.fake';
 import { createFakeLogger, type FakeLogger } from '@/dev/logger.fake';
+import { computeNodeSha256 } from '@/dev/nodeSha256';
 import { createFakeNotifier, type FakeNotifier } from '@/dev/notifier.fake';
 import { createFakeSharing, type FakeSharing } from '@/dev/sharing.fake';
 import { createFakeStorage, type FakeStorage } from '@/dev/storage.fake';
@@ -70,6 +71,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
 		appVersion: '1.0.0',
 		getLocale: () => locale,
 		getNow,
+		computeSha256: computeNodeSha256,
 		createId() {
 			idCount += 1;
 			return `generated-${idCount}`;

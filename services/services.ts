@@ -7,6 +7,7 @@ import type { PdfFile, TextFile } from '@/types/files';
 import type { DeviceLocale } from '@/types/locale';
 import type { Logger } from '@/types/logger';
 import type { KeyValueStorage } from '@/types/storage';
+import type { ComputeSha256 } from '@/utils/checksum';
 
 export interface EntitlementStorage {
 	/** Resolves to undefined when the cache is absent or unreadable. */
@@ -90,5 +91,6 @@ export interface Services {
 	developerContact?: string;
 	getLocale: () => DeviceLocale;
 	getNow: () => Date;
+	computeSha256: ComputeSha256;
 	createId: () => string;
 }

@@ -1,5 +1,8 @@
 import type { ProgressHandler } from '@/utils/batches';
 
+/** Resolves to the SHA-256 digest of `bytes`, as 64 hexadecimal digits. */
+export type ComputeSha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
+
 const BATCH_WORD_COUNT = 65_536;
 
 function mixWords(words: Int32Array, initialHash: number): number {
@@ -26,13 +29,13 @@ function formatHash(hash: number): string {
  * Returns the 32-bit FxHash of the UTF-8 bytes of `text`, as eight hexadecimal digits. It takes four
  * bytes a step, which matters without a JIT compiler. It is not a cryptographic hash.
  */
-export function computeChecksum(text: string): string {
+export function computeFxHash(text: string): string {
 	const bytes = new TextEncoder().encode(text);
 	return formatHash(mixWords(toWords(bytes), bytes.length));
 }
 
-/** As `computeChecksum`, for the UTF-8 bytes of a text of many megabytes. */
-export async function computeChecksumInBatches(
+/** As `computeFxHash`, for the UTF-8 bytes of a text of many megabytes. */
+export async function computeFxHashInBatches(
 	bytes: Uint8Array,
 	onProgress: ProgressHandler,
 ): Promise<string> {

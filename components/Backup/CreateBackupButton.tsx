@@ -17,7 +17,7 @@ import type { IsoDateTime } from '@/types/records';
 export function CreateBackupButton(): ReactNode {
 	const records = useRecords();
 	const { updateSettings } = useActions();
-	const { sharing, haptics, getNow } = useServices();
+	const { sharing, haptics, getNow, computeSha256 } = useServices();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
@@ -46,7 +46,9 @@ export function CreateBackupButton(): ReactNode {
 
 	async function shareBackup(): Promise<void> {
 		const now = getNow().toISOString();
-		const file = await trackProgress((onProgress) => createBackup(records, now, onProgress));
+		const file = await trackProgress((onProgress) =>
+			createBackup(records, now, { computeSha256, onProgress }),
+		);
 		await sharing.shareFile(file);
 		// The share sheet reports no outcome, so only the user knows whether it was cancelled.
 		showDialog({

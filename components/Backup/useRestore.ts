@@ -21,7 +21,7 @@ interface Restore {
 
 export function useRestore(onRestored?: () => void): Restore {
 	const { state, actions } = useAppStore();
-	const { filePicker, haptics, getNow, createId } = useServices();
+	const { filePicker, haptics, getNow, createId, computeSha256 } = useServices();
 	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const { isBusy, runTask } = useTask();
@@ -70,7 +70,9 @@ export function useRestore(onRestored?: () => void): Restore {
 
 	async function readBackup(bytes: Uint8Array): Promise<Backup> {
 		const context = { ...state.getState().context, now: getNow().toISOString(), createId };
-		return checkProgress.trackProgress((onProgress) => parseBackup(bytes, context, onProgress));
+		return checkProgress.trackProgress((onProgress) =>
+			parseBackup(bytes, context, { computeSha256, onProgress }),
+		);
 	}
 
 	async function pickBackup(): Promise<void> {

@@ -23,6 +23,7 @@ import {
 import type { FakeSharing } from '@/dev/sharing.fake';
 import { addStorageFaults } from '@/dev/storageFaults';
 import { deviceLogger } from '@/services/device/logger';
+import { computeDeviceSha256 } from '@/services/device/sha256';
 import { entitlementCacheSchema } from '@/types/entitlement';
 
 export interface BrowserServices extends DevServices {
@@ -66,6 +67,7 @@ export function createBrowserServices(): BrowserServices {
 		appVersion: appConfig.expo.version,
 		...appConfig.expo.extra,
 		getLocale: getBrowserLocale,
+		computeSha256: computeDeviceSha256,
 		createId: () => uuid.v4(),
 	};
 }

@@ -9,13 +9,18 @@ import type { TextFile } from '@/types/files';
 import { dateTimeSchema, type IsoDateTime, type RecordCollections } from '@/types/records';
 import { type ProgressHandler, scaleProgress } from '@/utils/batches';
 import { toIsoDate } from '@/utils/calendar';
-import { computeChecksumInBatches } from '@/utils/checksum';
+import { computeFxHashInBatches, type ComputeSha256 } from '@/utils/checksum';
 import { decodeText } from '@/utils/decodeText';
 import { parseJson, stringifyInBatches } from '@/utils/json';
 
 /** `problems` is empty for every file that `createBackup` returns. Format 1 was saved unchecked. */
 export interface Backup extends Recovery {
 	createdAt: IsoDateTime;
+}
+
+interface BackupOptions {
+	computeSha256: ComputeSha256;
+	onProgress: ProgressHandler;
 }
 
 const BACKUP_FORMAT = 'dueward-backup';
@@ -51,17 +56,9 @@ function rejectBackup(userMessage: string): never {
 	throw new ValidationError('file', userMessage);
 }
 
-/** The checksum covers the values and not the file's text, so indentation does not affect it. */
-async function serializeContents(
-	createdAt: IsoDateTime,
-	records: Record<string, unknown>,
-	onProgress: ProgressHandler,
-): Promise<{ recordsJson: string; checksum: string; byteCount: number }> {
-	const recordsJson = await stringifyInBatches(records, scaleProgress(onProgress, 0, 0.3));
-	await onProgress(0.3);
-	const bytes = new TextEncoder().encode(`{"createdAt":"${createdAt}","records":${recordsJson}}`);
-	const checksum = await computeChecksumInBatches(bytes, scaleProgress(onProgress, 0.3, 1));
-	return { recordsJson, checksum, byteCount: bytes.length };
+/** Returns what the checksum covers: the values and not the file's text, which can be indented. */
+function encodeContents(createdAt: IsoDateTime, recordsJson: string): Uint8Array<ArrayBuffer> {
+	return new TextEncoder().encode(`{"createdAt":"${createdAt}","records":${recordsJson}}`);
 }
 
 /**
@@ -71,19 +68,18 @@ async function serializeContents(
 export async function createBackup(
 	records: RecordCollections,
 	now: IsoDateTime,
-	onProgress: ProgressHandler,
+	{ computeSha256, onProgress }: BackupOptions,
 ): Promise<TextFile> {
 	await checkRecords(records, FORMAT_VERSION, {
 		shouldKeepUnknownFields: true,
-		onProgress: scaleProgress(onProgress, 0, 0.5),
+		onProgress: scaleProgress(onProgress, 0, 0.7),
 	});
-	const { recordsJson, checksum, byteCount } = await serializeContents(
-		now,
-		records,
-		scaleProgress(onProgress, 0.5, 1),
-	);
-	if (MAX_HEADER_BYTES + byteCount > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);
+	const recordsJson = await stringifyInBatches(records, scaleProgress(onProgress, 0.7, 0.9));
+	await onProgress(0.9);
+	const contents = encodeContents(now, recordsJson);
+	if (MAX_HEADER_BYTES + contents.length > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);
 
+	const checksum = await computeSha256(contents);
 	const versionFields = `"format":"${BACKUP_FORMAT}","formatVersion":${FORMAT_VERSION}`;
 	return {
 		fileName: `${BACKUP_FORMAT}-${toIsoDate(now)}.json`,
@@ -101,7 +97,7 @@ export function isBackupText(text: string): boolean {
 export async function parseBackup(
 	bytes: Uint8Array,
 	context: RecoveryContext,
-	onProgress: ProgressHandler,
+	{ computeSha256, onProgress }: BackupOptions,
 ): Promise<Backup> {
 	const text = decodeText(bytes);
 	await onProgress(0.05);
@@ -114,8 +110,14 @@ export async function parseBackup(
 
 	const { createdAt, checksum, records } =
 		envelopeSchema.safeParse(json).data ?? rejectBackup(MESSAGES.edited);
-	const contents = await serializeContents(createdAt, records, scaleProgress(onProgress, 0.2, 0.6));
-	if (checksum !== contents.checksum) rejectBackup(MESSAGES.edited);
+	const recordsJson = await stringifyInBatches(records, scaleProgress(onProgress, 0.2, 0.4));
+	await onProgress(0.4);
+	const contents = encodeContents(createdAt, recordsJson);
+	const expectedChecksum =
+		formatVersion === 1
+			? await computeFxHashInBatches(contents, scaleProgress(onProgress, 0.4, 0.6))
+			: await computeSha256(contents);
+	if (checksum !== expectedChecksum) rejectBackup(MESSAGES.edited);
 
 	const recovery = await recoverRecords(
 		{ records, formatVersion, problems: [] },

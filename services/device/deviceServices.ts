@@ -11,6 +11,7 @@ import { createDeviceHaptics } from '@/services/device/haptics';
 import { getDeviceLocale } from '@/services/device/locale';
 import { deviceLogger } from '@/services/device/logger';
 import { createDeviceNotifier } from '@/services/device/notifier';
+import { computeDeviceSha256 } from '@/services/device/sha256';
 import { createDeviceSharing } from '@/services/device/sharing';
 import type { Services } from '@/services/services';
 import type { Logger } from '@/types/logger';
@@ -37,6 +38,7 @@ export function createDeviceServices(
 		...extraSchema.parse(Constants.expoConfig?.extra),
 		getLocale: getDeviceLocale,
 		getNow: () => new Date(),
+		computeSha256: computeDeviceSha256,
 		createId: () => uuid.v4(),
 	};
 }

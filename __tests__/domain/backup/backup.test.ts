@@ -4,6 +4,7 @@ import releasedBackup from '@/__tests__/fixtures/format1/backup.json';
 import backupFormat1 from '@/__tests__/fixtures/format1/minimalBackup.json';
 import { MIGRATED_RECORDS } from '@/__tests__/fixtures/migratedRecords';
 import {
+	BACKUP_OPTIONS,
 	buildUncheckedBackupText,
 	createBackupText,
 	parseBackupText,
@@ -23,7 +24,6 @@ import {
 } from '@/__tests__/support/builders';
 import { buildRecordHistory } from '@/__tests__/support/recordHistory';
 import { buildInvoices } from '@/__tests__/support/scenario';
-import { ignoreProgress } from '@/dev/recordInput';
 import { assertBackupSize, createBackup, parseBackup } from '@/domain/backup/backup';
 import { reconcileAllInvoices } from '@/domain/records/recordUpdates';
 import { getJsonFields } from '@/utils/json';
@@ -110,22 +110,21 @@ function buildInvalidRecords(overrides: RecordOverrides) {
 
 describe('createBackup', () => {
 	it('should name the file by date', async () => {
-		const { fileName } = await createBackup(MIGRATED_RECORDS, NOW, ignoreProgress);
+		const { fileName } = await createBackup(MIGRATED_RECORDS, NOW, BACKUP_OPTIONS);
 		expect(fileName).toBe('dueward-backup-2027-03-12.json');
 	});
 
-	it('should write the checksum of format 1 across batches', async () => {
+	it('should write the SHA-256 digest of records that span several batches', async () => {
 		const backup: unknown = JSON.parse(await createBackupText(buildRecordHistory(1100)));
 		expect(JSON.parse(buildUncheckedBackupText(getJsonFields(backup).records))).toEqual(backup);
 	});
 
 	it('should report progress that never decreases', async () => {
 		const fractions: number[] = [];
-		await createBackup(
-			buildRecordHistory(1100),
-			NOW,
-			async (fraction) => void fractions.push(fraction),
-		);
+		await createBackup(buildRecordHistory(1100), NOW, {
+			...BACKUP_OPTIONS,
+			onProgress: async (fraction) => void fractions.push(fraction),
+		});
 		expect(fractions.length).toBeGreaterThan(20);
 		expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
 	});
@@ -174,7 +173,7 @@ describe('parseBackup', () => {
 		['UTF-16', Buffer.from(`\ufeff${BACKUP_TEXT}`, 'utf16le')],
 		['escaped characters', Buffer.from(BACKUP_TEXT.replace('ü', '\\u00fc'))],
 	])('should accept a copy saved with %s', async (_name, bytes) => {
-		expect((await parseBackup(bytes, buildContext(), ignoreProgress)).records).toEqual(
+		expect((await parseBackup(bytes, buildContext(), BACKUP_OPTIONS)).records).toEqual(
 			MIGRATED_RECORDS,
 		);
 	});

@@ -16,6 +16,14 @@ jest.mock('expo-haptics', () => ({
 const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
 describe('createDeviceServices', () => {
+	it('should write a SHA-256 digest with two digits per byte', async () => {
+		const { computeSha256 } = createMockDevice().createServices();
+
+		expect(await computeSha256(new TextEncoder().encode('abc'))).toBe(
+			'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+		);
+	});
+
 	describe('entitlementStorage', () => {
 		it('should restrict the cache to this device', async () => {
 			const { createServices, secureStore } = createMockDevice();

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { Linking, Share } from 'react-native';
 
 import type { Locale } from 'expo-localization';
@@ -16,6 +18,10 @@ import { toLocalInstant } from '@/utils/calendar';
 jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true }));
 jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), __esModule: true }));
 jest.mock('expo-clipboard', () => ({ __esModule: true }));
+jest.mock('expo-crypto', () => ({
+	__esModule: true,
+	CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+}));
 jest.mock('expo-localization', () => ({ __esModule: true }));
 jest.mock('expo-notifications', () => ({ __esModule: true }));
 jest.mock('expo-print', () => ({ __esModule: true }));
@@ -73,6 +79,10 @@ export function createMockDevice({ locale, isBillingLinked = true }: MockDeviceO
 			isBillingLinked && name === 'StoreBilling' ? store.nativeModule : null,
 	});
 	setExports('expo-clipboard', { setStringAsync: async (text: string) => copiedTexts.push(text) });
+	setExports('expo-crypto', {
+		digest: async (algorithm: string, bytes: Uint8Array) =>
+			Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
+	});
 	setExports('expo-localization', { getLocales: () => [{ ...DEFAULT_LOCALE, ...locale }] });
 	setExports('expo-notifications', notifications.packageExports);
 	setExports('expo-print', { printToFileAsync: printToFile });

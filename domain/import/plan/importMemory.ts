@@ -15,7 +15,7 @@ import {
 	type Settings,
 } from '@/types/records';
 import { type ImportAnswers, importAnswersSchema } from '@/types/records/importAnswers';
-import { computeChecksum } from '@/utils/checksum';
+import { computeFxHash } from '@/utils/checksum';
 
 const EMPTY_MEMORY: ImportMemory = { layouts: [], excludedKeys: [] };
 
@@ -27,7 +27,7 @@ export function findRememberedLayout(
 	settings: Settings,
 	layoutKey: string,
 ): RememberedLayout | undefined {
-	const key = computeChecksum(layoutKey);
+	const key = computeFxHash(layoutKey);
 	return getImportMemory(settings).layouts.find((layout) => layout.key === key);
 }
 
@@ -51,7 +51,7 @@ export function rememberLayout(
 	fields: Omit<RememberedLayout, 'key'>,
 ): RecordCollections {
 	const memory = getImportMemory(records.settings);
-	const key = computeChecksum(layoutKey);
+	const key = computeFxHash(layoutKey);
 	const otherLayouts = memory.layouts.filter((layout) => layout.key !== key);
 	const layouts = [{ key, ...fields }, ...otherLayouts].slice(0, MAX_REMEMBERED_LAYOUT_COUNT);
 	return updateSettings(records, { importMemory: { ...memory, layouts } });
@@ -62,7 +62,7 @@ export function rememberLayout(
  * They are checksums, so that a deleted invoice leaves no name behind.
  */
 export function getExclusionKeys({ clientName, number }: FileValues, clientId?: string): string[] {
-	return compact([clientName, clientId]).map((client) => computeChecksum(`${client}\n${number}`));
+	return compact([clientName, clientId]).map((client) => computeFxHash(`${client}\n${number}`));
 }
 
 /** Later imports offer the invoices with these `keys` deselected. */
