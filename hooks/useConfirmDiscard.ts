@@ -3,7 +3,10 @@ import { useShowDialog } from '@/context/DialogContext';
 /** Calls `onDiscard` at once when there are no edits, and otherwise after the user agrees. */
 export type ConfirmDiscard = (onDiscard: () => void) => void;
 
-export function useConfirmDiscard(hasEdits: boolean): ConfirmDiscard {
+export function useConfirmDiscard(
+	hasEdits: boolean,
+	message = "What you entered hasn't been saved.",
+): ConfirmDiscard {
 	const showDialog = useShowDialog();
 	return (onDiscard) => {
 		if (!hasEdits) {
@@ -12,7 +15,7 @@ export function useConfirmDiscard(hasEdits: boolean): ConfirmDiscard {
 		}
 		showDialog({
 			title: 'Discard changes?',
-			message: "What you entered hasn't been saved.",
+			message,
 			choices: [{ label: 'Discard', variant: 'danger', onPress: onDiscard }],
 			cancelLabel: 'Keep editing',
 		});

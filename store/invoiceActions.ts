@@ -1,6 +1,5 @@
 import { type ClientInput, deleteClient, saveClient } from '@/domain/clients/clients';
 import { type ImportInput, importInvoices } from '@/domain/import/plan/importInvoices';
-import { excludeStoredInvoice } from '@/domain/import/plan/importMemory';
 import {
 	archiveInvoice,
 	deleteInvoice,
@@ -46,9 +45,7 @@ export function createInvoiceActions(writer: RecordWriter): InvoiceActions {
 		saveInvoice: bindCommand(writer, saveInvoice),
 		archiveInvoice: bindCommand(writer, archiveInvoice),
 		unarchiveInvoice: bindCommand(writer, unarchiveInvoice),
-		deleteInvoice: bindCommand(writer, (records, invoiceId) =>
-			deleteInvoice(excludeStoredInvoice(records, invoiceId), invoiceId),
-		),
+		deleteInvoice: bindCommand(writer, deleteInvoice),
 		importInvoices: (input) => commitImport(writer, input),
 		saveClient: bindCommand(writer, saveClient),
 		deleteClient: bindCommand(writer, deleteClient),

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent, buildPause, buildPayment, buildPromise } from '@/__tests__/support/builders';
+import {
+	buildReminderEvent,
+	buildPause,
+	buildPayment,
+	buildPromise,
+} from '@/__tests__/support/builders';
 import {
 	doublePressButton,
 	navigateBack,
@@ -70,7 +75,7 @@ describe('Invoice Detail', () => {
 
 			await renderInvoiceDetail({
 				invoices,
-				events: [buildEvent({ step: 1 })],
+				events: [buildReminderEvent({ step: 1 })],
 				now: '2027-03-03',
 				isPro: false,
 			});
@@ -84,7 +89,7 @@ describe('Invoice Detail', () => {
 			const invoices = buildInvoices({ sequenceStep: 1 });
 			await renderInvoiceDetail({
 				invoices,
-				events: [buildEvent({ step: 1 })],
+				events: [buildReminderEvent({ step: 1 })],
 				now: '2027-03-03',
 			});
 

@@ -1,4 +1,4 @@
-import { buildClient, buildEvent } from '@/__tests__/support/builders';
+import { buildClient, buildReminderEvent } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
 import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { getFieldValue, getHeading } from '@/__tests__/support/screenQueries';
@@ -25,7 +25,7 @@ describe('taps from the Queue', () => {
 			const { services } = await renderMessagePreview({
 				route: '/',
 				clients,
-				events: [buildEvent({ channel })],
+				events: [buildReminderEvent({ channel })],
 			});
 
 			await pressButton('Send firm reminder');
@@ -39,7 +39,7 @@ describe('taps from the Queue', () => {
 		const { services } = await renderMessagePreview({
 			route: '/',
 			clients,
-			events: [buildEvent({ channel: 'text' })],
+			events: [buildReminderEvent({ channel: 'text' })],
 		});
 
 		await pressButton('Send firm reminder');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClient, buildEvent } from '@/__tests__/support/builders';
+import { buildClient, buildReminderEvent } from '@/__tests__/support/builders';
 import { enterText, pressButton, pressRadio } from '@/__tests__/support/interactions';
 import { renderMessagePreview } from '@/__tests__/support/renderMessagePreview';
 import { buildInvoices } from '@/__tests__/support/scenario';
@@ -21,7 +21,7 @@ describe('client line', () => {
 	it("should show the last contact about any of the client's invoices", async () => {
 		await renderMessagePreview({
 			invoices: buildInvoices({}, {}),
-			events: [buildEvent({ invoiceId: 'invoice-2', channel: 'email' })],
+			events: [buildReminderEvent({ invoiceId: 'invoice-2', channel: 'email' })],
 		});
 
 		expect(screen.getByText('Step 3 of 4 · Last contact: friendly email, Mar 2')).toBeOnTheScreen();

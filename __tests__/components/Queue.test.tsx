@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-	buildEvent,
+	buildReminderEvent,
 	buildInvoice,
 	buildPayment,
 	buildPromise,
@@ -133,7 +133,9 @@ describe('Queue', () => {
 		});
 
 		it('should open the Payment Sheet after the final reminder', async () => {
-			const events = [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2027-03-17') })];
+			const events = [
+				buildReminderEvent({ stage: 'final', step: 4, at: buildTimestamp('2027-03-17') }),
+			];
 			await renderQueue({ invoices: buildInvoices({ sequenceStep: 4 }), events });
 
 			await pressButton('Log payment');

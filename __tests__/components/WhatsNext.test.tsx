@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEvent, buildInvoice, buildTimestamp } from '@/__tests__/support/builders';
+import { buildReminderEvent, buildInvoice, buildTimestamp } from '@/__tests__/support/builders';
 import { returnToForeground } from '@/__tests__/support/deviceEvents';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderApp } from '@/__tests__/support/renderApp';
@@ -11,7 +11,7 @@ async function openWhatsNext(route?: string) {
 	const app = await renderApp({
 		now: '2027-04-06',
 		invoices: [buildInvoice({ sequenceStep: 4 })],
-		events: [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2027-04-01') })],
+		events: [buildReminderEvent({ stage: 'final', step: 4, at: buildTimestamp('2027-04-01') })],
 		route,
 	});
 	await pressButton("Decide what's next");

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
 	buildClient,
 	buildContext,
-	buildEvent,
+	buildReminderEvent,
 	buildInvoice,
 	buildPayment,
 	buildPromise,
@@ -76,7 +76,7 @@ function buildLargestRecords(): RecordCollections {
 		),
 		payments: repeatRecord(buildPayment({ note })),
 		promises: repeatRecord(buildPromise({ note })),
-		events: repeatRecord(buildEvent({ summary: note })),
+		events: repeatRecord(buildReminderEvent({ summary: note })),
 	});
 }
 

@@ -8,7 +8,7 @@ import { SETTINGS_RUNNERS } from '@/__tests__/store/actionRunners/settingsRunner
 import { STORAGE_RUNNERS } from '@/__tests__/store/actionRunners/storageRunners';
 import {
 	buildClient,
-	buildEvent,
+	buildReminderEvent,
 	buildEventBase,
 	buildPause,
 	buildPayment,
@@ -59,7 +59,7 @@ async function createPopulatedStore() {
 		promises: [buildPromise({ amountMinor: 40_000 })],
 		writeOffs: [buildWriteOff({ invoiceId: 'invoice-2' })],
 		events: [
-			buildEvent({ step: 1 }),
+			buildReminderEvent({ step: 1 }),
 			{ ...buildEventBase(), id: 'note-1', kind: 'note', summary: 'Called' },
 		],
 	});

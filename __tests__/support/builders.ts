@@ -103,7 +103,7 @@ export function buildEventBase() {
 }
 
 /** A friendly reminder that used no step. */
-export function buildEvent(overrides: Partial<ReminderEvent> = {}): ReminderEvent {
+export function buildReminderEvent(overrides: Partial<ReminderEvent> = {}): ReminderEvent {
 	return {
 		...buildEventBase(),
 		kind: 'reminder_sent',

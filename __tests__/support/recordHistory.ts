@@ -1,4 +1,9 @@
-import { buildEvent, buildInvoice, buildPayment, buildRecords } from '@/__tests__/support/builders';
+import {
+	buildReminderEvent,
+	buildInvoice,
+	buildPayment,
+	buildRecords,
+} from '@/__tests__/support/builders';
 import type { RecordCollections } from '@/types/records';
 
 /** Returns `invoice-1` to `invoice-<invoiceCount>`, each with one payment and three events. */
@@ -8,7 +13,9 @@ export function buildRecordHistory(invoiceCount: number): RecordCollections {
 		invoices: ids.map((id) => buildInvoice({ id, number: id })),
 		payments: ids.map((invoiceId) => buildPayment({ id: `${invoiceId}-payment`, invoiceId })),
 		events: ids.flatMap((invoiceId) =>
-			[1, 2, 3].map((index) => buildEvent({ id: `${invoiceId}-event-${index}`, invoiceId })),
+			[1, 2, 3].map((index) =>
+				buildReminderEvent({ id: `${invoiceId}-event-${index}`, invoiceId }),
+			),
 		),
 	});
 }

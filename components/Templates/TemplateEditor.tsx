@@ -12,13 +12,13 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
 import { useActions } from '@/context/AppContext';
-import { useShowDialog } from '@/context/DialogContext';
 import { STAGE_LABELS } from '@/domain/followUp/stages';
 import { createTemplateFormSchema } from '@/domain/forms/textForms';
 import { buildTemplateExample } from '@/domain/messages/exampleMessages';
 import { LANGUAGE_LABELS, LANGUAGE_OPTIONS } from '@/domain/messages/languages';
 import { findTemplate, getDefaultBody, type Placeholder } from '@/domain/messages/templates';
 import { useQueryContext, useRecords } from '@/hooks/useAppState';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useSavedToast } from '@/hooks/useSavedToast';
 import { type MessageLanguage, messageLanguageSchema, type MessageStage } from '@/types/records';
 
@@ -42,7 +42,6 @@ export function TemplateEditor({
 	const { saveTemplate } = useActions();
 	const records = useRecords();
 	const context = useQueryContext();
-	const showDialog = useShowDialog();
 	const showSavedToast = useSavedToast();
 	const template = findTemplate(records.templates, { stage, language }, context.locale);
 	const defaultBody = getDefaultBody(stage, language);
@@ -56,6 +55,10 @@ export function TemplateEditor({
 	});
 	const body = useWatch({ control: form.control, name: 'body' });
 	const { isDirty } = useFormState({ control: form.control });
+	const confirmDiscard = useConfirmDiscard(
+		isDirty,
+		`Your ${LANGUAGE_LABELS[language]} template hasn't been saved.`,
+	);
 
 	function setBody(text: string): void {
 		form.setValue('body', text, { shouldDirty: true, shouldValidate: true });
@@ -77,18 +80,7 @@ export function TemplateEditor({
 
 	function handleLanguageSelect(value: string): void {
 		if (value === language) return;
-
-		const changeLanguage = (): void => onLanguageChange(messageLanguageSchema.parse(value));
-		if (!isDirty) {
-			changeLanguage();
-			return;
-		}
-		showDialog({
-			title: 'Discard changes?',
-			message: `Your ${LANGUAGE_LABELS[language]} template hasn't been saved.`,
-			choices: [{ label: 'Discard', variant: 'danger', onPress: changeLanguage }],
-			cancelLabel: 'Keep editing',
-		});
+		confirmDiscard(() => onLanguageChange(messageLanguageSchema.parse(value)));
 	}
 
 	async function handleSave(values: { body: string }): Promise<void> {

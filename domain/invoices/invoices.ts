@@ -3,6 +3,7 @@ import type { CommandContext } from '@/domain/context';
 import { ConflictError } from '@/domain/errors';
 import { correctClient, correctDueDate } from '@/domain/followUp/corrections';
 import { endPause } from '@/domain/followUp/pauses';
+import { excludeStoredInvoice } from '@/domain/import/plan/importMemory';
 import { isBadDebt } from '@/domain/invoices/balance';
 import {
 	type ClientChoice,
@@ -133,7 +134,7 @@ export function unarchiveInvoice(
 	return applyInvoiceUpdates(records, [setInvoiceFields(invoiceRecords, { status })], context);
 }
 
-/** Also deletes the invoice's payments, promises and events. */
+/** Also deletes the invoice's other records, and keeps a later import from adding it again. */
 export function deleteInvoice(records: RecordCollections, invoiceId: string): RecordCollections {
-	return replaceInvoiceRecords(records, new Set([invoiceId]), []);
+	return replaceInvoiceRecords(excludeStoredInvoice(records, invoiceId), new Set([invoiceId]), []);
 }

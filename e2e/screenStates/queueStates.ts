@@ -1,6 +1,6 @@
 import {
 	buildClient,
-	buildEvent,
+	buildReminderEvent,
 	buildTimestamp,
 	buildInvoice,
 	buildPayment,
@@ -16,7 +16,7 @@ const ONE_INVOICE = { clients: [buildClient()], invoices: [buildInvoice()] };
 const AFTER_FINAL_REMINDER = {
 	clients: [buildClient()],
 	invoices: [buildInvoice({ dueDate: '2026-11-25', sequenceStep: 4 })],
-	events: [buildEvent({ stage: 'final', step: 4, at: buildTimestamp('2026-12-30') })],
+	events: [buildReminderEvent({ stage: 'final', step: 4, at: buildTimestamp('2026-12-30') })],
 };
 
 export const QUEUE_STATES: ScreenState[] = [

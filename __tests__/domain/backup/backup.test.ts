@@ -13,7 +13,7 @@ import {
 	buildEventBase,
 	buildClient,
 	buildContext,
-	buildEvent,
+	buildReminderEvent,
 	buildInvoice,
 	buildPause,
 	buildPayment,
@@ -47,7 +47,7 @@ const recordsArbitrary = fc
 			invoices,
 			payments: invoices.map(({ id }) => buildPayment({ id, invoiceId: id, amountMinor: 1 })),
 			promises: invoices.map(({ id }) => buildPromise({ id, invoiceId: id, note: text })),
-			events: invoices.map(({ id }) => buildEvent({ id, invoiceId: id, summary: text })),
+			events: invoices.map(({ id }) => buildReminderEvent({ id, invoiceId: id, summary: text })),
 			templates: [{ stage: 'final', body: text }],
 			settings: { senderName: text },
 		});
@@ -70,7 +70,7 @@ const INVALID_RECORDS: [string, RecordOverrides][] = [
 	['INV-1 has no client', { clients: [] }],
 	['payments belongs to no invoice', { payments: [buildPayment({ invoiceId: 'x' })] }],
 	['promises belongs to no invoice', { promises: [buildPromise({ invoiceId: 'x' })] }],
-	['history items belongs to no invoice', { events: [buildEvent({ invoiceId: 'x' })] }],
+	['history items belongs to no invoice', { events: [buildReminderEvent({ invoiceId: 'x' })] }],
 	[
 		'is missing a payment',
 		{ events: [{ ...buildEventBase(), kind: 'payment_logged', paymentId: 'x' }] },
@@ -96,11 +96,11 @@ const INVALID_RECORDS: [string, RecordOverrides][] = [
 	["some promises can't be read", { promises: [buildPromise({ promisedDate: '9999-12-31' })] }],
 	[
 		"some history items can't be read",
-		{ events: [buildEvent({ at: '9999-12-31T23:59:59.000Z' })] },
+		{ events: [buildReminderEvent({ at: '9999-12-31T23:59:59.000Z' })] },
 	],
 	[
 		"some history items can't be read",
-		{ events: [buildEvent({ at: `2027-01-01T00:00:00.${'0'.repeat(3_000_000)}Z` })] },
+		{ events: [buildReminderEvent({ at: `2027-01-01T00:00:00.${'0'.repeat(3_000_000)}Z` })] },
 	],
 ];
 

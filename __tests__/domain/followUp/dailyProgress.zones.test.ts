@@ -1,4 +1,4 @@
-import { buildEvent, buildPromise, buildTimestamp } from '@/__tests__/support/builders';
+import { buildReminderEvent, buildPromise, buildTimestamp } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario, type Scenario } from '@/__tests__/support/scenario';
 import { describePosition, findDailyProgress } from '@/domain/followUp/dailyProgress';
 
@@ -35,7 +35,7 @@ describe('findDailyProgress', () => {
 	])(
 		'should count a reminder of %s %s local time as %i on 2027-03-02',
 		(date, time, expectedCount) => {
-			const events = [buildEvent({ at: buildTimestamp(date, time) })];
+			const events = [buildReminderEvent({ at: buildTimestamp(date, time) })];
 
 			const scenario = createScenario({ invoices: buildInvoices({}, {}), events });
 

@@ -1,6 +1,6 @@
 import {
 	buildEventBase,
-	buildEvent,
+	buildReminderEvent,
 	buildInvoice,
 	buildTimestamp,
 } from '@/__tests__/support/builders';
@@ -36,7 +36,7 @@ describe('sequence', () => {
 			const scenario = createScenario({
 				today: '2027-03-12',
 				invoices: [buildInvoice({ sequenceStep: 1 })],
-				events: [buildEvent({ at: buildTimestamp('2027-03-10', time) })],
+				events: [buildReminderEvent({ at: buildTimestamp('2027-03-10', time) })],
 			});
 			expect(scenario.getInvoice().nextFollowUpDate).toBe('2027-03-15');
 		});
@@ -46,8 +46,8 @@ describe('sequence', () => {
 				today: '2027-03-12',
 				invoices: [buildInvoice({ sequenceStep: 1 })],
 				events: [
-					buildEvent({ id: 'event-1', at: buildTimestamp('2027-03-06') }),
-					buildEvent({ id: 'event-2', at: buildTimestamp('2027-03-10') }),
+					buildReminderEvent({ id: 'event-1', at: buildTimestamp('2027-03-06') }),
+					buildReminderEvent({ id: 'event-2', at: buildTimestamp('2027-03-10') }),
 					{ ...buildEventBase(), id: 'event-3', at: buildTimestamp('2027-03-12'), kind: 'note' },
 				],
 			});

@@ -1,4 +1,4 @@
-import { buildEvent, buildEventBase } from '@/__tests__/support/builders';
+import { buildReminderEvent, buildEventBase } from '@/__tests__/support/builders';
 import { buildInvoices, createScenario } from '@/__tests__/support/scenario';
 import { RecordNotFoundError, ValidationError } from '@/domain/errors';
 import { addNote, deleteNote, editNote } from '@/domain/history/notes';
@@ -34,7 +34,7 @@ describe('a stored note', () => {
 	});
 
 	it('should be the only kind of event that deleteNote removes', () => {
-		const scenario = createScenario({ events: [buildEvent()] });
+		const scenario = createScenario({ events: [buildReminderEvent()] });
 		expect(() => scenario.runCommand(deleteNote, reference)).toThrow(RecordNotFoundError);
 	});
 });

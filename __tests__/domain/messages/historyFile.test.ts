@@ -1,6 +1,6 @@
 import {
 	buildClient,
-	buildEvent,
+	buildReminderEvent,
 	buildEventBase,
 	buildPayment,
 	buildPromise,
@@ -87,7 +87,10 @@ describe('buildHistoryFile', () => {
 
 	it("should be in the client's language", () => {
 		expect(
-			getHistoryText({ clients: [buildClient({ language: 'de' })], events: [buildEvent()] }),
+			getHistoryText({
+				clients: [buildClient({ language: 'de' })],
+				events: [buildReminderEvent()],
+			}),
 		).toContain('02.03.2027 Freundliche Zahlungserinnerung');
 	});
 
@@ -108,10 +111,10 @@ describe('buildHistoryFile', () => {
 	});
 
 	it.each<[string, FollowUpEvent[]]>([
-		['dated after today', [buildEvent({ at: buildTimestamp('2028-03-02') })]],
+		['dated after today', [buildReminderEvent({ at: buildTimestamp('2028-03-02') })]],
 		[
 			'to a former client',
-			[buildEvent(), { ...buildEventBase(), id: 'event-2', kind: 'client_changed' }],
+			[buildReminderEvent(), { ...buildEventBase(), id: 'event-2', kind: 'client_changed' }],
 		],
 	])('should omit a reminder %s', (_case, events) => {
 		expect(getHistoryText({ events })).not.toContain('reminder');

@@ -1,6 +1,6 @@
 import {
 	buildClient,
-	buildEvent,
+	buildReminderEvent,
 	buildEventBase,
 	buildPayment,
 	buildPromise,
@@ -13,7 +13,7 @@ import { MESSAGE_LANGUAGES } from '@/domain/messages/languages';
 import type { FollowUpEvent } from '@/types/records';
 
 const today = '2027-03-10';
-const reminder = buildEvent({ at: buildTimestamp('2027-03-02', '23:30'), step: 1 });
+const reminder = buildReminderEvent({ at: buildTimestamp('2027-03-02', '23:30'), step: 1 });
 const laterEventBase = { ...buildEventBase(), id: 'event-2', at: buildTimestamp('2027-03-04') };
 const call: FollowUpEvent = {
 	...laterEventBase,
@@ -74,7 +74,7 @@ describe('the facts of a draft', () => {
 		it.each<[string, FollowUpEvent[]]>([
 			['no earlier contact', []],
 			['only a call', [call]],
-			['a reminder dated after today', [buildEvent({ at: buildTimestamp('2028-03-02') })]],
+			['a reminder dated after today', [buildReminderEvent({ at: buildTimestamp('2028-03-02') })]],
 			['a reminder to a former client', [reminder, { ...laterEventBase, kind: 'client_changed' }]],
 		])('should not be mentioned at step 3 with %s', (_history, events) => {
 			const { text } = renderMessage({ today: '2027-03-21', events }, { stage: 'firm', step: 3 });

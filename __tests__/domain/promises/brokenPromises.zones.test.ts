@@ -1,4 +1,4 @@
-import { buildEvent, buildPromise, buildTimestamp } from '@/__tests__/support/builders';
+import { buildReminderEvent, buildPromise, buildTimestamp } from '@/__tests__/support/builders';
 import { createScenario } from '@/__tests__/support/scenario';
 import { clearPromise } from '@/domain/promises/promises';
 import { refreshDerivedFields } from '@/domain/records/recordUpdates';
@@ -54,7 +54,7 @@ describe('a broken promise', () => {
 			const scenario = createScenario({
 				today: '2027-03-12',
 				promises: [buildPromise({ promisedDate: '2027-03-10' })],
-				events: [buildEvent({ at: buildTimestamp('2027-03-11', '00:00') })],
+				events: [buildReminderEvent({ at: buildTimestamp('2027-03-11', '00:00') })],
 			});
 			expect(scenario.getSection()).toBe('upcoming');
 		});
