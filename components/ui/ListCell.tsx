@@ -1,7 +1,11 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import type { LayoutChangeEvent, ViewProps } from 'react-native';
 
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+import Animated, {
+	type CSSTransitionProperties,
+	FadeOut,
+	useReducedMotion,
+} from 'react-native-reanimated';
 
 interface ListCellProps extends ViewProps {
 	index: number;
@@ -9,8 +13,6 @@ interface ListCellProps extends ViewProps {
 
 export const ROW_TRANSITION_DURATION_MS = 320;
 
-// Reanimated skips layout animations under Reduce Motion.
-const MOVE_TRANSITION = LinearTransition.duration(ROW_TRANSITION_DURATION_MS);
 const EXIT_ANIMATION = FadeOut.duration(ROW_TRANSITION_DURATION_MS / 2);
 
 /** Reports whether the enclosing list still has a row at `index`. */
@@ -19,9 +21,16 @@ export const HasRowContext = createContext<(index: number) => boolean>(() => tru
 /** True only around a change of data. Otherwise a cell that scrolling recycles would also slide. */
 export const RowTransitionContext = createContext(false);
 
-export function ListCell({ onLayout, ...cellProps }: ListCellProps): ReactNode {
+export function ListCell({ onLayout, style, ...cellProps }: ListCellProps): ReactNode {
 	const hasRow = useContext(HasRowContext);
-	const isTransitioning = useContext(RowTransitionContext);
+	const isMotionReduced = useReducedMotion();
+	const isAnimated = useContext(RowTransitionContext) && !isMotionReduced;
+
+	// Always declared: on a phone, a transition that is added later starts from `top: 'auto'`.
+	const moveTransition: CSSTransitionProperties = {
+		transitionProperty: 'top',
+		transitionDuration: isAnimated ? ROW_TRANSITION_DURATION_MS : 0,
+	};
 
 	// FlashList throws on a layout event that arrives after the list has shrunk.
 	function handleLayout(event: LayoutChangeEvent): void {
@@ -31,8 +40,8 @@ export function ListCell({ onLayout, ...cellProps }: ListCellProps): ReactNode {
 	return (
 		<Animated.View
 			{...cellProps}
-			layout={isTransitioning ? MOVE_TRANSITION : undefined}
-			exiting={isTransitioning ? EXIT_ANIMATION : undefined}
+			style={[style, moveTransition]}
+			exiting={isAnimated ? EXIT_ANIMATION : undefined}
 			onLayout={handleLayout}
 		/>
 	);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 export const FadeIn = { duration: () => FadeIn };
 export const FadeOut = { duration: () => FadeOut };
-export const LinearTransition = { duration: () => LinearTransition };
 export const useReducedMotion = () => false;
 export const useAnimatedProps = (getProps: () => object) => getProps();
 export const useAnimatedStyle = (getStyle: () => object) => getStyle();
