@@ -29,8 +29,6 @@ const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"
 /** Above the 128 MB that storage holds on Android. */
 const MAX_BACKUP_MEGABYTES = 200;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-/** Above the length of the fields that the checksum does not cover. */
-const MAX_HEADER_BYTES = 100;
 
 const MESSAGES = {
 	foreign: "This file isn't a Dueward backup. Choose a file whose name starts with dueward-backup.",
@@ -77,14 +75,15 @@ export async function createBackup(
 	const recordsJson = await stringifyInBatches(records, scaleProgress(onProgress, 0.7, 0.9));
 	await onProgress(0.9);
 	const contents = encodeContents(now, recordsJson);
-	if (MAX_HEADER_BYTES + contents.length > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);
+	const versionFields = `"format":"${BACKUP_FORMAT}","formatVersion":${FORMAT_VERSION},`;
+	const checksumField = `"checksum":"${await computeSha256(contents)}",`;
+	const fileByteCount = contents.length + versionFields.length + checksumField.length;
+	if (fileByteCount > MAX_BACKUP_BYTES) rejectBackup(MESSAGES.recordsTooLarge);
 
-	const checksum = await computeSha256(contents);
-	const versionFields = `"format":"${BACKUP_FORMAT}","formatVersion":${FORMAT_VERSION}`;
 	return {
 		fileName: `${BACKUP_FORMAT}-${toIsoDate(now)}.json`,
 		mimeType: 'application/json',
-		text: `{${versionFields},"createdAt":"${now}","checksum":"${checksum}","records":${recordsJson}}`,
+		text: `{${versionFields}"createdAt":"${now}",${checksumField}"records":${recordsJson}}`,
 	};
 }
 
