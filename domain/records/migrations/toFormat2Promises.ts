@@ -15,7 +15,10 @@ interface SourceRecords {
 	promises: readonly Format1Promise[];
 }
 
-function isAfterRecording(payment: TimestampedPayment, { createdAt }: Format1Promise): boolean {
+function isLoggedAndDatedSince(
+	payment: TimestampedPayment,
+	{ createdAt }: Format1Promise,
+): boolean {
 	return payment.createdAt >= createdAt && payment.date >= toIsoDate(createdAt);
 }
 
@@ -39,8 +42,8 @@ export function migratePromises({ invoices, payments, promises }: SourceRecords)
 		const invoicePromises = promisesByInvoiceId.get(invoiceId) ?? [];
 		const nextPromise = invoicePromises[invoicePromises.indexOf(promise) + 1];
 		const countedPayments = onTimePayments
-			.filter((payment) => isAfterRecording(payment, promise))
-			.filter((payment) => !nextPromise || !isAfterRecording(payment, nextPromise));
+			.filter((payment) => isLoggedAndDatedSince(payment, promise))
+			.filter((payment) => !nextPromise || !isLoggedAndDatedSince(payment, nextPromise));
 		return { ...promise, maxTotalMinor: sumAmounts(countedPayments) };
 	});
 }
